@@ -1,0 +1,125 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import escapeHtml from 'escape-html';
+import {useEffect, useState} from 'react';
+import {AppState, Linking, Platform} from 'react-native';
+
+const CHANNEL_ID = 'expiry-reminders';
+
+export const canNotify = true;
+
+const permissionWatchers = new Set();
+
+async function permissionOf({authorizationStatus}) {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
+    return 'undecided';
+  }
+  const blocked = authorizationStatus === AuthorizationStatus.DENIED || (await notifee.isChannelBlocked(CHANNEL_ID));
+  return blocked ? 'denied' : 'granted';
+}
+
+/**
+ * Shows the system's prompt, if the system is still willing to.
+ * @returns {Promise<boolean>} whether reminders can now be shown
+ */
+export async function requestNotificationPermission() {
+  const permission = await permissionOf(await notifee.requestPermission());
+  permissionWatchers.forEach((watcher) => watcher(permission));
+  return permission === 'granted';
+}
+
+/**
+ * Follows the prompt and the system's settings. Android has no 'undecided': it reads 'denied' until it is allowed.
+ * @returns {null|'undecided'|'granted'|'denied'} null until it is known
+ */
+export function useNotificationPermission() {
+  const [permission, setPermission] = useState(null);
+  useEffect(() => {
+    const read = () => notifee.getNotificationSettings().then(permissionOf).then(setPermission);
+    read();
+    permissionWatchers.add(setPermission);
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && read());
+    return () => {
+      permissionWatchers.delete(setPermission);
+      subscription.remove();
+    };
+  }, []);
+  return permission;
+}
+
+export const openNotificationSettings = () =>
+  Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings();
+
+export const scheduledReminderIds = () => notifee.getTriggerNotificationIds();
+
+export const cancelReminders = (ids) => notifee.cancelTriggerNotifications(ids);
+
+/** Replaces any reminder with the same id. Rejects when the time has passed, or when iOS has not been allowed. */
+export async function scheduleReminder({id, prescriptionId, timestamp, title, body, channelName}) {
+  // Android reads a notification's text as HTML.
+  const asText = Platform.OS === 'android' ? escapeHtml : String;
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: channelName,
+    importance: AndroidImportance.DEFAULT,
+    sound: 'default',
+  });
+  await notifee.createTriggerNotification(
+    {
+      id,
+      title: asText(title),
+      body: asText(body),
+      data: {prescriptionId},
+      android: {channelId: CHANNEL_ID, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
+      ios: {sound: 'default'},
+    },
+    // An inexact alarm needs no special permission.
+    {type: TriggerType.TIMESTAMP, timestamp, alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE}},
+  );
+}
+
+let tapListener = null;
+let waitingTap = null;
+let lastTappedId = null;
+
+/** A tap that starts the app arrives before any screen does, and both as an event and as the initial notification. */
+function deliverTap(notification) {
+  const prescriptionId = notification?.data?.prescriptionId;
+  if (!prescriptionId || notification.id === lastTappedId) {
+    return;
+  }
+  lastTappedId = notification.id;
+  if (tapListener) {
+    tapListener(prescriptionId);
+  } else {
+    waitingTap = prescriptionId;
+  }
+}
+
+async function handleEvent({type, detail}) {
+  if (type === EventType.PRESS) {
+    deliverTap(detail.notification);
+  }
+}
+
+// At module level, because Android delivers background events to a headless task in which nothing is mounted.
+notifee.onBackgroundEvent(handleEvent);
+notifee.onForegroundEvent(handleEvent);
+
+/** Calls `listener(prescriptionId)` once for each tapped reminder, the one that started the app included. */
+export function onReminderTapped(listener) {
+  tapListener = listener;
+  if (waitingTap) {
+    listener(waitingTap);
+    waitingTap = null;
+  }
+  notifee.getInitialNotification().then((initial) => deliverTap(initial?.notification));
+  return () => {
+    tapListener = null;
+  };
+}
