@@ -1,0 +1,127 @@
+import {sampleLine} from './Sampling';
+
+// The search runs on a coarse grid round each eye, whose cells scale with the distance between the eyes.
+const CELLS_PER_SPAN = 80;
+const HALF_COLUMNS = 22;
+const ROWS_ABOVE = 8;
+const ROWS_BELOW = 10;
+const COLUMNS = 2 * HALF_COLUMNS + 1;
+const ROWS = ROWS_ABOVE + ROWS_BELOW + 1;
+
+// Radii from 0.069 to 0.144 of the span reach from wide-set adult eyes to a small child's.
+const SMALLEST_RADIUS = 5.5;
+const RADIUS_STEP = 0.5;
+const RADII = 13;
+const SIDEWAYS = 8;
+const UPWARD = 5;
+const DOWNWARD = 3;
+/** Heights of the points tried on each side of a circle, in radii below its centre. Lids hide the rest. */
+const ARC = [-0.15, 0, 0.15, 0.3, 0.45, 0.58];
+
+/** How far from an eye's centroid the search reads, in spans. */
+export const SEARCH_REACH = Math.hypot(HALF_COLUMNS + 1, ROWS_BELOW + 1) / CELLS_PER_SPAN;
+
+export function createSearchBuffers() {
+  'worklet';
+  return {
+    lines: new Float64Array(4 * COLUMNS),
+    tones: new Float64Array(COLUMNS),
+    steps: new Float64Array(2 * COLUMNS * ROWS),
+    leftArc: new Int32Array(ARC.length),
+    rightArc: new Int32Array(ARC.length),
+  };
+}
+
+/**
+ * Fills `steps` with the rise in squared brightness from left to right, at every half cell. Squaring, capped at the
+ * white of the eye, keeps a light eye's pupil and any glint from outscoring the limbus.
+ */
+function fillSteps(buffers, image, lids, eye, white) {
+  'worklet';
+  const {lines, tones, steps} = buffers;
+  const {cos, sin} = lids;
+  const cell = lids.span / CELLS_PER_SPAN;
+  const along = -(HALF_COLUMNS + 0.25) * cell;
+  for (let row = 0; row < ROWS; row++) {
+    const down = (row - ROWS_ABOVE) * cell;
+    const x = eye.x + along * cos - down * sin;
+    const y = eye.y + along * sin + down * cos;
+    sampleLine(image, x, y, (cell * cos) / 2, (cell * sin) / 2, 2 * COLUMNS, lines, 0);
+    for (let column = 0; column < COLUMNS; column++) {
+      const tone = (lines[2 * column] + lines[2 * column + 1]) / (2 * white);
+      tones[column] = tone < 1 ? tone * tone : 1;
+    }
+    for (let column = 1; column < COLUMNS - 2; column++) {
+      const at = 2 * (row * COLUMNS + column);
+      const wide = tones[column + 1] - tones[column - 1];
+      steps[at] = wide;
+      steps[at + 1] = (wide + tones[column + 2] - tones[column]) / 2;
+    }
+  }
+}
+
+/** The best circle of one radius: both of its sides must step from dark to bright. */
+function bestCircle(buffers, radius) {
+  'worklet';
+  const {steps, leftArc, rightArc} = buffers;
+  const points = ARC.length;
+  for (let i = 0; i < points; i++) {
+    const row = Math.round(ARC[i] * radius);
+    const halfCells = Math.round(2 * Math.sqrt(radius * radius - row * row));
+    leftArc[i] = 2 * row * COLUMNS - halfCells;
+    rightArc[i] = 2 * row * COLUMNS + halfCells;
+  }
+  const best = {score: 0, column: 0, row: 0, radius};
+  for (let row = -UPWARD; row <= DOWNWARD; row++) {
+    for (let column = -SIDEWAYS; column <= SIDEWAYS; column++) {
+      const centre = 2 * ((row + ROWS_ABOVE) * COLUMNS + column + HALF_COLUMNS);
+      if (steps[centre + leftArc[2]] < 0 && steps[centre + rightArc[2]] > 0) {
+        let left = 0;
+        let right = 0;
+        for (let i = 0; i < points; i++) {
+          left -= steps[centre + leftArc[i]];
+          right += steps[centre + rightArc[i]];
+        }
+        if (left > 0 && left * right > best.score) {
+          best.score = left * right;
+          best.column = column;
+          best.row = row;
+        }
+      }
+    }
+  }
+  return best;
+}
+
+/** Roughly where the two irises are, as circles of one size; null when nothing looks like an iris. */
+export function searchIrises(buffers, image, lids, whites) {
+  'worklet';
+  const candidates = [[], []];
+  for (let side = 0; side < 2; side++) {
+    fillSteps(buffers, image, lids, lids.eyes[side], whites[side]);
+    for (let i = 0; i < RADII; i++) {
+      candidates[side].push(bestCircle(buffers, SMALLEST_RADIUS + i * RADIUS_STEP));
+    }
+  }
+  let chosen = -1;
+  let bestScore = 0;
+  for (let i = 0; i < RADII; i++) {
+    const score = candidates[0][i].score * candidates[1][i].score;
+    if (score > bestScore) {
+      bestScore = score;
+      chosen = i;
+    }
+  }
+  if (chosen < 0) {
+    return null;
+  }
+  const cell = lids.span / CELLS_PER_SPAN;
+  return lids.eyes.map((eye, side) => {
+    const {column, row, radius} = candidates[side][chosen];
+    return {
+      x: eye.x + (column * lids.cos - row * lids.sin) * cell,
+      y: eye.y + (column * lids.sin + row * lids.cos) * cell,
+      radius: radius * cell,
+    };
+  });
+}

@@ -1,0 +1,1 @@
+export {createEyeTracker, findEyes} from './FindEyes';
