@@ -1,0 +1,116 @@
+import {createPose} from './Projection';
+import {curve, filled, gradient, polygon, shade, stroked, tag} from './Svg';
+
+// ISO/IEC 7810 ID-1. Typed here again so that the drawing does not depend on the code it tests.
+const HALF_WIDTH = 85.6 / 2;
+const HALF_HEIGHT = 53.98 / 2;
+const CORNER_RADIUS = 3.18;
+const CORNERS = [
+  [-1, -1],
+  [1, -1],
+  [1, 1],
+  [-1, 1],
+];
+
+export const CARD_DEFAULTS = {
+  /** From the plane of the pupils to the card's centre. */
+  aheadMm: 15,
+  /** The card's centre, from midway between the pupils. */
+  x: 0,
+  y: -46,
+  yaw: 0,
+  pitch: 0,
+  roll: 0,
+  colour: '#1f5fa8',
+  ink: '#f2f2f2',
+  /** Any of CARD_PATTERNS. */
+  patterns: ['chip', 'logo'],
+  /** Each is {edge: 'top' | 'left' | 'right', along: -1 to 1, overMm: how far it covers the card}. */
+  fingers: [{edge: 'top', along: 0, overMm: 14}],
+};
+
+const box = (left, top, right, bottom) => [
+  [left, top],
+  [right, top],
+  [right, bottom],
+  [left, bottom],
+];
+const times = (count, make) => Array.from({length: count}, (_, index) => make(index));
+const arc = (x, y, radius, from, turns, count) =>
+  times(count, (step) => {
+    const angle = 2 * Math.PI * (from + (turns * step) / (count - 1));
+    return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
+  });
+
+const OUTLINE = CORNERS.flatMap(([x, y], index) =>
+  arc(x * (HALF_WIDTH - CORNER_RADIUS), y * (HALF_HEIGHT - CORNER_RADIUS), CORNER_RADIUS, 0.5 + index / 4, 0.25, 6),
+);
+
+/** Printed shapes, as polygons on the card. */
+const PATTERNS = {
+  chip: [box(-33, -8, -22, 1)],
+  logo: [arc(25, 15, 6, 0, 1, 20), arc(33, 15, 6, 0, 1, 20)],
+  text: times(16, (index) => {
+    const left = -35 + index * 3.7 + Math.floor(index / 4) * 3.2;
+    return box(left, 5, left + 2.4, 9.5);
+  }),
+  magneticStripe: [box(-45, -22, 45, -10)],
+  barcode: times(14, (index) => box(-26 + index * 3.8, 2, -25.2 + index * 3.8 + (index % 3) * 0.7, 21)),
+  sideBand: [box(22, -30, 45, 30)],
+  border: [box(-39.5, -23.5, 39.5, -22.5), box(-39.5, 22.5, 39.5, 23.5)].concat(
+    [-39.5, 38.5].map((left) => box(left, -23.5, left + 1, 23.5)),
+  ),
+  diagonals: times(5, (index) => box(-62 + index * 26, -30, -54 + index * 26, 30).map(([x, y]) => [x - y * 0.7, y])),
+  swoosh: [arc(38, 34, 46, 0, 1, 48)],
+};
+export const CARD_PATTERNS = Object.keys(PATTERNS);
+
+function drawFinger({edge, along, overMm}, project, pxPerMm, skin) {
+  const side = edge === 'left' ? -1 : 1;
+  const at = (outMm) => {
+    const beyond = outMm - overMm;
+    return edge === 'top'
+      ? [along * 30 + outMm * 0.15, -HALF_HEIGHT - beyond, -6]
+      : [side * (HALF_WIDTH + beyond), along * 20 - outMm * 0.15, -6];
+  };
+  const path = (from, to) => curve(project([at(from), at(to)]));
+  return [
+    stroked(path(8, 160), shade(skin, 0.72), 16.5 * pxPerMm),
+    stroked(path(8, 160), shade(skin, 0.97), 14.5 * pxPerMm),
+    stroked(path(6.5, 10), shade(skin, 1.12), 9 * pxPerMm),
+  ].join('');
+}
+
+/** A bank-sized card held on the forehead of the head that `pose` places. `corners` are where its edges would meet. */
+export function drawCard(options, {pose, pinhole, pxPerMm}, skin) {
+  const card = {...CARD_DEFAULTS, ...options};
+  const onHead = createPose({...card, origin: [card.x, card.y, -card.aheadMm]});
+  const project = (shape) => shape.map(([x, y, z = 0]) => pinhole(pose(onHead([x, y, z]))));
+  const outline = polygon(project(OUTLINE));
+  const shadow = polygon(project(OUTLINE.map(([x, y]) => [x + 0.6, y + 1.6, 3])));
+  const svg = [
+    ...[1, 2.5, 4].map((widthMm) => stroked(shadow, '#000000', widthMm * pxPerMm, 0.06)),
+    filled(shadow, '#000000', 0.12),
+    gradient('linear', {id: 'card-sheen', y2: 0.6}, [
+      [0, shade(card.colour, 1.06)],
+      [1, shade(card.colour, 0.92)],
+    ]),
+    filled(outline, 'url(#card-sheen)'),
+    tag('clipPath', {id: 'card-outline'}, [tag('path', {d: outline})]),
+    tag(
+      'g',
+      {'clip-path': 'url(#card-outline)'},
+      card.patterns.flatMap((name) => PATTERNS[name].map((shape) => filled(polygon(project(shape)), card.ink))),
+    ),
+    ...card.fingers.map((finger) => drawFinger(finger, project, pxPerMm, skin)),
+  ].join('');
+
+  const [left, right] = project([-1, 1].map((side) => [side * HALF_WIDTH, 0]));
+  return {
+    svg,
+    truth: {
+      corners: project(CORNERS.map(([x, y]) => [x * HALF_WIDTH, y * HALF_HEIGHT])),
+      widthPx: Math.hypot(right.x - left.x, right.y - left.y),
+    },
+  };
+}
