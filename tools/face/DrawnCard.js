@@ -75,8 +75,10 @@ function drawFinger({edge, along, overMm}, project, pxPerMm, skin) {
   };
   const path = (from, to) => curve(project([at(from), at(to)]));
   return [
-    stroked(path(8, 160), shade(skin, 0.72), 16.5 * pxPerMm),
-    stroked(path(8, 160), shade(skin, 0.97), 14.5 * pxPerMm),
+    stroked(path(8, 90), shade(skin, 0.72), 16.5 * pxPerMm),
+    stroked(path(130, 700), shade(skin, 0.92), 52 * pxPerMm),
+    stroked(path(100, 122), shade(skin, 0.97), 72 * pxPerMm),
+    stroked(path(8, 90), shade(skin, 0.97), 14.5 * pxPerMm),
     stroked(path(6.5, 10), shade(skin, 1.12), 9 * pxPerMm),
   ].join('');
 }

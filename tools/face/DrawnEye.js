@@ -1,9 +1,9 @@
 import {PUPIL_AHEAD_MM} from '../../js/domain/optics/Pd';
+import {LIMBUS_FACTOR} from '../../js/domain/scan/eyes/Limbus';
 import {cross, moved, toRadians, unit} from './Projection';
 import {curve, filled, frameOf, gradient, mix, shade, stroked, tag} from './Svg';
 
-/** A real limbus is a soft band whose halfway brightness lies a little outside the iris's stated width. */
-const HALFWAY_OVER_IRIS = 1.02;
+/** A real limbus is a soft band, whose halfway brightness lies a little outside the iris's stated width. */
 const LIMBUS_BAND_MM = 0.7;
 const SCLERA = '#f1ebe6';
 const LID_STEPS = [0, 1, 2, 3, 4, 5, 6, 7, 8];
@@ -29,7 +29,7 @@ function lidsOf(centreX, {blink, scale}) {
 }
 
 function drawIris(id, transform, {irisMm, irisColour}) {
-  const halfway = (irisMm / 2) * HALFWAY_OVER_IRIS;
+  const halfway = irisMm / 2 / LIMBUS_FACTOR;
   const radius = halfway + LIMBUS_BAND_MM / 2;
   const rim = shade(irisColour, 0.72);
   const band = [0, 0.25, 0.5, 0.75, 1].map((share) => [

@@ -45,8 +45,8 @@ export const FACE_DEFAULTS = {
 };
 
 const SECOND_FACE = {
-  distanceMm: 520,
-  offset: {x: 178, y: -235},
+  distanceMm: 440,
+  offset: {x: 152, y: 200},
   skin: '#b97e56',
   hair: '#1f1714',
   shirt: '#4a6fa5',

@@ -10,7 +10,9 @@ const points = (text) => text.split(',').map((point) => point.trim().split(/\s+/
 const FACE = whole(points('0 -92 5, 44 -82 12, 68 -48 18, 74 -5 20, 72 35 20, 62 72 16, 40 101 6, 19 113 0, 0 116 -2'));
 const NECK = whole(points('0 80 45, 44 80 45, 44 125 45, 56 158 45, 50 190 45, 0 200 45'));
 const SHIRT = whole(
-  points('0 186 40, 36 177 42, 56 152 45, 56 152 45, 110 172 50, 190 205 55, 235 300 55, 240 900 55, 0 900 55'),
+  points(
+    '0 186 40, 36 177 42, 56 152 45, 56 152 45, 110 172 50, 178 198 55, 216 262 55, 232 380 55, 238 620 55, 240 900 55, 0 900 55',
+  ),
 );
 const HAIR_BACK = whole(
   points('0 -136 45, 56 -122 45, 95 -76 45, 107 -10 45, 113 60 45, 108 112 45, 76 134 45, 0 120 45'),
@@ -26,14 +28,14 @@ const STRANDS = [
 ].map(points);
 const EAR = points('70 0 30, 80 -7 32, 85 6 32, 82 28 32, 75 42 30, 68 38 30');
 const BROW = points('13 -17 -13, 15 -21.5 -13, 30 -25 -11, 43 -24 -5, 53 -17 2, 53 -17 2, 42 -20.2 -5, 29 -20.4 -11');
-const NOSE_SIDE = points('7 -2 -10, 8 14 -13, 12 29 -13');
-const NOSE_WING = points('13 30 -13, 17 37 -10, 14.5 42.5 -10');
-const NOSE_BASE = points('-12 42 -13, -6 42.5 -17, 0 45 -19, 6 42.5 -17, 12 42 -13');
+const NOSE_SIDE = points('7 4 -11, 8 15 -13, 11 26 -13');
+const NOSE_WING = points('13 28 -13, 16.5 34 -10, 14.5 39 -10');
+const NOSE_BASE = points('-11 39 -13, -6 39.5 -17, 0 41.5 -19, 6 39.5 -17, 11 39 -13');
 const LIPS = whole(points('0 62.5 -15, 6 61 -14, 16 62.5 -11, 28 62 -4, 28 62 -4, 20 72.5 -9, 9 78 -13, 0 78.7 -14'));
 const TEETH = whole(points('0 66.6 -14, 12 65.8 -12, 24 63.6 -6, 24 63.6 -6, 13 70 -11, 0 71.6 -13'));
 const DIMPLE = points('27.5 58.5 -4, 30 61 -3, 30.5 64 -3');
 
-const NOSE_BRIDGE = points('0 -4 -14.2, 0 28 -20.6');
+const NOSE_BRIDGE = points('0 -4 -14.2, 0 24 -19.8');
 const BOUNDS = points('-74 0 20, 74 0 20, 0 -66 0, 0 116 -2');
 
 /** The head without its eyes, in two layers that go under and over them. */
@@ -50,7 +52,7 @@ export function drawHead(id, {pose, pinhole, pxPerMm}, {skin, hair, shirt, scale
     return tag('circle', {r: 1, transform: frameOf(...axes), fill: `url(#${id}-${name})`, opacity});
   };
   const glowColours = {shadow: shade(skin, 0.7), shine: shade(skin, 1.14), blush: mix(skin, '#e2574f', 0.55)};
-  const crease = mix(shade(skin, 0.68), '#7a3b2c', 0.2);
+  const crease = mix(shade(skin, 0.72), '#9a4426', 0.3);
   const lips = mix(shade(skin, 0.85), '#c2464d', 0.55);
 
   const under = [
@@ -66,7 +68,7 @@ export function drawHead(id, {pose, pinhole, pxPerMm}, {skin, hair, shirt, scale
       [1, shade(skin, 0.86)],
     ]),
     area(HAIR_BACK, shade(hair, 0.8)),
-    area(NECK, shade(skin, 0.88)),
+    area(NECK, mix(shade(skin, 0.92), '#a9603a', 0.15)),
     glow('shadow', [0, 128, 45], 46, 30, 0.8),
     area(SHIRT, shirt),
     ...[EAR, flipped(EAR)].map((ear) => area(ear, shade(skin, 0.86))),
@@ -77,13 +79,13 @@ export function drawHead(id, {pose, pinhole, pxPerMm}, {skin, hair, shirt, scale
         glow('shadow', [side * 28, -5, 0], 24, 14, 0.3),
         glow('blush', [side * 43, 36, 0], 24, 18, 0.45),
         area(sided(BROW), hair),
-        line(sided(NOSE_SIDE), crease, 2.4, 0.14),
+        line(sided(NOSE_SIDE), crease, 2.4, 0.1),
         line(sided(NOSE_WING), crease, 1.1, 0.7),
         line(sided(DIMPLE), crease, 0.9, 0.55),
       ];
     }),
-    glow('shine', [0, 22, -19], 6, 24, 0.7),
-    glow('shadow', [0, 45, -14], 17, 6, 0.5),
+    glow('shine', [0, 20, -19], 6, 24, 0.7),
+    glow('shadow', [0, 42, -14], 17, 6, 0.5),
     line(NOSE_BASE, crease, 1.5),
     glow('shadow', [0, 84, -8], 16, 5, 0.4),
     area(LIPS, lips),
