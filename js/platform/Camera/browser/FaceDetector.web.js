@@ -1,0 +1,83 @@
+import {detectionOfMeshes} from './MeshDetection';
+
+const FILES = [
+  'face_mesh.binarypb',
+  'face_mesh_solution_packed_assets.data',
+  'face_mesh_solution_packed_assets_loader.js',
+  'face_mesh_solution_simd_wasm_bin.js',
+  'face_mesh_solution_simd_wasm_bin.wasm',
+];
+const START_LIMIT_MS = 60000;
+
+const locateFile = (name) => new URL(`face_mesh/${name}`, document.baseURI).href;
+
+/** MediaPipe waits for ever on a file that fails to arrive, so they are fetched into the browser's cache first. */
+async function download(name) {
+  const response = await fetch(locateFile(name));
+  if (!response.ok) {
+    throw new Error(`The face detector's file ${name} did not load (${response.status}).`);
+  }
+  await response.arrayBuffer();
+}
+
+function initialize(mesh) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The face detector did not start.')), START_LIMIT_MS);
+    mesh
+      .initialize()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+async function createDetector() {
+  const [{FaceMesh}] = await Promise.all([import('@mediapipe/face_mesh'), ...FILES.map(download)]);
+  const mesh = new FaceMesh({locateFile});
+  // Only the refined model follows the lids closely enough to see a blink.
+  mesh.setOptions({maxNumFaces: 2, refineLandmarks: true, useCpuInference: true});
+  let meshes = [];
+  mesh.onResults((results) => {
+    meshes = results.multiFaceLandmarks ?? [];
+  });
+  await initialize(mesh);
+
+  // One graph serves the page, so callers take turns.
+  let lastTurn = Promise.resolve();
+  function inTurn(work) {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => {});
+    return turn;
+  }
+
+  async function send(canvas) {
+    meshes = [];
+    await mesh.send({image: canvas});
+    return detectionOfMeshes(meshes, canvas.width, canvas.height);
+  }
+
+  return {
+    /** The next frame of a stream: the search starts from where the face last was. */
+    detect: (canvas) => inTurn(() => send(canvas)),
+    /** A picture unrelated to the last one. The second pass starts from the first, as a stream's frames do. */
+    detectStill: (canvas) =>
+      inTurn(async () => {
+        mesh.reset();
+        await send(canvas);
+        return send(canvas);
+      }),
+  };
+}
+
+let loading = null;
+
+/**
+ * Loads MediaPipe once, from `face_mesh/` beside the page; a failed load is tried afresh by the next call.
+ * Both methods take a canvas and resolve to the `detection` that readFrame expects.
+ */
+export function loadFaceDetector() {
+  loading ??= createDetector().catch((error) => {
+    loading = null;
+    throw error;
+  });
+  return loading;
+}
