@@ -1,0 +1,2 @@
+/** The files in assets/fonts, which the native projects bundle. */
+export const fontFamilies = {regular: 'Inter-Regular', bold: 'Inter-SemiBold'};
