@@ -1,0 +1,92 @@
+import {cameraDistanceMm, distanceBetween, seenPdMm, toFarGazeMm} from '../optics/Pd';
+import {judgeGaze, noiseOf} from './Gaze';
+import {glanceDegrees} from './Glance';
+import {median} from './Median';
+
+export const BURST_FRAMES = 10;
+/** Enough when time is up, for a slow detector. */
+export const MIN_BURST_FRAMES = 5;
+
+/** Frames agree within this share of the PD, or within three times the camera's noise, up to the widest. */
+const AGREEMENT = {narrowest: 0.015, widest: 0.04};
+/** A photo is a whole frame in memory. */
+const PHOTOS_HELD = 3;
+
+/** How far along from the right pupil to the left the nose bridge crosses, or null. */
+function bridgeShare([right, left], bridge) {
+  if (!bridge) {
+    return null;
+  }
+  const [top, bottom] = bridge;
+  const side = (point) => (point.x - top.x) * (bottom.y - top.y) - (point.y - top.y) * (bottom.x - top.x);
+  const share = side(right) / (side(right) - side(left));
+  return share > 0 && share < 1 ? share : null;
+}
+
+/** What the burst and the gaze check keep of a reading whose eyes were found. */
+export function eyeFrameOf(reading) {
+  const {eyes, face, focalPx} = reading;
+  const seenMm = seenPdMm(distanceBetween(...eyes.pupils), eyes.irisPx);
+  return {
+    seenMm,
+    convertedMm: toFarGazeMm(seenMm, cameraDistanceMm(focalPx, eyes.irisPx)),
+    glance: glanceDegrees(reading),
+    pupils: eyes.pupils,
+    focalPx,
+    yaw: face.yaw,
+    bridgeShare: bridgeShare(eyes.pupils, face.noseBridge),
+    photo: reading.photo ?? null,
+  };
+}
+
+const seenOf = (frames) => frames.map((frame) => frame.seenMm);
+
+/** The frames that agree with the middle one. Eyes that went back to the phone part-way fall outside them. */
+export function agreeingFrames(frames, watched) {
+  const middle = seenOf(frames).sort((a, b) => a - b)[Math.floor(frames.length / 2)];
+  const share = Math.min(AGREEMENT.widest, Math.max(AGREEMENT.narrowest, (3 * noiseOf(seenOf(watched))) / middle));
+  return frames.filter((frame) => Math.abs(frame.seenMm - middle) <= share * middle);
+}
+
+function withPhotosNearestFirst(frames, seenMm) {
+  return frames
+    .filter((frame) => frame.photo)
+    .sort((a, b) => Math.abs(a.seenMm - seenMm) - Math.abs(b.seenMm - seenMm));
+}
+
+/** Adds a frame, and lets go of all photos but those nearest the median. */
+export function addFrame(frames, frame) {
+  const all = [...frames, frame];
+  const held = withPhotosNearestFirst(all, median(seenOf(all))).slice(0, PHOTOS_HELD);
+  return all.map((each) => (each.photo && !held.includes(each) ? {...each, photo: null} : each));
+}
+
+/**
+ * The outcome of a burst, or null while it has too few frames that agree. The markers are those of the photo's own
+ * frame, the one nearest the median, and the iris width is the one with which they give that median exactly.
+ */
+export function finishBurst(frames, watched, isTimeUp) {
+  const agreed = agreeingFrames(frames, watched);
+  const needed = isTimeUp ? Math.max(MIN_BURST_FRAMES, Math.ceil(frames.length * 0.6)) : BURST_FRAMES;
+  if (agreed.length < Math.min(needed, BURST_FRAMES)) {
+    return null;
+  }
+  const seenMm = median(seenOf(agreed));
+  const [chosen] = withPhotosNearestFirst(agreed, seenMm);
+  if (!chosen) {
+    return null;
+  }
+  const [right, left] = chosen.pupils;
+  const shares = agreed.map((frame) => frame.bridgeShare).filter((share) => share !== null);
+  const share = shares.length ? median(shares) : null;
+  return {
+    photo: chosen.photo,
+    rightPupil: right,
+    leftPupil: left,
+    irisPx: seenPdMm(distanceBetween(right, left), 1) / seenMm,
+    focalPx: chosen.focalPx,
+    gaze: judgeGaze(watched, agreed),
+    yaw: median(agreed.map((frame) => frame.yaw)),
+    noseBridge: share && {x: right.x + share * (left.x - right.x), y: right.y + share * (left.y - right.y)},
+  };
+}

@@ -1,0 +1,54 @@
+import {median} from './Median';
+
+/** Aligning frames kept for the check: ten seconds at 15 frames a second. */
+export const WATCHED_FRAMES = 150;
+
+const STRETCH_FRAMES = 7;
+/** The scale below runs from 0, eyes on the phone, to 1, eyes far away. This much error does not average out. */
+const STEADY_ERROR = 0.15;
+const MAX_ERROR = 0.35;
+/** A rise this large is not the eyes' doing. */
+const MAX_RISE = 2.2;
+/** An answer must be a hundred times likelier than the other. */
+const MIN_LOG_ODDS = Math.log(100);
+
+/** The standard deviation of the noise in a series, from neighbouring values, so that a real change hardly counts. */
+export function noiseOf(values) {
+  const steps = values.slice(1).map((value, index) => Math.abs(value - values[index]));
+  return steps.length ? median(steps) * 1.048 : 0;
+}
+
+const errorOfMedian = (noise, count) => (1.253 * noise) / Math.sqrt(count);
+
+/** The lowest stretch of a series, with every stretch near it: the lowest alone would be low by chance. */
+function lowestSteady(values, reach) {
+  const stretches = [];
+  for (let end = values.length; end >= STRETCH_FRAMES; end -= STRETCH_FRAMES) {
+    stretches.push(values.slice(end - STRETCH_FRAMES, end));
+  }
+  const lowest = Math.min(...stretches.map(median));
+  return stretches.filter((stretch) => median(stretch) <= lowest + reach).flat();
+}
+
+/**
+ * Where the eyes looked in the burst: 'far', 'phone' or 'unsure'. `watched` are frames from while the user watched the
+ * screen. Each frame is {seenMm, convertedMm}; the converted values do not depend on how far away the phone was.
+ */
+export function judgeGaze(watched, burst) {
+  if (watched.length < STRETCH_FRAMES) {
+    return 'unsure';
+  }
+  const before = watched.map((frame) => frame.convertedMm);
+  const during = burst.map((frame) => frame.convertedMm);
+  const fullRise = median(burst.map((frame) => (frame.convertedMm / frame.seenMm - 1) * frame.convertedMm));
+  const steady = lowestSteady(before, fullRise / 2);
+  const rise = (median(during) - median(steady)) / fullRise;
+
+  const noise = Math.max(noiseOf(before), noiseOf(during)) / fullRise;
+  const error = Math.hypot(errorOfMedian(noise, steady.length), errorOfMedian(noise, during.length), STEADY_ERROR);
+  const logOddsOfFar = (rise - 0.5) / error ** 2;
+  if (error > MAX_ERROR || Math.abs(rise) > MAX_RISE || Math.abs(logOddsOfFar) < MIN_LOG_ODDS) {
+    return 'unsure';
+  }
+  return logOddsOfFar > 0 ? 'far' : 'phone';
+}

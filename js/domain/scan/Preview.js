@@ -1,0 +1,37 @@
+/** A face's height over its width, as the oval draws it. */
+const OVAL_SHAPE = 1.32;
+
+/** The scale at which a frame covers a view. */
+const coverScale = (frame, view) => Math.max(view.width / frame.width, view.height / frame.height);
+
+/** Where a point of the frame appears in the preview, which is mirrored and scaled to cover the view. */
+export function toPreview(point, frame, view) {
+  const scale = coverScale(frame, view);
+  return {
+    x: view.width / 2 - (point.x - frame.width / 2) * scale,
+    y: view.height / 2 + (point.y - frame.height / 2) * scale,
+  };
+}
+
+/** The marks for a reading's pupils in the preview, as [{x, y, radius}, ...], or null when none were found. */
+export function pupilMarks(reading, view) {
+  const {eyes} = reading;
+  if (!eyes?.pupils) {
+    return null;
+  }
+  const radius = (eyes.irisPx / 2) * coverScale(reading, view);
+  return eyes.pupils.map((pupil) => ({...toPreview(pupil, reading, view), radius}));
+}
+
+/**
+ * Lays out the guide in the room there is: the oval, as large as fits, and the size of the preview behind it at which
+ * a face of `widthShare` fills that oval. The preview is 3:4, the part of any frame that face widths are a share of.
+ */
+export function layOutGuide(room, widthShare, margin) {
+  const ovalWidth = Math.max(0, Math.min(room.width - 2 * margin, (room.height - 2 * margin) / OVAL_SHAPE));
+  const previewWidth = ovalWidth / widthShare;
+  return {
+    oval: {width: ovalWidth, height: ovalWidth * OVAL_SHAPE},
+    preview: {width: previewWidth, height: (previewWidth * 4) / 3},
+  };
+}
