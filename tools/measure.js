@@ -1,0 +1,29 @@
+// Measures the photos of a faces file with the app's own scan: one line of JSON for each record, in order.
+import {positionalArguments} from './bench/output';
+import {isUsableRecord, measurePhoto, readFaces, readPhoto} from './measure/photos';
+
+async function measureRecord(folder, record) {
+  if (!isUsableRecord(record)) {
+    return {refused: 'badRecord'};
+  }
+  return readPhoto(folder, record).then(measurePhoto, () => ({refused: 'unreadable'}));
+}
+
+async function main() {
+  const [facesFile] = positionalArguments();
+  if (!facesFile) {
+    throw new Error('Usage: npm run measure -- <faces.json>');
+  }
+  const {records, folder} = readFaces(facesFile);
+  for (const record of records) {
+    console.log(JSON.stringify({file: record?.file ?? null, ...(await measureRecord(folder, record))}));
+  }
+}
+
+// A reader such as `head` may close the pipe before the last record.
+process.stdout.on('error', (error) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+
+main().catch((error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -1,0 +1,59 @@
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+
+import {distanceBetween, isPlausiblePd, seenPdMm} from '../../js/domain/optics/Pd';
+import {createEyeTracker, findEyes} from '../../js/domain/scan/eyes';
+
+/** Reads a faces file, named as it was typed to `npm run`. Throws a message for the user when it cannot. */
+export function readFaces(argument) {
+  const file = path.resolve(process.env.INIT_CWD ?? '.', argument);
+  let records;
+  try {
+    records = JSON.parse(readFileSync(file, 'utf8').replace(/^\uFEFF/, ''));
+  } catch (error) {
+    throw new Error(`Cannot read ${file}: ${error.message}`);
+  }
+  if (!Array.isArray(records)) {
+    throw new Error(`${file} must hold a JSON array of records.`);
+  }
+  return {records, folder: path.dirname(file)};
+}
+
+const isPoint = (point) => Array.isArray(point) && Number.isFinite(point[0]) && Number.isFinite(point[1]);
+const isContour = (contour) => Array.isArray(contour) && contour.length >= 4 && contour.every(isPoint);
+
+export const isUsableRecord = (record) =>
+  typeof record?.file === 'string' &&
+  Array.isArray(record.eyes) &&
+  record.eyes.length === 2 &&
+  record.eyes.every(isContour);
+
+/** Decodes a record's photo, upright, to the luma that a camera would give (BT.601). */
+export async function readPhoto(folder, record) {
+  const {data, info} = await sharp(path.resolve(folder, record.file))
+    .autoOrient()
+    .removeAlpha()
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({resolveWithObject: true});
+  const {width, height, channels} = info;
+  const luma = new Uint8Array(width * height);
+  for (let i = 0, at = 0; i < luma.length; i++, at += channels) {
+    luma[i] = 0.299 * data[at] + 0.587 * data[at + 1] + 0.114 * data[at + 2] + 0.5;
+  }
+  return {
+    image: {luma, width, height, stride: width},
+    contours: record.eyes.map((contour) => contour.map(([x, y]) => ({x, y}))),
+  };
+}
+
+/** The app's own scan of one photo, for a far gaze, with nothing kept from any other. */
+export function measurePhoto({image, contours}) {
+  const {refused, pupils, irisPx} = findEyes(createEyeTracker(), image, contours);
+  if (refused) {
+    return {refused};
+  }
+  const farPdMm = seenPdMm(distanceBetween(...pupils), irisPx);
+  return isPlausiblePd(farPdMm) ? {pupils, irisPx, farPdMm} : {refused: 'outOfRange'};
+}
