@@ -18,6 +18,7 @@ function isPlausible(capture, irisMm) {
 export const faceScan = (irisMm) => ({
   width: FACE_WIDTH,
   ovalShare: 0.5,
+  prompt: 'lookFar',
   problem: (reading, watched) => eyesProblem(reading, usualGlance(watched)),
   watch: (watched, reading) => [...watched.slice(1 - WATCHED_FRAMES), {...eyeFrameOf(reading), photo: null}],
   add: (frames, reading) => addFrame(frames, eyeFrameOf(reading)),

@@ -1,6 +1,9 @@
 /** A face's height over its width, as the oval draws it. */
 const OVAL_SHAPE = 1.32;
 
+/** The preview is 3:4, the part of a frame that face widths are a share of. */
+export const UNIT_PREVIEW = {width: 1, height: 4 / 3};
+
 /** The scale at which a frame covers a view. */
 const coverScale = (frame, view) => Math.max(view.width / frame.width, view.height / frame.height);
 
@@ -25,13 +28,13 @@ export function pupilMarks(reading, view) {
 
 /**
  * Lays out the guide in the room there is: the oval, as large as fits, and the size of the preview behind it at which
- * a face of `widthShare` fills that oval. The preview is 3:4, the part of any frame that face widths are a share of.
+ * a face of `widthShare` fills that oval.
  */
 export function layOutGuide(room, widthShare, margin) {
   const ovalWidth = Math.max(0, Math.min(room.width - 2 * margin, (room.height - 2 * margin) / OVAL_SHAPE));
   const previewWidth = ovalWidth / widthShare;
   return {
     oval: {width: ovalWidth, height: ovalWidth * OVAL_SHAPE},
-    preview: {width: previewWidth, height: (previewWidth * 4) / 3},
+    preview: {width: previewWidth, height: previewWidth * UNIT_PREVIEW.height},
   };
 }

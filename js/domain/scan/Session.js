@@ -27,6 +27,16 @@ export const startSession = (kind, failure = null) => ({
 
 export const isReady = (session) => session.phase === 'aligning' && session.guidance.status === 'ready';
 
+export const isCapturing = ({phase}) => phase === 'countdown' || phase === 'burst';
+
+/** The one thing to tell the user. */
+export function statusOf(session) {
+  if (isCapturing(session)) {
+    return session.kind.prompt;
+  }
+  return session.phase === 'done' ? 'done' : session.guidance.status;
+}
+
 /** The user tapped Capture. */
 export function startCountdown(session) {
   return isReady(session)

@@ -1,0 +1,97 @@
+import {
+  addReading,
+  heldPhotos,
+  isCapturing,
+  isReady,
+  secondsLeft,
+  startCountdown,
+  startSession,
+} from '../../domain/scan/Session';
+import {playHaptic} from '../../platform/Haptics';
+import {discardTemporaryPhoto} from '../../platform/Photos';
+
+/** A session keeps time by its frames, so only a timer can tell that they have stopped. */
+export const STALL_MS = 5000;
+
+function hapticFor(before, after) {
+  if (after.phase === 'done') {
+    return before.phase === 'done' ? null : 'done';
+  }
+  if (isCapturing(after)) {
+    return secondsLeft(after) !== null && secondsLeft(after) !== secondsLeft(before) ? 'tick' : null;
+  }
+  if (isCapturing(before)) {
+    return 'failed';
+  }
+  return isReady(after) && !isReady(before) ? 'ready' : null;
+}
+
+/**
+ * Runs one session after another, outside React, and does what they call for: haptics, saving the chosen photo and
+ * releasing every other one. `onChange(session, reading)` follows every step.
+ */
+export function createScanRunner(kind, {onChange, onCapture}) {
+  let session = startSession(kind);
+  let isRunning = false;
+  let stallTimer;
+
+  function moveTo(next, reading = null) {
+    const before = session;
+    session = next;
+    const held = heldPhotos(next);
+    for (const photo of [...heldPhotos(before), reading?.photo]) {
+      if (photo && !held.includes(photo)) {
+        photo.release();
+      }
+    }
+    const haptic = isRunning && hapticFor(before, next);
+    if (haptic) {
+      playHaptic(haptic);
+    }
+    onChange(next, reading);
+  }
+
+  async function handOver(finished) {
+    const takenAt = new Date().toISOString();
+    const photo = await finished.capture.photo.save().catch(() => null);
+    if (session !== finished) {
+      return photo && discardTemporaryPhoto(photo.uri);
+    }
+    moveTo(startSession(kind, photo ? null : 'photoFailed'));
+    return photo && onCapture({...finished.capture, photo, takenAt});
+  }
+
+  function restart(failureIfCapturing) {
+    clearTimeout(stallTimer);
+    moveTo(startSession(kind, isCapturing(session) ? failureIfCapturing : null));
+  }
+
+  return {
+    start() {
+      isRunning = true;
+    },
+    stop() {
+      isRunning = false;
+      restart('interrupted');
+    },
+    read(reading) {
+      // A frame can still be on its way after the camera was stopped.
+      if (!isRunning || session.phase === 'done') {
+        reading.photo?.release();
+        return;
+      }
+      clearTimeout(stallTimer);
+      moveTo(addReading(session, reading), reading);
+      if (session.phase === 'done') {
+        handOver(session);
+      } else {
+        stallTimer = setTimeout(() => restart('slowCamera'), STALL_MS);
+      }
+    },
+    capture() {
+      if (isReady(session)) {
+        moveTo(startCountdown(session));
+      }
+    },
+  };
+}

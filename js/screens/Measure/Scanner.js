@@ -1,0 +1,122 @@
+import {useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Notice} from '../../components/Notice';
+import {PillButton} from '../../components/PillButton';
+import {Screen} from '../../components/Screen';
+import {Txt} from '../../components/Txt';
+import {faceScan} from '../../domain/scan/FaceScan';
+import {CameraView, hasSampleFace, useCameraAccess} from '../../platform/Camera';
+import {keepAwake} from '../../platform/KeepAwake';
+import {CameraTrouble} from './CameraTrouble';
+import {StatusText} from './StatusText';
+import {Viewfinder} from './Viewfinder';
+import {useOnStage} from './useOnStage';
+import {useScan} from './useScan';
+
+const KINDS = {face: faceScan};
+
+/** Under the oval: why the last try failed, or else what to know before the next. */
+function Advice({mode, failure, isSample}) {
+  const {t} = useTranslation();
+  if (failure) {
+    return (
+      <Notice tone="danger" text={t('common.unreliable')} testID="measure.failure">
+        <Txt testID="measure.reason">{t(`measure.hint.${failure}`)}</Txt>
+      </Notice>
+    );
+  }
+  return isSample ? (
+    <Notice text={t('pd.sample')} testID="measure.tip" />
+  ) : (
+    <Notice
+      icon={mode === 'card' ? 'credit-card-outline' : 'glasses'}
+      text={t(`measure.tip.${mode}`)}
+      testID="measure.tip"
+    />
+  );
+}
+
+/**
+ * A whole screen that guides a scan of a 'face', or of a face with a 'card', and hands `onCapture` the outcome with
+ * its `photo`, `takenAt` and whether it is of the `sample` face. `irisMm` is the person's own iris width, if known.
+ */
+export function Scanner({mode, title, irisMm, onCapture}) {
+  const {t} = useTranslation();
+  const access = useCameraAccess();
+  const isOnStage = useOnStage();
+  const [isSample, setIsSample] = useState(false);
+  const [errorCode, setErrorCode] = useState(null);
+  const trouble = access.status === 'denied' ? 'denied' : errorCode;
+  const active = isOnStage && access.status === 'granted' && !trouble;
+
+  const kind = useMemo(() => KINDS[mode](irisMm), [mode, irisMm]);
+  const scan = useScan(kind, {
+    active,
+    source: isSample,
+    onCapture: (capture) => onCapture({...capture, sample: isSample}),
+  });
+
+  useEffect(() => (active ? keepAwake() : undefined), [active]);
+  // Whatever held the camera may have let go while the user was away.
+  useEffect(() => {
+    if (isOnStage) {
+      setErrorCode(null);
+    }
+  }, [isOnStage]);
+
+  const switchSource = () => {
+    setErrorCode(null);
+    setIsSample(!isSample);
+  };
+  const captureButton = trouble ? null : (
+    <PillButton
+      label={t('measure.capture')}
+      icon="camera-iris"
+      disabled={scan.status !== 'ready'}
+      busy={scan.phase !== 'aligning'}
+      onPress={scan.capture}
+      testID="measure.capture"
+    />
+  );
+  const sourceButton = hasSampleFace ? (
+    <PillButton
+      kind={trouble ? 'secondary' : 'link'}
+      label={isSample ? t('measure.useCamera') : t('measure.trySample')}
+      onPress={switchSource}
+      testID={isSample ? 'measure.camera' : 'measure.sample'}
+    />
+  ) : null;
+  const footer = (captureButton || sourceButton) && (
+    <>
+      {captureButton}
+      {sourceButton}
+    </>
+  );
+
+  return (
+    <Screen title={title} footer={footer} testID="measure.screen">
+      {trouble ? (
+        <CameraTrouble code={trouble} access={access} onRetry={() => setErrorCode(null)} />
+      ) : (
+        <>
+          <StatusText status={scan.status} />
+          <Viewfinder ovalShare={kind.ovalShare} scan={scan}>
+            {access.status === 'granted' ? (
+              <CameraView
+                active={active}
+                withPhotos={scan.phase === 'burst'}
+                withCard={mode === 'card'}
+                sample={isSample ? {lookFar: scan.status === 'lookFar'} : null}
+                onReading={scan.read}
+                onError={({code}) => setErrorCode(code)}
+                style={StyleSheet.absoluteFill}
+              />
+            ) : null}
+          </Viewfinder>
+          <Advice mode={mode} failure={scan.failure} isSample={isSample} />
+        </>
+      )}
+    </Screen>
+  );
+}
