@@ -108,7 +108,7 @@ export function drawFace(changes = {}) {
       [0, shade(background, 1.05)],
       [1, shade(background, 0.92)],
     ]),
-    tag('rect', {x: -1, y: -1, width: width + 2, height: height + 2, fill: 'url(#wall)'}),
+    tag('rect', {width, height, fill: 'url(#wall)'}),
   ].join('');
   const people = second ? person.svg + second.svg : person.svg;
   return {

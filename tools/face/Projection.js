@@ -27,7 +27,7 @@ export function createPose({origin, yaw = 0, pitch = 0, roll = 0}) {
   };
 }
 
-/** A pinhole camera. A pixel's centre lies at whole coordinates. */
+/** A pinhole camera. The first pixel's centre is (0.5, 0.5). */
 export function createPinhole({width, height, focalPx}) {
-  return ([x, y, z]) => ({x: (width - 1) / 2 + (focalPx * x) / z, y: (height - 1) / 2 + (focalPx * y) / z});
+  return ([x, y, z]) => ({x: width / 2 + (focalPx * x) / z, y: height / 2 + (focalPx * y) / z});
 }

@@ -6,9 +6,8 @@ export const tag = (name, attributes, children = []) =>
     .map(([key, value]) => `${key}="${typeof value === 'number' ? number(value) : value}"`)
     .join(' ')}>${children.join('')}</${name}>`;
 
-/** The view box starts half a pixel early, which puts each pixel's centre at whole coordinates. */
 export const svgDocument = (width, height, children) =>
-  tag('svg', {xmlns: 'http://www.w3.org/2000/svg', width, height, viewBox: `-0.5 -0.5 ${width} ${height}`}, children);
+  tag('svg', {xmlns: 'http://www.w3.org/2000/svg', width, height, viewBox: `0 0 ${width} ${height}`}, children);
 
 export const polygon = (points) => `M${points.map(pair).join('L')}Z`;
 

@@ -1,0 +1,45 @@
+import {roundToTenth} from './Pd';
+
+/** Beyond this turn of the head, the error in the yaw itself outweighs what the correction gains. */
+export const MONOCULAR_MAX_YAW_DEGREES = 2.5;
+/** How far the nose bridge lies ahead of the eyes' centres of rotation. */
+const BRIDGE_AHEAD_MM = 25;
+/** Sides further apart than this mean a misplaced marker. */
+const MAX_SIDE_DIFFERENCE_MM = 8;
+
+/** How far along from the right pupil (0) to the left (1) a point lies. */
+function shareAlong(point, right, left) {
+  const [dx, dy] = [left.x - right.x, left.y - right.y];
+  return ((point.x - right.x) * dx + (point.y - right.y) * dy) / (dx * dx + dy * dy);
+}
+
+/** Where the detector's nose bridge, [top, bottom], crosses the line between the pupils, [right, left]; or null. */
+export function bridgePoint(noseBridge, [right, left]) {
+  if (!noseBridge) {
+    return null;
+  }
+  const [top, bottom] = noseBridge;
+  const side = (point) => (point.x - top.x) * (bottom.y - top.y) - (point.y - top.y) * (bottom.x - top.x);
+  const share = side(right) / (side(right) - side(left));
+  return share > 0 && share < 1
+    ? {x: right.x + share * (left.x - right.x), y: right.y + share * (left.y - right.y)}
+    : null;
+}
+
+export const isStraightEnough = (yaw) => Number.isFinite(yaw) && Math.abs(yaw) <= MONOCULAR_MAX_YAW_DEGREES;
+
+/**
+ * The right and left PD, in tenths that add up to the rounded total, or two nulls. A head turned toward the image's
+ * right carries the bridge that way while the eyes stay on their target, so that shift is taken off the right side.
+ */
+export function monocularPds({rightPupil, leftPupil, noseBridge, yaw}, farPdMm) {
+  const none = {rightPdMm: null, leftPdMm: null};
+  if (!noseBridge || !isStraightEnough(yaw)) {
+    return none;
+  }
+  const shiftMm = BRIDGE_AHEAD_MM * Math.tan((yaw * Math.PI) / 180);
+  const total = roundToTenth(farPdMm);
+  const rightPdMm = roundToTenth(shareAlong(noseBridge, rightPupil, leftPupil) * total - shiftMm);
+  const leftPdMm = roundToTenth(total - rightPdMm);
+  return Math.abs(rightPdMm - leftPdMm) <= MAX_SIDE_DIFFERENCE_MM ? {rightPdMm, leftPdMm} : none;
+}

@@ -1,0 +1,136 @@
+import {CARD_MM} from '../../optics/Card';
+import {cornerOf, findLines, lineAt} from './EdgeLines';
+
+const ASPECT = CARD_MM.height / CARD_MM.width;
+const TYPICAL_PD_MM = 62;
+
+// Where a card on the forehead can be, in distances between the pupils, for PDs from 45 to 80 mm.
+const BOTTOM_HEIGHT = {min: 0.12, max: 0.85};
+const SIDE_OFFSET = {min: 0.35, max: 1.25};
+const WIDTH = {min: 1.07, max: 2.08};
+
+/** Slopes: of the card against the eyes, and of one edge against the next, which is perspective alone. */
+const MOST_ROLL = 0.16;
+const MOST_KEYSTONE = 0.05;
+/** The card's height as seen, over that of a card seen square on. Foreheads lean back. */
+const HEIGHT = {min: 0.9, max: 1.04};
+/** How much of each edge must be seen. Fingers and hair hide the top most. */
+const SUPPORT = {bottom: 0.45, side: 0.35, top: 0.25};
+/** The share of an edge's length that is clear of the rounded corners. */
+const STRAIGHT_SHARE = 0.86;
+const MOST_BOTTOMS = 3;
+const MOST_PAIRS = 4;
+
+function gap(a, b) {
+  'worklet';
+  return Math.hypot(b.x - a.x, b.y - a.y);
+}
+
+function findBottoms(image, face) {
+  'worklet';
+  const {x, y, span, slope, mm} = face;
+  const height = ((BOTTOM_HEIGHT.min + BOTTOM_HEIGHT.max) / 2) * span;
+  const reach = ((BOTTOM_HEIGHT.max - BOTTOM_HEIGHT.min) / 2) * span;
+  const guess = {level: true, centre: x + height * slope, offset: y - height, slope};
+  return findLines(image, guess, {halfLength: 0.5 * span, reach, turn: MOST_ROLL, support: SUPPORT.bottom, mm})
+    .sort((a, b) => b.offset - a.offset)
+    .slice(0, MOST_BOTTOMS);
+}
+
+/** Upright edges that rise from the bottom one, at the image's left (-1) or right (1). */
+function findSides(image, face, bottom, side) {
+  'worklet';
+  const {span, mm} = face;
+  const foot = bottom.centre + ((side * (SIDE_OFFSET.min + SIDE_OFFSET.max)) / 2) * span;
+  const rise = 0.4 * span;
+  const guess = {
+    level: false,
+    centre: lineAt(bottom, foot) - rise,
+    offset: foot + rise * bottom.slope,
+    slope: -bottom.slope,
+  };
+  const reach = ((SIDE_OFFSET.max - SIDE_OFFSET.min) / 2) * span;
+  return findLines(image, guess, {halfLength: 0.34 * span, reach, turn: MOST_KEYSTONE, support: SUPPORT.side, mm});
+}
+
+/** Pairs of sides that are a card's width apart. Print lies inside a card's edges, so the widest comes first. */
+function pairSides(face, bottom, lefts, rights) {
+  'worklet';
+  const pairs = [];
+  for (let i = 0; i < lefts.length; i++) {
+    for (let j = 0; j < rights.length; j++) {
+      const width = gap(cornerOf(bottom, lefts[i]), cornerOf(bottom, rights[j]));
+      if (width >= WIDTH.min * face.span && width <= WIDTH.max * face.span) {
+        pairs.push({left: lefts[i], right: rights[j], width});
+      }
+    }
+  }
+  return pairs.sort((a, b) => b.width - a.width).slice(0, MOST_PAIRS);
+}
+
+/** Finds an edge again over its whole length, now that its ends are known. */
+function retrace(image, line, from, to, support, mm) {
+  'worklet';
+  const centre = (from + to) / 2;
+  const guess = {level: line.level, centre, offset: lineAt(line, centre), slope: line.slope};
+  const halfLength = (STRAIGHT_SHARE * (to - from)) / 2;
+  return findLines(image, guess, {halfLength, reach: 0.4 * mm, turn: 0.015, support, mm})[0];
+}
+
+/** The card's corners, if a top edge closes the other three at a card's height. */
+function closeCard(image, roughBottom, pair) {
+  'worklet';
+  const mm = pair.width / CARD_MM.width;
+  const start = cornerOf(roughBottom, pair.left);
+  const end = cornerOf(roughBottom, pair.right);
+  const rise = ((HEIGHT.min + HEIGHT.max) / 2) * ASPECT * (end.x - start.x);
+  const guess = {
+    level: true,
+    centre: (lineAt(pair.left, start.y - rise) + lineAt(pair.right, end.y - rise)) / 2,
+    offset: (start.y + end.y) / 2 - rise,
+    slope: roughBottom.slope,
+  };
+  const reach = ((HEIGHT.max - HEIGHT.min) / 2) * ASPECT * pair.width;
+  const halfLength = (STRAIGHT_SHARE * (end.x - start.x)) / 2;
+  const tops = findLines(image, guess, {halfLength, reach, turn: MOST_KEYSTONE, support: SUPPORT.top, mm});
+  if (tops.length === 0) {
+    return null;
+  }
+  const top = tops[0];
+  const bottom = retrace(image, roughBottom, start.x, end.x, SUPPORT.bottom, mm);
+  const left = retrace(image, pair.left, cornerOf(top, pair.left).y, start.y, SUPPORT.side, mm);
+  const right = retrace(image, pair.right, cornerOf(top, pair.right).y, end.y, SUPPORT.side, mm);
+  return bottom && left && right
+    ? [cornerOf(top, left), cornerOf(top, right), cornerOf(bottom, right), cornerOf(bottom, left)]
+    : null;
+}
+
+/**
+ * Finds a bank-sized card on the forehead above two pupils, from a few thousand pixels: first its bottom edge, then
+ * the sides that rise from it, then the top where the card's shape says it must be.
+ * Gives {corners: [tl, tr, br, bl], widthPx} or {refused: 'noCard'}.
+ */
+export function findCard(image, pupils) {
+  'worklet';
+  const span = gap(pupils[0], pupils[1]);
+  const face = {
+    x: (pupils[0].x + pupils[1].x) / 2,
+    y: (pupils[0].y + pupils[1].y) / 2,
+    slope: (pupils[1].y - pupils[0].y) / (pupils[1].x - pupils[0].x),
+    span,
+    mm: span / TYPICAL_PD_MM,
+  };
+  const canHoldCard = face.mm >= 0.5 && span < image.width && Math.abs(face.slope) < 0.5;
+  const bottoms = canHoldCard ? findBottoms(image, face) : [];
+  for (let i = 0; i < bottoms.length; i++) {
+    const bottom = bottoms[i];
+    const pairs = pairSides(face, bottom, findSides(image, face, bottom, -1), findSides(image, face, bottom, 1));
+    for (let j = 0; j < pairs.length; j++) {
+      const corners = closeCard(image, bottom, pairs[j]);
+      if (corners) {
+        return {corners, widthPx: (gap(corners[0], corners[1]) + gap(corners[3], corners[2])) / 2};
+      }
+    }
+  }
+  return {refused: 'noCard'};
+}
