@@ -1,0 +1,234 @@
+import {render, screen} from '@testing-library/react-native';
+import {exists} from '@dr.pogodin/react-native-fs';
+import {Images} from 'react-native-nitro-image';
+import {describePhones} from '../../../../test/describePhones';
+import {fakeCamera} from '../../../../test/fakeCamera';
+import {distanceBetween, seenPdMm} from '../../../domain/optics/Pd';
+import {CameraView} from '..';
+
+async function openCamera(props) {
+  const readings = [];
+  const errors = [];
+  const view = (changes) => (
+    <CameraView
+      active
+      onReading={(reading) => readings.push(reading)}
+      onError={({code}) => errors.push(code)}
+      {...props}
+      {...changes}
+    />
+  );
+  const {rerender, unmount} = await render(view());
+  return {readings, errors, unmount, update: (changes) => rerender(view(changes))};
+}
+
+async function readOne(scene, props) {
+  const {readings, errors} = await openCamera(props);
+  const {truth} = await fakeCamera.play(scene);
+  expect(errors).toEqual([]);
+  return {...readings[0], truth};
+}
+
+async function sceneWithFace(changes, options) {
+  const scene = await fakeCamera.drawScene(options);
+  return {...scene, detection: {faceCount: 1, face: {...scene.detection.face, ...changes}}};
+}
+
+describePhones('reading frames', (os) => {
+  afterEach(() => {
+    expect(fakeCamera.undisposed().frames).toBe(0);
+  });
+
+  it('measures the drawn face through padded rows', async () => {
+    const {eyes, truth, width, height, faceCount} = await readOne({});
+    expect({width, height, faceCount}).toEqual({width: 960, height: 1280, faceCount: 1});
+    expect(distanceBetween(eyes.pupils[0], truth.pupils[0])).toBeLessThan(1.5);
+    expect(distanceBetween(eyes.pupils[1], truth.pupils[1])).toBeLessThan(1.5);
+    expect(Math.abs(seenPdMm(distanceBetween(...eyes.pupils), eyes.irisPx) - 62.8)).toBeLessThan(0.5);
+  });
+
+  it.each([false, true])('keeps the right eye right (eye labels swapped: %s)', async (swapsEyeLabels) => {
+    const {eyes, face} = await readOne(await sceneWithFace({swapsEyeLabels}, {rightPdMm: 30, leftPdMm: 33}));
+    const [right, left] = eyes.pupils.map(({x}) => seenPdMm(Math.abs(x - face.noseBridge[0].x), eyes.irisPx));
+    expect(Math.abs(right - 30)).toBeLessThan(0.5);
+    expect(Math.abs(left - 33)).toBeLessThan(0.5);
+  });
+
+  it('passes on the angles and the less open eye', async () => {
+    const {face} = await readOne(await sceneWithFace({yaw: 12, roll: -7, pitch: 3, eyesOpen: [0.9, 0.4]}));
+    expect(face).toMatchObject({yaw: 12, roll: -7, pitch: 3, eyesOpen: 0.4});
+  });
+
+  it('counts time in milliseconds', async () => {
+    const {readings} = await openCamera();
+    await fakeCamera.play({}, {frames: 2, gapMs: 80});
+    expect(readings[1].timeMs - readings[0].timeMs).toBeCloseTo(80);
+  });
+
+  it("uses the lens's focal length where the phone gives it", async () => {
+    const {focalPx} = await readOne({focalPx: 1000});
+    expect(focalPx).toBeCloseTo(os === 'ios' ? 1000 : 0.72 * 1280);
+  });
+
+  it.each([
+    ['no contours', null],
+    ['an empty contour', [[], []]],
+  ])('scans nothing of a face with %s', async (_, contours) => {
+    const scene = await sceneWithFace({contours, eyesOpen: null, noseBridge: null});
+    expect(await readOne(scene, {withPhotos: true})).toMatchObject({
+      faceCount: 1,
+      face: {contours: null, eyesOpen: null, noseBridge: null},
+      eyes: null,
+    });
+    expect(fakeCamera.undisposed().images).toBe(0);
+  });
+
+  it('reports an empty frame', async () => {
+    const scene = {...(await fakeCamera.drawScene()), detection: {faceCount: 0, face: null}};
+    expect(await readOne(scene)).toMatchObject({faceCount: 0, face: null, eyes: null});
+  });
+
+  it('reports a face too far away for contours', async () => {
+    const {face} = await readOne(await sceneWithFace({bounds: {x: 400, y: 500, width: 96, height: 120}}));
+    expect(face).toMatchObject({widthShare: 0.1, contours: null});
+  });
+
+  it('counts a second, smaller face, which contours hide', async () => {
+    expect(await readOne({secondFace: true})).toMatchObject({faceCount: 2, eyes: null});
+  });
+
+  it('finds the card only when asked to', async () => {
+    const {readings, update} = await openCamera();
+    const {truth} = await fakeCamera.play({card: true, distanceMm: 450, width: 1440, height: 1920});
+    await update({withCard: true});
+    await fakeCamera.play({card: true, distanceMm: 450, width: 1440, height: 1920});
+    expect(readings[0].card).toBeNull();
+    expect(readings[1].card.widthPx / truth.card.widthPx).toBeCloseTo(1, 2);
+  });
+
+  it.each([
+    {orientation: 'left'},
+    {orientation: 'right'},
+    {orientation: 'down'},
+    {isMirrored: true},
+    {image: {luma: new Uint8Array(12), width: 4, height: 3, stride: 4}},
+  ])('refuses a frame that is not upright and unmirrored (%#)', async (changes) => {
+    const {readings, errors} = await openCamera();
+    await fakeCamera.play({...(await fakeCamera.drawScene()), ...changes}, {frames: 3});
+    expect({readings, errors}).toEqual({readings: [], errors: ['notUpright']});
+  });
+
+  it('disposes the frame and reports when the detector throws', async () => {
+    const {errors} = await openCamera();
+    await fakeCamera.play({...(await fakeCamera.drawScene()), detectorError: new Error('ML Kit failed')});
+    expect(errors).toEqual(['failed']);
+  });
+
+  it("shows the frame's facts in a development build", async () => {
+    await readOne(await sceneWithFace({yaw: 2.5}));
+    expect(screen.getByTestId('camera.debug', {includeHiddenElements: true})).toHaveTextContent(
+      /960x1280 up unmirrored.*scan \d+ ms.*yaw 2\.5/s,
+    );
+  });
+});
+
+describePhones('photos', () => {
+  it('holds none unless asked', async () => {
+    expect((await readOne({})).photo).toBeUndefined();
+    expect(fakeCamera.undisposed().images).toBe(0);
+  });
+
+  it('saves the measured frame as a temporary JPEG, even if released meanwhile', async () => {
+    const {photo} = await readOne({}, {withPhotos: true});
+    const saving = photo.save();
+    photo.release();
+    expect(fakeCamera.undisposed().images).toBe(1);
+    const {uri, ...size} = await saving;
+    expect(size).toEqual({width: 960, height: 1280});
+    expect(uri).toMatch(/^file:\/\/\/.*\.jpg$/);
+    expect(await exists(uri.replace('file://', ''))).toBe(true);
+    expect(fakeCamera.undisposed().images).toBe(0);
+  });
+
+  it('cannot be saved once released, and can be released twice', async () => {
+    const {photo} = await readOne({}, {withPhotos: true});
+    photo.release();
+    photo.release();
+    await expect(photo.save()).rejects.toThrow('released');
+  });
+
+  it("keeps a card's picture off the disk", async () => {
+    const {photo} = await readOne({}, {withPhotos: true, withCard: true});
+    const pixel = Images.loadFromRawPixelData({buffer: new ArrayBuffer(4), width: 1, height: 1, pixelFormat: 'RGBA'});
+    const writes = ['saveToFileAsync', 'saveToTemporaryFileAsync'].map((name) =>
+      jest.spyOn(Object.getPrototypeOf(pixel), name),
+    );
+    expect((await photo.save()).uri).toMatch(/^data:image\/jpeg;base64,.+/);
+    for (const write of writes) {
+      expect(write).not.toHaveBeenCalled();
+      write.mockRestore();
+    }
+  });
+
+  it('disposes a photo that arrives after the screen has gone', async () => {
+    const {readings, unmount} = await openCamera({withPhotos: true});
+    const lateFrame = fakeCamera.holdCamera();
+    await unmount();
+    await lateFrame(await fakeCamera.drawScene());
+    expect(readings).toEqual([]);
+    expect(fakeCamera.undisposed()).toEqual({frames: 0, images: 0});
+  });
+
+  it('disposes a photo that arrives after the burst has ended', async () => {
+    const {readings, update} = await openCamera({withPhotos: true});
+    const lateFrame = fakeCamera.holdCamera();
+    await update({withPhotos: false});
+    await lateFrame(await fakeCamera.drawScene());
+    expect(readings[0].photo).toBeUndefined();
+    expect(fakeCamera.undisposed()).toEqual({frames: 0, images: 0});
+  });
+});
+
+describePhones('the camera session', (os) => {
+  it('runs only while active and mounted', async () => {
+    const {update, unmount} = await openCamera({active: false});
+    expect(fakeCamera.isRunning()).toBe(false);
+    await update({active: true});
+    expect(fakeCamera.isRunning()).toBe(true);
+    await update({active: false});
+    expect(fakeCamera.isRunning()).toBe(false);
+    await update({active: true});
+    await unmount();
+    expect(fakeCamera.isRunning()).toBe(false);
+  });
+
+  it('reports a phone with no front camera', async () => {
+    fakeCamera.removeFrontCamera();
+    expect((await openCamera()).errors).toEqual(['noCamera']);
+  });
+
+  it('closes when another app takes the camera, and opens when made active again', async () => {
+    const {readings, errors, update} = await openCamera();
+    await fakeCamera.interrupt();
+    expect(errors).toEqual(['busy']);
+    expect(fakeCamera.isRunning()).toBe(false);
+    await update({active: false});
+    await update({active: true});
+    await fakeCamera.play();
+    expect(readings).toHaveLength(1);
+  });
+
+  it('reports a failed session', async () => {
+    const {errors} = await openCamera();
+    await fakeCamera.emitError();
+    expect(errors).toEqual(['failed']);
+  });
+
+  if (os === 'ios') {
+    it('takes going to the background as no error', async () => {
+      const {errors} = await openCamera();
+      await fakeCamera.interrupt('video-device-not-available-in-background');
+      expect(errors).toEqual([]);
+    });
+  }
+});

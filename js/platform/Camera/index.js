@@ -1,0 +1,4 @@
+export {CameraView} from './phone/CameraView';
+export {useCameraAccess} from './phone/useCameraAccess';
+
+export const hasSampleFace = false;

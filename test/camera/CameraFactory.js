@@ -1,0 +1,101 @@
+// After HybridCameraFactory, HybridCameraSession and the frame outputs, in Swift and Kotlin.
+import {Platform} from 'react-native';
+import {phone} from './Phone';
+
+const NO_SUBSCRIPTION = {remove() {}};
+const CAMERAS = [
+  {id: '0', position: 'back', physicalDevices: []},
+  {id: '1', position: 'front', physicalDevices: []},
+];
+
+class FrameOutput {
+  thread = {id: 'com.margelo.camera.frame'};
+  outputOrientation = 'up';
+  onFrame = null;
+
+  constructor(options) {
+    this.options = options;
+  }
+
+  setOnFrameCallback(onFrame) {
+    this.onFrame = onFrame;
+  }
+
+  setOnFrameDroppedCallback() {}
+}
+
+class Session {
+  isRunning = false;
+  connection = null;
+  listeners = {error: new Set(), interruption: new Set()};
+
+  get frameOutput() {
+    return this.connection?.outputs.map(({output}) => output).find((output) => output instanceof FrameOutput);
+  }
+
+  async configure([connection = null]) {
+    this.connection = connection;
+    if (connection && phone.permission !== 'authorized') {
+      throw new Error('Camera Permission not yet granted!');
+    }
+    const options = this.frameOutput?.options;
+    if (Platform.OS === 'android' && options?.pixelFormat === 'native' && options.enablePhysicalBufferRotation) {
+      throw new Error('Cannot enable physical buffer rotation on GPU buffers.');
+    }
+    return connection ? [{dispose() {}, addSubjectAreaChangedListener: () => NO_SUBSCRIPTION}] : [];
+  }
+
+  async start() {
+    this.isRunning = true;
+  }
+
+  async stop() {
+    this.isRunning = false;
+  }
+
+  dispose() {}
+
+  listen(kind, listener) {
+    this.listeners[kind].add(listener);
+    return {remove: () => this.listeners[kind].delete(listener)};
+  }
+
+  addOnErrorListener = (listener) => this.listen('error', listener);
+  addOnInterruptionStartedListener = (listener) => this.listen('interruption', listener);
+}
+
+const deviceFactory = {
+  get cameraDevices() {
+    return CAMERAS.filter(({position}) => position === 'back' || phone.hasFrontCamera);
+  },
+  getDefaultCamera: (wanted) => deviceFactory.cameraDevices.find(({position}) => position === wanted),
+  addOnCameraDevicesChangedListener: () => NO_SUBSCRIPTION,
+};
+
+export const cameraFactory = {
+  get cameraPermissionStatus() {
+    return phone.permission;
+  },
+  async requestCameraPermission() {
+    if (phone.permission === 'not-determined') {
+      phone.prompts++;
+      // Android allows a second prompt, and until then reports the permission as never asked for.
+      const refused = Platform.OS === 'android' && phone.prompts === 1 ? 'not-determined' : 'denied';
+      phone.permission = (await phone.allows) ? 'authorized' : refused;
+    }
+    return phone.permission === 'authorized';
+  },
+  createDeviceFactory: async () => deviceFactory,
+  async createCameraSession() {
+    const session = new Session();
+    phone.sessions.push(session);
+    return session;
+  },
+  createPreviewOutput: () => ({}),
+  createFrameOutput: (options) => new FrameOutput(options),
+  createOrientationManager: () => ({
+    currentOrientation: 'up',
+    startOrientationUpdates() {},
+    stopOrientationUpdates() {},
+  }),
+};

@@ -1,0 +1,105 @@
+// After HybridFrame, HybridFramePlane and HybridFrameConverter, in Swift and Kotlin.
+import {Platform} from 'react-native';
+import {Images} from 'react-native-nitro-image';
+import {phone} from './Phone';
+
+const ROW_PADDING = {ios: 64, android: 32};
+const TICKS_PER_MS = {ios: 1e-3, android: 1e6};
+const PADDING_BYTE = 255;
+
+/** Rows are longer than the frame is wide. Android's buffer stops short of the last row's padding. */
+function paddedLuma({luma, width, height, stride}) {
+  const bytesPerRow = width + ROW_PADDING[Platform.OS];
+  const bytes = new Uint8Array(bytesPerRow * (height - 1) + (Platform.OS === 'ios' ? bytesPerRow : width));
+  bytes.fill(PADDING_BYTE);
+  for (let y = 0; y < height; y++) {
+    bytes.set(luma.subarray(y * stride, y * stride + width), y * bytesPerRow);
+  }
+  return {bytes, bytesPerRow};
+}
+
+/**
+ * One camera frame of a scene (see fakeCamera.drawScene). Without physical rotation it is labelled and sized as the
+ * sensor lies, on its side; its pixels are not turned, since nothing may read such a frame.
+ */
+export class Frame {
+  isValid = true;
+
+  constructor(scene, {options, mirrorMode}) {
+    const isIos = Platform.OS === 'ios';
+    const {width, height} = scene.image;
+    this.scene = scene;
+    this.options = options;
+    this.orientation = scene.orientation ?? (options.enablePhysicalBufferRotation ? 'up' : 'left');
+    this.isMirrored = scene.isMirrored ?? (!isIos && mirrorMode === 'on');
+    [this.width, this.height] = ['left', 'right'].includes(this.orientation) ? [height, width] : [width, height];
+    this.bytesPerRow = isIos ? Math.round(1.5 * width) : 0;
+    this.timestamp = phone.clockMs * TICKS_PER_MS[Platform.OS];
+    const {focalPx} = scene;
+    if (isIos && options.enableCameraMatrixDelivery && focalPx) {
+      this.cameraIntrinsicMatrix = [focalPx, 0, 0, 0, focalPx, 0, width / 2, height / 2, 1];
+    }
+    phone.frames.push(this);
+  }
+
+  requireValid() {
+    if (!this.isValid) {
+      throw new Error('This Frame has already been disposed!');
+    }
+  }
+
+  getPlanes() {
+    this.requireValid();
+    if (this.options.pixelFormat !== 'yuv') {
+      return [];
+    }
+    this.luma ??= paddedLuma(this.scene.image);
+    const {bytes, bytesPerRow} = this.luma;
+    const size =
+      Platform.OS === 'ios'
+        ? {width: this.width, height: this.height}
+        : {width: bytesPerRow, height: bytes.length / bytesPerRow};
+    return [{...size, bytesPerRow, getPixelBuffer: () => bytes.buffer}];
+  }
+
+  dispose() {
+    this.requireValid();
+    this.isValid = false;
+    // The camera reuses the buffer.
+    this.luma?.bytes.fill(0);
+    this.luma = null;
+  }
+}
+
+const rgbaOfImage = new WeakMap();
+
+function rgbaOf(image) {
+  if (!rgbaOfImage.has(image)) {
+    const {luma, width, height, stride} = image;
+    const rgba = new Uint32Array(width * height);
+    for (let y = 0; y < height; y++) {
+      for (let x = 0; x < width; x++) {
+        rgba[y * width + x] = 0xff000000 + 0x010101 * luma[y * stride + x];
+      }
+    }
+    rgbaOfImage.set(image, {buffer: rgba.buffer, width, height, pixelFormat: 'RGBA'});
+  }
+  return rgbaOfImage.get(image);
+}
+
+class FrameConverter {
+  convertFrameToImage(frame) {
+    frame.requireValid();
+    const image = Images.loadFromRawPixelData(rgbaOf(frame.scene.image));
+    const held = {disposed: false};
+    const dispose = image.dispose.bind(image);
+    image.dispose = () => {
+      held.disposed = true;
+      dispose();
+    };
+    phone.images.push(held);
+    return image;
+  }
+}
+
+export const frameConverter = new FrameConverter();

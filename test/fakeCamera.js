@@ -1,0 +1,96 @@
+import {act} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {drawFace} from '../tools/face/DrawnFace';
+import {renderImage} from '../tools/face/render';
+import {Frame} from './camera/Frame';
+import {phone, resetPhone} from './camera/Phone';
+
+const scenes = new Map();
+
+const runningSession = () => phone.sessions.find((session) => session.isRunning);
+
+function requireSession() {
+  const session = runningSession();
+  if (!session) {
+    throw new Error('The camera is not running.');
+  }
+  return session;
+}
+
+/** A function that sends a scene to the worklet that the session has at this moment. */
+function frameSender({frameOutput, connection}) {
+  const {onFrame, options} = frameOutput;
+  const {mirrorMode} = connection.outputs.find(({output}) => output === frameOutput);
+  return (scene) => act(async () => onFrame(new Frame(scene, {options, mirrorMode})));
+}
+
+const notify = (kind, value) => act(async () => requireSession().listeners[kind].forEach((tell) => tell(value)));
+
+/**
+ * Drives the phone's camera in Jest. Frames go through the libraries' own JavaScript, the serialised frame worklet
+ * and the real scan; only the hardware and ML Kit are faked, as iOS or Android according to Platform.OS.
+ *
+ *     await fakeCamera.play({gaze: 'phone'}, {frames: 16});
+ */
+export const fakeCamera = {
+  /** Back to a phone with a front camera and permission granted. It runs before each test. */
+  reset: resetPhone,
+
+  /** `allows` is the user's answer when a 'not-determined' permission is asked for. */
+  setPermission(status, {allows = true} = {}) {
+    Object.assign(phone, {permission: status, allows});
+  },
+
+  removeFrontCamera() {
+    phone.hasFrontCamera = false;
+  },
+
+  /** The session fails for good. */
+  emitError: (error = new Error('Encountered a fatal Camera error!')) => notify('error', error),
+
+  /** By default, another app takes the camera. Android never gives a reason. */
+  interrupt: (reason = 'video-device-in-use-by-another-client') =>
+    notify('interruption', Platform.OS === 'android' ? 'unknown' : reason),
+
+  /**
+   * Draws a face with drawFace's options, as `{image, detection, focalPx, truth}`. A test may spread it and change
+   * those, or add `orientation`, `isMirrored` or `detectorError`.
+   */
+  async drawScene(options = {}) {
+    const key = JSON.stringify(options);
+    if (!scenes.has(key)) {
+      const drawing = drawFace(options);
+      const {truth} = drawing;
+      scenes.set(key, {image: await renderImage(drawing), detection: truth.detection, focalPx: truth.focalPx, truth});
+    }
+    return scenes.get(key);
+  },
+
+  /**
+   * Shows a scene, or drawFace's options, for some frames `gapMs` apart on the camera's clock, stopping early if the
+   * app stops the camera. Resolves to the scene.
+   */
+  async play(sceneOrOptions = {}, {frames = 1, gapMs = 66} = {}) {
+    const scene = sceneOrOptions.image ? sceneOrOptions : await fakeCamera.drawScene(sceneOrOptions);
+    const session = requireSession();
+    for (let count = 0; count < frames && session.isRunning; count++) {
+      phone.clockMs += gapMs;
+      await frameSender(session)(scene);
+    }
+    return scene;
+  },
+
+  /** Returns a function that plays one scene as a frame that was already on its way when this was called. */
+  holdCamera: () => frameSender(requireSession()),
+
+  isRunning: () => Boolean(runningSession()),
+  promptCount: () => phone.prompts,
+
+  /** What the app still holds: frames, which stall a real camera, and photos, which fill its memory. */
+  undisposed: () => ({
+    frames: phone.frames.filter((frame) => frame.isValid).length,
+    images: phone.images.filter((image) => !image.disposed).length,
+  }),
+};
+
+beforeEach(resetPhone);
