@@ -1,0 +1,74 @@
+export const COLLECTIONS = ['profiles', 'measurements', 'prescriptions'];
+
+export const DEFAULT_SETTINGS = {
+  readingDistanceMm: 400,
+  remindersOn: true,
+  analyticsOn: false,
+  language: null,
+  onboarded: false,
+  activeProfileId: null,
+  // The profile that onboarding made, until it is renamed. While it is empty, a restore may take its place.
+  starterProfileId: null,
+};
+
+export const NO_RECORDS = {settings: DEFAULT_SETTINGS, profiles: [], measurements: [], prescriptions: []};
+
+/** The fields of each collection that name a photo. */
+export const PHOTO_FIELDS = {measurements: ['photoUri'], prescriptions: ['frontPhotoUri', 'backPhotoUri']};
+
+/** The field that orders each collection. It holds an ISO time in UTC, which sorts as text. */
+export const TIME_FIELD = {profiles: 'createdAt', measurements: 'takenAt', prescriptions: 'createdAt'};
+
+function compareText(a, b) {
+  return a < b ? -1 : Number(a > b);
+}
+
+/** Profiles run oldest first, the rest newest first. */
+export function orderOf(collection) {
+  const field = TIME_FIELD[collection];
+  const direction = collection === 'profiles' ? 1 : -1;
+  return (a, b) => direction * (compareText(a[field], b[field]) || compareText(a.id, b.id));
+}
+
+export function findById(list, id) {
+  return list.find((record) => record.id === id);
+}
+
+/** The names of the photos that these measurements and prescriptions refer to. */
+export function photoNamesOf(records) {
+  return Object.entries(PHOTO_FIELDS)
+    .flatMap(([collection, fields]) => fields.flatMap((field) => (records[collection] ?? []).map((one) => one[field])))
+    .filter(Boolean);
+}
+
+function insertInOrder(list, record, order) {
+  const at = list.findIndex((other) => order(record, other) < 0);
+  const next = list.slice();
+  next.splice(at < 0 ? list.length : at, 0, record);
+  return next;
+}
+
+function changeList(list, order, {add = [], update = [], remove = []}) {
+  const replaced = new Set([...update, ...remove].map((record) => record.id));
+  const kept = replaced.size ? list.filter((record) => !replaced.has(record.id)) : list;
+  const put = [...add, ...update];
+  if (put.length === 0) {
+    return kept;
+  }
+  return put.length === 1 ? insertInOrder(kept, put[0], order) : kept.concat(put).sort(order);
+}
+
+/**
+ * The records after a change: `{settings, profiles, measurements, prescriptions}`, each optional, where a collection
+ * is `{add, update, remove}` with lists of records. Whatever is untouched keeps its identity.
+ */
+export function applyChange(records, change) {
+  const next = {...records};
+  if (change.settings) {
+    next.settings = {...records.settings, ...change.settings};
+  }
+  for (const collection of COLLECTIONS.filter((name) => change[name])) {
+    next[collection] = changeList(records[collection], orderOf(collection), change[collection]);
+  }
+  return next;
+}

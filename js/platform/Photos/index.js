@@ -1,0 +1,110 @@
+import {DocumentDirectoryPath, exists, mkdir, read, readdir, readFile, writeFile} from '@dr.pogodin/react-native-fs';
+import {fromByteArray} from 'base64-js';
+import {Platform} from 'react-native';
+import {Images} from 'react-native-nitro-image';
+import {EXIF_HEAD_BYTES, uprightCorrection} from '../../domain/photos/Exif';
+import {cropInPixels, fitWithin, PHOTO, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
+import {decode, encode, pathOf, removeIfPresent} from './Bytes';
+
+export {sweepTemporaryFiles} from './TemporaryFiles';
+
+const folder = () => `${DocumentDirectoryPath}/photos`;
+const pathTo = (file) => `${folder()}/${file}`;
+const makeFolder = () => mkdir(folder(), {NSURLIsExcludedFromBackupKey: true});
+
+/** Decoded pictures are large and the garbage collector is late, so each one passed to `hold` is freed at the end. */
+async function withImages(work) {
+  const held = [];
+  try {
+    return await work(async (pending) => {
+      const image = await pending;
+      held.push(image);
+      return image;
+    });
+  } finally {
+    held.forEach((image) => image.dispose());
+  }
+}
+
+function shrink(image, maxSide) {
+  const {width, height} = fitWithin(image, maxSide);
+  return image.resizeAsync(width, height);
+}
+
+/** iOS applies the EXIF orientation when it redraws a picture. Android's decoder ignores it. */
+async function loadUpright(path, hold) {
+  let image = await hold(shrink(await hold(Images.loadFromFileAsync(path)), PHOTO.maxSide));
+  if (Platform.OS === 'android') {
+    const {mirror, degrees} = uprightCorrection(decode(await read(path, EXIF_HEAD_BYTES, 0, 'base64')));
+    image = mirror ? await hold(image.mirrorHorizontallyAsync()) : image;
+    image = degrees ? await hold(image.rotateAsync(degrees)) : image;
+  }
+  return image;
+}
+
+/** Stores a picture and its thumbnail under a name. Both are encoded anew from pixels, so no metadata survives. */
+export function keepPhoto(temporaryUri, name) {
+  return withImages(async (hold) => {
+    await makeFolder();
+    const photo = await loadUpright(pathOf(temporaryUri), hold);
+    await photo.saveToFileAsync(pathTo(name), 'jpg', PHOTO.quality);
+    const thumbnail = await hold(shrink(photo, THUMBNAIL.maxSide));
+    await thumbnail.saveToFileAsync(pathTo(thumbnailOf(name)), 'jpg', THUMBNAIL.quality);
+  });
+}
+
+/** A URI to show a stored photo with, or null when it is missing. */
+export async function photoSource(name, {thumbnail = false} = {}) {
+  if (!name) {
+    return null;
+  }
+  if (thumbnail && (await hasPhotoFile(thumbnailOf(name)))) {
+    return `file://${pathTo(thumbnailOf(name))}`;
+  }
+  return (await hasPhotoFile(name)) ? `file://${pathTo(name)}` : null;
+}
+
+/** A stored photo as a JPEG to embed, or null when it is missing. `crop` is in fractions of the photo. */
+export async function readPhotoDataUri(name, {maxSide = PHOTO.maxSide, crop} = {}) {
+  if (!name || !(await hasPhotoFile(name))) {
+    return null;
+  }
+  return withImages(async (hold) => {
+    const photo = await hold(Images.loadFromFileAsync(pathTo(name)));
+    const {x, y, width, height} = cropInPixels(photo, crop);
+    const part = await hold(shrink(await hold(photo.cropAsync(x, y, x + width, y + height)), maxSide));
+    const {buffer} = await part.toEncodedImageDataAsync('jpg', PHOTO.quality);
+    const uri = `data:image/jpeg;base64,${fromByteArray(new Uint8Array(buffer))}`;
+    return {uri, width: part.width, height: part.height};
+  });
+}
+
+/** Never rejects: whatever cannot be removed now goes at the next launch. */
+export async function discardTemporaryPhoto(uri) {
+  if (uri && !uri.startsWith('data:')) {
+    await removeIfPresent(pathOf(uri)).catch(() => {});
+  }
+}
+
+export function hasPhotoFile(file) {
+  return exists(pathTo(file));
+}
+
+export async function listPhotoFiles() {
+  return (await exists(folder())) ? readdir(folder()) : [];
+}
+
+export async function readPhotoFile(file) {
+  return decode(await readFile(pathTo(file), 'base64'));
+}
+
+export async function writePhotoFile(file, bytes) {
+  await makeFolder();
+  await writeFile(pathTo(file), encode(bytes), 'base64');
+}
+
+export async function removePhotoFiles(files) {
+  for (const file of files) {
+    await removeIfPresent(pathTo(file));
+  }
+}

@@ -1,0 +1,95 @@
+import {createStore, delMany, get, keys, set, setMany} from 'idb-keyval';
+import {cropInPixels, fitWithin, PHOTO, PHOTO_DATABASE, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
+
+const JPEG = 'image/jpeg';
+const photos = createStore(PHOTO_DATABASE.name, PHOTO_DATABASE.store);
+
+/** Decoding applies the EXIF orientation. */
+async function withBitmap(blob, work) {
+  const bitmap = await createImageBitmap(blob);
+  try {
+    return await work(bitmap);
+  } finally {
+    bitmap.close();
+  }
+}
+
+async function toJpeg(bitmap, {maxSide, quality, crop}) {
+  const part = cropInPixels(bitmap, crop);
+  const {width, height} = fitWithin(part, maxSide);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  // JPEG has no transparency, and dark print on a clear ground would turn all black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, part.x, part.y, part.width, part.height, 0, 0, width, height);
+  return {blob: await canvas.convertToBlob({type: JPEG, quality: quality / 100}), width, height};
+}
+
+function toDataUri(blob) {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+/** Stores a picture and its thumbnail under a name. Both are encoded anew from pixels, so no metadata survives. */
+export async function keepPhoto(temporaryUri, name) {
+  const source = await (await fetch(temporaryUri)).blob();
+  const [photo, thumbnail] = await withBitmap(source, (bitmap) =>
+    Promise.all([toJpeg(bitmap, PHOTO), toJpeg(bitmap, THUMBNAIL)]),
+  );
+  await setMany(
+    [
+      [name, photo.blob],
+      [thumbnailOf(name), thumbnail.blob],
+    ],
+    photos,
+  );
+}
+
+/** A URI to show a stored photo with, or null when it is missing. Unlike a blob URL, a data URI needs no release. */
+export async function photoSource(name, {thumbnail = false} = {}) {
+  const blob = name && ((thumbnail && (await get(thumbnailOf(name), photos))) || (await get(name, photos)));
+  return blob ? toDataUri(blob) : null;
+}
+
+/** A stored photo as a JPEG to embed, or null when it is missing. `crop` is in fractions of the photo. */
+export async function readPhotoDataUri(name, {maxSide = PHOTO.maxSide, crop} = {}) {
+  const stored = name && (await get(name, photos));
+  if (!stored) {
+    return null;
+  }
+  const {blob, width, height} = await withBitmap(stored, (bitmap) => toJpeg(bitmap, {...PHOTO, maxSide, crop}));
+  return {uri: await toDataUri(blob), width, height};
+}
+
+export async function discardTemporaryPhoto(uri) {
+  URL.revokeObjectURL(uri);
+}
+
+/** Temporary photos are blob URLs, which end with their page. */
+export async function sweepTemporaryFiles() {}
+
+export async function hasPhotoFile(file) {
+  return Boolean(await get(file, photos));
+}
+
+export function listPhotoFiles() {
+  return keys(photos);
+}
+
+export async function readPhotoFile(file) {
+  return new Uint8Array(await (await get(file, photos)).arrayBuffer());
+}
+
+export function writePhotoFile(file, bytes) {
+  return set(file, new Blob([bytes], {type: JPEG}), photos);
+}
+
+export function removePhotoFiles(files) {
+  return delMany(files, photos);
+}

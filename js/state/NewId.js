@@ -1,0 +1,9 @@
+import uuid from 'react-native-uuid';
+
+export function newId() {
+  return uuid.v4();
+}
+
+export function newPhotoName() {
+  return `${newId()}.jpg`;
+}

@@ -1,0 +1,82 @@
+import {filesOf} from '../domain/photos/PhotoFiles';
+import {RecordsError} from '../domain/records/Errors';
+import {findById, NO_RECORDS} from '../domain/records/Records';
+import {removePhotoFiles} from '../platform/Photos';
+import {announceChange, exclusively, isDiskFull, protectStorage} from '../platform/Storage';
+import {migrate} from './Migrations';
+import {changeDrafted, recordsSettled} from './Reducers';
+
+export async function withCode(error) {
+  if (error instanceof RecordsError) {
+    return error;
+  }
+  return new RecordsError((await isDiskFull(error).catch(() => false)) ? 'diskFull' : 'storage', error);
+}
+
+export function mustFind(list, id) {
+  const record = findById(list, id);
+  if (!record) {
+    throw new RecordsError('notFound');
+  }
+  return record;
+}
+
+/** Never rejects: a photo that nothing refers to is swept at the next launch. */
+export function dropPhotos(names) {
+  return removePhotoFiles(names.flatMap(filesOf)).catch(() => {});
+}
+
+/** Takes up whatever another tab has saved. */
+async function catchUp(dispatch, storage) {
+  if (await storage.isCurrent()) {
+    return;
+  }
+  try {
+    dispatch(recordsSettled((await migrate(await storage.getItem())) ?? NO_RECORDS));
+  } catch (error) {
+    storage.forget();
+    throw error;
+  }
+}
+
+/**
+ * A thunk that runs `work` alone, on the records as the disk has them. `work` is given:
+ * - `records`;
+ * - `commit(change)`, which writes a change (see `applyChange`) in one step and only then shows it;
+ * - `claim(name)`, to call before writing a new photo, which is removed again unless a commit follows;
+ * - `session`, memory that lasts as long as the store.
+ */
+export function transaction(work) {
+  return (dispatch, getState, {storage, flush, session}) => {
+    let claimed = [];
+    let isInDoubt = false;
+
+    async function commit(change) {
+      await protectStorage();
+      dispatch(changeDrafted(change));
+      const [{error}] = await storage.allowingWrites(flush);
+      dispatch(recordsSettled(error ? getState().saved : getState().draft));
+      if (error) {
+        // Should the write have landed after all, its records need their photos.
+        isInDoubt = !(await storage.isCurrent().catch(() => false));
+        throw error;
+      }
+      claimed = [];
+      announceChange();
+    }
+
+    return exclusively(async () => {
+      try {
+        await catchUp(dispatch, storage);
+        return await work({records: getState().saved, commit, claim: (name) => claimed.push(name), session});
+      } catch (error) {
+        // The cause is judged first, since removing the photos frees space.
+        const coded = await withCode(error);
+        if (!isInDoubt) {
+          await dropPhotos(claimed);
+        }
+        throw coded;
+      }
+    });
+  };
+}

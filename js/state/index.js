@@ -1,0 +1,23 @@
+export {newId} from './NewId';
+export {
+  deleteMeasurement,
+  deletePrescription,
+  saveMeasurement,
+  savePrescription,
+  setReminderIds,
+  updateMeasurement,
+} from './PhotoRecords';
+export {addProfile, deleteProfile, finishOnboarding, renameProfile, setCalibration, updateSettings} from './Profiles';
+export {entitlementChanged} from './Reducers';
+export {
+  selectActiveProfile,
+  selectEntitlement,
+  selectMeasurementById,
+  selectMeasurements,
+  selectPrescriptionById,
+  selectPrescriptions,
+  selectProfileById,
+  selectProfiles,
+  selectSettings,
+} from './Selectors';
+export {openStore} from './Store';
