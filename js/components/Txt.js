@@ -1,5 +1,4 @@
 import {StyleSheet, Text} from 'react-native';
-import {TEXT_START} from '../platform/Locale';
 import {colors, fonts, type} from '../theme';
 
 // Text that is large already grows less with the system's text size, so that it still fits a line.
@@ -17,6 +16,6 @@ export function Txt({variant = 'body', color = 'text', bold, center, style, ...p
 }
 
 const styles = StyleSheet.create({
-  text: {flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: TEXT_START},
+  text: {flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: 'start'},
   center: {textAlign: 'center'},
 });

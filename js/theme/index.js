@@ -45,6 +45,7 @@ export const size = {
   thumbnail: 64,
   note: 104,
   loupe: 132,
+  diagram: 190,
   /** The widest that a page grows in a desktop browser. */
   page: 560,
 };

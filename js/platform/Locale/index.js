@@ -11,7 +11,4 @@ export const deviceRegion = () => getCountry();
 /** View props that lay a subtree out in a direction. Unlike I18nManager, this needs no restart. */
 export const directionProps = (direction) => ({style: {direction}});
 
-/** The phones mirror 'left' in a right-to-left layout. */
-export const TEXT_START = 'left';
-
 export const pageLanguageProps = (tag) => ({accessibilityLanguage: tag});

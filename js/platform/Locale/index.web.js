@@ -4,6 +4,4 @@ export const deviceRegion = () => new Intl.Locale(navigator.language).maximize()
 
 export const directionProps = (direction) => ({dir: direction});
 
-export const TEXT_START = 'start';
-
 export const pageLanguageProps = (tag) => ({lang: tag});

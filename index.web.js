@@ -1,0 +1,6 @@
+import {AppRegistry} from 'react-native';
+import app from './app.json';
+import {App} from './js/App';
+
+AppRegistry.registerComponent(app.name, () => App);
+AppRegistry.runApplication(app.name, {rootTag: document.getElementById('root')});

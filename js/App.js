@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {Direction} from './components/Direction';
+import {applyLanguage, useDirection} from './i18n';
+import {pageLanguageProps} from './platform/Locale';
+import {ErrorBoundary} from './screens/Startup/ErrorBoundary';
+import {Shell} from './screens/Startup/Shell';
+import {StoreGate} from './screens/Startup/StoreGate';
+import {colors} from './theme';
+
+// The system's language serves until the settings are loaded, and if they cannot be.
+applyLanguage(null);
+
+export function App() {
+  const {i18n} = useTranslation();
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="light-content" />
+        <Direction value={useDirection()} {...pageLanguageProps(i18n.language)} style={styles.fill} testID="app">
+          <StoreGate>
+            <ErrorBoundary>
+              <Shell />
+            </ErrorBoundary>
+          </StoreGate>
+        </Direction>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1, backgroundColor: colors.page}});

@@ -1,0 +1,115 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Badge} from '../../components/Badge';
+import {ExpiryBadge} from '../../components/ExpiryBadge';
+import {FaceDiagram} from '../../components/FaceDiagram';
+import {Panel} from '../../components/Panel';
+import {PdFigures} from '../../components/PdFigures';
+import {PillButton} from '../../components/PillButton';
+import {ProfileSwitcher} from '../../components/ProfileSwitcher';
+import {Screen} from '../../components/Screen';
+import {Tile} from '../../components/Tile';
+import {Touch} from '../../components/Touch';
+import {Txt} from '../../components/Txt';
+import {usePremiumGate} from '../../components/usePremiumGate';
+import {nextExpiry} from '../../domain/prescription/Expiry';
+import {useFormat} from '../../i18n';
+import {selectActiveProfile, selectMeasurements, selectPrescriptions} from '../../state';
+import {size, space} from '../../theme';
+
+const TILES = [
+  {route: 'history', icon: 'history'},
+  {route: 'vault', icon: 'safe-square-outline', premium: true},
+  {route: 'report', icon: 'file-document-outline', premium: true},
+  {route: 'settings', icon: 'cog-outline'},
+];
+
+export function HomeScreen({navigation}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {isPremium} = usePremiumGate();
+  const profile = useSelector(selectActiveProfile);
+  const latest = useSelector((state) => selectMeasurements(state).find(({profileId}) => profileId === profile.id));
+  const prescriptions = useSelector(selectPrescriptions);
+  const expiring = useMemo(
+    () =>
+      nextExpiry(
+        prescriptions.filter(({profileId}) => profileId === profile.id),
+        new Date(),
+      ),
+    [prescriptions, profile.id],
+  );
+  const measure = (
+    <PillButton
+      icon="face-recognition"
+      label={t('home.measure')}
+      onPress={() => navigation.navigate('measure')}
+      testID="home.measure"
+    />
+  );
+
+  return (
+    <Screen root title={t('common.appName')} action={<ProfileSwitcher testID="home.switcher" />} footer={measure}>
+      <Panel title={profile.name} testID="home.profile">
+        {latest ? (
+          <>
+            {latest.sample ? <Badge tone="warning" label={t('pd.sampleBadge')} style={styles.centred} /> : null}
+            <PdFigures measurement={latest} testID="home" />
+            <PillButton
+              kind="link"
+              icon="calendar-outline"
+              label={t('home.measuredOn', {date: format.date(latest.takenAt)})}
+              onPress={() => navigation.navigate('measurement', {id: latest.id})}
+              testID="home.latest"
+            />
+          </>
+        ) : (
+          <>
+            <FaceDiagram />
+            <Txt variant="large" center testID="home.empty">
+              {t('home.empty')}
+            </Txt>
+          </>
+        )}
+      </Panel>
+      {expiring ? (
+        <Touch
+          onPress={() => navigation.navigate('prescription', {id: expiring.id})}
+          style={styles.expiry}
+          testID="home.expiry">
+          <Txt color="secondary">{t('home.nextExpiry')}</Txt>
+          <ExpiryBadge expiryDate={expiring.expiryDate} />
+        </Touch>
+      ) : null}
+      <View style={styles.tiles}>
+        {TILES.map(({route, icon, premium}) => (
+          <Tile
+            key={route}
+            icon={icon}
+            label={t(`home.tile.${route}`)}
+            corner={premium && !isPremium ? 'lock' : null}
+            onPress={() => navigation.navigate(route)}
+            style={styles.tile}
+            testID={`home.${route}`}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: {alignSelf: 'center'},
+  expiry: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
+  tile: {flexGrow: 1, minWidth: '45%', maxWidth: '100%', minHeight: size.note},
+});

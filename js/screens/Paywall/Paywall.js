@@ -1,0 +1,89 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ButtonRow} from '../../components/ButtonRow';
+import {IconLine} from '../../components/IconLine';
+import {Notice} from '../../components/Notice';
+import {Panel} from '../../components/Panel';
+import {PillButton} from '../../components/PillButton';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {Txt} from '../../components/Txt';
+import {Billing} from '../../platform/Billing';
+import {useStoreCall} from './useStoreCall';
+
+const BENEFITS = {
+  exact: 'ruler',
+  vault: 'safe-square-outline',
+  report: 'file-document-outline',
+  family: 'account-multiple-outline',
+};
+
+/** The offer. Whoever shows it takes it away once Premium is granted. */
+export function Paywall() {
+  const {t} = useTranslation();
+  const {waiting, problem, buy, restore} = useStoreCall();
+  const [products, setProducts] = useState([]);
+  const [chosen, setChosen] = useState('yearly');
+  const loadProducts = useCallback(() => {
+    Billing.getProducts().then(setProducts, () => setProducts(null));
+  }, []);
+  useEffect(loadProducts, [loadProducts]);
+
+  const footer = (
+    <>
+      {problem ? <Notice tone="danger" text={problem} testID="paywall.problem" /> : null}
+      <ButtonRow>
+        <PillButton
+          kind="secondary"
+          label={t('paywall.restore')}
+          busy={waiting === 'restore'}
+          disabled={Boolean(waiting)}
+          onPress={restore}
+          testID="paywall.restore"
+        />
+        <PillButton
+          label={t('paywall.buy')}
+          busy={waiting === 'buy'}
+          disabled={Boolean(waiting) || !products?.length}
+          onPress={() => buy(chosen)}
+          testID="paywall.buy"
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Screen title={t('common.premium')} footer={footer} testID="paywall">
+      <Panel title={t('paywall.title')}>
+        {Object.entries(BENEFITS).map(([name, icon]) => (
+          <IconLine key={name} icon={icon} text={t(`paywall.benefit.${name}`)} />
+        ))}
+      </Panel>
+      {products ? (
+        <Panel quiet>
+          <View role="radiogroup" aria-label={t('paywall.plans')}>
+            {products.map(({id, price}) => (
+              <Row
+                key={id}
+                label={t(`paywall.product.${id}`)}
+                detail={t(`paywall.price.${id}`, {price})}
+                selected={id === chosen}
+                disabled={Boolean(waiting)}
+                onPress={() => setChosen(id)}
+                testID={`paywall.${id}`}
+              />
+            ))}
+          </View>
+        </Panel>
+      ) : (
+        <Notice tone="danger" text={t('paywall.unavailable')}>
+          <PillButton kind="secondary" label={t('common.retry')} onPress={loadProducts} testID="paywall.retry" />
+        </Notice>
+      )}
+      {Billing.chargesNothing ? <Notice text={t('paywall.localStore')} /> : null}
+      <Txt variant="small" color="secondary">
+        {t('paywall.terms')}
+      </Txt>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {SUPPORT_EMAIL} from '../../BuildSettings';
+import {IconLine} from '../../components/IconLine';
+import {Panel} from '../../components/Panel';
+import {Row} from '../../components/Row';
+import {Sheet} from '../../components/Sheet';
+import {showToast} from '../../components/Toasts';
+import {Txt} from '../../components/Txt';
+
+const PRIVACY = {local: 'shield-lock-outline', crashes: 'bug-outline', detector: 'face-recognition'};
+
+export function AboutPanel() {
+  const {t} = useTranslation();
+  const [privacyOpen, setPrivacyOpen] = useState(false);
+  const writeToSupport = () =>
+    Linking.openURL(`mailto:${SUPPORT_EMAIL}?subject=${encodeURIComponent(t('common.appName'))}`).catch(() =>
+      showToast(t('settings.noMailApp', {address: SUPPORT_EMAIL})),
+    );
+  return (
+    <Panel quiet title={t('settings.about')}>
+      <Row
+        icon="shield-lock-outline"
+        label={t('settings.privacyTitle')}
+        onPress={() => setPrivacyOpen(true)}
+        testID="settings.privacy"
+      />
+      <Row
+        icon="email-outline"
+        label={t('settings.support')}
+        detail={SUPPORT_EMAIL}
+        onPress={writeToSupport}
+        testID="settings.support"
+      />
+      <Txt color="secondary" testID="settings.disclaimer">
+        {t('common.disclaimer')}
+      </Txt>
+      <Sheet
+        visible={privacyOpen}
+        title={t('settings.privacyTitle')}
+        onClose={() => setPrivacyOpen(false)}
+        testID="privacy">
+        {Object.entries(PRIVACY).map(([name, icon]) => (
+          <IconLine key={name} icon={icon} text={t(`settings.privacy.${name}`)} />
+        ))}
+      </Sheet>
+    </Panel>
+  );
+}

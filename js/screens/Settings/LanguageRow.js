@@ -1,0 +1,44 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Row} from '../../components/Row';
+import {Sheet} from '../../components/Sheet';
+import {LANGUAGES} from '../../i18n';
+import {useSetting} from './useSetting';
+
+export function LanguageRow() {
+  const {t} = useTranslation();
+  const [language, setLanguage] = useSetting('language');
+  const [open, setOpen] = useState(false);
+  const system = {tag: null, name: t('settings.systemLanguage')};
+  const current = LANGUAGES.find(({tag}) => tag === language) ?? system;
+
+  const choose = (tag) => {
+    setOpen(false);
+    setLanguage(tag);
+  };
+  return (
+    <>
+      <Row
+        icon="translate"
+        label={t('settings.language')}
+        detail={current.name}
+        onPress={() => setOpen(true)}
+        testID="settings.language"
+      />
+      <Sheet visible={open} title={t('settings.language')} onClose={() => setOpen(false)} testID="language">
+        <View role="radiogroup" aria-label={t('settings.language')}>
+          {[system, ...LANGUAGES].map(({tag, name}) => (
+            <Row
+              key={tag}
+              label={name}
+              selected={tag === current.tag}
+              onPress={() => choose(tag)}
+              testID={`language.${tag ?? 'system'}`}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {Notice} from '../../components/Notice';
+import {Panel} from '../../components/Panel';
+import {PillButton} from '../../components/PillButton';
+import {Txt} from '../../components/Txt';
+import {usePremiumGate} from '../../components/usePremiumGate';
+import {useFormat} from '../../i18n';
+import {selectEntitlement} from '../../state';
+import {useStoreCall} from '../Paywall/useStoreCall';
+
+export function PlanPanel() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {source, expiresAt} = useSelector(selectEntitlement);
+  const {isPremium, openPaywall} = usePremiumGate();
+  const {waiting, problem, restore} = useStoreCall();
+  return (
+    <Panel title={t('settings.planTitle')}>
+      <Txt center testID="settings.plan">
+        {t(`settings.plan.${source}`, {date: expiresAt ? format.date(expiresAt) : ''})}
+      </Txt>
+      {isPremium ? null : (
+        <PillButton label={t('settings.getPremium')} onPress={openPaywall} testID="settings.premium" />
+      )}
+      <PillButton
+        kind="secondary"
+        label={t('settings.restore')}
+        busy={Boolean(waiting)}
+        onPress={restore}
+        testID="settings.restore"
+      />
+      {problem ? <Notice tone="danger" text={problem} testID="settings.restore.problem" /> : null}
+    </Panel>
+  );
+}

@@ -1,0 +1,23 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {EmptyState} from '../../components/EmptyState';
+import {PillButton} from '../../components/PillButton';
+import {size} from '../../theme';
+
+/** A whole page for a failure outside the navigator, with one way on. */
+export function FailurePage({title, text, actionLabel, onAction, testID}) {
+  return (
+    <SafeAreaView style={styles.fill}>
+      <ScrollView contentContainerStyle={styles.page}>
+        <EmptyState icon="alert-circle-outline" title={title} text={text} testID={`${testID}.title`}>
+          <PillButton label={actionLabel} onPress={onAction} testID={`${testID}.retry`} />
+        </EmptyState>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  page: {flexGrow: 1, width: '100%', maxWidth: size.page, alignSelf: 'center'},
+});

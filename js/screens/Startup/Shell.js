@@ -1,0 +1,51 @@
+import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {useCallback, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PaperProvider} from 'react-native-paper';
+import {Toasts} from '../../components/Toasts';
+import {useDirection} from '../../i18n';
+import {colors} from '../../theme';
+import {paperTheme} from '../../theme/PaperTheme';
+import {Routes} from '../Routes';
+import {useReminders} from '../useReminders';
+import {useUpkeep} from './useUpkeep';
+
+const navigationTheme = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.page}};
+
+export function Shell() {
+  const {t} = useTranslation();
+  const navigation = useNavigationContainerRef();
+  // A reminder can launch the app before the navigator is ready for it.
+  const tapped = useRef(null);
+  const openTapped = useCallback(() => {
+    if (tapped.current && navigation.isReady()) {
+      navigation.navigate('prescription', {id: tapped.current});
+      tapped.current = null;
+    }
+  }, [navigation]);
+
+  useUpkeep();
+  useReminders(
+    useCallback(
+      (id) => {
+        tapped.current = id;
+        openTapped();
+      },
+      [openTapped],
+    ),
+  );
+
+  return (
+    <PaperProvider theme={paperTheme}>
+      <NavigationContainer
+        ref={navigation}
+        theme={navigationTheme}
+        direction={useDirection()}
+        documentTitle={{formatter: () => t('common.appName')}}
+        onReady={openTapped}>
+        <Routes />
+      </NavigationContainer>
+      <Toasts />
+    </PaperProvider>
+  );
+}

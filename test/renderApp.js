@@ -1,0 +1,40 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {App} from '../js/App';
+import {Billing} from '../js/platform/Billing';
+import {finishOnboarding, openStore, updateSettings} from '../js/state';
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+/**
+ * Starts the whole app on the phone fakes, at Home. `seed(store)` may first save records with the real thunks.
+ * With `onboarded` false it starts on whatever is stored, as a restart or a first launch does.
+ */
+export async function renderApp({onboarded = true, premium = false, settings, seed} = {}) {
+  if (onboarded) {
+    const store = await openStore();
+    await store.dispatch(finishOnboarding('Me'));
+    if (settings) {
+      await store.dispatch(updateSettings(settings));
+    }
+    await seed?.(store);
+  }
+  if (premium) {
+    await Billing.purchase('lifetime');
+  }
+  const app = await render(<App />);
+  await find(/^(home\.measure|onboarding\.next|startup\.retry)$/);
+  return app;
+}
+
+const PATIENCE = {timeout: 20000};
+
+export const find = (testID) => screen.findByTestId(testID, {}, PATIENCE);
+
+/** Presses a control once it is there, and lets what that starts settle. */
+export async function press(testID) {
+  const [control] = await screen.findAllByTestId(testID, {}, PATIENCE);
+  await fireEvent.press(control);
+  await act(async () => {});
+}
+
+export const type = async (testID, text) => fireEvent.changeText(await find(testID), text);

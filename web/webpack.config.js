@@ -1,0 +1,55 @@
+const path = require('node:path');
+const CopyPlugin = require('copy-webpack-plugin');
+const HtmlPlugin = require('html-webpack-plugin');
+const webpack = require('webpack');
+const rules = require('./webpack.rules');
+
+const root = path.join(__dirname, '..');
+const dist = path.resolve(root, process.env.DIST ?? 'dist');
+
+module.exports = (_env, {mode}) => ({
+  context: root,
+  entry: './index.web.js',
+  output: {path: dist, filename: '[name].[contenthash:8].js', clean: true},
+  devtool: false,
+  cache: {
+    type: 'filesystem',
+    name: `${mode}${dist.replace(/\W/g, '-')}`,
+    buildDependencies: {config: [__filename]},
+  },
+  resolve: {
+    extensions: ['.web.js', '.js', '.json'],
+    alias: {
+      'react-native$': 'react-native-web',
+      '@react-native/assets-registry/registry': 'react-native-web/dist/modules/AssetRegistry',
+      // Paper probes for other icon packages before ours.
+      '@expo/vector-icons/MaterialCommunityIcons': false,
+      'react-native-vector-icons/MaterialCommunityIcons': false,
+    },
+  },
+  module: {rules},
+  plugins: [
+    new HtmlPlugin({template: 'web/index.html'}),
+    new webpack.DefinePlugin({
+      __DEV__: mode === 'development',
+      global: 'globalThis',
+      'process.env.JEST_WORKER_ID': 'undefined',
+    }),
+    // moment would pull in every locale; js/i18n names the ones it needs.
+    new webpack.IgnorePlugin({resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/}),
+    new CopyPlugin({
+      patterns: [
+        {from: 'assets/icon.svg', noErrorOnMissing: true},
+        {
+          from: '*.{js,wasm,data,binarypb}',
+          context: 'node_modules/@mediapipe/face_mesh',
+          to: 'face_mesh',
+          info: {minimized: true},
+        },
+      ],
+    }),
+  ],
+  performance: false,
+  stats: 'errors-warnings',
+  devServer: {host: 'localhost', port: process.env.PORT ?? 8080},
+});
