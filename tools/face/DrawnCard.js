@@ -5,6 +5,7 @@ import {curve, filled, gradient, polygon, shade, stroked, tag} from './Svg';
 const HALF_WIDTH = 85.6 / 2;
 const HALF_HEIGHT = 53.98 / 2;
 const CORNER_RADIUS = 3.18;
+const SHADOW_LAYERS = 8;
 const CORNERS = [
   [-1, -1],
   [1, -1],
@@ -23,6 +24,8 @@ export const CARD_DEFAULTS = {
   roll: 0,
   colour: '#1f5fa8',
   ink: '#f2f2f2',
+  /** How far the shadow falls beside and below the card, and how dark it is. */
+  shadow: {x: 0.6, y: 1.6, opacity: 0.25},
   /** Any of CARD_PATTERNS. */
   patterns: ['chip', 'logo'],
   /** Each is {edge: 'top' | 'left' | 'right', along: -1 to 1, overMm: how far it covers the card}. */
@@ -89,10 +92,17 @@ export function drawCard(options, {pose, pinhole, pxPerMm}, skin) {
   const onHead = createPose({...card, origin: [card.x, card.y, -card.aheadMm]});
   const project = (shape) => shape.map(([x, y, z = 0]) => pinhole(pose(onHead([x, y, z]))));
   const outline = polygon(project(OUTLINE));
-  const shadow = polygon(project(OUTLINE.map(([x, y]) => [x + 0.6, y + 1.6, 3])));
+  // Layers that reach less and less far make a soft shadow, darkest against the card.
+  const shadow = times(SHADOW_LAYERS, (layer) => {
+    const reach = (2 * (layer + 1)) / SHADOW_LAYERS;
+    const cast = OUTLINE.map(([x, y]) => [
+      x * (1 + reach / 50) + card.shadow.x * reach,
+      y * (1 + reach / 32) + card.shadow.y * reach,
+    ]);
+    return filled(polygon(project(cast)), '#000000', card.shadow.opacity / SHADOW_LAYERS);
+  });
   const svg = [
-    ...[1, 2.5, 4].map((widthMm) => stroked(shadow, '#000000', widthMm * pxPerMm, 0.06)),
-    filled(shadow, '#000000', 0.12),
+    ...shadow,
     gradient('linear', {id: 'card-sheen', y2: 0.6}, [
       [0, shade(card.colour, 1.06)],
       [1, shade(card.colour, 0.92)],

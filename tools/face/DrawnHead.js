@@ -49,7 +49,7 @@ export function drawHead(id, {pose, pinhole, pxPerMm}, {skin, hair, shirt, scale
       [x + rx, y, z],
       [x, y + ry, z],
     ]);
-    return tag('circle', {r: 1, transform: frameOf(...axes), fill: `url(#${id}-${name})`, opacity});
+    return tag('circle', {r: 1, transform: frameOf(...axes), fill: `url(#${id}-${name})`, 'fill-opacity': opacity});
   };
   const glowColours = {shadow: shade(skin, 0.7), shine: shade(skin, 1.14), blush: mix(skin, '#e2574f', 0.55)};
   const crease = mix(shade(skin, 0.72), '#9a4426', 0.3);

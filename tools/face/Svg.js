@@ -24,10 +24,10 @@ export function curve(points, closed = false) {
   return `M${pair(points[0])}${spans.join('')}${closed ? 'Z' : ''}`;
 }
 
-export const filled = (d, fill, opacity = 1) => tag('path', {d, fill, opacity});
+export const filled = (d, fill, opacity = 1) => tag('path', {d, fill, 'fill-opacity': opacity});
 
 export const stroked = (d, stroke, width, opacity = 1) =>
-  tag('path', {d, fill: 'none', stroke, opacity, 'stroke-width': width, 'stroke-linecap': 'round'});
+  tag('path', {d, fill: 'none', stroke, 'stroke-opacity': opacity, 'stroke-width': width, 'stroke-linecap': 'round'});
 
 /** `stops` are [offset, colour, opacity]. */
 export const gradient = (kind, attributes, stops) =>

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import {createRandom} from './Random';
+import {svgDocument, tag} from './Svg';
 
 const NOISE_TABLE_SIZE = 4096;
 
@@ -28,16 +29,29 @@ export async function renderRgb(drawing, {blur = 0, noise = 0, seed = 1} = {}) {
   return {data, width: drawing.width, height: drawing.height};
 }
 
-/** The scan's `image`, with BT.601 luma as a camera gives it. */
-export async function renderImage(drawing, {blur = 0, noise = 0, seed = 1} = {}) {
-  const {width, height} = drawing;
-  const rgb = await rasterise(drawing, blur);
-  const luma = new Uint8Array(width * height);
+/** BT.601 luma, as a camera gives it. */
+export function lumaOf(rgb) {
+  const luma = new Uint8Array(rgb.length / 3);
   for (let index = 0; index < luma.length; index++) {
     luma[index] = 0.299 * rgb[3 * index] + 0.587 * rgb[3 * index + 1] + 0.114 * rgb[3 * index + 2] + 0.5;
   }
+  return luma;
+}
+
+/** The scan's `image`. With `only`, a box {x, y, width, height}, the rest stays black, which is much quicker. */
+export async function renderImage(drawing, {blur = 0, noise = 0, seed = 1, only = null} = {}) {
+  const {width, height} = drawing;
+  const [left, top] = [only?.x ?? 0, only?.y ?? 0].map((start) => Math.max(0, Math.floor(start)));
+  const across = (only ? Math.min(width, Math.ceil(only.x + only.width)) : width) - left;
+  const down = (only ? Math.min(height, Math.ceil(only.y + only.height)) : height) - top;
+  const svg = svgDocument(across, down, [tag('g', {transform: `translate(${-left} ${-top})`}, [drawing.svg])]);
+  const part = lumaOf(await rasterise({svg}, blur));
   if (noise > 0) {
-    addNoise(luma, noise, seed);
+    addNoise(part, noise, seed);
+  }
+  const luma = new Uint8Array(width * height);
+  for (let row = 0; row < down; row++) {
+    luma.set(part.subarray(row * across, (row + 1) * across), (top + row) * width + left);
   }
   return {luma, width, height, stride: width};
 }

@@ -5,7 +5,7 @@ export const MONOCULAR_MAX_YAW_DEGREES = 2.5;
 /** How far the nose bridge lies ahead of the eyes' centres of rotation. */
 const BRIDGE_AHEAD_MM = 25;
 /** Sides further apart than this mean a misplaced marker. */
-const MAX_SIDE_DIFFERENCE_MM = 8;
+export const MAX_SIDE_DIFFERENCE_MM = 8;
 
 /** How far along from the right pupil (0) to the left (1) a point lies. */
 function shareAlong(point, right, left) {
