@@ -1,8 +1,6 @@
-import {CachesDirectoryPath, copyFile, exists, mkdir, unlink} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, copyFile, mkdir} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
-
-// Android can hand other apps a file only from the cache folder.
-const COPIES = `${CachesDirectoryPath}/shared`;
+import {pathOf, removeIfPresent} from '../Photos/Bytes';
 
 const toFileUrl = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
@@ -11,29 +9,25 @@ async function openSheet(options) {
   return dismissedAction ? 'cancelled' : 'shared';
 }
 
-/** Removes the copy made for the last share. It outlives the sheet, since the receiving app may read it later. */
-export async function clearSharedFiles() {
-  if (await exists(COPIES)) {
-    await unlink(COPIES);
-  }
-}
-
+// Android can hand other apps a file only from the cache folder.
 async function shareablePath(path, name) {
   if (path.startsWith(`${CachesDirectoryPath}/`) && path.endsWith(`/${name}`)) {
     return path;
   }
-  await clearSharedFiles();
-  await mkdir(COPIES);
-  await copyFile(path, `${COPIES}/${name}`);
-  return `${COPIES}/${name}`;
+  // A copy outlives its sheet, since the receiving app may read it later. The next share or launch removes it.
+  const copies = `${CachesDirectoryPath}/shared`;
+  await removeIfPresent(copies);
+  await mkdir(copies);
+  await copyFile(path, `${copies}/${name}`);
+  return `${copies}/${name}`;
 }
 
 /**
- * Offers a file through the system sheet and leaves the original as it is. `uri` is a path, with or without `file://`.
+ * Offers a file through the system sheet and leaves the original as it is. `uri` is a path or a file URL.
  * A large file should be written into the cache under `name`, as it is then shared with no copy.
  */
 export async function shareFile({uri, name, type, message}) {
-  const path = await shareablePath(uri.replace(/^file:\/\//, ''), name);
+  const path = await shareablePath(pathOf(uri), name);
   return openSheet({url: toFileUrl(path), type, ...(message && {message})});
 }
 

@@ -27,9 +27,6 @@ async function copy(text) {
   return 'copied';
 }
 
-/** The browser makes no copies. */
-export async function clearSharedFiles() {}
-
 /** Offers a blob: or data: URL through the Web Share sheet, or else downloads it. */
 export async function shareFile({uri, name, type, message}) {
   if (!navigator.canShare) {

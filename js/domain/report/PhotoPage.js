@@ -1,0 +1,25 @@
+import {markup} from './Html';
+import {band, box, picture} from './Parts';
+import {layOutPhotos} from './PhotoLayout';
+
+/** The band, with a name on two lines, and the line under a lone photo. */
+const HEADING_HEIGHT = 56;
+const REMARK_HEIGHT = 30;
+const PLACEHOLDER = {width: 4, height: 1};
+
+export function photoPage({profile, prescription, photos}, content, {t}) {
+  const sides = prescription.backPhotoUri ? ['front', 'back'] : ['front'];
+  const alone = sides.length === 1;
+  const {sideBySide, sizes} = layOutPhotos(
+    sides.map((side) => photos[side] ?? PLACEHOLDER),
+    {width: content.width, height: content.height - HEADING_HEIGHT - (alone ? REMARK_HEIGHT : 0)},
+  );
+  const figures = sides.map((side, index) => {
+    const caption = t(`prescription.photo.${side}`);
+    return markup`<div class="photo"><div class="caption">${caption}</div>
+<div style="${box(sizes[index])}">${picture(photos[side], caption, t)}</div></div>`;
+  });
+  return markup`${band(t('report.sheet.photos'), markup`<div dir="auto">${profile.name}</div>`)}
+<div class="photos ${sideBySide && 'beside'}">${figures}</div>
+${alone && markup`<p class="fact">${t('report.sheet.noBack')}</p>`}`;
+}

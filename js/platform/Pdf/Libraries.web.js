@@ -1,0 +1,41 @@
+/** Remembers a load that worked. One that failed is tried again on the next call. */
+function once(load) {
+  let loading;
+  return () =>
+    (loading ??= load().catch((error) => {
+      loading = undefined;
+      throw error;
+    }));
+}
+
+// Kept as a blob, so that the worker starts with no network and whatever type the server gives to .mjs files.
+async function fetchWorker() {
+  const response = await fetch(new URL('pdfjs-dist/legacy/build/pdf.worker.min.mjs', import.meta.url));
+  if (!response.ok) {
+    throw new Error(`The PDF worker did not load (${response.status})`);
+  }
+  return URL.createObjectURL(new Blob([await response.blob()], {type: 'text/javascript'}));
+}
+
+export const loadConverter = once(async () => (await import(/* webpackChunkName: "html2pdf" */ 'html2pdf.js')).default);
+
+export const loadReader = once(async () => {
+  const [pdfjs, workerSrc] = await Promise.all([
+    import(/* webpackChunkName: "pdfjs" */ 'pdfjs-dist/legacy/build/pdf.min.mjs'),
+    fetchWorker(),
+  ]);
+  pdfjs.GlobalWorkerOptions.workerSrc = workerSrc;
+  return pdfjs;
+});
+
+const IDLE_WAIT_MS = 500;
+
+/**
+ * Fetches both libraries once the page is idle, so that they cost start-up nothing and are at hand if the network
+ * goes. A failure is left for the first report to meet and tell.
+ */
+export function prefetchPdfLibraries() {
+  const load = () => Promise.allSettled([loadConverter(), loadReader()]);
+  // Safari has no idle callback.
+  (window.requestIdleCallback ?? window.requestAnimationFrame)(load, {timeout: IDLE_WAIT_MS});
+}

@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {Row} from '../../components/Row';
+import {Sheet} from '../../components/Sheet';
+import {space} from '../../theme';
+
+/**
+ * A row that shows the `chosen` item and opens a list of all `items`. `describe(item)` gives {label, detail}, and
+ * is called only for the rows in view. Each of those has the test id `<testID>.option`.
+ */
+export function Picker({title, icon, items, chosen, describe, onChoose, testID}) {
+  const [open, setOpen] = useState(false);
+  const {label, detail} = describe(chosen);
+  const renderItem = ({item}) => (
+    <Row
+      {...describe(item)}
+      selected={item.id === chosen.id}
+      onPress={() => {
+        setOpen(false);
+        onChoose(item.id);
+      }}
+      testID={`${testID}.option`}
+    />
+  );
+  return (
+    <>
+      <Row icon={icon} label={label} detail={detail ?? title} onPress={() => setOpen(true)} testID={testID} />
+      <Sheet visible={open} title={title} onClose={() => setOpen(false)} scroll={false} testID={`${testID}.sheet`}>
+        <FlatList
+          role="radiogroup"
+          aria-label={title}
+          data={items}
+          renderItem={renderItem}
+          windowSize={5}
+          contentContainerStyle={styles.list}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({list: {gap: space.sm, padding: space.lg, paddingTop: space.sm}});
