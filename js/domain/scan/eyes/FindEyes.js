@@ -1,38 +1,96 @@
 import {fitIris} from './IrisFit';
-import {createSearchBuffers, SEARCH_REACH, searchIrises} from './IrisSearch';
-import {describeLids} from './Lids';
-import {judgeLight, LIGHT_SAMPLES, whiteLevel} from './Light';
+import {createQualityBuffers, describeIris} from './IrisQuality';
+import {canSearch, createSearchBuffers, searchIrises} from './IrisSearch';
+import {describeLids, offsetFrom, offsetOf} from './Lids';
+import {createLightBuffers, judgeLight, whiteLevel} from './Light';
 import {LIMBUS_FACTOR} from './Limbus';
-import {createRays} from './LimbusEdges';
-import {isInside} from './Sampling';
+import {createLimbusBuffers} from './LimbusEdges';
+import {createPupilBuffers, findPupil} from './Pupil';
+import {causeOfPoorEdges, judgeIrises, refusalBeforeSearch} from './Verdict';
 
+/** After this many frames that start from the last fit, one searches afresh, so a wrong fit cannot last. */
+export const FRAMES_BETWEEN_SEARCHES = 15;
+
+/** Buffers that every frame reuses, and the last fit. */
 export function createEyeTracker() {
   'worklet';
-  return {light: new Float64Array(LIGHT_SAMPLES), search: createSearchBuffers(), limbus: createRays()};
+  return {
+    light: createLightBuffers(),
+    search: createSearchBuffers(),
+    limbus: createLimbusBuffers(),
+    quality: createQualityBuffers(),
+    pupil: createPupilBuffers(),
+    last: null,
+    framesTracked: 0,
+  };
 }
 
-export function findEyes(tracker, image, contours) {
+/** A circle is remembered by its place in the eye, in spans, so that it follows a face that moves, turns or nears. */
+function remember(circle, eye, lids) {
   'worklet';
-  const lids = describeLids(contours);
-  if (!lids.eyes.every((eye) => lids.span > 0 && isInside(image, eye.x, eye.y, SEARCH_REACH * lids.span))) {
-    return {refused: 'noEye', light: {acceptable: false, level: 0}};
+  const {along, down} = offsetOf(circle, eye, lids);
+  return {along: along / lids.span, down: down / lids.span, radius: circle.radius / lids.span};
+}
+
+function recall(last, eye, lids) {
+  'worklet';
+  const {x, y} = offsetFrom(eye, lids, last.along * lids.span, last.down * lids.span);
+  return {x, y, radius: last.radius * lids.span};
+}
+
+function measureFrom(starts, tracker, image, lids, light) {
+  'worklet';
+  const irises = [];
+  for (let side = 0; side < 2; side++) {
+    const fit = starts && fitIris(tracker.limbus, image, lids, starts[side]);
+    if (!fit) {
+      return {refused: causeOfPoorEdges(lids, light), light};
+    }
+    irises.push(describeIris(tracker.quality, tracker.limbus, image, lids, fit));
   }
-  const whites = lids.eyes.map((eye) => whiteLevel(tracker.light, image, lids, eye));
-  const light = judgeLight(whites);
-  const starts = searchIrises(tracker.search, image, lids, whites);
-  const fits = starts && starts.map((start) => fitIris(tracker.limbus, image, lids, start));
-  if (!fits || !fits[0] || !fits[1]) {
-    return {refused: 'noEye', light};
+  const {refused, irisPx, confidence} = judgeIrises(irises, lids, light);
+  if (refused) {
+    return {refused, light};
   }
-  tracker.fits = fits;
-  if (Math.abs(fits[0].radius / fits[1].radius - 1) > 0.05) {
-    return {refused: 'irisMismatch', light};
-  }
+  tracker.last = irises.map(({circle}, side) => remember(circle, lids.eyes[side], lids));
   return {
-    pupils: fits.map(({x, y}) => ({x, y})),
-    irises: fits.map(({x, y, radius}) => ({x, y, radius: radius * LIMBUS_FACTOR})),
-    irisPx: (fits[0].radius + fits[1].radius) * LIMBUS_FACTOR,
-    confidence: Math.min(fits[0].support, fits[1].support),
+    pupils: irises.map((iris) => findPupil(tracker.pupil, image, lids, iris)),
+    irises: irises.map(({circle}) => ({x: circle.x, y: circle.y, radius: circle.radius * LIMBUS_FACTOR})),
+    irisPx,
+    confidence,
     light,
   };
+}
+
+/**
+ * Finds both pupils and the iris width in an upright frame, from its luma and the two lid contours. Gives
+ * `{pupils, irises, irisPx, confidence, light}` with the image's left eye first, or `{refused, light}`.
+ */
+export function findEyes(tracker, image, contours) {
+  'worklet';
+  const {last} = tracker;
+  tracker.last = null;
+
+  const lids = describeLids(contours);
+  if (!lids.eyes.every((eye) => canSearch(image, lids, eye))) {
+    // With no eyes to judge the light at, more light would not help.
+    return {refused: 'noEye', light: {acceptable: true, level: 0}};
+  }
+  const whites = lids.eyes.map((eye) => whiteLevel(tracker.light, image, lids, eye));
+  const light = judgeLight(image, whites);
+  const refused = refusalBeforeSearch(lids, light);
+  if (refused) {
+    return {refused, light};
+  }
+
+  if (last && tracker.framesTracked < FRAMES_BETWEEN_SEARCHES) {
+    const starts = lids.eyes.map((eye, side) => recall(last[side], eye, lids));
+    const tracked = measureFrom(starts, tracker, image, lids, light);
+    if (!tracked.refused) {
+      tracker.framesTracked++;
+      return tracked;
+    }
+  }
+  tracker.framesTracked = 0;
+  return measureFrom(searchIrises(tracker.search, image, lids, whites), tracker, image, lids, light);
 }

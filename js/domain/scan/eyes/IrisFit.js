@@ -1,110 +1,42 @@
-import {findLimbusEdges, RAY_REACH} from './LimbusEdges';
+import {fitCircle} from './CircleFit';
+import {offsetFrom} from './Lids';
+import {findLimbusEdges} from './LimbusEdges';
 import {isInside} from './Sampling';
 
-const MOST_PASSES = 5;
+const MOST_PASSES = 6;
 /** A pass that moves the circle less than this share of its radius is the last. */
-const SETTLED = 0.01;
-/** Edges further than these shares of the radius from the circle are ignored, round by round. */
-const TOLERANCES = [0.2, 0.12, 0.08, 0.06, 0.06, 0.06];
+const SETTLED = 0.008;
+const TOLERANCES = [0.2, 0.12, 0.1, 0.1];
+/** Everything that is read about an iris lies within this many radii of its centre. */
+const REACH = 1.6;
 
-/** Fits a circle to the edges, as an offset from where the rays were cast. Lashes, lids and glints fall out. */
-function fitCircle(rays, radius) {
+function isReadable(image, circle) {
   'worklet';
-  const fit = {along: 0, down: 0, radius};
-  for (let round = 0; round < TOLERANCES.length; round++) {
-    const tolerance = TOLERANCES[round] * radius;
-    let n = 0,
-      a = 0,
-      d = 0,
-      aa = 0,
-      ad = 0,
-      dd = 0,
-      r = 0,
-      ar = 0,
-      dr = 0;
-    for (let i = 0; i < rays.length; i++) {
-      const ray = rays[i];
-      const {along, down, distance} = ray;
-      ray.residual = distance - fit.radius - fit.along * along - fit.down * down;
-      const closeness = 1 - (ray.residual * ray.residual) / (tolerance * tolerance);
-      const weight = closeness > 0 ? ray.trust * closeness * closeness : 0;
-      ray.weight = weight;
-      n += weight;
-      a += weight * along;
-      d += weight * down;
-      r += weight * distance;
-      aa += weight * along * along;
-      ad += weight * along * down;
-      dd += weight * down * down;
-      ar += weight * along * distance;
-      dr += weight * down * distance;
-    }
-    aa -= (a * a) / n;
-    ad -= (a * d) / n;
-    dd -= (d * d) / n;
-    ar -= (a * r) / n;
-    dr -= (d * r) / n;
-    const determinant = aa * dd - ad * ad;
-    if (!(determinant > 1e-3)) {
-      return null;
-    }
-    fit.along = (ar * dd - dr * ad) / determinant;
-    fit.down = (dr * aa - ar * ad) / determinant;
-    fit.radius = (r - fit.along * a - fit.down * d) / n;
-  }
-  return fit;
+  return circle.radius > 0 && isInside(image, circle.x, circle.y, REACH * circle.radius, REACH * circle.radius);
 }
 
-function describeFit(rays, circle) {
-  'worklet';
-  const support = [0, 0];
-  let possible = 0,
-    squares = 0,
-    inner = 0,
-    outer = 0,
-    slope = 0;
-  for (let i = 0; i < rays.length; i++) {
-    const ray = rays[i];
-    support[ray.side] += ray.weight;
-    possible += ray.prior / 2;
-    squares += ray.weight * ray.residual * ray.residual;
-    inner += ray.weight * ray.inner;
-    outer += ray.weight * ray.outer;
-    slope += ray.weight * ray.softness;
-  }
-  const total = support[0] + support[1];
-  return {
-    x: circle.x,
-    y: circle.y,
-    radius: circle.radius,
-    support: Math.min(support[0], support[1]) / possible,
-    scatter: Math.sqrt(squares / total) / circle.radius,
-    inner: inner / total,
-    outer: outer / total,
-    softness: (outer - inner) / slope / 30,
-  };
-}
-
-/** Refines a rough circle until it rests on the limbus; null when it finds none. */
+/**
+ * Moves a rough circle until it rests on the limbus, so that the answer does not depend on the start. `scatter` and
+ * `error` (the radius's standard error) are in radii. Null when there is no limbus. The buffers keep the edges.
+ */
 export function fitIris(buffers, image, lids, start) {
   'worklet';
-  const circle = {x: start.x, y: start.y, radius: start.radius};
-  for (let pass = 0; pass < MOST_PASSES; pass++) {
-    if (!isInside(image, circle.x, circle.y, RAY_REACH * Math.abs(circle.radius))) {
+  let circle = start;
+  let fit = null;
+  for (let pass = 0, moved = Infinity; pass < MOST_PASSES && moved > SETTLED; pass++) {
+    if (!isReadable(image, circle)) {
       return null;
     }
     findLimbusEdges(buffers, image, lids, circle);
-    const fit = fitCircle(buffers.rays, circle.radius);
+    fit = fitCircle(buffers.edges, circle.radius, TOLERANCES);
     if (!fit) {
       return null;
     }
-    const moved = Math.hypot(fit.along, fit.down / 2, fit.radius - circle.radius);
-    circle.x += fit.along * lids.cos - fit.down * lids.sin;
-    circle.y += fit.along * lids.sin + fit.down * lids.cos;
-    circle.radius = fit.radius;
-    if (moved < SETTLED * circle.radius) {
-      break;
-    }
+    // The side arcs fix the centre's height less well, and the width hardly depends on it.
+    moved = Math.hypot(fit.along, fit.down / 2, fit.radius - circle.radius) / circle.radius;
+    const {x, y} = offsetFrom(circle, lids, fit.along, fit.down);
+    circle = {x, y, radius: fit.radius};
   }
-  return describeFit(buffers.rays, circle);
+  const scatter = fit.scatter / fit.radius;
+  return isReadable(image, circle) ? {circle, scatter, error: scatter * fit.radiusGain} : null;
 }

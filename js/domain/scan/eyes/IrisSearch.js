@@ -1,4 +1,5 @@
-import {sampleLine} from './Sampling';
+import {offsetFrom} from './Lids';
+import {isInside, sampleLine} from './Sampling';
 
 // The search runs on a coarse grid round each eye, whose cells scale with the distance between the eyes.
 const CELLS_PER_SPAN = 80;
@@ -18,13 +19,21 @@ const DOWNWARD = 3;
 /** Heights of the points tried on each side of a circle, in radii below its centre. Lids hide the rest. */
 const ARC = [-0.15, 0, 0.15, 0.3, 0.45, 0.58];
 
-/** How far from an eye's centroid the search reads, in spans. */
-export const SEARCH_REACH = Math.hypot(HALF_COLUMNS + 1, ROWS_BELOW + 1) / CELLS_PER_SPAN;
+/** Whether the whole grid round an eye lies in the image. */
+export function canSearch(image, lids, eye) {
+  'worklet';
+  const cell = lids.span / CELLS_PER_SPAN;
+  const along = (HALF_COLUMNS + 1) * cell;
+  const down = ROWS_BELOW * cell;
+  const cos = Math.abs(lids.cos);
+  const sin = Math.abs(lids.sin);
+  return isInside(image, eye.x, eye.y, along * cos + down * sin, along * sin + down * cos);
+}
 
 export function createSearchBuffers() {
   'worklet';
   return {
-    lines: new Float64Array(4 * COLUMNS),
+    lines: new Float64Array(2 * COLUMNS),
     tones: new Float64Array(COLUMNS),
     steps: new Float64Array(2 * COLUMNS * ROWS),
     leftArc: new Int32Array(ARC.length),
@@ -43,9 +52,7 @@ function fillSteps(buffers, image, lids, eye, white) {
   const cell = lids.span / CELLS_PER_SPAN;
   const along = -(HALF_COLUMNS + 0.25) * cell;
   for (let row = 0; row < ROWS; row++) {
-    const down = (row - ROWS_ABOVE) * cell;
-    const x = eye.x + along * cos - down * sin;
-    const y = eye.y + along * sin + down * cos;
+    const {x, y} = offsetFrom(eye, lids, along, (row - ROWS_ABOVE) * cell);
     sampleLine(image, x, y, (cell * cos) / 2, (cell * sin) / 2, 2 * COLUMNS, lines, 0);
     for (let column = 0; column < COLUMNS; column++) {
       const tone = (lines[2 * column] + lines[2 * column + 1]) / (2 * white);
@@ -116,12 +123,11 @@ export function searchIrises(buffers, image, lids, whites) {
     return null;
   }
   const cell = lids.span / CELLS_PER_SPAN;
-  return lids.eyes.map((eye, side) => {
+  const circles = [];
+  for (let side = 0; side < 2; side++) {
     const {column, row, radius} = candidates[side][chosen];
-    return {
-      x: eye.x + (column * lids.cos - row * lids.sin) * cell,
-      y: eye.y + (column * lids.sin + row * lids.cos) * cell,
-      radius: radius * cell,
-    };
-  });
+    const {x, y} = offsetFrom(lids.eyes[side], lids, column * cell, row * cell);
+    circles.push({x, y, radius: radius * cell});
+  }
+  return circles;
 }

@@ -38,14 +38,35 @@ function outlineOf(contour, centroid, cos, sin) {
 
 /**
  * What the lid contours tell, whichever point they start at and whichever way they run: each eye's centroid, width and
- * opening, the distance between the centroids (`span`), and the direction from one to the other.
+ * opening (the image's left eye first), the distance between the centroids (`span`), and the direction between them.
  */
 export function describeLids(contours) {
   'worklet';
-  const first = centroidOf(contours[0]);
-  const second = centroidOf(contours[1]);
+  const centroids = [centroidOf(contours[0]), centroidOf(contours[1])];
+  const left = centroids[1].x < centroids[0].x ? 1 : 0;
+  const first = centroids[left];
+  const second = centroids[1 - left];
   const span = Math.hypot(second.x - first.x, second.y - first.y);
   const cos = (second.x - first.x) / span;
   const sin = (second.y - first.y) / span;
-  return {span, cos, sin, eyes: [outlineOf(contours[0], first, cos, sin), outlineOf(contours[1], second, cos, sin)]};
+  return {
+    span,
+    cos,
+    sin,
+    eyes: [outlineOf(contours[left], first, cos, sin), outlineOf(contours[1 - left], second, cos, sin)],
+  };
+}
+
+/** The point that lies `along` the line between the eyes and `down` the face from `origin`. */
+export function offsetFrom(origin, lids, along, down) {
+  'worklet';
+  return {x: origin.x + along * lids.cos - down * lids.sin, y: origin.y + along * lids.sin + down * lids.cos};
+}
+
+/** The reverse of `offsetFrom`. */
+export function offsetOf(point, origin, lids) {
+  'worklet';
+  const x = point.x - origin.x;
+  const y = point.y - origin.y;
+  return {along: x * lids.cos + y * lids.sin, down: y * lids.cos - x * lids.sin};
 }

@@ -1,7 +1,7 @@
-/** Whether everything within `reach` of a point can be sampled. False for a point that is not a number. */
-export function isInside(image, x, y, reach) {
+/** Whether a box round a point can be sampled. False for a point that is not a number. */
+export function isInside(image, x, y, reachX, reachY) {
   'worklet';
-  return x - reach >= 1 && y - reach >= 1 && x + reach < image.width - 2 && y + reach < image.height - 2;
+  return x - reachX >= 1 && y - reachY >= 1 && x + reachX < image.width - 2 && y + reachY < image.height - 2;
 }
 
 /**

@@ -1,0 +1,96 @@
+import {offsetFrom} from './Lids';
+import {PROFILE_LENGTH, PROFILE_MIDDLE, SAMPLES_PER_RADIUS} from './LimbusEdges';
+import {sampleLine} from './Sampling';
+
+// Columns run down from near the iris's centre, across its lower rim or the lower lid.
+const COLUMNS = [-0.45, -0.3, -0.15, 0, 0.15, 0.3, 0.45];
+const COLUMN_SAMPLES_PER_RADIUS = 20;
+const COLUMN_START = -0.2;
+const COLUMN_LENGTH = 33;
+const COLUMN_LEVEL = 9;
+
+export function createQualityBuffers() {
+  'worklet';
+  return {mean: new Float64Array(PROFILE_LENGTH), column: new Float64Array(COLUMN_LENGTH)};
+}
+
+/**
+ * One side of an iris, from the mean of the crossings that its fit used: the share of the arc that was seen
+ * (`support`), the levels on either side of the edge, and the edge's width in radii (`softness`).
+ */
+function describeSide(limbus, first, end, mean) {
+  'worklet';
+  const {edges, priors, profiles} = limbus;
+  let total = 0;
+  let possible = 0;
+  mean.fill(0);
+  for (let i = first; i < end; i++) {
+    const {weight} = edges[i];
+    const offset = i * PROFILE_LENGTH;
+    total += weight;
+    possible += priors[i];
+    for (let j = 0; j < PROFILE_LENGTH; j++) {
+      mean[j] += weight * profiles[offset + j];
+    }
+  }
+  let iris = Infinity;
+  let sclera = 0;
+  let slope = 0;
+  for (let j = 1; j <= PROFILE_MIDDLE; j++) {
+    iris = Math.min(iris, mean[PROFILE_MIDDLE - j]);
+    sclera = Math.max(sclera, mean[PROFILE_MIDDLE + j]);
+  }
+  for (let j = PROFILE_MIDDLE - 2; j <= PROFILE_MIDDLE + 2; j++) {
+    slope = Math.max(slope, (mean[j + 1] - mean[j - 1]) / 2);
+  }
+  return {
+    support: total / possible,
+    iris: iris / total,
+    sclera: sclera / total,
+    contrast: 1 - iris / sclera,
+    softness: (sclera - iris) / slope / SAMPLES_PER_RADIUS,
+  };
+}
+
+/** The width in radii of the edge below an iris. It shows up-and-down blur, which leaves the side arcs sharp. */
+function softnessBelow(column, image, lids, circle) {
+  'worklet';
+  const step = circle.radius / COLUMN_SAMPLES_PER_RADIUS;
+  let slopes = 0;
+  let heights = 0;
+  for (let i = 0; i < COLUMNS.length; i++) {
+    const {x, y} = offsetFrom(circle, lids, COLUMNS[i] * circle.radius, COLUMN_START * circle.radius);
+    sampleLine(image, x, y, -step * lids.sin, step * lids.cos, COLUMN_LENGTH, column, 0);
+    let slope = 0;
+    let at = COLUMN_LEVEL;
+    for (let j = COLUMN_LEVEL; j < COLUMN_LENGTH - 4; j++) {
+      if (column[j + 1] - column[j - 1] > slope) {
+        slope = column[j + 1] - column[j - 1];
+        at = j;
+      }
+    }
+    let low = column[at];
+    let high = low;
+    for (let j = 1; j <= COLUMN_LEVEL; j++) {
+      low = column[at - j] < low ? column[at - j] : low;
+      high = at + j < COLUMN_LENGTH && column[at + j] > high ? column[at + j] : high;
+    }
+    slopes += slope / 2;
+    heights += high - low;
+  }
+  return heights / slopes / COLUMN_SAMPLES_PER_RADIUS;
+}
+
+/** The evidence about the iris that was fitted last with the `limbus` buffers. Sides are the image's left and right. */
+export function describeIris(buffers, limbus, image, lids, fit) {
+  'worklet';
+  const count = limbus.edges.length;
+  return {
+    circle: fit.circle,
+    scatter: fit.scatter,
+    error: fit.error,
+    left: describeSide(limbus, 0, count / 2, buffers.mean),
+    right: describeSide(limbus, count / 2, count, buffers.mean),
+    softnessBelow: softnessBelow(buffers.column, image, lids, fit.circle),
+  };
+}

@@ -1,0 +1,122 @@
+import {createEdge, fitCircle} from './CircleFit';
+import {offsetFrom} from './Lids';
+import {sampleLine} from './Sampling';
+
+// Rays leave the iris's centre everywhere but upward, where lashes and their shadow are as dark as the pupil.
+const RAYS = 24;
+const ABOVE_DEGREES = 25;
+const SAMPLES_PER_RADIUS = 25;
+const LENGTH = 21;
+/** An edge is a rise over this many samples on either side. */
+const HALF_EDGE = 2;
+const SMALLEST_RADIUS = 4;
+const SLACK = 3;
+const TOLERANCES = [0.5, 0.3, 0.25];
+
+/** Anything this share of the way from the iris's brightness to the sclera's is a glint. */
+const GLINT = 0.45;
+/** The pupil begins to count when its edge rises by the first share of the sclera's brightness, and fully at the second. */
+const FAINT = 0.06;
+const CLEAR = 0.14;
+/** How far pupils lie from the centre of their iris, in iris radii: usually, and at most. */
+const USUAL_OFFSET = 0.02;
+const LARGEST_OFFSET = 0.15;
+
+export function createPupilBuffers() {
+  'worklet';
+  const edges = [];
+  for (let i = 0; i < RAYS; i++) {
+    edges.push(createEdge(((-ABOVE_DEGREES + (i * (180 + 2 * ABOVE_DEGREES)) / (RAYS - 1)) * Math.PI) / 180));
+  }
+  return {
+    edges,
+    line: new Float64Array(LENGTH),
+    rises: new Float64Array(RAYS * LENGTH),
+    totals: new Float64Array(LENGTH),
+  };
+}
+
+/** Notes the outward rise in brightness along every ray, leaving glints out, and gives the radius where most rise. */
+function findRises(buffers, image, lids, iris, glint) {
+  'worklet';
+  const {edges, line, rises, totals} = buffers;
+  const sample = iris.radius / SAMPLES_PER_RADIUS;
+  totals.fill(0);
+  rises.fill(0);
+  for (let i = 0; i < RAYS; i++) {
+    const {along, down} = edges[i];
+    const dx = sample * (along * lids.cos - down * lids.sin);
+    const dy = sample * (along * lids.sin + down * lids.cos);
+    sampleLine(image, iris.x, iris.y, dx, dy, LENGTH, line, 0);
+    let clearFrom = HALF_EDGE;
+    for (let j = 1; j < LENGTH; j++) {
+      if (line[j] > glint) {
+        clearFrom = j + HALF_EDGE + 1;
+        // A glint's skirt rises too.
+        for (let k = Math.max(0, j - HALF_EDGE - 3); k < j; k++) {
+          totals[k] -= rises[i * LENGTH + k];
+          rises[i * LENGTH + k] = 0;
+        }
+      } else if (j - HALF_EDGE >= clearFrom) {
+        const rise = (line[j] + line[j - 1] - line[j - 3] - line[j - 4]) / 2;
+        if (rise > 0) {
+          rises[i * LENGTH + j - HALF_EDGE] = rise;
+          totals[j - HALF_EDGE] += rise;
+        }
+      }
+    }
+  }
+  let radius = SMALLEST_RADIUS;
+  for (let j = SMALLEST_RADIUS; j < LENGTH - HALF_EDGE - 1; j++) {
+    radius = totals[j] > totals[radius] ? j : radius;
+  }
+  return radius;
+}
+
+/** Puts each ray's edge at the peak of its rise near `radius`, and gives the mean rise. */
+function placeEdges(buffers, radius) {
+  'worklet';
+  const {edges, rises} = buffers;
+  let total = 0;
+  for (let i = 0; i < RAYS; i++) {
+    const first = i * LENGTH;
+    let at = first + radius;
+    for (let j = first + radius - SLACK; j <= first + radius + SLACK; j++) {
+      at = rises[j] > rises[at] ? j : at;
+    }
+    const before = rises[at - 1];
+    const after = rises[at + 1];
+    const isPeak = before > 0 && after > 0 && before < rises[at] && after <= rises[at];
+    edges[i].trust = isPeak ? rises[at] : 0;
+    edges[i].distance = at - first + (isPeak ? (after - before) / (2 * (2 * rises[at] - before - after)) : 0);
+    total += edges[i].trust;
+  }
+  for (let i = 0; i < RAYS && total > 0; i++) {
+    edges[i].trust = Math.min(1, (edges[i].trust * RAYS) / total);
+  }
+  return total / RAYS;
+}
+
+/**
+ * The centre of the darkest blob near the middle of an iris, found from its rim because glints sit on it. The fainter
+ * or more ragged the blob, the nearer the answer stays to the iris's centre, so it never jumps between the two.
+ */
+export function findPupil(buffers, image, lids, described) {
+  'worklet';
+  const {circle: iris, left, right} = described;
+  const dark = (left.iris + right.iris) / 2;
+  const white = Math.max(left.sclera, right.sclera);
+  const radius = findRises(buffers, image, lids, iris, dark + GLINT * (white - dark));
+  const contrast = placeEdges(buffers, radius) / white;
+  const fit = contrast > FAINT ? fitCircle(buffers.edges, radius, TOLERANCES) : null;
+  if (!fit) {
+    return {x: iris.x, y: iris.y};
+  }
+  const error = (fit.scatter * fit.alongGain) / SAMPLES_PER_RADIUS;
+  const offset = Math.hypot(fit.along, fit.down / 2) / SAMPLES_PER_RADIUS;
+  const belief =
+    (Math.min(1, (contrast - FAINT) / (CLEAR - FAINT)) * Math.min(1, Math.max(0, 3 - (3 * offset) / LARGEST_OFFSET))) /
+    (1 + (error / USUAL_OFFSET) ** 2);
+  const scale = (belief * iris.radius) / SAMPLES_PER_RADIUS;
+  return offsetFrom(iris, lids, fit.along * scale, fit.down * scale);
+}

@@ -1,0 +1,143 @@
+import {offsetOf} from './Lids';
+import {LIMBUS_FACTOR} from './Limbus';
+
+const SMALLEST_IRIS_PX = 19;
+const DARKEST = 45;
+/** Below this level, ragged edges are put down to sensor noise. */
+const DIM = 75;
+const CLIPPED = 251;
+
+// Shares of the span between the eyes.
+const IRIS_RADIUS = {min: 0.062, max: 0.155};
+const FURTHEST_FROM_CENTROID = 0.14;
+const MOST_HEIGHT_DIFFERENCE = 0.12;
+
+// The lids' opening, as shares of the eye's width and of the iris's.
+const SHUT = 0.13;
+const NARROW = 0.25;
+const LEAST_OPENING = 0.42;
+
+// Shares of the iris's radius.
+const MOST_SOFTNESS = 0.29;
+const MOST_SOFTNESS_BELOW = 0.38;
+const MOST_SKEW = 0.19;
+const MOST_SCATTER = 0.027;
+const MOST_ERROR = 0.0052;
+const MOST_MISMATCH = 0.055;
+
+const LEAST_CONTRAST = 0.24;
+const LEAST_SUPPORT = 0.3;
+const MOST_VEIL = 0.17;
+
+/** Why eyes with these lids and this light are not worth searching, or null. */
+export function refusalBeforeSearch(lids, light) {
+  'worklet';
+  if (2 * IRIS_RADIUS.max * lids.span < SMALLEST_IRIS_PX) {
+    return 'tooSmall';
+  }
+  if (light.level < DARKEST) {
+    return 'dark';
+  }
+  return lids.eyes.some((eye) => !(eye.opening > SHUT * eye.width)) ? 'squint' : null;
+}
+
+/** The likeliest cause when the edges of the irises are missing or ragged. */
+export function causeOfPoorEdges(lids, light) {
+  'worklet';
+  if (light.level < DIM) {
+    return 'dark';
+  }
+  if (light.level > CLIPPED) {
+    return 'glare';
+  }
+  return lids.eyes.some((eye) => eye.opening < NARROW * eye.width) ? 'squint' : 'noEye';
+}
+
+function meanOfSides(irises, key) {
+  'worklet';
+  return (irises[0].left[key] + irises[0].right[key] + irises[1].left[key] + irises[1].right[key]) / 4;
+}
+
+function leastOfSides(irises, key) {
+  'worklet';
+  return Math.min(irises[0].left[key], irises[0].right[key], irises[1].left[key], irises[1].right[key]);
+}
+
+/** Whether both circles have the size and place that irises have inside these contours. */
+function sitInLids(irises, lids) {
+  'worklet';
+  const offsets = irises.map((iris, side) => offsetOf(iris.circle, lids.eyes[side], lids));
+  return (
+    irises.every(
+      ({circle}) => circle.radius > IRIS_RADIUS.min * lids.span && circle.radius < IRIS_RADIUS.max * lids.span,
+    ) &&
+    offsets.every(({along, down}) => Math.hypot(along, down) < FURTHEST_FROM_CENTROID * lids.span) &&
+    Math.abs(offsets[0].down - offsets[1].down) < MOST_HEIGHT_DIFFERENCE * lids.span
+  );
+}
+
+/** Motion on a slant softens the same side of both irises, where a face's own differences are mirrored. */
+function skewOf(irises) {
+  'worklet';
+  const left = (irises[0].left.softness + irises[1].left.softness) / 2;
+  const right = (irises[0].right.softness + irises[1].right.softness) / 2;
+  return Math.sqrt(Math.abs(left * left - right * right));
+}
+
+/** A reflection over the limbus washes out one side of an iris and not its mirror image in the other eye. */
+function veilOf(irises) {
+  'worklet';
+  return Math.max(
+    Math.abs(irises[0].left.contrast - irises[1].right.contrast),
+    Math.abs(irises[0].right.contrast - irises[1].left.contrast),
+  );
+}
+
+/**
+ * Weighs the evidence about two fitted irises. Gives `{refused}`, or `{irisPx, confidence}`, where the confidence falls
+ * from 1 to 0 as any measure nears its limit. Every test is written so that a value that is not a number fails it.
+ */
+export function judgeIrises(irises, lids, light) {
+  'worklet';
+  const [first, second] = irises;
+  const irisPx = (first.circle.radius + second.circle.radius) * LIMBUS_FACTOR;
+  const blur = Math.max(
+    meanOfSides(irises, 'softness') / MOST_SOFTNESS,
+    (first.softnessBelow + second.softnessBelow) / 2 / MOST_SOFTNESS_BELOW,
+  );
+  const raggedness = Math.max(
+    Math.max(first.scatter, second.scatter) / MOST_SCATTER,
+    Math.hypot(first.error, second.error) / 2 / MOST_ERROR,
+    LEAST_SUPPORT / leastOfSides(irises, 'support'),
+  );
+  const mismatch = Math.abs(Math.log(first.circle.radius / second.circle.radius)) / MOST_MISMATCH;
+
+  if (!sitInLids(irises, lids) || !(meanOfSides(irises, 'contrast') > LEAST_CONTRAST)) {
+    return {refused: causeOfPoorEdges(lids, light)};
+  }
+  if (irisPx < SMALLEST_IRIS_PX) {
+    return {refused: 'tooSmall'};
+  }
+  if (!(blur < 1)) {
+    return {refused: 'blur'};
+  }
+  if (Math.min(lids.eyes[0].opening, lids.eyes[1].opening) < LEAST_OPENING * irisPx) {
+    return {refused: 'squint'};
+  }
+  if (!(raggedness < 1)) {
+    return {refused: causeOfPoorEdges(lids, light)};
+  }
+  if (
+    meanOfSides(irises, 'sclera') > CLIPPED ||
+    !(veilOf(irises) < MOST_VEIL && leastOfSides(irises, 'contrast') > LEAST_CONTRAST)
+  ) {
+    return {refused: 'glare'};
+  }
+  if (!(skewOf(irises) < MOST_SKEW)) {
+    return {refused: 'blur'};
+  }
+  if (!(mismatch < 1)) {
+    return {refused: 'irisMismatch'};
+  }
+  return {irisPx, confidence: 1 - Math.max(blur, raggedness, mismatch) ** 4};
+}
