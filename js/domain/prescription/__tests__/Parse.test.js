@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import {COLUMNS, formatAxis, formatPower} from '../Format';
+import {LIMITS, parseValue} from '../Parse';
+import {textOfTiles, tileRows, tilesOfText} from '../Tiles';
+
+const rows = (columns, texts, result) => columns.flatMap((column) => texts.map((text) => [column, text, result]));
+const POWERS = ['sph', 'cyl'];
+
+test.each([
+  ...rows(POWERS, ['-1.25', '-1,25', '−1.25', '- 1.25', '-1.25 D', '-١٫٢٥'], {value: -1.25}),
+  ...rows(POWERS, ['–1.25', ' -1.25dpt ', '－１．２５', '-१.२५', '\u200e-1.25', '1.25-', '-1.250', '-01.25 DS'], {
+    value: -1.25,
+  }),
+  ...rows(POWERS, ['-150'], {value: -1.5}),
+  ...rows(POWERS, ['+225'], {value: 2.25}),
+  ...rows(POWERS, ['-075'], {value: -0.75}),
+  ...rows(POWERS, ['-10', '-1000'], {value: -10}),
+  ...rows(POWERS, ['+.5', '+0,5'], {value: 0.5}),
+  ...rows(['sph'], ['PL', 'plano', 'Plano DS', '∞', '0', '-0.00', '000'], {value: 0}),
+  ...rows(['cyl'], ['DS', 'D.S.', 'SPH', 'sphere', '0.00', '-0', 'pl'], {value: null}),
+  ...rows(COLUMNS, ['', '  ', '--'], {value: null}),
+  ...rows(POWERS, ['1.25', '125'], {error: 'sign', choices: [-1.25, 1.25]}),
+  ...rows(['add'], ['1.25', '+1,25', '125'], {value: 1.25}),
+  ...rows(['sph'], ['-1.3', '+0.12', '1.3'], {error: 'step'}),
+  ...rows(['cyl'], ['-0.37'], {value: -0.37}),
+  ...rows(['sph'], ['-20.25', '+21', '-75', '-99999'], {error: 'range'}),
+  ...rows(['cyl'], ['-10.25', '+11'], {error: 'range'}),
+  ...rows(['add'], ['+0.50', '0', '4.25', '-1.25'], {error: 'range'}),
+  ...rows(POWERS, ['-', '.', 'abc', '-1 5', '-١ ٥', '-05', '+-1', '-1-', '-1e1', '-1.2.5', '-1.255', '-1.25 x 90'], {
+    error: 'notNumber',
+  }),
+  ...rows(['sph'], ['DS', '-'.repeat(100000)], {error: 'notNumber'}),
+  ...rows(['axis'], ['090', 'x 90', '90°', '×90', 'Axis 90', '90º', '٩٠', '90.0'], {value: 90}),
+  ...rows(['axis'], ['0', '000', '180'], {value: 180}),
+  ...rows(['axis'], ['77.5', '77,5', '181', '-5', '9 0', 'x', 'ninety'], {error: 'axis'}),
+])('case %#: %s', (column, text, result) => {
+  expect([text, parseValue(column, text)]).toEqual([text, result]);
+});
+
+test('powers carry a sign and two decimals, and a blank stays blank', () => {
+  expect([-2.25, 0.5, 0, -0, null].map(formatPower)).toEqual(['−2.25', '+0.50', '+0.00', '+0.00', '']);
+  expect([90, null].map(formatAxis)).toEqual(['90°', '']);
+});
+
+test('every sphere reads the same in any script, decimal mark, spacing and unit', () => {
+  const style = fc.record({
+    zero: fc.constantFrom(0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10),
+    mark: fc.constantFrom('.', ',', '٫', ''),
+    minus: fc.constantFrom('-', '−', '–'),
+    gap: fc.constantFrom('', ' ', '\u00a0'),
+    unit: fc.constantFrom('', 'D', 'DS', 'dpt'),
+  });
+  fc.assert(
+    fc.property(fc.integer({min: -80, max: 80}), style, (quarters, {zero, mark, minus, gap, unit}) => {
+      const digits = Math.abs(quarters / 4)
+        .toFixed(2)
+        .replace('.', mark)
+        .replace(/\d/g, (digit) => String.fromCharCode(zero + Number(digit)));
+      expect(parseValue('sph', `${quarters < 0 ? minus : '+'}${gap}${digits}${gap}${unit}`)).toEqual({
+        value: quarters / 4,
+      });
+    }),
+    {numRuns: 500},
+  );
+});
+
+test('any text gives an error, a blank or a value within the limits, and never a guessed sign', () => {
+  const typed = fc.oneof(fc.string(), fc.string({unit: fc.constantFrom(...'+-0125789., x'), maxLength: 6}));
+  fc.assert(
+    fc.property(fc.constantFrom(...COLUMNS), typed, (column, text) => {
+      const {value, error} = parseValue(column, text);
+      if (error || value === null) {
+        return true;
+      }
+      const signed = !POWERS.includes(column) || value === 0 || text.includes(value < 0 ? '-' : '+');
+      return signed && value >= LIMITS[column].min && value <= LIMITS[column].max;
+    }),
+    {numRuns: 3000},
+  );
+});
+
+describe('tiles', () => {
+  const everyChoice = (column) =>
+    tileRows(column).reduce(
+      (choices, {name, tiles}) => choices.flatMap((choice) => tiles.map((tile) => ({...choice, [name]: tile}))),
+      [{}],
+    );
+
+  test.each([
+    ['sph', 161],
+    ['cyl', 80],
+    ['axis', 180],
+    ['add', 14],
+  ])('reach every allowed %s and no other, and reopen on it', (column, allowed) => {
+    const texts = new Set(
+      everyChoice(column)
+        .map((choice) => textOfTiles(column, choice))
+        .filter(Boolean),
+    );
+    expect(texts.size).toBe(allowed);
+    texts.forEach((text) => expect(textOfTiles(column, tilesOfText(column, text))).toBe(text));
+  });
+
+  test('a skipped sign gives no value, unless the value is zero', () => {
+    expect(textOfTiles('sph', {whole: '2', fraction: '.25'})).toBeNull();
+    expect(textOfTiles('sph', {...tilesOfText('sph', 'plano'), whole: '2'})).toBeNull();
+    expect(textOfTiles('sph', {whole: '0', fraction: '.00'})).toBe('+0.00');
+  });
+});

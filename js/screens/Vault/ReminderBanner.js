@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {Notice} from '../../components/Notice';
+import {PillButton} from '../../components/PillButton';
+import {
+  canNotify,
+  openNotificationSettings,
+  requestNotificationPermission,
+  useNotificationPermission,
+} from '../../platform/Notifications';
+
+/** Says so whenever reminders cannot be shown, with the way to allow them. */
+export function ReminderBanner() {
+  const {t} = useTranslation();
+  const permission = useNotificationPermission();
+  if (!canNotify) {
+    return <Notice icon="cellphone" text={t('vault.needsPhone')} testID="vault.banner" />;
+  }
+  if (permission === null || permission === 'granted') {
+    return null;
+  }
+  const canAsk = permission === 'undecided';
+  return (
+    <Notice tone="warning" icon="bell-off-outline" text={t('vault.notAllowed')} testID="vault.banner">
+      <PillButton
+        kind="secondary"
+        label={canAsk ? t('vault.allow') : t('common.openSettings')}
+        onPress={() => (canAsk ? requestNotificationPermission() : openNotificationSettings())}
+        testID="vault.allow"
+      />
+    </Notice>
+  );
+}
