@@ -1,3 +1,4 @@
+import {bridgePoint} from '../optics/Monocular';
 import {cameraDistanceMm, distanceBetween, seenPdMm, toFarGazeMm} from '../optics/Pd';
 import {judgeGaze, noiseOf} from './Gaze';
 import {glanceDegrees} from './Glance';
@@ -10,17 +11,12 @@ export const MIN_BURST_FRAMES = 5;
 /** Frames agree within this share of the PD, or within three times the camera's noise, up to the widest. */
 const AGREEMENT = {narrowest: 0.015, widest: 0.04};
 /** A photo is a whole frame in memory. */
-const PHOTOS_HELD = 3;
+export const PHOTOS_HELD = 3;
 
 /** How far along from the right pupil to the left the nose bridge crosses, or null. */
-function bridgeShare([right, left], bridge) {
-  if (!bridge) {
-    return null;
-  }
-  const [top, bottom] = bridge;
-  const side = (point) => (point.x - top.x) * (bottom.y - top.y) - (point.y - top.y) * (bottom.x - top.x);
-  const share = side(right) / (side(right) - side(left));
-  return share > 0 && share < 1 ? share : null;
+function bridgeShare([right, left], noseBridge) {
+  const point = bridgePoint(noseBridge, [right, left]);
+  return point && distanceBetween(right, point) / distanceBetween(right, left);
 }
 
 /** What the burst and the gaze check keep of a reading whose eyes were found. */
@@ -62,7 +58,7 @@ export function addFrame(frames, frame) {
 }
 
 /**
- * The outcome of a burst, or null while it has too few frames that agree. The markers are those of the photo's own
+ * The outcome of a burst, or null while it has too few frames that agree with each other and with those watched. The markers are those of the photo's own
  * frame, the one nearest the median, and the iris width is the one with which they give that median exactly.
  */
 export function finishBurst(frames, watched, isTimeUp) {
@@ -73,7 +69,8 @@ export function finishBurst(frames, watched, isTimeUp) {
   }
   const seenMm = median(seenOf(agreed));
   const [chosen] = withPhotosNearestFirst(agreed, seenMm);
-  if (!chosen) {
+  const gaze = judgeGaze(watched, agreed);
+  if (!chosen || !gaze) {
     return null;
   }
   const [right, left] = chosen.pupils;
@@ -85,7 +82,7 @@ export function finishBurst(frames, watched, isTimeUp) {
     leftPupil: left,
     irisPx: seenPdMm(distanceBetween(right, left), 1) / seenMm,
     focalPx: chosen.focalPx,
-    gaze: judgeGaze(watched, agreed),
+    gaze,
     yaw: median(agreed.map((frame) => frame.yaw)),
     noseBridge: share && {x: right.x + share * (left.x - right.x), y: right.y + share * (left.y - right.y)},
   };

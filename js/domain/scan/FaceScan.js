@@ -17,7 +17,7 @@ function isPlausible(capture, irisMm) {
 /** The measurement, as a kind of scan for Session.js. `irisMm` is the person's own, for the range check. */
 export const faceScan = (irisMm) => ({
   width: FACE_WIDTH,
-  ovalShare: 0.5,
+  ovalShare: () => 0.5,
   prompt: 'lookFar',
   problem: (reading, watched) => eyesProblem(reading, usualGlance(watched)),
   watch: (watched, reading) => [...watched.slice(1 - WATCHED_FRAMES), {...eyeFrameOf(reading), photo: null}],

@@ -7,8 +7,8 @@ const STRETCH_FRAMES = 7;
 /** The scale below runs from 0, eyes on the phone, to 1, eyes far away. This much error does not average out. */
 const STEADY_ERROR = 0.15;
 const MAX_ERROR = 0.35;
-/** A rise this large is not the eyes' doing. */
-const MAX_RISE = 2.2;
+/** A larger change is a wrong fit and not the eyes' doing, even allowing for a lens wider than assumed. */
+const MAX_RISE = 1.4;
 /** An answer must be a hundred times likelier than the other. */
 const MIN_LOG_ODDS = Math.log(100);
 
@@ -31,8 +31,9 @@ function lowestSteady(values, reach) {
 }
 
 /**
- * Where the eyes looked in the burst: 'far', 'phone' or 'unsure'. `watched` are frames from while the user watched the
- * screen. Each frame is {seenMm, convertedMm}; the converted values do not depend on how far away the phone was.
+ * Where the eyes looked in the burst: 'far', 'phone', 'unsure', or null if no gaze explains it. `watched` are frames
+ * from while the user watched the screen. Each frame is {seenMm, convertedMm}. Converted values are compared, as they
+ * do not depend on how far away the phone was.
  */
 export function judgeGaze(watched, burst) {
   if (watched.length < STRETCH_FRAMES) {
@@ -47,7 +48,10 @@ export function judgeGaze(watched, burst) {
   const noise = Math.max(noiseOf(before), noiseOf(during)) / fullRise;
   const error = Math.hypot(errorOfMedian(noise, steady.length), errorOfMedian(noise, during.length), STEADY_ERROR);
   const logOddsOfFar = (rise - 0.5) / error ** 2;
-  if (error > MAX_ERROR || Math.abs(rise) > MAX_RISE || Math.abs(logOddsOfFar) < MIN_LOG_ODDS) {
+  if (Math.abs(rise) > MAX_RISE + 2 * error) {
+    return null;
+  }
+  if (error > MAX_ERROR || Math.abs(logOddsOfFar) < MIN_LOG_ODDS) {
     return 'unsure';
   }
   return logOddsOfFar > 0 ? 'far' : 'phone';

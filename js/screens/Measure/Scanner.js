@@ -5,6 +5,7 @@ import {Notice} from '../../components/Notice';
 import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
 import {Txt} from '../../components/Txt';
+import {cardScan} from '../../domain/scan/CardScan';
 import {faceScan} from '../../domain/scan/FaceScan';
 import {CameraView, hasSampleFace, useCameraAccess} from '../../platform/Camera';
 import {keepAwake} from '../../platform/KeepAwake';
@@ -14,7 +15,7 @@ import {Viewfinder} from './Viewfinder';
 import {useOnStage} from './useOnStage';
 import {useScan} from './useScan';
 
-const KINDS = {face: faceScan};
+const KINDS = {face: faceScan, card: cardScan};
 
 /** Under the oval: why the last try failed, or else what to know before the next. */
 function Advice({mode, failure, isSample}) {
@@ -101,7 +102,7 @@ export function Scanner({mode, title, irisMm, onCapture}) {
       ) : (
         <>
           <StatusText status={scan.status} />
-          <Viewfinder ovalShare={kind.ovalShare} scan={scan}>
+          <Viewfinder scan={scan}>
             {access.status === 'granted' ? (
               <CameraView
                 active={active}

@@ -11,9 +11,9 @@ import {OvalGuide} from './OvalGuide';
 const FIRST_ROOM = {width: 2 * size.loupe, height: 2 * size.loupe};
 
 /** The camera (the child) behind the oval, zoomed so that a face at the far end of the range fills it. */
-export function Viewfinder({ovalShare, scan, children}) {
+export function Viewfinder({scan, children}) {
   const [room, setRoom] = useState(FIRST_ROOM);
-  const {oval, preview} = layOutGuide(room, ovalShare, space.md);
+  const {oval, preview} = layOutGuide(room, scan.ovalShare, space.md);
   const place = {left: (room.width - preview.width) / 2, top: (room.height - preview.height) / 2};
   return (
     <Direction

@@ -6,7 +6,8 @@ import {createScanRunner} from './ScanRunner';
 
 const RING_MS = 150;
 
-const shownOf = (session) => ({
+const shownOf = (session, lens) => ({
+  ovalShare: session.kind.ovalShare(lens),
   phase: session.phase,
   status: statusOf(session),
   seconds: secondsLeft(session),
@@ -28,11 +29,13 @@ export function useScan(kind, {active, source, onCapture}) {
 
   const runner = useMemo(() => {
     let words = null;
+    let lens = null;
     return createScanRunner(kind, {
       onChange(session, reading) {
         progress.set(withTiming(ringProgress(session), {duration: RING_MS}));
         marks.set(reading && pupilMarks(reading, UNIT_PREVIEW));
-        const next = shownOf(session);
+        lens ??= reading && reading.focalPx / reading.width;
+        const next = shownOf(session, lens);
         if (words !== JSON.stringify(next)) {
           words = JSON.stringify(next);
           setShown(next);

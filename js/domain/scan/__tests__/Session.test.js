@@ -149,6 +149,11 @@ describe('the gaze check', () => {
     expect(player.capture(watching).capture.gaze).toBe('phone');
   });
 
+  test('refuses a burst that no gaze explains', () => {
+    const misfit = {...far, eyes: {...far.eyes, irisPx: far.eyes.irisPx * 0.92}};
+    expect(ready().capture(misfit)).toMatchObject({capture: null, failure: 'unsteady'});
+  });
+
   test('is unsure of a rise that is halfway', () => {
     const halfway = {...far, eyes: {...far.eyes, irisPx: far.eyes.irisPx * 1.025}};
     expect(ready().capture(halfway).capture.gaze).toBe('unsure');

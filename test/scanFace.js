@@ -1,0 +1,45 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fakeCamera} from './fakeCamera';
+
+const PATIENCE = {timeout: 20000};
+/** The countdown and the burst's time limit, in frames of GAP_MS. */
+const MOST_FRAMES = 40;
+const GAP_MS = 200;
+
+/** The drawn face's options for the card step. */
+export const WITH_CARD = {card: true, distanceMm: 480, width: 1440, height: 1920};
+
+export const cameraStarted = () => waitFor(() => expect(fakeCamera.isRunning()).toBe(true), PATIENCE);
+
+export const scanStatus = () => screen.getByTestId('measure.status');
+
+/** With a Scanner open, shows a face that watches the screen until it is Ready. `face` is drawFace's options. */
+export async function alignFace(face = {}) {
+  await cameraStarted();
+  await fakeCamera.play(face.image ? face : {gaze: 'phone', ...face}, {frames: 15});
+  expect(scanStatus()).toHaveTextContent('Ready');
+}
+
+/** Taps Capture, and shows a face until the burst has ended one way or the other. */
+export async function captureFace(face = {}) {
+  await fireEvent.press(screen.getByTestId('measure.capture'));
+  const isBusy = () => screen.queryByTestId('measure.capture.spinner', {includeHiddenElements: true}) !== null;
+  for (let count = 0; count < MOST_FRAMES && fakeCamera.isRunning() && isBusy(); count++) {
+    await fakeCamera.play(face, {gapMs: GAP_MS});
+    // Lets a finished burst save its photo.
+    await act(async () => {});
+  }
+  await waitFor(() => expect(isBusy()).toBe(false), PATIENCE);
+}
+
+/**
+ * Takes an open Scanner through Ready, Capture and the burst, with real pixels of the drawn face and no waiting.
+ * `gaze` is where it looks during the burst, and the rest is drawFace's options:
+ *
+ *     await scanFace({pdMm: 60});
+ *     await scanFace({...WITH_CARD, gaze: 'phone'});
+ */
+export async function scanFace({gaze = 'far', ...face} = {}) {
+  await alignFace(face);
+  await captureFace({...face, gaze});
+}
