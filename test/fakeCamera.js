@@ -1,5 +1,6 @@
 import {act} from '@testing-library/react-native';
 import {Platform} from 'react-native';
+import {liveImages} from 'react-native-nitro-image';
 import {drawFace} from '../tools/face/DrawnFace';
 import {renderImage} from '../tools/face/render';
 import {Frame} from './camera/Frame';
@@ -89,7 +90,7 @@ export const fakeCamera = {
   /** What the app still holds: frames, which stall a real camera, and photos, which fill its memory. */
   undisposed: () => ({
     frames: phone.frames.filter((frame) => frame.isValid).length,
-    images: phone.images.filter((image) => !image.disposed).length,
+    images: phone.images.filter((image) => liveImages.has(image)).length,
   }),
 };
 

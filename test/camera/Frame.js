@@ -71,33 +71,11 @@ export class Frame {
   }
 }
 
-const rgbaOfImage = new WeakMap();
-
-function rgbaOf(image) {
-  if (!rgbaOfImage.has(image)) {
-    const {luma, width, height, stride} = image;
-    const rgba = new Uint32Array(width * height);
-    for (let y = 0; y < height; y++) {
-      for (let x = 0; x < width; x++) {
-        rgba[y * width + x] = 0xff000000 + 0x010101 * luma[y * stride + x];
-      }
-    }
-    rgbaOfImage.set(image, {buffer: rgba.buffer, width, height, pixelFormat: 'RGBA'});
-  }
-  return rgbaOfImage.get(image);
-}
-
 class FrameConverter {
   convertFrameToImage(frame) {
     frame.requireValid();
-    const image = Images.loadFromRawPixelData(rgbaOf(frame.scene.image));
-    const held = {disposed: false};
-    const dispose = image.dispose.bind(image);
-    image.dispose = () => {
-      held.disposed = true;
-      dispose();
-    };
-    phone.images.push(held);
+    const image = Images.createBlankImage(frame.width, frame.height);
+    phone.images.push(image);
     return image;
   }
 }

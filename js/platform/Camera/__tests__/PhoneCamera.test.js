@@ -35,7 +35,12 @@ async function sceneWithFace(changes, options) {
 }
 
 describePhones('reading frames', (os) => {
+  let log;
+  beforeEach(() => {
+    log = jest.spyOn(console, 'info').mockImplementation(() => {});
+  });
   afterEach(() => {
+    log.mockRestore();
     expect(fakeCamera.undisposed().frames).toBe(0);
   });
 
@@ -122,6 +127,7 @@ describePhones('reading frames', (os) => {
     const {errors} = await openCamera();
     await fakeCamera.play({...(await fakeCamera.drawScene()), detectorError: new Error('ML Kit failed')});
     expect(errors).toEqual(['failed']);
+    expect(log).toHaveBeenCalledWith('Camera failed: ML Kit failed');
   });
 
   it("shows the frame's facts in a development build", async () => {
@@ -159,7 +165,7 @@ describePhones('photos', () => {
 
   it("keeps a card's picture off the disk", async () => {
     const {photo} = await readOne({}, {withPhotos: true, withCard: true});
-    const pixel = Images.loadFromRawPixelData({buffer: new ArrayBuffer(4), width: 1, height: 1, pixelFormat: 'RGBA'});
+    const pixel = Images.createBlankImage(1, 1);
     const writes = ['saveToFileAsync', 'saveToTemporaryFileAsync'].map((name) =>
       jest.spyOn(Object.getPrototypeOf(pixel), name),
     );

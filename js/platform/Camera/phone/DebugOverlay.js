@@ -3,12 +3,11 @@ import {StyleSheet, Text} from 'react-native';
 
 const fixed = (value, digits = 1) => value?.toFixed(digits) ?? '-';
 
-function describeOutcome({shape, timing, reading, fault}, gapMs) {
+function describeOutcome({shape, timing, reading}, gapMs) {
   const face = reading?.face;
   const eyes = reading?.eyes;
   return [
     shape && `${shape.width}x${shape.height} ${shape.orientation} ${shape.isMirrored ? 'mirrored' : 'unmirrored'}`,
-    fault && `${fault.code}: ${fault.message}`,
     timing && `detect ${timing.detectMs} ms, scan ${timing.scanMs} ms, every ${fixed(gapMs, 0)} ms`,
     reading && `faces ${reading.faceCount}, focal ${fixed(reading.focalPx, 0)} px`,
     face && `yaw ${fixed(face.yaw)}, roll ${fixed(face.roll)}, pitch ${fixed(face.pitch)}`,
@@ -26,6 +25,10 @@ export function DebugOverlay({ref}) {
     ref,
     () => ({
       show(outcome) {
+        if (outcome.fault) {
+          // A fault closes the camera, and this overlay with it.
+          console.info(`Camera ${outcome.fault.code}: ${outcome.fault.message}`);
+        }
         const timeMs = outcome.reading?.timeMs;
         setShown((last) => ({timeMs, text: describeOutcome(outcome, timeMs - last.timeMs || undefined)}));
       },
@@ -40,5 +43,6 @@ export function DebugOverlay({ref}) {
 }
 
 const styles = StyleSheet.create({
-  text: {position: 'absolute', top: 0, start: 0, padding: 4, fontSize: 12, color: 'white', backgroundColor: 'black'},
+  // Over the chin: the preview is zoomed, so its corners are out of sight.
+  text: {position: 'absolute', top: '56%', alignSelf: 'center', fontSize: 11, color: 'white', backgroundColor: 'black'},
 });
