@@ -4,14 +4,14 @@ export const COLORS = {brand: '#1db3b3', accent: '#0f7777', ink: '#062e2e', whit
 export const GRID = 108;
 
 const circle = (x, y, r) => `M${x - r},${y}a${r},${r} 0 1,0 ${2 * r},0a${r},${r} 0 1,0 ${-2 * r},0z`;
-const atBothEyes = (radius) => circle(39, 60, radius) + circle(69, 60, radius);
+const atBothEyes = (radius) => circle(39, 62, radius) + circle(69, 62, radius);
 
 /** Two irises, their pupils, and a ruled bracket from one pupil's centre to the other's. A shape with no stroke is filled. */
 const SHAPES = [
-  {path: atBothEyes(10), color: COLORS.ink, stroke: 3},
-  {path: atBothEyes(4.5), color: COLORS.white},
-  {path: 'M39,60V36H69V60', color: COLORS.white, stroke: 3},
-  {path: 'M46.5,36v4M54,36v7M61.5,36v4', color: COLORS.white, stroke: 2},
+  {path: atBothEyes(10), color: COLORS.white, stroke: 3.5},
+  {path: atBothEyes(5), color: COLORS.ink},
+  {path: 'M39,45V35H69V45', color: COLORS.ink, stroke: 3},
+  {path: 'M46.5,35v4M54,35v6.5M61.5,35v4', color: COLORS.ink, stroke: 2},
 ];
 
 /** The middle `side` units of the grid as SVG, on a teal tile when `radius` is given. */

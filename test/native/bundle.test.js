@@ -1,0 +1,31 @@
+import {bundleProblems, linkingProblems, nativeLibraries} from '../../tools/native/checks';
+import {ROOT} from './project';
+
+test.each([
+  'tools/face/index.js',
+  'js/platform/Camera/index.web.js',
+  'web/webpack.config.js',
+  'node_modules/@mediapipe/face_mesh/face_mesh.js',
+  'node_modules/react-native-web/dist/index.js',
+  'build/android/raw/materialdesignicons.ttf',
+])('a phone bundle that holds %s is refused', (file) => {
+  const allowed = ['index.js', 'js/platform/Camera/index.js', 'node_modules/@sentry/react-native/dist/js/tools/a.js'];
+  expect(bundleProblems([...allowed, file])).toEqual([expect.stringContaining(file)]);
+});
+
+test('a native library that is not linked on both platforms is refused', () => {
+  const config = {
+    project: {ios: {}, android: {}},
+    dependencies: {both: {platforms: {ios: {}, android: {}}}, half: {platforms: {ios: {}, android: null}}},
+  };
+  expect(linkingProblems(config, ['both', 'half', 'none'])).toEqual([
+    'none is not linked on ios',
+    'half is not linked on android',
+    'none is not linked on android',
+  ]);
+});
+
+test('native libraries are told from plain ones', () => {
+  expect(nativeLibraries(ROOT)).toContain('react-native-vision-camera');
+  expect(nativeLibraries(ROOT)).not.toContain('moment');
+});
