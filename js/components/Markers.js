@@ -14,8 +14,11 @@ export function MarkerPath({d, weight, active}) {
 const cross = ({x, y}, arm) => `M${x - arm} ${y}h${2 * arm}M${x} ${y - arm}v${2 * arm}`;
 const ring = ({x, y}, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
+/** A line width that reads as a fine line on the eye strip. */
+export const markerWeight = ({irisPx}) => irisPx / 28;
+
 /** Both pupils, their iris rings and the nose bridge, in photo pixels. `active` names the marker being moved. */
-export function PupilMarkers({markers, active, weight = markers.irisPx / 28}) {
+export function PupilMarkers({markers, active, weight = markerWeight(markers)}) {
   const {irisPx, noseBridge} = markers;
   return (
     <G>

@@ -10,7 +10,6 @@ export const LANGUAGES = [
       ...require('../../json/strings/backup.json'),
       ...require('../../json/strings/prescriptions.json'),
       ...require('../../json/strings/report.json'),
-      ...require('../../json/strings/history.json'),
     }),
   },
 ];

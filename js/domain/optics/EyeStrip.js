@@ -1,9 +1,8 @@
+import {clamp} from './MarkerEdits';
 import {distanceBetween} from './Pd';
 
 const WIDTH_IN_PUPIL_DISTANCES = 1.7;
 const ASPECT = 2.6;
-
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** The part of a measurement's photo that shows both eyes, in whole pixels and inside the photo. */
 export function eyeStripOf({leftPupil, rightPupil, photoWidth, photoHeight}) {

@@ -2,16 +2,19 @@
 const ZEROS = [
   0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0x1040, 0x17e0, 0xff10,
 ];
-const DIGITS = new RegExp(
-  `[${ZEROS.map((zero) => `${String.fromCharCode(zero)}-${String.fromCharCode(zero + 9)}`).join('')}]`,
-  'g',
+const ASCII = new Map(
+  ZEROS.flatMap((zero) => [...'0123456789'].map((digit, value) => [String.fromCharCode(zero + value), digit])),
 );
 
-export const toAsciiDigits = (text) =>
-  text.replace(DIGITS, (digit) => {
-    const code = digit.charCodeAt(0);
-    return String(code - ZEROS.find((zero) => code >= zero && code <= zero + 9));
-  });
+/** Those digits, as the inside of a character class. */
+export const OTHER_DIGITS = ZEROS.map((zero) => `${String.fromCharCode(zero)}-${String.fromCharCode(zero + 9)}`).join(
+  '',
+);
+const DIGITS = new RegExp(`[${OTHER_DIGITS}]`, 'g');
+
+export const asciiDigitOf = (character) => ASCII.get(character);
+
+export const toAsciiDigits = (text) => text.replace(DIGITS, asciiDigitOf);
 
 /** A typed number with ASCII digits, signs and spaces, a point for its decimal mark, and no invisible marks. */
 export const toAsciiNumberText = (text) =>

@@ -1,5 +1,5 @@
 import {countGraphemes, splitGraphemes} from 'unicode-segmenter/grapheme';
-import {toAsciiDigits} from './Digits';
+import {asciiDigitOf, OTHER_DIGITS} from './Digits';
 
 export const NAME_LIMIT = 40;
 export const NOTE_LIMIT = 500;
@@ -22,8 +22,6 @@ export function limitCharacters(text, limit) {
   return kept;
 }
 
-// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel signs and stretching, and direction marks.
-const MARKS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|[\u0640\u061c\u200e\u200f]/g;
 // Letters that have no decomposed form, and the punctuation that phone keyboards put in place of plain.
 const PLAIN = {
   ø: 'o',
@@ -41,19 +39,13 @@ const PLAIN = {
   '“': '"',
   '”': '"',
 };
-const UNPLAIN = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
-const NON_ASCII = /[^\t-~]/;
+// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel signs and stretching, and direction marks.
+const MARKS = '\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0640\u061c\u200e\u200f';
+const FOLDED = new RegExp(`[${MARKS}${OTHER_DIGITS}${Object.keys(PLAIN).join('')}]`, 'g');
+const plainOf = (found) => PLAIN[found] ?? asciiDigitOf(found) ?? '';
 
-/** Text without case, accents or runs of space, so that `jose` finds `José`. */
-export function foldForSearch(text) {
-  const plain = NON_ASCII.test(text)
-    ? toAsciiDigits(text.normalize('NFKD').toLowerCase().replace(MARKS, '').normalize('NFC')).replace(
-        UNPLAIN,
-        (letter) => PLAIN[letter],
-      )
-    : text.toLowerCase();
-  return plain.replace(/\s{2,}|[\t\n\r]/g, ' ').trim();
-}
+/** Text without case or accents, so that `jose` finds `José`. */
+export const foldForSearch = (text) => text.normalize('NFKD').toLowerCase().replace(FOLDED, plainOf);
 
 export const initialsOf = (name) =>
   name

@@ -1,0 +1,2 @@
+export {createSearch} from './Search';
+export {isPrescription, mergeNewestFirst, timeOf} from './Timeline';

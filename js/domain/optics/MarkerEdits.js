@@ -1,0 +1,33 @@
+import {AVERAGE_IRIS_MM, distanceBetween} from './Pd';
+
+/** A nudge moves a marker by about 0.1 mm on the face. */
+const NUDGE_IN_IRISES = 0.1 / AVERAGE_IRIS_MM;
+/** A nudge changes the iris width by a share that moves the PD about as much. */
+const RESIZE_NUDGE = 0.002;
+/** Rings stay within this factor of the width that the scan found, so they can always be grabbed again. */
+const RESIZE_LIMIT = 2;
+
+export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
+
+export const nudgePx = ({irisPx}) => irisPx * NUDGE_IN_IRISES;
+export const resizeNudgePx = ({irisPx}) => irisPx * RESIZE_NUDGE;
+
+/** A point moved by {x, y}, kept inside a region. */
+export const movedPoint = (point, by, region) => ({
+  x: clamp(point.x + by.x, region.x, region.x + region.width),
+  y: clamp(point.y + by.y, region.y, region.y + region.height),
+});
+
+export const resizedIris = (irisPx, byPx, scannedPx) =>
+  clamp(irisPx + byPx, scannedPx / RESIZE_LIMIT, scannedPx * RESIZE_LIMIT);
+
+/** The part of a card capture's photo that shows the card and the eyes under it. */
+export function cardRegionOf({corners, rightPupil, leftPupil, photo}) {
+  const margin = distanceBetween(rightPupil, leftPupil) / 3;
+  const span = (axis, limit) => {
+    const values = [...corners, rightPupil, leftPupil].map((point) => point[axis]);
+    return [Math.max(0, Math.min(...values) - margin), Math.min(limit, Math.max(...values) + margin)];
+  };
+  const [[x, right], [y, bottom]] = [span('x', photo.width), span('y', photo.height)];
+  return {x, y, width: right - x, height: bottom - y};
+}

@@ -1,0 +1,129 @@
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Chip} from '../../components/Chip';
+import {DeleteRecordDialog} from '../../components/DeleteRecordDialog';
+import {EmptyState} from '../../components/EmptyState';
+import {Field} from '../../components/Field';
+import {PillButton} from '../../components/PillButton';
+import {Screen} from '../../components/Screen';
+import {usePremiumGate} from '../../components/usePremiumGate';
+import {isPrescription, mergeNewestFirst} from '../../domain/history';
+import {selectMeasurements, selectPrescriptions, selectProfiles} from '../../state';
+import {border, colors, space} from '../../theme';
+import {HistoryRow} from './HistoryRow';
+import {useSearch} from './useSearch';
+
+const idOf = (record) => record.id;
+
+export function HistoryScreen({navigation}) {
+  const {t} = useTranslation();
+  const {isPremium} = usePremiumGate();
+  const profiles = useSelector(selectProfiles);
+  const measurements = useSelector(selectMeasurements);
+  const prescriptions = useSelector(selectPrescriptions);
+  const [typed, setTyped] = useState('');
+  const [profileId, setProfileId] = useState(null);
+  const [doomed, setDoomed] = useState(null);
+
+  const all = useMemo(() => mergeNewestFirst(measurements, prescriptions), [measurements, prescriptions]);
+  const ofProfile = useMemo(
+    () => (profileId ? all.filter((record) => record.profileId === profileId) : all),
+    [all, profileId],
+  );
+  const found = useSearch(ofProfile, profiles, typed);
+  const open = useCallback(
+    (record) => navigation.navigate(isPrescription(record) ? 'prescription' : 'measurement', {id: record.id}),
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({item}) => (
+      <HistoryRow
+        record={item}
+        profileName={profiles.find(({id}) => id === item.profileId)?.name}
+        isPremium={isPremium}
+        onOpen={open}
+        onDelete={setDoomed}
+      />
+    ),
+    [profiles, isPremium, open],
+  );
+
+  if (all.length === 0) {
+    return (
+      <Screen title={t('home.tile.history')}>
+        <EmptyState icon="history" title={t('history.empty')} testID="history.empty">
+          <PillButton
+            icon="face-recognition"
+            label={t('home.measure')}
+            onPress={() => navigation.navigate('measure')}
+            testID="history.measure"
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('home.tile.history')} scroll={false}>
+      <View style={styles.filters}>
+        <View style={styles.inset}>
+          <Field
+            hideLabel
+            label={t('history.search')}
+            placeholder={t('history.search')}
+            value={typed}
+            onChangeText={setTyped}
+            autoCorrect={false}
+            autoCapitalize="none"
+            clearButtonMode="while-editing"
+            enterKeyHint="search"
+            testID="history.search"
+          />
+        </View>
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label={t('common.profile')}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.inset, styles.chips]}>
+          {[{id: null, name: t('history.everyone')}, ...profiles].map(({id, name}) => (
+            <Chip
+              key={id}
+              label={name}
+              selected={id === profileId}
+              onPress={() => setProfileId(id)}
+              testID={`history.profile.${id ?? 'all'}`}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <FlatList
+        data={found}
+        keyExtractor={idOf}
+        renderItem={renderRow}
+        initialNumToRender={8}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title={t('history.noMatches')}
+            text={t('history.noMatchesText')}
+            testID="history.noMatches"
+          />
+        }
+        testID="history.list"
+      />
+      <DeleteRecordDialog record={doomed} onClose={() => setDoomed(null)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {gap: space.sm, paddingVertical: space.md, borderBottomWidth: border.thin, borderColor: colors.hairline},
+  inset: {paddingHorizontal: space.lg},
+  chips: {gap: space.sm},
+});

@@ -1,0 +1,110 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {IconButton} from '../../components/IconButton';
+import {Initials} from '../../components/Initials';
+import {Panel} from '../../components/Panel';
+import {PillButton} from '../../components/PillButton';
+import {Row} from '../../components/Row';
+import {Screen} from '../../components/Screen';
+import {showSaveError} from '../../components/Toasts';
+import {Txt} from '../../components/Txt';
+import {
+  addProfile,
+  deleteProfile,
+  renameProfile,
+  selectActiveProfile,
+  selectProfiles,
+  updateSettings,
+} from '../../state';
+import {NameSheet} from './NameSheet';
+
+export function ProfilesScreen({navigation}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const profiles = useSelector(selectProfiles);
+  const active = useSelector(selectActiveProfile);
+  const [{task, profile}, setAsked] = useState({});
+  const close = () => setAsked({});
+  const isLast = profiles.length === 1;
+
+  const remove = () => {
+    close();
+    dispatch(deleteProfile(profile.id)).catch(showSaveError);
+  };
+  const footer = (
+    <PillButton icon="plus" label={t('profiles.add')} onPress={() => setAsked({task: 'add'})} testID="profiles.add" />
+  );
+  return (
+    <Screen title={t('profiles.title')} footer={footer}>
+      {profiles.map((each) => (
+        <Panel key={each.id} quiet={each.id !== active.id} testID="profiles.panel">
+          <Row
+            label={each.name}
+            detail={each.calibration ? t('profiles.calibrated') : null}
+            leading={<Initials name={each.name} />}
+            selected={each.id === active.id}
+            onPress={() => dispatch(updateSettings({activeProfileId: each.id})).catch(showSaveError)}
+            testID="profiles.row"
+          />
+          <View style={styles.actions}>
+            <PillButton
+              kind="link"
+              icon="target"
+              label={t('calibration.title')}
+              onPress={() => navigation.navigate('calibration', {profileId: each.id})}
+              style={styles.improve}
+              testID="profiles.improve"
+            />
+            <IconButton
+              icon="pencil-outline"
+              label={t('profiles.rename', {name: each.name})}
+              onPress={() => setAsked({task: 'rename', profile: each})}
+              testID="profiles.rename"
+            />
+            <IconButton
+              icon="delete-outline"
+              color="danger"
+              label={t('profiles.delete', {name: each.name})}
+              disabled={isLast}
+              onPress={() => setAsked({task: 'delete', profile: each})}
+              testID="profiles.delete"
+            />
+          </View>
+        </Panel>
+      ))}
+      {isLast ? (
+        <Txt color="secondary" center>
+          {t('profiles.last')}
+        </Txt>
+      ) : null}
+      {task === 'add' ? (
+        <NameSheet title={t('profiles.add')} onSave={(name) => dispatch(addProfile(name))} onClose={close} />
+      ) : null}
+      {task === 'rename' ? (
+        <NameSheet
+          title={t('profiles.rename', {name: profile.name})}
+          initialName={profile.name}
+          onSave={(name) => dispatch(renameProfile(profile.id, name))}
+          onClose={close}
+        />
+      ) : null}
+      {task === 'delete' ? (
+        <ConfirmDialog
+          visible
+          title={t('profiles.delete', {name: profile.name})}
+          text={t('profiles.deleteText')}
+          onConfirm={remove}
+          onCancel={close}
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', alignItems: 'center'},
+  improve: {flex: 1, justifyContent: 'flex-start'},
+});
