@@ -4,8 +4,9 @@ import {median} from './Median';
 export const WATCHED_FRAMES = 150;
 
 const STRETCH_FRAMES = 7;
-/** The scale below runs from 0, eyes on the phone, to 1, eyes far away. This much error does not average out. */
-const STEADY_ERROR = 0.15;
+/** The share of the PD by which lids and light move a fit from one pose to the next. It does not average out. */
+const POSE_ERROR = 0.006;
+/** Rises and their errors are on a scale from 0, eyes on the phone, to 1, eyes far away. */
 const MAX_ERROR = 0.35;
 /** A larger change is a wrong fit and not the eyes' doing, even allowing for a lens wider than assumed. */
 const MAX_RISE = 1.4;
@@ -46,7 +47,8 @@ export function judgeGaze(watched, burst) {
   const rise = (median(during) - median(steady)) / fullRise;
 
   const noise = Math.max(noiseOf(before), noiseOf(during)) / fullRise;
-  const error = Math.hypot(errorOfMedian(noise, steady.length), errorOfMedian(noise, during.length), STEADY_ERROR);
+  const poseError = (POSE_ERROR * median(during)) / fullRise;
+  const error = Math.hypot(errorOfMedian(noise, steady.length), errorOfMedian(noise, during.length), poseError);
   const logOddsOfFar = (rise - 0.5) / error ** 2;
   if (Math.abs(rise) > MAX_RISE + 2 * error) {
     return null;

@@ -1,6 +1,6 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {Notice} from '../../components/Notice';
 import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
@@ -9,6 +9,7 @@ import {cardScan} from '../../domain/scan/CardScan';
 import {faceScan} from '../../domain/scan/FaceScan';
 import {CameraView, hasSampleFace, useCameraAccess} from '../../platform/Camera';
 import {keepAwake} from '../../platform/KeepAwake';
+import {size, space} from '../../theme';
 import {CameraTrouble} from './CameraTrouble';
 import {StatusText} from './StatusText';
 import {Viewfinder} from './Viewfinder';
@@ -16,25 +17,29 @@ import {useOnStage} from './useOnStage';
 import {useScan} from './useScan';
 
 const KINDS = {face: faceScan, card: cardScan};
+const TIP_ICONS = {face: 'glasses', card: 'credit-card-outline'};
 
-/** Under the oval: why the last try failed, or else what to know before the next. */
-function Advice({mode, failure, isSample}) {
+function Tip({mode, isSample}) {
   const {t} = useTranslation();
-  if (failure) {
-    return (
-      <Notice tone="danger" text={t('common.unreliable')} testID="measure.failure">
-        <Txt testID="measure.reason">{t(`measure.hint.${failure}`)}</Txt>
-      </Notice>
-    );
-  }
   return isSample ? (
     <Notice text={t('pd.sample')} testID="measure.tip" />
   ) : (
-    <Notice
-      icon={mode === 'card' ? 'credit-card-outline' : 'glasses'}
-      text={t(`measure.tip.${mode}`)}
-      testID="measure.tip"
-    />
+    <Notice icon={TIP_ICONS[mode]} text={t(`measure.tip.${mode}`)} testID="measure.tip" />
+  );
+}
+
+function Failure({reason}) {
+  const {t} = useTranslation();
+  const text = t(`measure.hint.${reason}`);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true});
+  }, [text]);
+  return (
+    <Notice tone="danger" text={t('common.unreliable')} testID="measure.failure">
+      <Txt role="alert" maxFontSizeMultiplier={1.4} style={styles.reason} testID="measure.reason">
+        {text}
+      </Txt>
+    </Notice>
   );
 }
 
@@ -90,6 +95,7 @@ export function Scanner({mode, title, irisMm, onCapture}) {
   ) : null;
   const footer = (captureButton || sourceButton) && (
     <>
+      {scan.failure && !trouble ? <Failure reason={scan.failure} /> : null}
       {captureButton}
       {sourceButton}
     </>
@@ -101,7 +107,7 @@ export function Scanner({mode, title, irisMm, onCapture}) {
         <CameraTrouble code={trouble} access={access} onRetry={() => setErrorCode(null)} />
       ) : (
         <>
-          <StatusText status={scan.status} />
+          <StatusText mode={mode} status={scan.status} />
           <Viewfinder scan={scan}>
             {access.status === 'granted' ? (
               <CameraView
@@ -115,9 +121,11 @@ export function Scanner({mode, title, irisMm, onCapture}) {
               />
             ) : null}
           </Viewfinder>
-          <Advice mode={mode} failure={scan.failure} isSample={isSample} />
+          {scan.failure ? null : <Tip mode={mode} isSample={isSample} />}
         </>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({reason: {marginStart: size.icon + space.sm}});

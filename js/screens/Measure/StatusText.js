@@ -5,13 +5,19 @@ import {Icon} from '../../components/Icon';
 import {Txt} from '../../components/Txt';
 import {size, space, type} from '../../theme';
 
-const WITHOUT_HINT = ['starting', 'done'];
+function hintOf(t, status, mode) {
+  if (status === 'ready') {
+    // The countdown leaves little time to read, so this says what comes next.
+    return t(`measure.readyHint.${mode}`);
+  }
+  return status === 'starting' || status === 'done' ? '' : t(`measure.hint.${status}`);
+}
 
 /** The one instruction, large enough to read without glasses and right under the lens, with a line on how. */
-export function StatusText({status}) {
+export function StatusText({status, mode}) {
   const {t} = useTranslation();
   const text = t(`measure.status.${status}`);
-  const hint = WITHOUT_HINT.includes(status) ? '' : t(`measure.hint.${status}`);
+  const hint = hintOf(t, status, mode);
   const isGood = status === 'ready' || status === 'done';
 
   // Phones speak this, and browsers the status role.

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: radius.panel,
-    backgroundColor: colors.selected,
+    backgroundColor: colors.wash,
   },
   preview: {position: 'absolute'},
   count: {
