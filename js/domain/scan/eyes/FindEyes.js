@@ -42,7 +42,7 @@ function measureFrom(starts, tracker, image, lids, light) {
   'worklet';
   const irises = [];
   for (let side = 0; side < 2; side++) {
-    const fit = starts && fitIris(tracker.limbus, image, lids, starts[side]);
+    const fit = fitIris(tracker.limbus, image, lids, starts[side]);
     if (!fit) {
       return {refused: causeOfPoorEdges(lids, light), light};
     }
@@ -60,6 +60,16 @@ function measureFrom(starts, tracker, image, lids, light) {
     confidence,
     light,
   };
+}
+
+function measureAfresh(tracker, image, lids, whites, light) {
+  'worklet';
+  const candidates = searchIrises(tracker.search, image, lids, whites);
+  let result = {refused: causeOfPoorEdges(lids, light), light};
+  for (let i = 0; i < candidates.length && result.refused; i++) {
+    result = measureFrom(candidates[i], tracker, image, lids, light);
+  }
+  return result;
 }
 
 /**
@@ -92,5 +102,5 @@ export function findEyes(tracker, image, contours) {
     }
   }
   tracker.framesTracked = 0;
-  return measureFrom(searchIrises(tracker.search, image, lids, whites), tracker, image, lids, light);
+  return measureAfresh(tracker, image, lids, whites, light);
 }

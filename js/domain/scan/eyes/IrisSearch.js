@@ -19,6 +19,10 @@ const DOWNWARD = 3;
 /** Heights of the points tried on each side of a circle, in radii below its centre. Lids hide the rest. */
 const ARC = [-0.15, 0, 0.15, 0.3, 0.45, 0.58];
 
+/** A circle surrounds another when it is this much wider, and is worth a try with this share of its score. */
+const RING_GAP = 0.24;
+const FAIR_SCORE = 0.01;
+
 /** Whether the whole grid round an eye lies in the image. */
 export function canSearch(image, lids, eye) {
   'worklet';
@@ -100,34 +104,48 @@ function bestCircle(buffers, radius) {
   return best;
 }
 
-/** Roughly where the two irises are, as circles of one size; null when nothing looks like an iris. */
+function toCircle(found, eye, lids) {
+  'worklet';
+  const cell = lids.span / CELLS_PER_SPAN;
+  const {x, y} = offsetFrom(eye, lids, found.column * cell, found.row * cell);
+  return {x, y, radius: found.radius * cell};
+}
+
+function surrounds(outer, inner) {
+  'worklet';
+  const gap = outer.radius - inner.radius;
+  return gap >= RING_GAP * inner.radius && Math.abs(outer.column - inner.column) <= gap;
+}
+
+function strongest(pairs) {
+  'worklet';
+  return pairs.reduce(
+    (best, pair) => (pair[0].score * pair[1].score > (best ? best[0].score * best[1].score : 0) ? pair : best),
+    null,
+  );
+}
+
+/**
+ * Roughly where the two irises are, as pairs of circles of one size, to be tried in order. A wide pupil in a pale iris
+ * can outscore the limbus, so a fair pair of circles round the best pair comes before it.
+ */
 export function searchIrises(buffers, image, lids, whites) {
   'worklet';
-  const candidates = [[], []];
+  const pairs = [];
   for (let side = 0; side < 2; side++) {
     fillSteps(buffers, image, lids, lids.eyes[side], whites[side]);
     for (let i = 0; i < RADII; i++) {
-      candidates[side].push(bestCircle(buffers, SMALLEST_RADIUS + i * RADIUS_STEP));
+      pairs[i] = pairs[i] || [];
+      pairs[i].push(bestCircle(buffers, SMALLEST_RADIUS + i * RADIUS_STEP));
     }
   }
-  let chosen = -1;
-  let bestScore = 0;
-  for (let i = 0; i < RADII; i++) {
-    const score = candidates[0][i].score * candidates[1][i].score;
-    if (score > bestScore) {
-      bestScore = score;
-      chosen = i;
-    }
+  const best = strongest(pairs);
+  if (!best) {
+    return [];
   }
-  if (chosen < 0) {
-    return null;
-  }
-  const cell = lids.span / CELLS_PER_SPAN;
-  const circles = [];
-  for (let side = 0; side < 2; side++) {
-    const {column, row, radius} = candidates[side][chosen];
-    const {x, y} = offsetFrom(lids.eyes[side], lids, column * cell, row * cell);
-    circles.push({x, y, radius: radius * cell});
-  }
-  return circles;
+  const outer = strongest(pairs.filter((pair) => surrounds(pair[0], best[0]) && surrounds(pair[1], best[1])));
+  const isFair = outer && outer[0].score * outer[1].score > FAIR_SCORE * best[0].score * best[1].score;
+  return (isFair ? [outer, best] : [best]).map((pair) =>
+    pair.map((found, side) => toCircle(found, lids.eyes[side], lids)),
+  );
 }

@@ -16,8 +16,8 @@ const TOLERANCES = [0.5, 0.3, 0.25];
 /** Anything this share of the way from the iris's brightness to the sclera's is a glint. */
 const GLINT = 0.45;
 /** The pupil begins to count when its edge rises by the first share of the sclera's brightness, and fully at the second. */
-const FAINT = 0.06;
-const CLEAR = 0.14;
+const FAINT = 0.05;
+const CLEAR = 0.2;
 /** How far pupils lie from the centre of their iris, in iris radii: usually, and at most. */
 const USUAL_OFFSET = 0.02;
 const LARGEST_OFFSET = 0.15;

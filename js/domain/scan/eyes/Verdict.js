@@ -5,12 +5,19 @@ const SMALLEST_IRIS_PX = 19;
 const DARKEST = 45;
 /** Below this level, ragged edges are put down to sensor noise. */
 const DIM = 75;
-const CLIPPED = 251;
+/** Whites at the top of the scale, and this bright beside the iris, have eaten into the limbus. */
+const CLIPPED = 253;
+const WASHED_OUT = 228;
+/** Unless the iris is darker and its edge sharper than this, which leaves little to eat. */
+const CRISP = {iris: 75, softness: 0.125};
 
 // Shares of the span between the eyes.
 const IRIS_RADIUS = {min: 0.062, max: 0.155};
 const FURTHEST_FROM_CENTROID = 0.14;
 const MOST_HEIGHT_DIFFERENCE = 0.12;
+
+/** An iris is about 0.43 of its eye's width. A circle much smaller is a pupil. */
+const LEAST_SHARE_OF_EYE = 0.33;
 
 // The lids' opening, as shares of the eye's width and of the iris's.
 const SHUT = 0.13;
@@ -27,7 +34,7 @@ const MOST_MISMATCH = 0.055;
 
 const LEAST_CONTRAST = 0.24;
 const LEAST_SUPPORT = 0.3;
-const MOST_VEIL = 0.17;
+const MOST_VEIL = 0.15;
 
 /** Why eyes with these lids and this light are not worth searching, or null. */
 export function refusalBeforeSearch(lids, light) {
@@ -71,6 +78,7 @@ function sitInLids(irises, lids) {
     irises.every(
       ({circle}) => circle.radius > IRIS_RADIUS.min * lids.span && circle.radius < IRIS_RADIUS.max * lids.span,
     ) &&
+    irises.every(({circle}, side) => 2 * circle.radius > LEAST_SHARE_OF_EYE * lids.eyes[side].width) &&
     offsets.every(({along, down}) => Math.hypot(along, down) < FURTHEST_FROM_CENTROID * lids.span) &&
     Math.abs(offsets[0].down - offsets[1].down) < MOST_HEIGHT_DIFFERENCE * lids.span
   );
@@ -91,6 +99,13 @@ function veilOf(irises) {
     Math.abs(irises[0].left.contrast - irises[1].right.contrast),
     Math.abs(irises[0].right.contrast - irises[1].left.contrast),
   );
+}
+
+function showsGlare(irises, light) {
+  'worklet';
+  const isCrisp = meanOfSides(irises, 'iris') < CRISP.iris && meanOfSides(irises, 'softness') < CRISP.softness;
+  const washedOut = !isCrisp && light.level > CLIPPED && meanOfSides(irises, 'sclera') > WASHED_OUT;
+  return washedOut || !(veilOf(irises) < MOST_VEIL && leastOfSides(irises, 'contrast') > LEAST_CONTRAST);
 }
 
 /**
@@ -127,10 +142,7 @@ export function judgeIrises(irises, lids, light) {
   if (!(raggedness < 1)) {
     return {refused: causeOfPoorEdges(lids, light)};
   }
-  if (
-    meanOfSides(irises, 'sclera') > CLIPPED ||
-    !(veilOf(irises) < MOST_VEIL && leastOfSides(irises, 'contrast') > LEAST_CONTRAST)
-  ) {
+  if (showsGlare(irises, light)) {
     return {refused: 'glare'};
   }
   if (!(skewOf(irises) < MOST_SKEW)) {
