@@ -1,9 +1,9 @@
 import {RecordsError} from '../domain/records/Errors';
 import {findById, photoNamesOf} from '../domain/records/Records';
-import {checkedNote, storedMeasurement, storedPrescription} from '../domain/records/Rules';
+import {checkedNote, storedTime} from '../domain/records/Rules';
 import {discardTemporaryPhoto, keepPhoto} from '../platform/Photos';
 import {newPhotoName} from './NewId';
-import {dropPhotos, mustFind, transaction} from './Transaction';
+import {checkedRecord, dropPhotos, mustFind, transaction} from './Transaction';
 
 // The order is the same throughout: new photos, then the record, and only then are old and temporary photos removed.
 // Wherever that stops, no record names a photo that is not whole.
@@ -30,7 +30,12 @@ export const saveMeasurement = (draft, temporaryPhotoUri) =>
     let record = findById(records.measurements, draft.id);
     if (!record) {
       mustFind(records.profiles, draft.profileId);
-      record = {...storedMeasurement(draft), photoUri: await keepNewPhoto(temporaryPhotoUri, claim)};
+      record = checkedRecord('measurements', {
+        ...draft,
+        takenAt: storedTime(draft.takenAt),
+        note: checkedNote(draft.note),
+        photoUri: await keepNewPhoto(temporaryPhotoUri, claim),
+      });
       await commit({measurements: {add: [record]}});
     }
     await discardTemporaryPhoto(temporaryPhotoUri);
@@ -51,7 +56,6 @@ export const deleteMeasurement = (id) => deleteFrom('measurements', id);
 export const savePrescription = (draft, {front, back} = {}) =>
   transaction(async ({records, commit, claim, session}) => {
     const before = findById(records.prescriptions, draft.id);
-    const values = storedPrescription(draft, before, Date.now());
     mustFind(records.profiles, draft.profileId);
     if (!front && !before) {
       throw new RecordsError('photoRequired');
@@ -66,11 +70,14 @@ export const savePrescription = (draft, {front, back} = {}) =>
       session.set(`source/${name}`, uri);
       return name;
     };
-    const record = {
-      ...values,
+    const record = checkedRecord('prescriptions', {
+      ...draft,
+      createdAt: before?.createdAt ?? storedTime(draft.createdAt ?? Date.now()),
+      reminderIds: before?.reminderIds ?? [],
+      note: checkedNote(draft.note),
       frontPhotoUri: await photoFor(front, before?.frontPhotoUri),
       backPhotoUri: back === null ? null : await photoFor(back, before?.backPhotoUri ?? null),
-    };
+    });
     await commit({prescriptions: {[before ? 'update' : 'add']: [record]}});
 
     const kept = photoNamesOf({prescriptions: [record]});
@@ -88,7 +95,7 @@ export const setReminderIds = (idsByPrescription) =>
   transaction(async ({records, commit}) => {
     const update = records.prescriptions
       .filter(({id, reminderIds}) => idsByPrescription[id] && String(idsByPrescription[id]) !== String(reminderIds))
-      .map((record) => ({...record, reminderIds: idsByPrescription[record.id]}));
+      .map((record) => checkedRecord('prescriptions', {...record, reminderIds: idsByPrescription[record.id]}));
     if (update.length > 0) {
       await commit({prescriptions: {update}});
     }

@@ -1,8 +1,8 @@
 import {RecordsError} from '../domain/records/Errors';
 import {photoNamesOf} from '../domain/records/Records';
-import {checkedName, checkedSettings, storedCalibration} from '../domain/records/Rules';
+import {checkedName, checkedSettings, storedTime} from '../domain/records/Rules';
 import {newId} from './NewId';
-import {dropPhotos, mustFind, transaction} from './Transaction';
+import {checkedRecord, dropPhotos, mustFind, transaction} from './Transaction';
 
 /** Later than every other profile's, so that they stay in the order in which they were added. */
 function newProfile(name, profiles) {
@@ -59,9 +59,13 @@ export const renameProfile = (id, name) =>
   );
 
 export const setCalibration = (id, calibration) =>
-  transaction(({records, commit}) =>
-    commit({profiles: {update: [{...mustFind(records.profiles, id), calibration: storedCalibration(calibration)}]}}),
-  );
+  transaction(({records, commit}) => {
+    const profile = checkedRecord('profiles', {
+      ...mustFind(records.profiles, id),
+      calibration: calibration && {...calibration, calibratedAt: storedTime(calibration.calibratedAt)},
+    });
+    return commit({profiles: {update: [profile]}});
+  });
 
 /** Removes a profile with its measurements, prescriptions and photos. */
 export const deleteProfile = (id) =>

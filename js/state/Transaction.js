@@ -21,6 +21,16 @@ export function mustFind(list, id) {
   return record;
 }
 
+/** A record as it will be stored. */
+export function checkedRecord(collection, draft) {
+  // Required here so that loading zod is no part of start-up.
+  const {success, data, error} = require('../domain/records/Schema').SCHEMAS[collection].safeParse(draft);
+  if (!success) {
+    throw new RecordsError('invalid', error);
+  }
+  return data;
+}
+
 /** Never rejects: a photo that nothing refers to is swept at the next launch. */
 export function dropPhotos(names) {
   return removePhotoFiles(names.flatMap(filesOf)).catch(() => {});

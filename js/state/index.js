@@ -1,3 +1,4 @@
+export {exportBackup, restoreBackup} from './Backup';
 export {newId} from './NewId';
 export {
   deleteMeasurement,

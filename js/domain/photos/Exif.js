@@ -35,7 +35,7 @@ function orientationInTiff(view, tiff) {
   return 1;
 }
 
-export function isJpeg(bytes) {
+function isJpeg(bytes) {
   return bytes[0] * 256 + bytes[1] === START_OF_IMAGE;
 }
 

@@ -16,7 +16,8 @@ async function sweep(folder, before, depth) {
     if (item.isFile() && LEFTOVER.test(item.name) && item.mtime < before) {
       await unlink(item.path);
     } else if (item.isDirectory() && depth > 0) {
-      await sweep(item.path, before, depth - 1);
+      // The system keeps folders here that the app may not list.
+      await sweep(item.path, before, depth - 1).catch(() => {});
     }
   }
 }

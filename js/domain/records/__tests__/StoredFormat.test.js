@@ -1,0 +1,30 @@
+import fc from 'fast-check';
+import {applyChange, findById} from '../Records';
+import {EMPTY_SNAPSHOT, parseRoot, parseSnapshot, planWrite, ROOT_KEY} from '../StoredFormat';
+
+const record = fc.record({
+  id: fc.nat(80).map(String),
+  takenAt: fc.nat(9).map((day) => `2026-03-1${day}T12:00:00.000Z`),
+  note: fc.string({unit: 'binary', maxLength: 4}),
+});
+const batch = fc.uniqueArray(fc.tuple(record, fc.boolean()), {selector: ([{id}]) => id, maxLength: 40, size: 'max'});
+
+test('after any run of changes the written keys read back as the records', () => {
+  fc.assert(
+    fc.property(fc.array(batch, {minLength: 1, maxLength: 8}), (batches) => {
+      const keys = {};
+      let snapshot = EMPTY_SNAPSHOT;
+      for (const items of batches) {
+        const measurements = {add: [], update: [], remove: []};
+        for (const [one, isKept] of items) {
+          const whenPresent = isKept ? 'update' : 'remove';
+          measurements[findById(snapshot.records.measurements, one.id) ? whenPresent : 'add'].push(one);
+        }
+        const plan = planWrite(snapshot, applyChange(snapshot.records, {measurements}), 'revision');
+        Object.assign(keys, plan.entries);
+        snapshot = plan.snapshot;
+      }
+      expect(parseSnapshot(parseRoot(keys[ROOT_KEY]), keys)).toEqual(snapshot);
+    }),
+  );
+});

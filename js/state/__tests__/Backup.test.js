@@ -1,0 +1,254 @@
+import {chooseDocument} from '@react-native-documents/picker';
+import fc from 'fast-check';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
+import {fakeShare} from 'react-native-share';
+import {describePhones} from '../../../test/describePhones';
+import {disk, fileBytes, putFile, resetDisk} from '../../../test/fakeDisk';
+import {drawGrid, makeJpeg} from '../../../test/fakeJpeg';
+import {makeMeasurement, makePrescription, makeProfile, PROFILE_ID} from '../../../test/records';
+import {photoPath, seedPhone, storedPhotoFiles, temporaryPhoto} from '../../../test/seedPhone';
+import {photoNamesOf} from '../../domain/records/Records';
+import * as state from '..';
+import {everythingOnDisk, launch, saved} from './support';
+
+const MANIFEST = 'pupil-gauge.json';
+const ada = makeProfile({name: 'مريم 👓'});
+const records = {
+  profiles: [makeProfile({createdAt: '2026-01-01T00:00:00.000Z'}), ada],
+  measurements: [makeMeasurement({note: 'O\'Neil & "Sons" 👓'}), makeMeasurement({profileId: ada.id})].reverse(),
+  prescriptions: [makePrescription({profileId: ada.id})],
+};
+
+const photoBytes = () => Object.fromEntries(storedPhotoFiles().map((file) => [file, fileBytes(photoPath(file))]));
+const mapNames = (entries, rename) => Object.fromEntries(Object.entries(entries).map(([k, v]) => [rename(k), v]));
+
+describePhones('backup', () => {
+  let store;
+  let backup;
+  let photos;
+
+  async function newPhone() {
+    resetDisk();
+    store = await launch();
+    await store.dispatch(state.finishOnboarding('Me'));
+  }
+
+  function restore(bytes = backup, options) {
+    chooseDocument(bytes, options);
+    return store.dispatch(state.restoreBackup());
+  }
+
+  function edited(edit) {
+    const entries = unzipSync(backup);
+    const manifest = JSON.parse(strFromU8(entries[MANIFEST]));
+    edit(manifest, entries);
+    return zipSync({...entries, [MANIFEST]: strToU8(JSON.stringify(manifest))});
+  }
+
+  async function expectEverythingBack() {
+    expect(saved(await launch())).toMatchObject(records);
+    expect(photoBytes()).toEqual(photos);
+  }
+
+  beforeEach(async () => {
+    resetDisk();
+    fakeShare.reset();
+    seedPhone({...records, settings: {readingDistanceMm: 330, analyticsOn: true, activeProfileId: ada.id}});
+    storedPhotoFiles().forEach((file, at) => putFile(photoPath(file), makeJpeg({grid: drawGrid(() => at)})));
+    photos = photoBytes();
+    store = await launch();
+    store.dispatch(state.entitlementChanged({premium: true, source: 'lifetime'}));
+    await store.dispatch(state.exportBackup());
+    backup = Uint8Array.from(fileBytes(fakeShare.sheets[0].path));
+  });
+
+  test('backup, wipe and restore gives back the same records and photo bytes, on show', async () => {
+    expect(fakeShare.sheets).toMatchObject([{type: 'application/zip', path: expect.stringMatching(/-\d\d\.zip$/)}]);
+    await newPhone();
+    expect(await restore()).toEqual({profiles: 2, measurements: 2, prescriptions: 1});
+    expect(saved(store).settings).toMatchObject({activeProfileId: ada.id, readingDistanceMm: 330, analyticsOn: false});
+    expect(disk.files.size).toBe(Object.keys(photos).length);
+    await expectEverythingBack();
+  });
+
+  test('no entitlement goes out or comes in', async () => {
+    expect(strFromU8(unzipSync(backup)[MANIFEST])).not.toMatch(/premium|lifetime/);
+    await newPhone();
+    const entitlement = {premium: true};
+    await restore(edited((manifest) => [manifest, manifest.settings].map((one) => Object.assign(one, {entitlement}))));
+    expect(JSON.stringify(everythingOnDisk().values)).not.toContain('premium');
+    expect(state.selectEntitlement(store.getState()).premium).toBe(false);
+  });
+
+  test('restoring adds what is missing, keeps local edits and never duplicates', async () => {
+    const [deleted, kept] = records.measurements;
+    await store.dispatch(state.deleteMeasurement(deleted.id));
+    await store.dispatch(state.updateMeasurement(kept.id, {note: 'Edited since'}));
+    const added = await store.dispatch(state.saveMeasurement(makeMeasurement(), temporaryPhoto()));
+    expect(await restore()).toEqual({profiles: 0, measurements: 1, prescriptions: 0});
+    expect(saved(store).measurements).toEqual([added, deleted, {...kept, note: 'Edited since'}]);
+    const before = everythingOnDisk();
+    expect(await restore()).toEqual({profiles: 0, measurements: 0, prescriptions: 0});
+    expect(everythingOnDisk()).toEqual(before);
+  });
+
+  test('a "Me" that is in use stays, apart from the one in the backup', async () => {
+    await newPhone();
+    const [{id}] = saved(store).profiles;
+    await store.dispatch(state.saveMeasurement(makeMeasurement({profileId: id}), temporaryPhoto()));
+    await restore();
+    expect(saved(store).profiles.map(({name}) => name)).toEqual(['Me (2)', ada.name, 'Me']);
+    expect(saved(store).settings).toMatchObject({activeProfileId: id, readingDistanceMm: 400});
+  });
+
+  test('a first profile that was renamed stays, and the restored records are shown', async () => {
+    await newPhone();
+    await store.dispatch(state.renameProfile(saved(store).profiles[0].id, 'Sam'));
+    await restore(edited((manifest) => (manifest.settings.activeProfileId = PROFILE_ID)));
+    expect(saved(store).profiles).toHaveLength(3);
+    expect(saved(store).settings.activeProfileId).toBe(PROFILE_ID);
+  });
+
+  test('a lost photo comes back', async () => {
+    const {photoUri} = records.measurements[0];
+    disk.files.delete(photoPath(photoUri));
+    await restore();
+    expect(fileBytes(photoPath(saved(store).measurements[0].photoUri))).toEqual(photos[photoUri]);
+  });
+
+  test('a record whose photo is missing is still backed up', async () => {
+    disk.files.delete(photoPath(records.measurements[0].photoUri));
+    await store.dispatch(state.exportBackup());
+    const partial = fileBytes(fakeShare.sheets[1].path);
+    await newPhone();
+    await restore(partial);
+    expect(saved(store)).toMatchObject(records);
+  });
+
+  test('a photo with the name of a local one does not overwrite it', async () => {
+    resetDisk();
+    const local = makeMeasurement({photoUri: records.measurements[0].photoUri});
+    seedPhone({measurements: [local]});
+    store = await launch();
+    await restore();
+    expect(fileBytes(photoPath(local.photoUri))).toEqual(makeJpeg());
+    const arrived = state.selectMeasurementById(store.getState(), records.measurements[0].id);
+    expect(fileBytes(photoPath(arrived.photoUri))).toEqual(photos[local.photoUri]);
+    expect(new Set(photoNamesOf(saved(store))).size).toBe(5);
+  });
+
+  test.each([
+    ['compressed', (entries) => entries],
+    ['with backslashes', (entries) => mapNames(entries, (name) => name.replace('/', '\\'))],
+    [
+      'in a folder, with a Mac’s extras',
+      (entries) => ({
+        'Sauvegarde été/': new Uint8Array(0),
+        'Sauvegarde été/.DS_Store': strToU8('x'),
+        [`__MACOSX/Sauvegarde été/._${MANIFEST}`]: strToU8('x'),
+        ...mapNames(entries, (name) => `Sauvegarde été/${name}`),
+      }),
+    ],
+  ])('a backup zipped again, %s, restores the same', async (_, rearrange) => {
+    await newPhone();
+    await restore(zipSync(rearrange(unzipSync(backup)), {level: 9}));
+    await expectEverythingBack();
+  });
+
+  const withEntry = (name) => () => edited((_, entries) => (entries[name] = strToU8('x')));
+  const withMeasurement = (changes) => () => edited(({measurements}) => Object.assign(measurements[0], changes));
+
+  function withLastPhotoSpoiled() {
+    const bytes = Uint8Array.from(backup);
+    bytes[Buffer.from(bytes).lastIndexOf('grid') + 9] += 1;
+    return bytes;
+  }
+
+  test.each([
+    ['an empty file', () => new Uint8Array(0), 'foreign'],
+    ['a picture', () => makeJpeg(), 'foreign'],
+    ['some other zip', () => zipSync({'notes.txt': strToU8('x')}), 'foreign'],
+    ['another format', () => edited((manifest) => (manifest.format = 'other')), 'foreign'],
+    ['a newer version', () => edited((manifest) => (manifest.version = 2)), 'newer'],
+    ['a cut file', () => backup.subarray(0, backup.length - 30), 'damaged'],
+    ['one wrong byte in the last photo', withLastPhotoSpoiled, 'damaged'],
+    ['a lost photo', () => edited(({files}, entries) => delete entries[`photos/${files.at(-1)}`]), 'damaged'],
+    ['a PD that is text', withMeasurement({farPdMm: '63'}), 'damaged'],
+    ['a record of nobody', withMeasurement({profileId: 'nobody'}), 'damaged'],
+    ['one id twice', withMeasurement({id: records.measurements[1].id}), 'damaged'],
+    ['a photo name that is a path', withMeasurement({photoUri: '../../x.jpg'}), 'damaged'],
+    ['an entry above the folder', withEntry('photos/../../x.jpg'), 'unsafe'],
+    ['an entry above the folder, by backslash', withEntry('..\\x.jpg'), 'unsafe'],
+    ['an entry with an absolute path', withEntry('/x.jpg'), 'unsafe'],
+    [
+      'a photo that unpacks to 21 MB',
+      () => edited(({files}, entries) => (entries[`photos/${files.at(-1)}`] = [new Uint8Array(21e6), {level: 1}])),
+      'tooLarge',
+    ],
+  ])('%s is refused and changes nothing', async (_, make, code) => {
+    await newPhone();
+    const [before, shown] = [everythingOnDisk(), saved(store)];
+    await expect(restore(make())).rejects.toMatchObject({code});
+    expect(everythingOnDisk()).toEqual(before);
+    expect(saved(store)).toEqual(shown);
+  });
+
+  test('a file over the limit is refused unread', async () => {
+    await newPhone();
+    await expect(restore(backup, {size: 3e9})).rejects.toMatchObject({code: 'tooLarge'});
+    expect(disk.calls).not.toContain('read');
+    expect(disk.files.size).toBe(0);
+  });
+
+  test('whichever byte is changed, the restore is refused or gives the same records', () =>
+    fc.assert(
+      fc.asyncProperty(fc.noBias(fc.nat(backup.length - 1)), fc.integer({min: 1, max: 255}), async (at, step) => {
+        await newPhone();
+        const before = everythingOnDisk();
+        const bytes = Uint8Array.from(backup);
+        bytes[at] += step;
+        const {code} = await restore(bytes).catch((error) => error);
+        if (code) {
+          expect(['damaged', 'foreign', 'tooLarge', 'unsafe']).toContain(code);
+          expect(everythingOnDisk()).toEqual(before);
+        } else {
+          await expectEverythingBack();
+        }
+      }),
+      {numRuns: 150},
+    ));
+
+  test('a kill at any call leaves all of the restore or none of it', async () => {
+    for (let killAt = 0, isDone = false; !isDone; killAt++) {
+      await newPhone();
+      let calls = 0;
+      disk.intercept = () => (calls++ < killAt ? undefined : Promise.reject(new Error('The process has ended')));
+      isDone = Boolean(await restore().catch(() => null));
+      disk.intercept = null;
+      expect(saved(await launch()).measurements).toEqual(isDone ? records.measurements : []);
+      expect(photoBytes()).toEqual(isDone ? photos : {});
+    }
+  });
+
+  test('a full disk is named both ways and leaves no file', async () => {
+    disk.isFull = true;
+    await expect(store.dispatch(state.exportBackup())).rejects.toMatchObject({code: 'diskFull'});
+    expect(disk.files.size).toBe(Object.keys(photos).length);
+    await newPhone();
+    disk.isFull = true;
+    await expect(restore()).rejects.toMatchObject({code: 'diskFull'});
+    expect(disk.files.size).toBe(0);
+  });
+
+  test('backing out of the picker does nothing', async () => {
+    expect(await store.dispatch(state.restoreBackup())).toBeNull();
+  });
+
+  test('each photo is written out before the next is read, both ways', async () => {
+    expect(disk.calls.join()).not.toContain('readFile,readFile');
+    await newPhone();
+    await restore();
+    // An entry takes two reads: its header and its bytes.
+    expect(disk.calls.slice(disk.calls.indexOf('writeFile')).join()).not.toContain('read,read,read');
+  });
+});
