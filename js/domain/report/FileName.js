@@ -8,16 +8,16 @@ const UNSAFE = /[\u0000-\u001f\u007f-\u009f\u061c\u200e\u200f\u202a-\u202e\u2066
 const isLoneSurrogate = (character) => /^[\ud800-\udfff]$/.test(character);
 
 function clean(text) {
-  const characters = Array.from(
-    text
-      .normalize('NFC')
+  const whole = Array.from(text.normalize('NFC')).filter((character) => !isLoneSurrogate(character));
+  return Array.from(
+    whole
+      .join('')
       .replace(UNSAFE, ' ')
       .replace(/\.{2,}/g, ' '),
   );
-  return characters.filter((character) => !isLoneSurrogate(character));
 }
 
-/** "PD report José 2027-01-06.pdf": readable in any script, and safe on every file system. `date` is YYYY-MM-DD. */
+/** "Optician report José 2027-01-06.pdf": readable in any script, and safe on every file system. `date` is YYYY-MM-DD. */
 export function safeFileName({title, name = '', date, extension}) {
   const words = clean(`${title} ${name}`).slice(0, MAX_CODE_POINTS).join('');
   const stem = `${words} ${date}`.replace(/\s+/g, ' ').replace(/^[ .]+/, '');

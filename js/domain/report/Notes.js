@@ -5,6 +5,7 @@ const LINE_MARK = '•';
 
 /** Ways to set the notes, best first. A `joined` note runs on, with a dot where each of its lines ended. */
 const SETTINGS = [
+  {spacing: 'roomy', fontSize: 13},
   {spacing: 'roomy', fontSize: 12},
   {spacing: 'tight', fontSize: 12},
   {spacing: 'tight', fontSize: 11},

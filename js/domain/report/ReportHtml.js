@@ -13,8 +13,8 @@ const LARGE_NAME_WIDTH = 23;
 
 // What each part of the first page takes, in pixels, when its labels are 40% longer than in English.
 const HEIGHTS = {
-  roomy: {always: 520, sample: 76, eyePds: 60, prescription: 215, contacts: 17},
-  tight: {always: 420, sample: 36, eyePds: 20, prescription: 155, contacts: 15},
+  roomy: {always: 550, sample: 56, eyePds: 80, prescription: 250, contacts: 18},
+  tight: {always: 413, sample: 36, eyePds: 20, prescription: 155, contacts: 15},
 };
 const NOTE_INDENT = LABEL_WIDTH + 20;
 

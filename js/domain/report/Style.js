@@ -35,11 +35,11 @@ export function reportStyle(page, direction) {
 .report h2 { font-size: 16px; }
 .report .split { display: flex; justify-content: space-between; align-items: center; }
 .report .aside { flex: none; max-width: 50%; margin-${start}: 20px; text-align: ${end}; }
-.report .band { margin-top: 22px; padding: 5px 10px; border: solid ${RULE}; border-width: 1px 0; background: ${BAND}; }
+.report .band { margin-top: 30px; padding: 5px 10px; border: solid ${RULE}; border-width: 1px 0; background: ${BAND}; }
 .report .band:first-child { margin-top: 0; }
 .report .label { color: ${GREY}; font-size: 10.5px; }
 .report .value { font-size: 14px; font-weight: bold; }
-.report .person { margin-top: 16px; padding: 0 10px; align-items: flex-start; }
+.report .person { margin-top: 20px; padding: 0 10px; align-items: flex-start; }
 .report .name { font-size: 22px; font-weight: bold; text-align: ${start}; }
 .report .name.long { font-size: 14px; }
 .report .warning { margin-top: 12px; padding: 6px 10px; border: 3px solid ${INK}; font-size: 15px; font-weight: bold;
@@ -48,19 +48,19 @@ export function reportStyle(page, direction) {
   text-transform: uppercase; }
 
 .report table { width: 100%; border-spacing: 0; table-layout: fixed; }
-.report th, .report td { padding: 7px 6px; border-bottom: 1px solid ${RULE}; text-align: center; }
+.report th, .report td { padding: 11px 6px; border-bottom: 1px solid ${RULE}; text-align: center; }
 .report thead th { padding: 4px 6px; border-color: ${GREY}; color: ${GREY}; vertical-align: bottom; }
 .report tbody th { padding-${start}: 10px; font-size: 13px; text-align: ${start}; }
 .report td { font-size: 19px; font-weight: bold; }
 .report td.figure { font-size: 26px; }
 .report td.blank { color: ${GREY}; font-weight: normal; }
 .report .powers tbody th { padding-left: 10px; text-align: left; }
-.report .block { margin-top: 12px; }
+.report .block { margin-top: 16px; }
 .report .details { display: flex; padding: 0 10px; }
 .report .details > div { flex: 1; padding-${end}: 10px; }
 .report .details > div:last-child { flex: 1.5; padding: 0; }
-.report .fact { display: flex; margin-top: 10px; padding: 0 10px; }
-.report .fact > .label { flex: none; width: ${LABEL_WIDTH}px; padding-top: 1px; padding-${end}: 10px; }
+.report .fact { display: flex; margin-top: 14px; padding: 0 10px; font-size: 13px; }
+.report .fact > .label { flex: none; width: ${LABEL_WIDTH}px; padding-top: 2px; padding-${end}: 10px; }
 .report .fact > div:last-child { flex: 1; }
 .report .note { white-space: pre-line; text-align: start; }
 
@@ -83,10 +83,11 @@ export function reportStyle(page, direction) {
 .report .caption { height: ${CAPTION_HEIGHT}px; padding-top: 4px; font-size: 13px; font-weight: bold; white-space: nowrap; }
 
 .report .tight h1 { padding: 3px 0; font-size: 22px; }
-.report .tight .band { margin-top: 10px; padding: 2px 10px; }
+.report .tight .band { margin-top: 14px; padding: 2px 10px; }
 .report .tight .person, .report .tight .warning, .report .tight .block, .report .tight .fact { margin-top: 6px; }
 .report .tight .warning { padding: 3px 10px; font-size: 13px; }
 .report .tight th, .report .tight td { padding-top: 2px; padding-bottom: 2px; }
 .report .tight .fact { font-size: 11px; }
+.report .tight .fact > .label { padding-top: 0; }
 `;
 }

@@ -1,6 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDirection, useFormat} from '../../i18n';
+import {reportError} from '../../platform/CrashReports';
 import {discardPdf} from '../../platform/Pdf';
 import {makeReport} from './MakeReport';
 
@@ -25,7 +26,10 @@ export function useReportPdf({profile, measurement, prescription}, paper) {
     }
     const controller = new AbortController();
     const {signal} = controller;
-    const making = makeReport({...job, signal}).catch(() => null);
+    const making = makeReport({...job, signal}).catch((error) => {
+      reportError(error);
+      return null;
+    });
     making.then((pdf) => signal.aborted || setOutcome({job, pdf, failed: !pdf}));
     return () => {
       controller.abort();
