@@ -41,7 +41,8 @@ function bundle(platform) {
     ...['--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', source, '--sourcemap-output', `${source}.map`, '--assets-dest', folder],
   );
-  const {sources} = JSON.parse(fs.readFileSync(`${source}.map`, 'utf8'));
+  const {sections} = JSON.parse(fs.readFileSync(`${source}.map`, 'utf8'));
+  const sources = sections.flatMap(({map}) => map.sources);
   const assets = fs.readdirSync(folder, {recursive: true}).map((file) => path.join(folder, file));
   const fromRoot = (file) => path.relative(ROOT, path.resolve(ROOT, file)).split(path.sep).join('/');
   // A source map lists no assets, so fonts are looked for among the files that Metro copied.
