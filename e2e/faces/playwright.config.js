@@ -1,0 +1,3 @@
+const base = require('../../playwright.config');
+
+module.exports = {...base, testDir: '.', testIgnore: [], fullyParallel: true};
