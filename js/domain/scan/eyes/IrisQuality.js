@@ -1,9 +1,9 @@
 import {offsetFrom} from './Lids';
 import {PROFILE_LENGTH, PROFILE_MIDDLE, SAMPLES_PER_RADIUS} from './LimbusEdges';
-import {sampleLine} from './Sampling';
+import {createBuffer, sampleLine} from './Sampling';
 
 // Columns run down from near the iris's centre, across its lower rim or the lower lid.
-const COLUMNS = [-0.45, -0.3, -0.15, 0, 0.15, 0.3, 0.45];
+const COLUMNS = [-0.44, -0.22, 0, 0.22, 0.44];
 const COLUMN_SAMPLES_PER_RADIUS = 20;
 const COLUMN_START = -0.2;
 const COLUMN_LENGTH = 33;
@@ -11,7 +11,7 @@ const COLUMN_LEVEL = 9;
 
 export function createQualityBuffers() {
   'worklet';
-  return {mean: new Float64Array(PROFILE_LENGTH), column: new Float64Array(COLUMN_LENGTH)};
+  return {mean: createBuffer(PROFILE_LENGTH), column: createBuffer(COLUMN_LENGTH)};
 }
 
 /**
@@ -40,8 +40,8 @@ function describeSide(limbus, first, end, mean) {
     iris = Math.min(iris, mean[PROFILE_MIDDLE - j]);
     sclera = Math.max(sclera, mean[PROFILE_MIDDLE + j]);
   }
-  for (let j = PROFILE_MIDDLE - 2; j <= PROFILE_MIDDLE + 2; j++) {
-    slope = Math.max(slope, (mean[j + 1] - mean[j - 1]) / 2);
+  for (let j = PROFILE_MIDDLE - 2; j < PROFILE_MIDDLE + 2; j++) {
+    slope = Math.max(slope, mean[j + 1] - mean[j]);
   }
   return {
     support: total / possible,

@@ -1,5 +1,5 @@
 import {offsetFrom} from './Lids';
-import {isInside, sampleLine} from './Sampling';
+import {createBuffer, isInside, sampleLine} from './Sampling';
 
 // The search runs on a coarse grid round each eye, whose cells scale with the distance between the eyes.
 const CELLS_PER_SPAN = 80;
@@ -37,11 +37,11 @@ export function canSearch(image, lids, eye) {
 export function createSearchBuffers() {
   'worklet';
   return {
-    lines: new Float64Array(2 * COLUMNS),
-    tones: new Float64Array(COLUMNS),
-    steps: new Float64Array(2 * COLUMNS * ROWS),
-    leftArc: new Int32Array(ARC.length),
-    rightArc: new Int32Array(ARC.length),
+    lines: createBuffer(2 * COLUMNS),
+    tones: createBuffer(COLUMNS),
+    steps: createBuffer(2 * COLUMNS * ROWS),
+    leftArc: createBuffer(ARC.length),
+    rightArc: createBuffer(ARC.length),
   };
 }
 

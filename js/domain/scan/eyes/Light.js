@@ -1,5 +1,5 @@
 import {offsetFrom} from './Lids';
-import {sampleLine} from './Sampling';
+import {createBuffer, sampleLine} from './Sampling';
 
 const COLUMNS = 18;
 const ROWS = 3;
@@ -15,7 +15,7 @@ const SURROUND_ROWS = 8;
 
 export function createLightBuffers() {
   'worklet';
-  return {eye: new Float64Array(COLUMNS * ROWS), counts: new Uint8Array(256)};
+  return {eye: createBuffer(COLUMNS * ROWS), counts: new Uint8Array(256)};
 }
 
 /** The brightness of the white of one eye, which unlike skin is much the same for everyone. */

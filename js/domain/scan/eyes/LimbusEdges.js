@@ -1,19 +1,16 @@
 import {createEdge} from './CircleFit';
-import {sampleLine} from './Sampling';
+import {createBuffer, sampleLine} from './Sampling';
 
 // The limbus is crossed on its two side arcs, in degrees below the line between the eyes. Lids hide the rest.
 const FIRST_ANGLE = -24;
 const LAST_ANGLE = 44;
-const CROSSINGS_PER_SIDE = 24;
+const CROSSINGS_PER_SIDE = 20;
 
-// Positions on a crossing, in samples from the edge: the iris and sclera levels are read from LEVEL_FROM to LEVEL_TO
-// on either side, and the edge is looked for up to SLACK from the circle.
-export const SAMPLES_PER_RADIUS = 30;
-const MIDDLE = 2;
-const LEVEL_FROM = 3;
-const LEVEL_TO = 7;
-const SLACK = 4;
-export const PROFILE_MIDDLE = SLACK + LEVEL_TO;
+// On a crossing, three windows of three samples read the iris, the edge and the sclera. The middle one is tried up to
+// SLACK samples from the circle.
+export const SAMPLES_PER_RADIUS = 18;
+const SLACK = 3;
+export const PROFILE_MIDDLE = SLACK + 4;
 export const PROFILE_LENGTH = 2 * PROFILE_MIDDLE + 1;
 
 export function createLimbusBuffers() {
@@ -32,8 +29,7 @@ export function createLimbusBuffers() {
   return {
     edges,
     priors,
-    profiles: new Float64Array(edges.length * PROFILE_LENGTH),
-    sums: new Float64Array(PROFILE_LENGTH + 1),
+    profiles: createBuffer(edges.length * PROFILE_LENGTH),
   };
 }
 
@@ -41,29 +37,35 @@ export function createLimbusBuffers() {
  * Finds the place on a profile whose brightness is halfway between the levels on either side of it. Sets the edge's
  * `distance` to that place, in samples from the middle, and its `trust` to the slope there (0 if there is none).
  */
-function findHalfway(edge, profiles, offset, sums) {
+function findHalfway(edge, profiles, offset) {
   'worklet';
-  let total = 0;
-  for (let i = 0; i < PROFILE_LENGTH; i++) {
-    total += profiles[offset + i];
-    sums[i + 1] = total;
-  }
-  const middleShare = (2 * (LEVEL_TO - LEVEL_FROM + 1)) / (2 * MIDDLE + 1);
-  let lastExcess = 0;
-  edge.distance = 0;
-  edge.trust = 0;
-  for (let i = LEVEL_TO; i < PROFILE_LENGTH - LEVEL_TO; i++) {
-    const levels = sums[i - LEVEL_FROM + 1] - sums[i - LEVEL_TO] + sums[i + LEVEL_TO + 1] - sums[i + LEVEL_FROM];
-    const excess = (sums[i + MIDDLE + 1] - sums[i - MIDDLE]) * middleShare - levels;
+  const middle = offset + PROFILE_MIDDLE;
+  const first = middle - SLACK;
+  let inner = profiles[first - 4] + profiles[first - 3] + profiles[first - 2];
+  let between = profiles[first - 1] + profiles[first] + profiles[first + 1];
+  let outer = profiles[first + 2] + profiles[first + 3] + profiles[first + 4];
+  let lastExcess = 2 * between - inner - outer;
+  let distance = 0;
+  let trust = 0;
+  for (let i = first + 1; i <= middle + SLACK; i++) {
+    const leaving = profiles[i - 2];
+    const entering = profiles[i + 1];
+    inner += leaving - profiles[i - 5];
+    between += entering - leaving;
+    outer += profiles[i + 4] - entering;
+    const excess = 2 * between - inner - outer;
     if (lastExcess < 0 && excess >= 0) {
-      const slope = sums[i + 2] - 2 * sums[i] + sums[i - 2];
-      if (slope > edge.trust) {
-        edge.trust = slope;
-        edge.distance = i - 1 + lastExcess / (lastExcess - excess) - PROFILE_MIDDLE;
+      const part = lastExcess / (lastExcess - excess);
+      const slope = (1 - part) * (profiles[i] - leaving) + part * (entering - profiles[i - 1]);
+      if (slope > trust) {
+        trust = slope;
+        distance = i - 1 + part - middle;
       }
     }
     lastExcess = excess;
   }
+  edge.distance = distance;
+  edge.trust = trust;
 }
 
 /**
@@ -72,7 +74,7 @@ function findHalfway(edge, profiles, offset, sums) {
  */
 export function findLimbusEdges(buffers, image, lids, circle) {
   'worklet';
-  const {edges, priors, profiles, sums} = buffers;
+  const {edges, priors, profiles} = buffers;
   const {cos, sin} = lids;
   const {radius} = circle;
   const sample = radius / SAMPLES_PER_RADIUS;
@@ -87,7 +89,7 @@ export function findLimbusEdges(buffers, image, lids, circle) {
       const x = circle.x + along * cos - down * sin;
       const y = circle.y + along * sin + down * cos;
       sampleLine(image, x, y, step * cos, step * sin, PROFILE_LENGTH, profiles, i * PROFILE_LENGTH);
-      findHalfway(edge, profiles, i * PROFILE_LENGTH, sums);
+      findHalfway(edge, profiles, i * PROFILE_LENGTH);
       edge.distance = radius + edge.distance * sample;
       edge.trust *= priors[i];
       steepest = edge.trust > steepest ? edge.trust : steepest;

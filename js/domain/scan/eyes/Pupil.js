@@ -1,9 +1,9 @@
 import {createEdge, fitCircle} from './CircleFit';
 import {offsetFrom} from './Lids';
-import {sampleLine} from './Sampling';
+import {createBuffer, sampleLine} from './Sampling';
 
 // Rays leave the iris's centre everywhere but upward, where lashes and their shadow are as dark as the pupil.
-const RAYS = 24;
+const RAYS = 16;
 const ABOVE_DEGREES = 25;
 const SAMPLES_PER_RADIUS = 25;
 const LENGTH = 21;
@@ -28,12 +28,7 @@ export function createPupilBuffers() {
   for (let i = 0; i < RAYS; i++) {
     edges.push(createEdge(((-ABOVE_DEGREES + (i * (180 + 2 * ABOVE_DEGREES)) / (RAYS - 1)) * Math.PI) / 180));
   }
-  return {
-    edges,
-    line: new Float64Array(LENGTH),
-    rises: new Float64Array(RAYS * LENGTH),
-    totals: new Float64Array(LENGTH),
-  };
+  return {edges, line: createBuffer(LENGTH), rises: createBuffer(RAYS * LENGTH), totals: createBuffer(LENGTH)};
 }
 
 /** Notes the outward rise in brightness along every ray, leaving glints out, and gives the radius where most rise. */

@@ -1,3 +1,13 @@
+/** A buffer of numbers. Hermes reads and writes a plain array faster than a typed one. */
+export function createBuffer(length) {
+  'worklet';
+  const buffer = [];
+  for (let i = 0; i < length; i++) {
+    buffer.push(0);
+  }
+  return buffer;
+}
+
 /** Whether a box round a point can be sampled. False for a point that is not a number. */
 export function isInside(image, x, y, reachX, reachY) {
   'worklet';
@@ -16,13 +26,16 @@ export function sampleLine(image, startX, startY, stepX, stepY, count, out, offs
   let x = startX - 0.5;
   let y = startY - 0.5;
   for (let i = offset; i < end; i++) {
-    const fx = x % 1;
-    const fy = y % 1;
-    const at = (y - fy) * stride + (x - fx);
+    /* eslint-disable no-bitwise -- the quickest way to round down in Hermes */
+    const column = x | 0;
+    const row = y | 0;
+    /* eslint-enable no-bitwise */
+    const fx = x - column;
+    const at = row * stride + column;
     const a = luma[at];
     const b = luma[at + stride];
     const top = a + (luma[at + 1] - a) * fx;
-    out[i] = top + (b + (luma[at + stride + 1] - b) * fx - top) * fy;
+    out[i] = top + (b + (luma[at + stride + 1] - b) * fx - top) * (y - row);
     x += stepX;
     y += stepY;
   }
