@@ -1,6 +1,4 @@
 export const PHOTO_LIMIT_MB = 50;
-/** The long side of a crop. On an A5 sheet this is about 290 dots an inch, which keeps small print legible. */
-export const CROP_SIDE_PX = 2400;
 
 /** Why a chosen file cannot be a prescription's photo: 'tooLarge', 'notImage', or null when it can. */
 export function photoRefusal({bytes, width, height}) {

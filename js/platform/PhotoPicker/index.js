@@ -3,7 +3,8 @@ import {Linking, Platform} from 'react-native';
 import {openCropper} from 'react-native-image-crop-picker';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {VisionCamera} from 'react-native-vision-camera';
-import {CROP_SIDE_PX, photoRefusal} from '../../domain/prescription/PhotoRules';
+import {PHOTO} from '../../domain/photos/PhotoFiles';
+import {photoRefusal} from '../../domain/prescription/PhotoRules';
 import {discardTemporaryPhoto} from '../Photos';
 
 const REFUSALS = {permission: 'cameraDenied', camera_unavailable: 'noCamera'};
@@ -35,7 +36,7 @@ async function crop(uri, source, labels) {
     cropperCancelText: labels.cancel,
     // iOS fits the crop into width x height, by default 200 x 200. Android would stretch it to that shape, and with
     // any size or quality option it writes a copy outside the app's private folders.
-    ...(Platform.OS === 'ios' && {width: CROP_SIDE_PX, height: CROP_SIDE_PX, compressImageQuality: 0.95}),
+    ...(Platform.OS === 'ios' && {width: PHOTO.maxSide, height: PHOTO.maxSide, compressImageQuality: 0.95}),
   });
   return path.startsWith('file://') ? path : `file://${path}`;
 }

@@ -1,4 +1,5 @@
-import {CROP_SIDE_PX, photoRefusal} from '../../domain/prescription/PhotoRules';
+import {PHOTO} from '../../domain/photos/PhotoFiles';
+import {photoRefusal} from '../../domain/prescription/PhotoRules';
 
 export const openCameraSettings = async () => {};
 
@@ -16,7 +17,7 @@ function chooseFile(source) {
 
 async function cut(bitmap, {left, top, right, bottom}) {
   const [width, height] = [(right - left) * bitmap.width, (bottom - top) * bitmap.height];
-  const scale = Math.min(1, CROP_SIDE_PX / Math.max(width, height));
+  const scale = Math.min(1, PHOTO.maxSide / Math.max(width, height));
   const canvas = new OffscreenCanvas(Math.ceil(width * scale), Math.ceil(height * scale));
   const context = canvas.getContext('2d');
   // JPEG has no transparency, and would put black behind a scan's black text.

@@ -10,10 +10,10 @@ import {DayInput} from '../../platform/DatePicker';
 import {space} from '../../theme';
 import {FieldError, fieldStyles} from './FieldParts';
 
-export function DateField({name, label, clearable, deps, children}) {
+export function DateField({name, label, clearable, children}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {field, fieldState} = useController({name, rules: {deps}});
+  const {field, fieldState} = useController({name});
   const {error, invalid} = fieldState;
   const testID = `editor.${name}`;
   const box = [fieldStyles.box, invalid && fieldStyles.invalid];

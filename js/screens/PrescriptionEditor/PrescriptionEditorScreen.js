@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Controller, FormProvider, set, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -72,19 +72,24 @@ export function PrescriptionEditorScreen({navigation, route}) {
     shouldFocusError: false,
     resolver,
   });
-  const {isDirty, isSubmitting} = form.formState;
+  const {isDirty, isSubmitted, isSubmitting} = form.formState;
   const {dialog, allowLeaving} = useLeaveGuard(isDirty);
   const temporaryPhotos = useTemporaryPhotos();
   const shouldAskPermission = useShouldAskPermission();
   const {scrollRef, sectionOf, reveal} = useScrollToError();
   const [saveError, setSaveError] = useState(null);
 
+  // After a refused Save, a change to one field can mend another: the axis, or the order of the dates.
+  useEffect(() => {
+    const watcher = form.watch(() => isSubmitted && form.trigger());
+    return () => watcher.unsubscribe();
+  }, [form, isSubmitted]);
+
   const save = async (values) => {
     const {fields, photos} = fromForm(values);
-    const record = {id, createdAt: new Date().toISOString(), reminderIds: [], ...saved, ...fields};
     setSaveError(null);
     try {
-      await temporaryPhotos.during(dispatch(savePrescription(record, photos)));
+      await temporaryPhotos.during(dispatch(savePrescription({id, ...fields}, photos)));
     } catch (error) {
       setSaveError(error);
       return;
@@ -144,7 +149,7 @@ export function PrescriptionEditorScreen({navigation, route}) {
           )}
         />
         <View {...sectionOf('issueDate', 'expiryDate')}>
-          <DateField name="issueDate" label={t('editor.issueDate')} clearable deps={['expiryDate']} />
+          <DateField name="issueDate" label={t('editor.issueDate')} clearable />
           <DateField name="expiryDate" label={t('prescription.expiryDate')}>
             <ButtonRow>
               <PillButton

@@ -14,10 +14,7 @@ import {TileSheet} from './TileSheet';
 export function ValueCell({eye, column, typing}) {
   const {t} = useTranslation();
   const [picking, setPicking] = useState(false);
-  const {field, fieldState} = useController({
-    name: `${eye}.${column}`,
-    rules: {deps: column === 'cyl' ? [`${eye}.axis`] : undefined},
-  });
+  const {field, fieldState} = useController({name: `${eye}.${column}`});
   const label = cellLabel(t, eye, column);
   const testID = `editor.${field.name}`;
   const box = [fieldStyles.box, styles.cell, fieldState.invalid && fieldStyles.invalid];

@@ -1,0 +1,146 @@
+import AxeBuilder from '@axe-core/playwright';
+import {rm, writeFile} from 'fs/promises';
+import sharp from 'sharp';
+import {buyPremium, expect, tap, test} from './support/app';
+import {seedApp} from './support/seed';
+
+const QUARTERS = {red: [220, 30, 30], green: [30, 180, 30], blue: [30, 30, 220], yellow: [230, 220, 30]};
+const UPRIGHT = Object.keys(QUARTERS);
+
+/** For each EXIF orientation, the quarters of the stored pixels that a viewer shows as red, green, blue, yellow. */
+const STORED = {
+  1: [0, 1, 2, 3],
+  2: [1, 0, 3, 2],
+  3: [3, 2, 1, 0],
+  4: [2, 3, 0, 1],
+  5: [0, 2, 1, 3],
+  6: [1, 3, 0, 2],
+  7: [3, 1, 2, 0],
+  8: [2, 0, 3, 1],
+};
+
+async function quarteredSheet(orientation = 1) {
+  const pixels = Buffer.from(STORED[orientation].flatMap((quarter) => QUARTERS[UPRIGHT[quarter]]));
+  const buffer = await sharp(pixels, {raw: {width: 2, height: 2, channels: 3}})
+    .resize(...(orientation > 4 ? [800, 600] : [600, 800]), {fit: 'fill', kernel: 'nearest'})
+    .withMetadata({orientation})
+    .jpeg()
+    .toBuffer();
+  return {name: 'sheet.jpg', mimeType: 'image/jpeg', buffer};
+}
+
+/** A picture's size, and the colour of each of its quarters. */
+async function seenIn(page, testId) {
+  const {size, samples} = await page
+    .getByTestId(testId)
+    .locator('img')
+    .evaluate(async (image) => {
+      await image.decode();
+      const context = new OffscreenCanvas(40, 40).getContext('2d');
+      context.drawImage(image, 0, 0, 40, 40);
+      return {
+        size: [image.naturalWidth, image.naturalHeight],
+        samples: [10, 30].flatMap((y) => [10, 30].map((x) => [...context.getImageData(x, y, 1, 1).data])),
+      };
+    });
+  const nameOf = (sample) =>
+    UPRIGHT.find((name) => QUARTERS[name].every((level, at) => Math.abs(level - sample[at]) < 40));
+  return {size, colours: samples.map(nameOf)};
+}
+
+async function choose(page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'editor.front.library');
+  await (await chooser).setFiles(file);
+}
+
+async function finishCrop(page) {
+  await tap(page, 'crop.done');
+  await expect(page.getByTestId('editor.front.library')).toBeEnabled();
+}
+
+async function expectAccessible(page) {
+  const {violations} = await new AxeBuilder({page}).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({id, nodes}) => [id, nodes[0].html])).toEqual([]);
+}
+
+test.use({timezoneId: 'America/Los_Angeles'});
+
+test.beforeEach(async ({page}) => {
+  await seedApp(page);
+  await page.goto('./');
+  await buyPremium(page);
+  await tap(page, 'home.vault');
+  await expect(page.getByTestId('vault.banner')).toHaveText('Expiry reminders need the phone app.');
+  await tap(page, 'vault.add');
+});
+
+test('a prescription is cropped, typed, saved, kept over a reload, zoomed and deleted', async ({page}) => {
+  await choose(page, await quarteredSheet());
+  await page.getByTestId('crop.bottom.right').hover();
+  const box = await page.getByTestId('crop.image').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width / 2, box.y + box.height, {steps: 4});
+  await page.mouse.up();
+  await finishCrop(page);
+
+  await page.getByTestId('editor.issueDate').fill('2077-03-01');
+  await tap(page, 'editor.twoYears');
+  await expect(page.getByTestId('editor.expiryDate')).toHaveValue('2079-03-01');
+  for (const id of ['editor.rightEye.sph', 'tiles.sign.−', 'tiles.whole.2', 'tiles.fraction..25']) {
+    await tap(page, id);
+  }
+  await tap(page, 'editor.input.keyboard');
+  await page.getByTestId('editor.leftEye.sph').fill('150');
+  await page.keyboard.press('Tab');
+  await tap(page, 'editor.leftEye.sph.plus');
+  await expect(page.getByTestId('editor.leftEye.sph')).toHaveValue('+1.50');
+  await expectAccessible(page);
+  await tap(page, 'editor.save');
+  await expect(page.getByTestId('vault.badge')).toContainText('Valid');
+
+  await page.reload();
+  await tap(page, 'home.vault');
+  await tap(page, 'vault.row');
+  await expect(page.getByTestId('prescription.expiryDate')).toHaveText('Mar 1, 2079');
+  await expect(page.getByTestId(/^prescription\.\w+Eye\.sph$/)).toHaveText(['−2.25', '+1.50']);
+  const {size, colours} = await seenIn(page, 'prescription.front.image');
+  expect(colours).toEqual(['red', 'red', 'blue', 'blue']);
+  expect(size[0] / size[1]).toBeCloseTo(300 / 800, 1);
+  await expectAccessible(page);
+
+  await tap(page, 'prescription.front');
+  await tap(page, 'viewer.zoomIn');
+  await expect.poll(async () => (await page.getByTestId('viewer.picture').boundingBox()).width).toBeGreaterThan(500);
+  await tap(page, 'viewer.close');
+  await tap(page, 'prescription.delete');
+  await tap(page, 'confirm.yes');
+  await expect(page.getByTestId('vault.empty')).toBeVisible();
+});
+
+test('a photo is upright in all eight orientations', async ({page}) => {
+  for (const orientation of Object.keys(STORED)) {
+    await choose(page, await quarteredSheet(Number(orientation)));
+    await finishCrop(page);
+    await expect.poll(() => seenIn(page, 'editor.front.image')).toEqual({size: [600, 800], colours: UPRIGHT});
+  }
+});
+
+test('wrong files and a half-typed date are refused with their cause', async ({page}, testInfo) => {
+  await choose(page, {name: 'scan.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('%PDF-1.7')});
+  await expect(page.getByTestId('editor.front.error')).toContainText('cannot be opened as a photo');
+  const huge = testInfo.outputPath('huge.jpg');
+  await writeFile(huge, Buffer.alloc(50 * 1024 * 1024 + 1));
+  await choose(page, huge);
+  await expect(page.getByTestId('editor.front.error')).toContainText('over 50 MB');
+  await rm(huge);
+
+  await page.getByTestId('editor.issueDate').pressSequentially('0301');
+  await page.getByTestId('editor.expiryDate').pressSequentially('030128');
+  await tap(page, 'editor.save');
+  await expect(page.getByTestId(/^editor\.\w+Date\.error$/)).toHaveText([/full date/, /full date/]);
+
+  await tap(page, 'bar.back');
+  await tap(page, 'confirm.yes');
+  await expect(page.getByTestId('vault.empty')).toBeVisible();
+});
