@@ -26,6 +26,9 @@ export async function renderApp({onboarded = true, premium = false, settings, se
   return app;
 }
 
+/** The preset ends every animation after 16 ms. */
+const TRANSITION_MS = 20;
+const realSetTimeout = setTimeout;
 const PATIENCE = {timeout: 20000};
 
 export const find = (testID) => screen.findByTestId(testID, {}, PATIENCE);
@@ -34,7 +37,10 @@ export const find = (testID) => screen.findByTestId(testID, {}, PATIENCE);
 export async function press(testID) {
   const [control] = await screen.findAllByTestId(testID, {}, PATIENCE);
   await fireEvent.press(control);
-  await act(async () => {});
+  await act(() => new Promise((resolve) => realSetTimeout(resolve, TRANSITION_MS)));
 }
 
 export const type = async (testID, text) => fireEvent.changeText(await find(testID), text);
+
+/** What the next launch would load. */
+export const storedState = async () => (await openStore()).getState();

@@ -39,7 +39,7 @@ module.exports = (_env, {mode}) => ({
     new webpack.IgnorePlugin({resourceRegExp: /^\.\/locale$/, contextRegExp: /moment$/}),
     new CopyPlugin({
       patterns: [
-        {from: 'assets/icon.svg', noErrorOnMissing: true},
+        {from: 'assets/icon.svg'},
         {
           from: '*.{js,wasm,data,binarypb}',
           context: 'node_modules/@mediapipe/face_mesh',
@@ -48,6 +48,11 @@ module.exports = (_env, {mode}) => ({
         },
       ],
     }),
+  ],
+  // Sentry probes for Expo's packages, and PDF.js can import its worker by address.
+  ignoreWarnings: [
+    {module: /@sentry/, message: /resolve 'expo-/},
+    {module: /pdfjs-dist/, message: /Critical dependency/},
   ],
   performance: false,
   stats: 'errors-warnings',

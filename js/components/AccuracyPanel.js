@@ -13,7 +13,8 @@ export function AccuracyPanel({measurement, children, testID}) {
       <Txt bold testID={`${testID}.error`}>
         {error}
       </Txt>
-      <Txt testID={`${testID}.method`}>{[method, gaze, adjusted].filter(Boolean).join(' ')}</Txt>
+      <Txt testID={`${testID}.method`}>{`${method} ${adjusted}`}</Txt>
+      {gaze ? <Txt testID={`${testID}.gazeCorrection`}>{gaze}</Txt> : null}
       {children}
     </Panel>
   );

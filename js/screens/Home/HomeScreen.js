@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Badge} from '../../components/Badge';
 import {ExpiryBadge} from '../../components/ExpiryBadge';
@@ -19,6 +19,8 @@ import {useFormat} from '../../i18n';
 import {selectActiveProfile, selectMeasurements, selectPrescriptions} from '../../state';
 import {size, space} from '../../theme';
 
+/** Beyond this text size, two tiles no longer fit a line. */
+const LARGE_TEXT = 1.3;
 const TILES = [
   {route: 'history', icon: 'history'},
   {route: 'vault', icon: 'safe-square-outline', premium: true},
@@ -29,6 +31,7 @@ const TILES = [
 export function HomeScreen({navigation}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const {fontScale} = useWindowDimensions();
   const {isPremium} = usePremiumGate();
   const profile = useSelector(selectActiveProfile);
   const latest = useSelector((state) => selectMeasurements(state).find(({profileId}) => profileId === profile.id));
@@ -68,7 +71,7 @@ export function HomeScreen({navigation}) {
         ) : (
           <>
             <FaceDiagram />
-            <Txt variant="large" center testID="home.empty">
+            <Txt center testID="home.empty">
               {t('home.empty')}
             </Txt>
           </>
@@ -91,7 +94,7 @@ export function HomeScreen({navigation}) {
             label={t(`home.tile.${route}`)}
             corner={premium && !isPremium ? 'lock' : null}
             onPress={() => navigation.navigate(route)}
-            style={styles.tile}
+            style={[styles.tile, fontScale > LARGE_TEXT && styles.wholeLine]}
             testID={`home.${route}`}
           />
         ))}
@@ -111,5 +114,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
-  tile: {flexGrow: 1, minWidth: '45%', maxWidth: '100%', minHeight: size.note},
+  tile: {flexGrow: 1, flexBasis: '45%', minHeight: size.note},
+  wholeLine: {flexBasis: '100%'},
 });

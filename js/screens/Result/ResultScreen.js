@@ -41,6 +41,7 @@ export function ResultScreen({navigation, route}) {
 
   const draft = draftMeasurement(capture, {edits, gaze, profile, readingDistanceMm});
   const hasBridge = Boolean(capture.noseBridge) && isStraightEnough(capture.yaw);
+  const asksGaze = capture.gaze === 'unsure';
   const gazeChoice = <GazeChoice value={gaze} onChange={setGaze} testID="result.gaze" />;
 
   const save = async () => {
@@ -82,7 +83,7 @@ export function ResultScreen({navigation, route}) {
   return (
     <Screen title={t('result.title')} footer={footer}>
       {capture.sample ? <Notice tone="warning" text={t('pd.sample')} testID="result.sample" /> : null}
-      {capture.gaze === 'unsure' ? <Panel>{gazeChoice}</Panel> : null}
+      {asksGaze ? <Panel>{gazeChoice}</Panel> : null}
       {gaze === 'unsure' ? null : <ResultValues draft={draft} />}
       <Panel quiet>
         <PupilEditor
@@ -100,6 +101,7 @@ export function ResultScreen({navigation, route}) {
       </Panel>
       {draft ? (
         <AccuracyPanel measurement={draft} testID="result">
+          {asksGaze ? null : gazeChoice}
           {capture.sample ? null : (
             <PillButton
               kind="secondary"
@@ -110,9 +112,10 @@ export function ResultScreen({navigation, route}) {
             />
           )}
         </AccuracyPanel>
-      ) : null}
+      ) : (
+        !asksGaze && <Panel quiet>{gazeChoice}</Panel>
+      )}
       <Panel quiet>
-        {capture.gaze === 'unsure' ? null : gazeChoice}
         <ProfileChoice value={profile.id} onChange={setProfileId} testID="result.profile" />
         <Field
           multiline

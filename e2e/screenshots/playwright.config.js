@@ -1,0 +1,3 @@
+const base = require('../../playwright.config');
+
+module.exports = {...base, testDir: '.', testIgnore: [], timeout: 600000, fullyParallel: true};

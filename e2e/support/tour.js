@@ -1,0 +1,95 @@
+import {makeMeasurement, makePrescription, makeProfile} from '../../test/records';
+import {tap} from './app';
+import {cardClip, drawnClip} from './feeds';
+import {seedApp} from './seed';
+
+const SLOW = {timeout: 90000};
+const DAY_MS = 24 * 60 * 60 * 1000;
+const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
+
+function family() {
+  const child = makeProfile({name: 'Maximiliane Schmidt-Wojciechowski'});
+  return {
+    profiles: [makeProfile(), child],
+    measurements: [
+      makeMeasurement({profileId: child.id, farPdMm: 54.2, nearPdMm: 50.8}),
+      makeMeasurement({note: 'VR headset'}),
+    ],
+    prescriptions: [makePrescription({expiryDate: inDays(45), note: 'Distance glasses'})],
+  };
+}
+
+/** Walks through every screen and sheet as a user would, in any language, and awaits `visit(name)` on each. */
+export async function tour({page, camera}, visit) {
+  const shown = (testId) => page.getByTestId(testId).filter({visible: true}).first();
+  const see = async (name, testId) => {
+    await shown(testId).waitFor(SLOW);
+    await visit(name);
+  };
+  const open = async (control, name, testId) => {
+    await tap(page, control);
+    await see(name, testId);
+  };
+  const back = () => tap(page, 'bar.back');
+  const capture = async (name, nextName, nextId) => {
+    await shown('measure.capture').click({trial: true, ...SLOW});
+    await visit(name);
+    await shown('measure.capture').click(SLOW);
+    await see(nextName, nextId);
+  };
+
+  await page.goto('');
+  await see('onboarding-how', 'onboarding.how');
+  await open('onboarding.next', 'onboarding-notice', 'onboarding.notice');
+  await open('onboarding.next', 'onboarding-reminders', 'onboarding.reminders');
+  await open('onboarding.next', 'home-empty', 'home.empty');
+  await open('home.history', 'history-empty', 'history.empty');
+  await open('history.measure', 'measure-no-camera', 'measure.trouble');
+
+  await seedApp(page, family());
+  await camera.play(await drawnClip());
+  await page.goto('');
+  await see('home-free', 'home.farPd');
+  await open('home.switcher', 'switcher', 'switcher.manage');
+  await open('switcher.manage', 'profiles', 'profiles.add');
+  await open('profiles.add', 'profile-name', 'name.field');
+  await tap(page, 'name.close');
+  await back();
+
+  await tap(page, 'home.measure');
+  await capture('measure', 'result-free', 'result.save');
+  await open('result.unlock', 'paywall', 'paywall.yearly');
+  await open('paywall.buy', 'result', 'result.rightPd');
+  await open('result.improve', 'calibration', 'calibration.scanCard');
+  await camera.play(await cardClip());
+  await tap(page, 'calibration.scanCard');
+  await capture('calibration-scan', 'calibration-card', 'review.save');
+  await tap(page, 'review.save');
+  await open('result.save', 'history', 'history.row');
+  await open('history.delete', 'history-delete', 'confirm.no');
+  await tap(page, 'confirm.no');
+  await open('history.row', 'measurement', 'measurement.farPd');
+  await open('measurement.photo', 'measurement-photo', 'viewer.close');
+  await tap(page, 'viewer.close');
+  await open('measurement.share', 'share', 'share.send');
+  await tap(page, 'share.close');
+  await back();
+  await back();
+  await see('home', 'home.farPd');
+
+  await open('home.vault', 'vault', 'vault.row');
+  await open('vault.row', 'prescription', 'prescription.edit');
+  await open('prescription.edit', 'editor', 'editor.save');
+  await tap(page, 'editor.input.tiles');
+  await open('editor.rightEye.sph', 'editor-tiles', 'tiles.done');
+  await tap(page, 'tiles.close');
+  await back();
+  await back();
+  await back();
+  await open('home.report', 'report', 'report.preview');
+  await back();
+  await open('home.settings', 'settings', 'settings.privacy');
+  await open('settings.privacy', 'privacy', 'privacy.close');
+  await tap(page, 'privacy.close');
+  await open('settings.language', 'language', 'language.system');
+}

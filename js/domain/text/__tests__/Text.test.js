@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+import {toAsciiNumberText} from '../Digits';
+import {countCharacters, foldForSearch, initialsOf, limitCharacters} from '../Text';
+
+test('a limit keeps whole characters from the start, and no more than it allows', () => {
+  const characters = fc.array(fc.constantFrom('a', 'é', 'e\u0301', '👓', '👩‍👩‍👧', '👍🏽', 'م', '語'));
+  fc.assert(
+    fc.property(characters, fc.nat(12), (list, limit) => {
+      expect(countCharacters(list.join(''))).toBe(list.length);
+      expect(limitCharacters(list.join(''), limit)).toBe(list.slice(0, limit).join(''));
+    }),
+  );
+});
+
+test.each([
+  ['José', 'jose'],
+  ['Jose\u0301', 'JOSE'],
+  ['Søren Łukasz', 'soren lukasz'],
+  ['İpek', 'ipek'],
+  ['Straße', 'STRASSE'],
+  ['ΟΔΥΣΣΕΎΣ', 'οδυσσευσ'],
+  ['مَرْيَم', 'مريم'],
+  ['O’Neil', "o'neil"],
+  ['ＶＲ', 'vr'],
+  ['٢٠٢٦', '2026'],
+])('search treats %s as %s', (written, typed) => {
+  expect(foldForSearch(written)).toBe(foldForSearch(typed));
+});
+
+test.each([
+  ['Me', 'M'],
+  [' mary  ann lee', 'MA'],
+  ['👩‍👩‍👧 Family', '👩‍👩‍👧F'],
+])('the initials of %s are %s', (name, initials) => {
+  expect(initialsOf(name)).toBe(initials);
+});
+
+test.each(['-1,25', '−1.25', '\u200f-١٫٢٥', '－１．２５', '-१.२५', ' -۱٫۲۵\u00a0'])('%s reads as -1.25', (typed) => {
+  expect(toAsciiNumberText(typed)).toBe('-1.25');
+});

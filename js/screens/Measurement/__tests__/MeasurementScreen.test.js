@@ -1,0 +1,100 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {fakeShare} from 'react-native-share';
+import {describePhones} from '../../../../test/describePhones';
+import {resetDisk} from '../../../../test/fakeDisk';
+import {makeMeasurement, makeProfile} from '../../../../test/records';
+import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
+import {seedPhone, storedPhotoFiles} from '../../../../test/seedPhone';
+import {selectMeasurements} from '../../../state';
+
+const other = makeProfile({name: 'Kim'});
+const measurement = makeMeasurement({rightPdMm: 30.7, leftPdMm: 32.1, noseBridge: {x: 537, y: 640}});
+
+async function openDetail(options) {
+  seedPhone({profiles: [makeProfile(), other], measurements: [measurement]});
+  await renderApp(options);
+  await press('home.history');
+  await press('history.row');
+  await find('measurement.farPd');
+}
+
+/** Every text and screen-reader label of every screen in the stack. */
+function wordsOf(node) {
+  if (typeof node === 'string') {
+    return node;
+  }
+  const {accessibilityLabel, 'aria-label': label, accessibilityValue} = node.props;
+  return [accessibilityLabel, label, JSON.stringify(accessibilityValue), ...node.children.map(wordsOf)].join(' ');
+}
+
+beforeEach(() => {
+  resetDisk();
+  fakeShare.reset();
+});
+
+test('a free user gets the exact value from no text, label or search', async () => {
+  await openDetail();
+  expect(wordsOf(screen.root)).toContain('≈ 63 mm');
+  expect(wordsOf(screen.root)).not.toMatch(/62\.8|58\.8|30\.7|32\.1/);
+  await press('measurement.share');
+  await find('paywall.buy');
+  await press('bar.back');
+  await press('bar.back');
+  await type('history.search', '62.8');
+  expect(await find('history.noMatches')).toBeVisible();
+});
+
+test('the note and the profile can be changed, and History shows both', async () => {
+  await openDetail();
+  await press(`measurement.profile.${other.id}`);
+  await type('measurement.note', 'For the headset');
+  await press('bar.back');
+  await press('confirm.no');
+  await press('measurement.saveNote');
+  await find('measurement.share');
+  await press('bar.back');
+
+  expect(await find('history.row')).toHaveTextContent(/Kim.*For the headset/);
+  expect(selectMeasurements(await storedState())).toEqual([
+    {...measurement, profileId: other.id, note: 'For the headset'},
+  ]);
+});
+
+test('Delete asks, then removes the record and its photo', async () => {
+  await openDetail();
+  await press('measurement.delete');
+  await press('confirm.yes');
+  expect(await find('history.empty')).toBeVisible();
+  expect(storedPhotoFiles()).toEqual([]);
+});
+
+describePhones('sharing', () => {
+  test('names every number, and leaves the photo out unless it is added', async () => {
+    await openDetail({premium: true});
+    await press('measurement.share');
+    await press('share.send');
+    const [{message, path}] = fakeShare.sheets;
+    expect(path).toBeUndefined();
+    expect(message).toContain(
+      'Far PD: 62.8 mm\nNear PD at 400 mm: 58.8 mm\nRight eye PD (OD): 30.7 mm\nLeft eye PD (OS): 32.1 mm',
+    );
+    expect(message).toContain('Far PD: 63 mm\nRight eye PD (OD): 30.5 mm\nLeft eye PD (OS): 32.0 mm');
+    expect(message).toMatch(/Expected error.*average iris.*not a medical device/s);
+
+    await press('measurement.share');
+    await press('share.photo');
+    await press('share.send');
+    await waitFor(() => expect(fakeShare.sheets[1]).toMatchObject({message, type: 'image/jpeg'}));
+  });
+
+  test('cancelling is no error, and a failure is shown', async () => {
+    await openDetail({premium: true});
+    await press('measurement.share');
+    fakeShare.answer = 'cancel';
+    await press('share.send');
+    expect(screen.queryByTestId('share.problem')).toBeNull();
+    fakeShare.answer = new Error('No activity found');
+    await press('share.send');
+    expect(await find('share.problem')).toBeVisible();
+  });
+});

@@ -1,0 +1,59 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {resetDisk} from '../../../../test/fakeDisk';
+import {makeMeasurement, makePrescription, makeProfile} from '../../../../test/records';
+import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
+import {seedPhone, storedPhotoFiles} from '../../../../test/seedPhone';
+import {selectActiveProfile, selectMeasurements, selectProfiles} from '../../../state';
+
+async function openProfiles() {
+  await renderApp();
+  await press('home.switcher');
+  await press('switcher.manage');
+}
+
+beforeEach(resetDisk);
+
+test('a name must have 1 to 40 characters, and is never cut inside an emoji', async () => {
+  await openProfiles();
+  await press('profiles.add');
+  await type('name.field', '   ');
+  await press('name.save');
+  expect(await find('name.field.error')).toHaveTextContent(/1 to 40/);
+
+  await type('name.field', `${'a'.repeat(39)}👩‍👩‍👧b`);
+  await press('name.save');
+  await waitFor(() => expect(screen.getAllByTestId('profiles.row')).toHaveLength(2));
+  expect(selectProfiles(await storedState())[1].name).toBe(`${'a'.repeat(39)}👩‍👩‍👧`);
+});
+
+test('a profile can be renamed, and Home follows the switcher', async () => {
+  seedPhone({profiles: [makeProfile(), makeProfile({name: 'Kim'})], measurements: [makeMeasurement()]});
+  await openProfiles();
+  await press('profiles.rename');
+  await type('name.field', 'Alex');
+  await press('name.save');
+  await press('bar.back');
+  expect(await find('home.profile')).toHaveTextContent(/Alex.*≈ 63 mm/);
+
+  await press('home.switcher');
+  await fireEvent.press(screen.getByRole('radio', {name: /Kim/}));
+  expect(await find('home.empty')).toBeVisible();
+  expect(selectActiveProfile(await storedState()).name).toBe('Kim');
+});
+
+test('deleting a profile takes its records and photos, and the last one stays', async () => {
+  seedPhone({
+    profiles: [makeProfile(), makeProfile({name: 'Kim'})],
+    measurements: [makeMeasurement()],
+    prescriptions: [makePrescription()],
+  });
+  await openProfiles();
+  await press('profiles.delete');
+  await press('confirm.yes');
+
+  await waitFor(() => expect(screen.getByTestId('profiles.delete')).toBeDisabled());
+  const state = await storedState();
+  expect(selectActiveProfile(state).name).toBe('Kim');
+  expect(selectMeasurements(state)).toEqual([]);
+  expect(storedPhotoFiles()).toEqual([]);
+});
