@@ -96,6 +96,11 @@ test('a prescription is cropped, typed, saved, kept over a reload, zoomed and de
   await tap(page, 'editor.leftEye.sph.plus');
   await expect(page.getByTestId('editor.leftEye.sph')).toHaveValue('+1.50');
   await expectAccessible(page);
+  await page.getByTestId('editor.leftEye.axis').fill('181');
+  await page.getByTestId('editor.front.library').scrollIntoViewIfNeeded();
+  await tap(page, 'editor.save');
+  await expect(page.getByTestId('editor.leftEye.axis.error')).toBeInViewport();
+  await page.getByTestId('editor.leftEye.axis').fill('');
   await tap(page, 'editor.save');
   await expect(page.getByTestId('vault.badge')).toContainText('Valid');
 

@@ -18,6 +18,8 @@ import {space} from '../../theme';
 import {cellLabel, EyeGrid} from './EyeGrid';
 import {PrescriptionPhoto} from './PrescriptionPhoto';
 
+const BLANK = '—';
+
 function Fact({label, value, testID}) {
   return value ? (
     <View style={styles.fact}>
@@ -37,10 +39,10 @@ function Details({prescription}) {
   const photos = Object.entries({front: frontPhotoUri, back: backPhotoUri}).filter(([, photoName]) => photoName);
 
   const renderValue = (eye, column) => {
-    const text = formatValue(column, prescription[eye][column]) || '–';
+    const text = formatValue(column, prescription[eye][column]) || BLANK;
     return (
       <Txt
-        bold
+        bold={text !== BLANK}
         center
         accessibilityLabel={`${cellLabel(t, eye, column)}: ${text}`}
         testID={`prescription.${eye}.${column}`}>

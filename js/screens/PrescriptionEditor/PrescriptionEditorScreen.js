@@ -10,7 +10,7 @@ import {Notice} from '../../components/Notice';
 import {PillButton} from '../../components/PillButton';
 import {ProfileChoice} from '../../components/ProfileChoice';
 import {Screen} from '../../components/Screen';
-import {saveErrorText, showToast} from '../../components/Toasts';
+import {saveErrorText} from '../../components/Toasts';
 import {useLeaveGuard} from '../../components/useLeaveGuard';
 import {expiryAfterYears} from '../../domain/prescription/Expiry';
 import {fromForm, isPlausibleDay, KINDS, problemsOf, toForm} from '../../domain/prescription/Form';
@@ -27,6 +27,7 @@ import {
 import {space} from '../../theme';
 import {DateField} from './DateField';
 import {EyeValues} from './EyeValues';
+import {FieldError} from './FieldParts';
 import {PhotoField} from './PhotoField';
 import {useTemporaryPhotos} from './useTemporaryPhotos';
 
@@ -48,15 +49,18 @@ function useShouldAskPermission() {
 /** `sectionOf(...fields)` gives the props of a View that holds those fields; `reveal(errors)` scrolls to the first. */
 function useScrollToError() {
   const scrollRef = useRef();
-  const tops = useRef({}).current;
+  const sections = useRef({}).current;
   return {
     scrollRef,
     sectionOf: (...fields) => ({
       style: styles.section,
-      onLayout: ({nativeEvent}) => fields.forEach((field) => (tops[field] = nativeEvent.layout.y)),
+      collapsable: false,
+      ref: (view) => fields.forEach((field) => (sections[field] = view)),
     }),
-    reveal: (errors) =>
-      scrollRef.current.scrollTo({y: Math.min(...Object.keys(errors).map((field) => tops[field] ?? 0)) - space.lg}),
+    reveal: (errors) => {
+      const first = Object.keys(sections).find((field) => field in errors);
+      sections[first].measure((x, y) => scrollRef.current?.scrollTo({y: y - space.lg}));
+    },
   };
 }
 
@@ -72,7 +76,7 @@ export function PrescriptionEditorScreen({navigation, route}) {
     shouldFocusError: false,
     resolver,
   });
-  const {isDirty, isSubmitted, isSubmitting} = form.formState;
+  const {errors, isDirty, isSubmitted, isSubmitting} = form.formState;
   const {dialog, allowLeaving} = useLeaveGuard(isDirty);
   const temporaryPhotos = useTemporaryPhotos();
   const shouldAskPermission = useShouldAskPermission();
@@ -101,11 +105,6 @@ export function PrescriptionEditorScreen({navigation, route}) {
     }
   };
 
-  const showProblems = (errors) => {
-    reveal(errors);
-    showToast(t('editor.fixFields'));
-  };
-
   const expireAfter = (years) => {
     const issueDate = form.getValues('issueDate');
     const expiryDate = expiryAfterYears(isPlausibleDay(issueDate) ? issueDate : null, years);
@@ -114,11 +113,12 @@ export function PrescriptionEditorScreen({navigation, route}) {
 
   const footer = (
     <>
+      <FieldError text={isSubmitted && Object.keys(errors).length > 0 && t('editor.fixFields')} testID="editor.save" />
       {saveError ? <Notice tone="danger" text={saveErrorText(saveError)} testID="editor.saveError" /> : null}
       <PillButton
         label={t('common.save')}
         busy={isSubmitting}
-        onPress={() => form.handleSubmit(save, showProblems)()}
+        onPress={() => form.handleSubmit(save, reveal)()}
         testID="editor.save"
       />
     </>

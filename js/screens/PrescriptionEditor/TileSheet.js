@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Direction} from '../../components/Direction';
 import {PillButton} from '../../components/PillButton';
@@ -13,7 +13,6 @@ import {border, colors, radius, size, space} from '../../theme';
 /** Builds one value from a tile of each row. The last row finishes; closing the sheet changes nothing. */
 export function TileSheet({title, column, text, onDone, onClose}) {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
   const [chosen, setChosen] = useState(() => tilesOfText(column, text));
   const rows = tileRows(column);
   const result = textOfTiles(column, chosen);
@@ -30,12 +29,7 @@ export function TileSheet({title, column, text, onDone, onClose}) {
         aria-checked={selected}
         disabled={finishes && textOfTiles(column, next) === null}
         onPress={() => (finishes ? onDone(textOfTiles(column, next)) : setChosen(next))}
-        style={[
-          styles.tile,
-          {width: size.touch * fontScale},
-          row.tiles.length <= 4 && styles.wide,
-          selected && styles.selected,
-        ]}
+        style={[styles.tile, row.tiles.length <= 4 && styles.wide, selected && styles.selected]}
         testID={`tiles.${row.name}.${tile}`}>
         <Txt variant={row.name === 'sign' ? 'heading' : 'large'} bold={selected} color={selected ? 'primary' : 'text'}>
           {tile}
@@ -44,16 +38,26 @@ export function TileSheet({title, column, text, onDone, onClose}) {
     );
   };
 
+  const renderRow = (row) => (
+    <Direction key={row.name} role="radiogroup" style={styles.row}>
+      {row.tiles.map((tile) => renderTile(row, tile))}
+    </Direction>
+  );
+
+  // The last row never scrolls out of sight, so that Done is not pressed with a quarter missing.
   const footer = (
-    <ButtonRow>
-      <PillButton kind="secondary" label={t('editor.clear')} onPress={() => onDone('')} testID="tiles.clear" />
-      <PillButton
-        label={t('editor.done')}
-        disabled={result === null}
-        onPress={() => onDone(result)}
-        testID="tiles.done"
-      />
-    </ButtonRow>
+    <>
+      {renderRow(rows[rows.length - 1])}
+      <ButtonRow>
+        <PillButton kind="secondary" label={t('editor.clear')} onPress={() => onDone('')} testID="tiles.clear" />
+        <PillButton
+          label={t('editor.done')}
+          disabled={result === null}
+          onPress={() => onDone(result)}
+          testID="tiles.done"
+        />
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -68,11 +72,7 @@ export function TileSheet({title, column, text, onDone, onClose}) {
           {result ?? (needsSign ? t('editor.error.sign') : t('editor.tilesHint'))}
         </Txt>
       </Direction>
-      {rows.map((row) => (
-        <Direction key={row.name} role="radiogroup" style={styles.row}>
-          {row.tiles.map((tile) => renderTile(row, tile))}
-        </Direction>
-      ))}
+      {rows.slice(0, -1).map(renderRow)}
     </Sheet>
   );
 }
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
   },
   tile: {
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.tile,

@@ -36,7 +36,6 @@ export function ValueCell({eye, column, typing}) {
         keyboardType={column === 'axis' ? 'number-pad' : 'numbers-and-punctuation'}
         autoCapitalize="none"
         autoCorrect={false}
-        selectTextOnFocus
         maxFontSizeMultiplier={2}
         style={[box, fieldStyles.text, styles.input]}
         testID={testID}

@@ -35,7 +35,7 @@ test('the detail shows a cylinder without a sphere, and a placeholder for a miss
   const rightEye = {sph: null, cyl: -0.75, axis: 90, add: null};
   await openVault({prescriptions: [makePrescription({rightEye, backPhotoUri: null})], photos: false});
   await press('vault.row');
-  expect(texts(/^prescription\.rightEye/)).toEqual(['–', '−0.75', '90°', '–']);
+  expect(texts(/^prescription\.rightEye/)).toEqual(['—', '−0.75', '90°', '—']);
   expect(await find('photo.missing')).toBeOnTheScreen();
 });
 
