@@ -71,7 +71,7 @@ test('acceptance 12: offline, the Vault and a first Report still work', async ({
 });
 
 test('Retry works once a failed download of the libraries succeeds', async ({page}) => {
-  const libraries = /html2pdf|pdfjs|\.mjs$/;
+  const libraries = /\/(?!main\.)[^/]+\.m?js$/;
   await page.route(libraries, (route) => route.abort());
   await startWith(page);
   await tap(page, 'home.report');

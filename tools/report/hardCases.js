@@ -2,7 +2,7 @@ const fill = (text, length) => Array.from(text.repeat(length)).slice(0, length).
 const note = (text) => `${fill(text, 497)}END`;
 
 const PROSE = 'Measured in the morning, with my glasses off, for the lenses that I wear at work. ';
-const ARABIC = 'تم القياس في الصباح من دون نظارة، والعدسات مطلوبة للقراءة والعمل على الحاسوب. ';
+const ARABIC = 'تم القياس في الصباح من دون نظارة، والعدسات -1.25 مطلوبة للقراءة والعمل على الحاسوب. ';
 const JAPANESE = '朝、眼鏡を外して測定しました。仕事用の遠近両用レンズを注文する予定です。';
 export const AWKWARD_TEXT = `<img src=x onerror=alert(1)> O'Neil & "Sons" ../../x {{count}} $t(home.title) .*`;
 

@@ -14,7 +14,9 @@ export async function startReader() {
 export async function openDocument(blob) {
   const pdfjs = await startReader();
   const data = await blob.arrayBuffer();
-  const document = await pdfjs.getDocument({data, worker, isEvalSupported: false}).promise;
+  // Each page is one large JPEG, which the browser's own decoder reads several times faster.
+  const document = await pdfjs.getDocument({data, worker, isEvalSupported: false, isImageDecoderSupported: true})
+    .promise;
   const uri = URL.createObjectURL(blob);
   documents.set(uri, document);
   return {uri, pageCount: document.numPages};

@@ -17,13 +17,10 @@ async function fetchWorker() {
   return URL.createObjectURL(new Blob([await response.blob()], {type: 'text/javascript'}));
 }
 
-export const loadConverter = once(async () => (await import(/* webpackChunkName: "html2pdf" */ 'html2pdf.js')).default);
+export const loadConverter = once(async () => (await import('html2pdf.js')).default);
 
 export const loadReader = once(async () => {
-  const [pdfjs, workerSrc] = await Promise.all([
-    import(/* webpackChunkName: "pdfjs" */ 'pdfjs-dist/legacy/build/pdf.min.mjs'),
-    fetchWorker(),
-  ]);
+  const [pdfjs, workerSrc] = await Promise.all([import('pdfjs-dist/legacy/build/pdf.min.mjs'), fetchWorker()]);
   pdfjs.GlobalWorkerOptions.workerSrc = workerSrc;
   return pdfjs;
 });

@@ -2,22 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Panel} from '../../components/Panel';
 import {expiryStatus} from '../../domain/prescription/Expiry';
-import {limitCharacters} from '../../domain/text/Text';
 import {useFormat} from '../../i18n';
 import {space} from '../../theme';
 import {Picker} from './Picker';
 import {NO_PRESCRIPTION} from './useReportChoice';
 
 const NONE = {id: NO_PRESCRIPTION};
-const NOTE_START = 40;
 
 const join = (...parts) => parts.filter(Boolean).join(' · ');
-
-function startOf(note) {
-  const text = note.trim().replace(/\s+/g, ' ');
-  const start = limitCharacters(text, NOTE_START);
-  return start === text ? text : `${start}…`;
-}
 
 /** The profile, measurement and prescription to print. `onChange` gets the ids that changed. */
 export function ReportChoices({choice, onChange}) {
@@ -25,16 +17,16 @@ export function ReportChoices({choice, onChange}) {
   const format = useFormat();
   const {profiles, measurements, prescriptions, profile, measurement, prescription} = choice;
 
-  const describeMeasurement = ({farPdMm, takenAt, sample, note}) => ({
+  const describeMeasurement = ({farPdMm, takenAt, sample}) => ({
     label: join(`${t('pd.far')} ${format.mm(farPdMm)}`, sample && t('pd.sampleBadge')),
-    detail: join(format.dateTime(takenAt), startOf(note)),
+    detail: format.dateTime(takenAt),
   });
-  const describePrescription = ({id, kind, expiryDate, note}) =>
+  const describePrescription = ({id, kind, expiryDate}) =>
     id === NO_PRESCRIPTION
       ? {label: t('report.noPrescription')}
       : {
           label: join(t(`prescription.kind.${kind}`), t(`prescription.status.${expiryStatus(expiryDate)}`)),
-          detail: join(t('report.expires', {date: format.date(expiryDate)}), startOf(note)),
+          detail: t('report.expires', {date: format.date(expiryDate)}),
         };
 
   return (

@@ -52,7 +52,7 @@ export function ReportPreview({pdf, paper, onError}) {
         label={t('report.sheet.page', {page: enlarged, total: pdf.pageCount})}
         aspectRatio={aspectRatio}
         onClose={() => setEnlarged(null)}>
-        <PdfPage uri={pdf.uri} page={enlarged} onError={onError} />
+        <PdfPage uri={pdf.uri} page={enlarged} enlarged onError={onError} />
       </ZoomViewer>
     </View>
   );

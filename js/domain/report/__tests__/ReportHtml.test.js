@@ -71,6 +71,11 @@ test('a zero sphere differs from a blank one, and a cylinder alone is printed', 
   expect(textOf({prescription: {rightEye, leftEye}})).toContain('Right (OD) +0.00 — — +2.00 Left (OS) — −0.75 5° —');
 });
 
+test('a signed number in a right-to-left note keeps its sign ahead', () => {
+  const html = build({prescription: {note: 'القديمة -1.25 و +٢٫٥ في 2024-03'}});
+  expect(html).toContain('القديمة <span dir="ltr">-1.25</span> و <span dir="ltr">+٢٫٥</span> في 2024-03<');
+});
+
 test('the markers sit on the pupils of the cropped photo', async () => {
   const measurement = makeMeasurement({rightPupil: {x: 20, y: 600}, leftPupil: {x: 300, y: 620}});
   const {photos} = await readReportPhotos({measurement}, async (_, options) => options);

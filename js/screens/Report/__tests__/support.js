@@ -14,18 +14,22 @@ export function newPhone() {
   fakeLocalize.setLocales();
 }
 
-/** Shares the report on show. The fake printer's file holds its HTML, so `text` and `photos` are the shared file's. */
+/** The text and photos of a report's file, which from the fake printer holds its HTML. */
+export function readReport(path) {
+  const html = fileBytes(path).toString();
+  const photos = [...html.matchAll(/src="data:image\/jpeg;base64,([^"]+)"/g)];
+  return {
+    text: html.replace(/<style>[^]*<\/style>|<[^>]+>/g, ' ').replace(/\s+/g, ' '),
+    photos: photos.map(([, base64]) => readJpeg(Buffer.from(base64, 'base64'))),
+  };
+}
+
+/** Shares the report on show, and reads what the sheet was given. */
 export async function shareReport() {
   await find('report.preview');
   const before = fakeShare.sheets.length;
   await press('report.share');
   await waitFor(() => expect(fakeShare.sheets).toHaveLength(before + 1));
   const sheet = fakeShare.sheets.at(-1);
-  const html = fileBytes(sheet.path).toString();
-  const photos = [...html.matchAll(/src="data:image\/jpeg;base64,([^"]+)"/g)];
-  return {
-    ...sheet,
-    text: html.replace(/<style>[^]*<\/style>|<[^>]+>/g, ' ').replace(/\s+/g, ' '),
-    photos: photos.map(([, base64]) => readJpeg(Buffer.from(base64, 'base64'))),
-  };
+  return {...sheet, ...readReport(sheet.path)};
 }
