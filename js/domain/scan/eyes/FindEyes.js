@@ -11,6 +11,10 @@ import {causeOfPoorEdges, judgeIrises, refusalBeforeSearch} from './Verdict';
 /** After this many frames that start from the last fit, one searches afresh, so a wrong fit cannot last. */
 export const FRAMES_BETWEEN_SEARCHES = 15;
 
+/** A circle round the strongest one is taken for the limbus at this confidence. */
+const CONVINCING = 0.8;
+const SAME_CIRCLE = 0.02;
+
 /** Buffers that every frame reuses, and the last fit. */
 export function createEyeTracker() {
   'worklet';
@@ -25,11 +29,11 @@ export function createEyeTracker() {
   };
 }
 
-/** A circle is remembered by its place in the eye, in spans, so that it follows a face that moves, turns or nears. */
-function remember(circle, eye, lids) {
+/** An iris is remembered by its place in the eye, in spans, so that it follows a face that moves, turns or nears. */
+function remember(iris, eye, lids) {
   'worklet';
-  const {along, down} = offsetOf(circle, eye, lids);
-  return {along: along / lids.span, down: down / lids.span, radius: circle.radius / lids.span};
+  const {along, down} = offsetOf(iris, eye, lids);
+  return {along: along / lids.span, down: down / lids.span, radius: iris.radius / LIMBUS_FACTOR / lids.span};
 }
 
 function recall(last, eye, lids) {
@@ -52,7 +56,6 @@ function measureFrom(starts, tracker, image, lids, light) {
   if (refused) {
     return {refused, light};
   }
-  tracker.last = irises.map(({circle}, side) => remember(circle, lids.eyes[side], lids));
   return {
     pupils: irises.map((iris) => findPupil(tracker.pupil, image, lids, iris)),
     irises: irises.map(({circle}) => ({x: circle.x, y: circle.y, radius: circle.radius * LIMBUS_FACTOR})),
@@ -64,12 +67,29 @@ function measureFrom(starts, tracker, image, lids, light) {
 
 function measureAfresh(tracker, image, lids, whites, light) {
   'worklet';
-  const candidates = searchIrises(tracker.search, image, lids, whites);
-  let result = {refused: causeOfPoorEdges(lids, light), light};
-  for (let i = 0; i < candidates.length && result.refused; i++) {
-    result = measureFrom(candidates[i], tracker, image, lids, light);
+  const {best, outer} = searchIrises(tracker.search, image, lids, whites);
+  const poor = {refused: causeOfPoorEdges(lids, light), light};
+  const wider = outer ? measureFrom(outer, tracker, image, lids, light) : poor;
+  if (wider.confidence >= CONVINCING) {
+    return wider;
   }
-  return result;
+  const result = best ? measureFrom(best, tracker, image, lids, light) : poor;
+  // Two different circles that both pass: either could be the limbus.
+  return Math.abs(wider.irisPx / result.irisPx - 1) > SAME_CIRCLE ? poor : result;
+}
+
+function followOrSearch(tracker, last, image, lids, whites, light) {
+  'worklet';
+  if (last && tracker.framesTracked < FRAMES_BETWEEN_SEARCHES) {
+    const starts = lids.eyes.map((eye, side) => recall(last[side], eye, lids));
+    const tracked = measureFrom(starts, tracker, image, lids, light);
+    if (!tracked.refused) {
+      tracker.framesTracked++;
+      return tracked;
+    }
+  }
+  tracker.framesTracked = 0;
+  return measureAfresh(tracker, image, lids, whites, light);
 }
 
 /**
@@ -92,15 +112,9 @@ export function findEyes(tracker, image, contours) {
   if (refused) {
     return {refused, light};
   }
-
-  if (last && tracker.framesTracked < FRAMES_BETWEEN_SEARCHES) {
-    const starts = lids.eyes.map((eye, side) => recall(last[side], eye, lids));
-    const tracked = measureFrom(starts, tracker, image, lids, light);
-    if (!tracked.refused) {
-      tracker.framesTracked++;
-      return tracked;
-    }
+  const result = followOrSearch(tracker, last, image, lids, whites, light);
+  if (result.irises) {
+    tracker.last = result.irises.map((iris, side) => remember(iris, lids.eyes[side], lids));
   }
-  tracker.framesTracked = 0;
-  return measureAfresh(tracker, image, lids, whites, light);
+  return result;
 }

@@ -6,7 +6,7 @@ import {isInside} from './Sampling';
 const MOST_PASSES = 6;
 /** A pass that moves the circle less than this share of its radius is the last. */
 const SETTLED = 0.02;
-const TOLERANCES = [0.16, 0.1, 0.1];
+const TOLERANCES = [0.18, 0.12, 0.12];
 /** Everything that is read about an iris lies within this many radii of its centre. */
 const REACH = 1.6;
 

@@ -8,6 +8,10 @@ const COLUMN_SAMPLES_PER_RADIUS = 20;
 const COLUMN_START = -0.2;
 const COLUMN_LENGTH = 33;
 const COLUMN_LEVEL = 9;
+/** This many of a column's samples lie well inside the iris. */
+const COLUMN_INSIDE = 16;
+
+const DAZZLING = 240;
 
 export function createQualityBuffers() {
   'worklet';
@@ -15,20 +19,23 @@ export function createQualityBuffers() {
 }
 
 /**
- * One side of an iris, from the mean of the crossings that its fit used: the share of the arc that was seen
- * (`support`), the levels on either side of the edge, and the edge's width in radii (`softness`).
+ * One side of an iris, from the mean of the crossings that its fit used: the shares of the arc that were seen
+ * (`support`) and that border on pure white (`dazzled`), the levels on either side of the edge, and the edge's
+ * width in radii (`softness`).
  */
 function describeSide(limbus, first, end, mean) {
   'worklet';
   const {edges, priors, profiles} = limbus;
   let total = 0;
   let possible = 0;
+  let dazzled = 0;
   mean.fill(0);
   for (let i = first; i < end; i++) {
     const {weight} = edges[i];
     const offset = i * PROFILE_LENGTH;
     total += weight;
     possible += priors[i];
+    dazzled += profiles[offset + PROFILE_MIDDLE + 3] > DAZZLING ? priors[i] : 0;
     for (let j = 0; j < PROFILE_LENGTH; j++) {
       mean[j] += weight * profiles[offset + j];
     }
@@ -45,6 +52,7 @@ function describeSide(limbus, first, end, mean) {
   }
   return {
     support: total / possible,
+    dazzled: dazzled / possible,
     iris: iris / total,
     sclera: sclera / total,
     contrast: 1 - iris / sclera,
@@ -52,15 +60,22 @@ function describeSide(limbus, first, end, mean) {
   };
 }
 
-/** The width in radii of the edge below an iris. It shows up-and-down blur, which leaves the side arcs sharp. */
-function softnessBelow(column, image, lids, circle) {
+/**
+ * The width in radii of the edge below an iris, which shows the up-and-down blur that leaves the side arcs sharp, and
+ * the share of the iris that reflections make brighter than `white`.
+ */
+function describeColumns(column, image, lids, circle, white) {
   'worklet';
   const step = circle.radius / COLUMN_SAMPLES_PER_RADIUS;
   let slopes = 0;
   let heights = 0;
+  let covered = 0;
   for (let i = 0; i < COLUMNS.length; i++) {
     const {x, y} = offsetFrom(circle, lids, COLUMNS[i] * circle.radius, COLUMN_START * circle.radius);
     sampleLine(image, x, y, -step * lids.sin, step * lids.cos, COLUMN_LENGTH, column, 0);
+    for (let j = 0; j < COLUMN_INSIDE; j++) {
+      covered += column[j] > white ? 1 : 0;
+    }
     let slope = 0;
     let at = COLUMN_LEVEL;
     for (let j = COLUMN_LEVEL; j < COLUMN_LENGTH - 4; j++) {
@@ -78,19 +93,35 @@ function softnessBelow(column, image, lids, circle) {
     slopes += slope / 2;
     heights += high - low;
   }
-  return heights / slopes / COLUMN_SAMPLES_PER_RADIUS;
+  return {
+    softnessBelow: heights / slopes / COLUMN_SAMPLES_PER_RADIUS,
+    covered: covered / (COLUMNS.length * COLUMN_INSIDE),
+  };
 }
 
 /** The evidence about the iris that was fitted last with the `limbus` buffers. Sides are the image's left and right. */
 export function describeIris(buffers, limbus, image, lids, fit) {
   'worklet';
+  const {circle, scatter, error} = fit;
   const count = limbus.edges.length;
-  return {
-    circle: fit.circle,
-    scatter: fit.scatter,
-    error: fit.error,
-    left: describeSide(limbus, 0, count / 2, buffers.mean),
-    right: describeSide(limbus, count / 2, count, buffers.mean),
-    softnessBelow: softnessBelow(buffers.column, image, lids, fit.circle),
-  };
+  const left = describeSide(limbus, 0, count / 2, buffers.mean);
+  const right = describeSide(limbus, count / 2, count, buffers.mean);
+  const {softnessBelow, covered} = describeColumns(
+    buffers.column,
+    image,
+    lids,
+    circle,
+    (left.sclera + right.sclera) / 2,
+  );
+  return {circle, scatter, error, left, right, softnessBelow, covered};
+}
+
+export function meanOfSides(irises, key) {
+  'worklet';
+  return (irises[0].left[key] + irises[0].right[key] + irises[1].left[key] + irises[1].right[key]) / 4;
+}
+
+export function leastOfSides(irises, key) {
+  'worklet';
+  return Math.min(irises[0].left[key], irises[0].right[key], irises[1].left[key], irises[1].right[key]);
 }

@@ -104,11 +104,18 @@ function bestCircle(buffers, radius) {
   return best;
 }
 
-function toCircle(found, eye, lids) {
+function toCircles(pair, lids) {
   'worklet';
   const cell = lids.span / CELLS_PER_SPAN;
-  const {x, y} = offsetFrom(eye, lids, found.column * cell, found.row * cell);
-  return {x, y, radius: found.radius * cell};
+  return pair.map(({column, row, radius}, side) => {
+    const {x, y} = offsetFrom(lids.eyes[side], lids, column * cell, row * cell);
+    return {x, y, radius: radius * cell};
+  });
+}
+
+function scoreOf(pair) {
+  'worklet';
+  return pair ? pair[0].score * pair[1].score : 0;
 }
 
 function surrounds(outer, inner) {
@@ -119,15 +126,12 @@ function surrounds(outer, inner) {
 
 function strongest(pairs) {
   'worklet';
-  return pairs.reduce(
-    (best, pair) => (pair[0].score * pair[1].score > (best ? best[0].score * best[1].score : 0) ? pair : best),
-    null,
-  );
+  return pairs.reduce((best, pair) => (scoreOf(pair) > scoreOf(best) ? pair : best), null);
 }
 
 /**
- * Roughly where the two irises are, as pairs of circles of one size, to be tried in order. A wide pupil in a pale iris
- * can outscore the limbus, so a fair pair of circles round the best pair comes before it.
+ * Roughly where the two irises are, as the `best` pair of circles of one size. A wide pupil in a pale iris can
+ * outscore the limbus, so `outer` is the best fair pair round that one. Either may be null.
  */
 export function searchIrises(buffers, image, lids, whites) {
   'worklet';
@@ -141,11 +145,9 @@ export function searchIrises(buffers, image, lids, whites) {
   }
   const best = strongest(pairs);
   if (!best) {
-    return [];
+    return {best: null, outer: null};
   }
   const outer = strongest(pairs.filter((pair) => surrounds(pair[0], best[0]) && surrounds(pair[1], best[1])));
-  const isFair = outer && outer[0].score * outer[1].score > FAIR_SCORE * best[0].score * best[1].score;
-  return (isFair ? [outer, best] : [best]).map((pair) =>
-    pair.map((found, side) => toCircle(found, lids.eyes[side], lids)),
-  );
+  const isFair = scoreOf(outer) > FAIR_SCORE * scoreOf(best);
+  return {best: toCircles(best, lids), outer: isFair ? toCircles(outer, lids) : null};
 }

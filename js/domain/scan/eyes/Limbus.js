@@ -4,4 +4,4 @@
  *
  *     iris width = LIMBUS_FACTOR × the width between the halfway points
  */
-export const LIMBUS_FACTOR = 0.985;
+export const LIMBUS_FACTOR = 0.982;

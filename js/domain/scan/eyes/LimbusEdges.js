@@ -2,8 +2,8 @@ import {createEdge} from './CircleFit';
 import {createBuffer, sampleLine} from './Sampling';
 
 // The limbus is crossed on its two side arcs, in degrees below the line between the eyes. Lids hide the rest.
-const FIRST_ANGLE = -24;
-const LAST_ANGLE = 44;
+const FIRST_ANGLE = -20;
+const LAST_ANGLE = 50;
 const CROSSINGS_PER_SIDE = 20;
 
 // On a crossing, three windows of three samples read the iris, the edge and the sclera. The middle one is tried up to
@@ -91,7 +91,8 @@ export function findLimbusEdges(buffers, image, lids, circle) {
       sampleLine(image, x, y, step * cos, step * sin, PROFILE_LENGTH, profiles, i * PROFILE_LENGTH);
       findHalfway(edge, profiles, i * PROFILE_LENGTH);
       edge.distance = radius + edge.distance * sample;
-      edge.trust *= priors[i];
+      // An edge's position is as uncertain as it is shallow.
+      edge.trust *= edge.trust * priors[i];
       steepest = edge.trust > steepest ? edge.trust : steepest;
     }
     // Each side has an equal say, however it is lit.

@@ -1,3 +1,5 @@
+import {CLIPPED, isVeiled, showsGlare} from './Glare';
+import {leastOfSides, meanOfSides} from './IrisQuality';
 import {offsetOf} from './Lids';
 import {LIMBUS_FACTOR} from './Limbus';
 
@@ -5,11 +7,6 @@ const SMALLEST_IRIS_PX = 19;
 const DARKEST = 45;
 /** Below this level, ragged edges are put down to sensor noise. */
 const DIM = 75;
-/** Whites at the top of the scale, and this bright beside the iris, have eaten into the limbus. */
-const CLIPPED = 253;
-const WASHED_OUT = 228;
-/** Unless the iris is darker and its edge sharper than this, which leaves little to eat. */
-const CRISP = {iris: 75, softness: 0.125};
 
 // Shares of the span between the eyes.
 const IRIS_RADIUS = {min: 0.062, max: 0.155};
@@ -25,16 +22,15 @@ const NARROW = 0.25;
 const LEAST_OPENING = 0.42;
 
 // Shares of the iris's radius.
-const MOST_SOFTNESS = 0.29;
-const MOST_SOFTNESS_BELOW = 0.38;
+const MOST_SOFTNESS = 0.28;
+const MOST_SOFTNESS_BELOW = 0.36;
 const MOST_SKEW = 0.19;
-const MOST_SCATTER = 0.027;
-const MOST_ERROR = 0.0057;
+const MOST_SCATTER = 0.028;
+const MOST_ERROR = 0.008;
 const MOST_MISMATCH = 0.055;
 
 const LEAST_CONTRAST = 0.24;
-const LEAST_SUPPORT = 0.3;
-const MOST_VEIL = 0.15;
+const LEAST_SUPPORT = 0.24;
 
 /** Why eyes with these lids and this light are not worth searching, or null. */
 export function refusalBeforeSearch(lids, light) {
@@ -60,16 +56,6 @@ export function causeOfPoorEdges(lids, light) {
   return lids.eyes.some((eye) => eye.opening < NARROW * eye.width) ? 'squint' : 'noEye';
 }
 
-function meanOfSides(irises, key) {
-  'worklet';
-  return (irises[0].left[key] + irises[0].right[key] + irises[1].left[key] + irises[1].right[key]) / 4;
-}
-
-function leastOfSides(irises, key) {
-  'worklet';
-  return Math.min(irises[0].left[key], irises[0].right[key], irises[1].left[key], irises[1].right[key]);
-}
-
 /** Whether both circles have the size and place that irises have inside these contours. */
 function sitInLids(irises, lids) {
   'worklet';
@@ -92,25 +78,9 @@ function skewOf(irises) {
   return Math.sqrt(Math.abs(left * left - right * right));
 }
 
-/** A reflection over the limbus washes out one side of an iris and not its mirror image in the other eye. */
-function veilOf(irises) {
-  'worklet';
-  return Math.max(
-    Math.abs(irises[0].left.contrast - irises[1].right.contrast),
-    Math.abs(irises[0].right.contrast - irises[1].left.contrast),
-  );
-}
-
-function showsGlare(irises, light) {
-  'worklet';
-  const isCrisp = meanOfSides(irises, 'iris') < CRISP.iris && meanOfSides(irises, 'softness') < CRISP.softness;
-  const washedOut = !isCrisp && light.level > CLIPPED && meanOfSides(irises, 'sclera') > WASHED_OUT;
-  return washedOut || !(veilOf(irises) < MOST_VEIL && leastOfSides(irises, 'contrast') > LEAST_CONTRAST);
-}
-
 /**
  * Weighs the evidence about two fitted irises. Gives `{refused}`, or `{irisPx, confidence}`, where the confidence falls
- * from 1 to 0 as any measure nears its limit. Every test is written so that a value that is not a number fails it.
+ * from 1 to 0 as any measure nears its limit.
  */
 export function judgeIrises(irises, lids, light) {
   'worklet';
@@ -124,6 +94,7 @@ export function judgeIrises(irises, lids, light) {
     Math.max(first.scatter, second.scatter) / MOST_SCATTER,
     Math.hypot(first.error, second.error) / 2 / MOST_ERROR,
     LEAST_SUPPORT / leastOfSides(irises, 'support'),
+    LEAST_CONTRAST / Math.max(0, leastOfSides(irises, 'contrast')),
   );
   const mismatch = Math.abs(Math.log(first.circle.radius / second.circle.radius)) / MOST_MISMATCH;
 
@@ -132,6 +103,9 @@ export function judgeIrises(irises, lids, light) {
   }
   if (irisPx < SMALLEST_IRIS_PX) {
     return {refused: 'tooSmall'};
+  }
+  if (showsGlare(irises, light)) {
+    return {refused: 'glare'};
   }
   if (!(blur < 1)) {
     return {refused: 'blur'};
@@ -142,7 +116,7 @@ export function judgeIrises(irises, lids, light) {
   if (!(raggedness < 1)) {
     return {refused: causeOfPoorEdges(lids, light)};
   }
-  if (showsGlare(irises, light)) {
+  if (isVeiled(irises)) {
     return {refused: 'glare'};
   }
   if (!(skewOf(irises) < MOST_SKEW)) {
