@@ -3,8 +3,12 @@ export const CARD_MM = {width: 85.6, height: 53.98};
 /** How far a card on the forehead lies ahead of the pupils. */
 export const CARD_AHEAD_MM = 15;
 
-const toDegrees = (radians) => (radians * 180) / Math.PI;
-const cross = (a, b, origin) => (a.x - origin.x) * (b.y - origin.y) - (a.y - origin.y) * (b.x - origin.x);
+const DEGREES = 180 / Math.PI;
+
+function cross(a, b, origin) {
+  'worklet';
+  return (a.x - origin.x) * (b.y - origin.y) - (a.y - origin.y) * (b.x - origin.x);
+}
 
 /**
  * How the card lies in space, from its corners [tl, tr, br, bl] in a frame {width, height, focalPx}: its `yaw` and
@@ -13,6 +17,7 @@ const cross = (a, b, origin) => (a.x - origin.x) * (b.y - origin.y) - (a.y - ori
  * A rectangle's diagonals halve each other, so where they cross in the picture gives each corner's relative depth.
  */
 export function cardPose(corners, {width, height, focalPx}) {
+  'worklet';
   const [topLeft, topRight, , bottomLeft] = corners.map((corner, index) => {
     const [next, opposite, previous] = [1, 2, 3].map((step) => corners[(index + step) % 4]);
     const far = cross(next, previous, opposite);
@@ -22,8 +27,8 @@ export function cardPose(corners, {width, height, focalPx}) {
   const [across, down] = [topRight, bottomLeft].map((corner) => corner.map((value, axis) => value - topLeft[axis]));
   const [acrossLength, downLength] = [Math.hypot(...across), Math.hypot(...down)];
   return {
-    yaw: toDegrees(Math.asin(across[2] / acrossLength)),
-    pitch: toDegrees(Math.asin(-down[2] / downLength)),
+    yaw: Math.asin(across[2] / acrossLength) * DEGREES,
+    pitch: Math.asin(-down[2] / downLength) * DEGREES,
     shape: downLength / acrossLength / (CARD_MM.height / CARD_MM.width),
   };
 }
@@ -37,7 +42,7 @@ export function irisBesideCardMm(cardCapture) {
   const {cardEdges, cardAxis, cardYaw, rightPupil, leftPupil, irisPx, focalPx, width, height} = cardCapture;
   const slopeOf = ({x, y}) => ((x - width / 2) * cardAxis.x + (y - height / 2) * cardAxis.y) / focalPx;
   const [start, end] = cardEdges.map(slopeOf);
-  const turn = (cardYaw * Math.PI) / 180;
+  const turn = cardYaw / DEGREES;
   const cardDistanceMm = (CARD_MM.width * (Math.cos(turn) - (Math.sin(turn) * (start + end)) / 2)) / (end - start);
   // An iris that is turned to the lens from off its axis is drawn out across the picture.
   const stretch = (Math.hypot(1, slopeOf(rightPupil)) + Math.hypot(1, slopeOf(leftPupil))) / 2;

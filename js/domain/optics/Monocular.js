@@ -2,8 +2,8 @@ import {roundToTenth} from './Pd';
 
 /** Beyond this turn of the head, the error in the yaw itself outweighs what the correction gains. */
 export const MONOCULAR_MAX_YAW_DEGREES = 2.5;
-/** How far the nose bridge lies ahead of the eyes' centres of rotation. */
-const BRIDGE_AHEAD_MM = 25;
+/** The nose bridge lies about 25 mm ahead of the eyes' centres of rotation, and detectors read a turn a little low. */
+const BRIDGE_AHEAD_MM = 28;
 /** Sides further apart than this mean a misplaced marker. */
 export const MAX_SIDE_DIFFERENCE_MM = 8;
 

@@ -1,12 +1,17 @@
 import {findSteps} from './EdgePoints';
 
-// A line is {level, centre, offset, slope}. A level one has y = offset + slope × (x − centre); in any other, x and y
-// change places. Cards are held nearly level, so whole rows and columns can be read, with no interpolation.
+// A line is {level, outward, centre, offset, slope}. A level one has y = offset + slope × (x − centre); in any other,
+// x and y change places. `outward` is 1 or -1, the way that leads off the card. Cards are held nearly level, so rows
+// and columns can be read as they are, with no interpolation.
 
-const PROBES = 20;
+const PROBES = 24;
 /** How far a step may lie from its line. */
 const STRAIGHT_MM = 0.25;
-const MOST_LINES = 6;
+const MOST_LINES = 8;
+/** The least that a line's steps may weigh, as a share of the most they could. */
+const LEAST_VOTES = 0.11;
+/** A step this strong needs no neighbour to count. */
+const CLEAR_WEIGHT = 0.7;
 
 export function lineAt(line, along) {
   'worklet';
@@ -28,7 +33,7 @@ function probeAcross(image, guess, search) {
     const along = pixel + 0.5 - guess.centre;
     const middle = guess.offset + guess.slope * along;
     const reach = search.reach + Math.abs(along) * search.turn;
-    const steps = findSteps(image, guess.level, pixel, middle - reach, middle + reach, search.mm);
+    const steps = findSteps(image, guess, pixel, middle - reach, middle + reach, search.mm);
     for (let j = 0; j < steps.length; j++) {
       steps[j].at -= middle;
     }
@@ -37,84 +42,105 @@ function probeAcross(image, guess, search) {
   return probes;
 }
 
-/** For each offset from the guess, the slope on which most steps lie. The best of those come first. */
+/** For each offset from the guess, the slope on which most weight lies. The best of those come first. */
 function voteForLines(probes, search, bin) {
   'worklet';
   const middle = Math.ceil(search.reach / bin) + 1;
   const size = 2 * middle + 2;
   const turns = Math.ceil((search.turn * search.halfLength) / bin);
-  const votes = new Uint8Array(size);
-  const most = new Uint8Array(size);
-  const slopes = new Float64Array(size);
+  const votes = new Float32Array(size + 1);
+  const most = new Float32Array(size).fill(LEAST_VOTES * PROBES);
+  const slopes = new Float32Array(size);
   for (let turn = -turns; turn <= turns; turn++) {
     const slope = (turn * bin) / search.halfLength;
     votes.fill(0);
     for (let i = 0; i < PROBES; i++) {
       const steps = probes[i].steps;
-      const shift = middle - (slope * probes[i].along) / bin;
+      const shift = middle + 1 - (slope * probes[i].along) / bin;
       for (let j = 0; j < steps.length; j++) {
-        const below = Math.floor(steps[j].at / bin + shift);
-        for (let at = Math.max(0, below); at <= below + 1 && at < size; at++) {
-          if (++votes[at] > most[at]) {
-            most[at] = votes[at];
-            slopes[at] = slope;
-          }
+        const at = steps[j].at / bin + shift;
+        if (at >= 0 && at < size) {
+          votes[at - (at % 1)] += steps[j].weight;
         }
+      }
+    }
+    for (let at = 0; at < size; at++) {
+      const total = votes[at] + votes[at + 1];
+      if (total > most[at]) {
+        most[at] = total;
+        slopes[at] = slope;
       }
     }
   }
   const peaks = [];
   for (let at = 1; at < size - 1; at++) {
-    if (most[at] > search.support * PROBES && most[at] > most[at - 1] && most[at] >= most[at + 1]) {
+    if (most[at] > most[at - 1] && most[at] >= most[at + 1]) {
       peaks.push({offset: (at - middle) * bin, slope: slopes[at], votes: most[at]});
     }
   }
   return peaks.sort((a, b) => b.votes - a.votes).slice(0, MOST_LINES);
 }
 
+function stepNear(probe, line, tolerance) {
+  'worklet';
+  const {steps} = probe;
+  const expected = line.offset + line.slope * probe.along;
+  for (let i = 0; i < steps.length; i++) {
+    if (steps[i].at >= expected - tolerance) {
+      return steps[i].at <= expected + tolerance ? steps[i] : null;
+    }
+  }
+  return null;
+}
+
 /**
- * Least squares through the steps near a line. A step counts only beside another that goes the same way, which hair
- * and noise seldom manage. `support` is the share of neighbouring probes that do.
+ * Weighted least squares through the steps near a line. A faint step counts only beside another that goes the same
+ * way, which hair and noise seldom manage. `seen` is the share of probes that count, `weight` the mean over all
+ * probes, and `thin` the share of that weight which may be a printed line.
  */
 function fitLine(probes, line, tolerance) {
   'worklet';
-  const nearest = probes.map(({along, steps}) => {
-    const expected = line.offset + line.slope * along;
-    for (let j = 0; j < steps.length; j++) {
-      if (Math.abs(steps[j].at - expected) <= tolerance) {
-        return steps[j];
-      }
-    }
-    return null;
-  });
-  let pairs = 0;
-  let count = 0;
+  let seen = 0;
+  let weight = 0;
+  let thin = 0;
+  let total = 0;
   let sumAlong = 0;
   let sumAt = 0;
   let squares = 0;
   let products = 0;
   let joinsLast = false;
+  let next = stepNear(probes[0], line, tolerance);
   for (let i = 0; i < PROBES; i++) {
-    const step = nearest[i];
-    const joinsNext = step !== null && nearest[i + 1]?.rises === step.rises;
-    if (joinsLast || joinsNext) {
+    const step = next;
+    next = i + 1 < PROBES ? stepNear(probes[i + 1], line, tolerance) : null;
+    const joinsNext = step !== null && next !== null && next.rises === step.rises;
+    if (step !== null && (joinsLast || joinsNext || step.weight > CLEAR_WEIGHT)) {
       const along = probes[i].along;
-      pairs += joinsNext ? 1 : 0;
-      count += 1;
-      sumAlong += along;
-      sumAt += step.at;
-      squares += along * along;
-      products += along * step.at;
+      const trust = step.weight * step.weight;
+      seen += 1;
+      weight += step.weight;
+      thin += step.thin ? step.weight : 0;
+      total += trust;
+      sumAlong += trust * along;
+      sumAt += trust * step.at;
+      squares += trust * along * along;
+      products += trust * along * step.at;
     }
     joinsLast = joinsNext;
   }
-  const slope = (count * products - sumAlong * sumAt) / (count * squares - sumAlong * sumAlong);
-  return {offset: (sumAt - slope * sumAlong) / count, slope, support: pairs / (PROBES - 1)};
+  const slope = (total * products - sumAlong * sumAt) / (total * squares - sumAlong * sumAlong);
+  return {
+    offset: (sumAt - slope * sumAlong) / total,
+    slope,
+    seen: seen / PROBES,
+    weight: weight / PROBES,
+    thin: thin / weight,
+  };
 }
 
 /**
- * The straight edges near a guessed line, the best supported first. `search` is in pixels: {halfLength, reach: to
- * either side, turn: the largest change of slope, support: the least share seen, mm: about a millimetre}.
+ * The straight edges near a guessed line, the clearest first, each with a `weight` from 0 to 1. `search` is in pixels:
+ * {halfLength, reach: to either side, turn: the most the slope may differ, seen: the least share, mm: a millimetre}.
  */
 export function findLines(image, guess, search) {
   'worklet';
@@ -124,17 +150,11 @@ export function findLines(image, guess, search) {
   const lines = [];
   for (let i = 0; i < peaks.length; i++) {
     const rough = fitLine(probes, peaks[i], 2 * tolerance);
-    const fit = fitLine(probes, fitLine(probes, rough, tolerance), tolerance);
+    const fit = rough.seen >= search.seen ? fitLine(probes, fitLine(probes, rough, tolerance), tolerance) : rough;
     const offset = guess.offset + fit.offset;
-    if (fit.support >= search.support && lines.every((line) => Math.abs(line.offset - offset) > tolerance)) {
-      lines.push({
-        level: guess.level,
-        centre: guess.centre,
-        offset,
-        slope: guess.slope + fit.slope,
-        support: fit.support,
-      });
+    if (fit.seen >= search.seen && lines.every((line) => Math.abs(line.offset - offset) > tolerance)) {
+      lines.push({...guess, offset, slope: guess.slope + fit.slope, weight: fit.weight, thin: fit.thin});
     }
   }
-  return lines.sort((a, b) => b.support - a.support);
+  return lines.sort((a, b) => b.weight - a.weight);
 }

@@ -1,72 +1,110 @@
-/** The least step in brightness that counts as an edge. */
-const LEAST_STEP = 5;
-/** An edge must be this strong beside the strongest near it, which drops shadows and sharpening halos. */
-const LEAST_SHARE_OF_NEIGHBOUR = 0.6;
-/** This much of a step must last on both sides of it, which drops hairs and printed lines. */
-const LEAST_LASTING_SHARE = 0.25;
+/** A step is counted in tenths of a brightness level: five pixels side by side, and two on each side of the step. */
+const UNITS_PER_LEVEL = 10;
+const LEAST_LEVELS = 2.5;
+/** A step of this many levels has half the weight of the strongest. */
+const HALF_WEIGHT_LEVELS = 10;
+/** The rise this many samples to either side is taken off, which cancels the slow ramp of a shadow. */
+const RAMP_REACH = 3;
+/** Taking it off leaves echoes beside a real step. They have less than this share of their rise in the picture. */
+const LEAST_REAL_SHARE = 0.3;
 
-/** Sums of three pixels side by side, for `count` steps along a row or a column. */
-function readRun(image, upright, across, first, count, pitch) {
+// What may lie within NEAR_MM of a step, as shares of its own strength. An opposite step as strong makes it a hair or a
+// printed line, unless it is the far side of the dark gap that a card's shadow makes.
+const NEAR_MM = 1.8;
+const MOST_ALIKE = 1.7;
+const MOST_OPPOSITE = 0.9;
+const MOST_SHADOW = 1.3;
+/** A step that is undone this sharply just outside may still be a printed line. */
+const THIN_SHARE = 0.8;
+
+/** How sharply brightness rises at each of `count` samples, as [the plain rise, the same without any ramp]. */
+function readRises(luma, start, onward, sideways, count) {
   'worklet';
-  const luma = image.luma;
-  const sideways = upright ? 1 : image.stride;
-  const onward = upright ? image.stride : 1;
-  const step = onward * pitch;
-  const run = new Int16Array(count);
-  let at = across * sideways + first * onward;
-  for (let i = 0; i < count; i++) {
-    run[i] = luma[at - sideways] + luma[at] + luma[at + sideways];
-    at += step;
+  const plain = new Int16Array(count);
+  const sharp = new Int16Array(count);
+  const twice = 2 * sideways;
+  let back1 = 0;
+  let back2 = 0;
+  let back3 = 0;
+  let back4 = 0;
+  for (let i = 0, at = start; i < count; i++, at += onward) {
+    const level = luma[at - twice] + luma[at - sideways] + luma[at] + luma[at + sideways] + luma[at + twice];
+    if (i >= 4) {
+      plain[i - 2] = level + back1 - back3 - back4;
+    }
+    back4 = back3;
+    back3 = back2;
+    back2 = back1;
+    back1 = level;
   }
-  return run;
+  for (let i = RAMP_REACH + 2, end = count - i; i < end; i++) {
+    sharp[i] = plain[i] - (plain[i - RAMP_REACH] + plain[i + RAMP_REACH]) / 2;
+  }
+  return [plain, sharp];
 }
 
-function isStrongestNearby(slopes, at, reach) {
+function standsAlone(sharp, at, near, outward) {
   'worklet';
-  const limit = Math.abs(slopes[at]) / LEAST_SHARE_OF_NEIGHBOUR;
-  for (let i = at - reach; i <= at + reach; i++) {
-    if (slopes[i] > limit || slopes[i] < -limit) {
+  const rise = sharp[at];
+  const mostOutside = rise * outward < 0 ? MOST_SHADOW : MOST_OPPOSITE;
+  for (let i = outward, end = (near + 1) * outward; i !== end; i += outward) {
+    const outside = sharp[at + i] / rise;
+    const inside = sharp[at - i] / rise;
+    if (outside < -mostOutside || inside < -MOST_OPPOSITE || outside > MOST_ALIKE || inside > MOST_ALIKE) {
       return false;
     }
   }
   return true;
 }
 
-/**
- * The steps in brightness down one column (`upright`) or along one row, between `from` and `to`, each as
- * {at, rises}, to a fraction of a pixel. `mm` is about how many pixels make a millimetre.
- */
-export function findSteps(image, upright, across, from, to, mm) {
+function isThin(plain, at, near, outward) {
   'worklet';
+  for (let i = 1; i <= near; i++) {
+    if (plain[at + i * outward] / plain[at] < -THIN_SHARE) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/**
+ * The steps in brightness that could be on an `edge`, along the one column (for a level edge) or row at `across`,
+ * between `from` and `to`. Each is {at, rises, weight, thin}, with `at` to a fraction of a pixel. `mm` is about how many
+ * pixels make a millimetre.
+ */
+export function findSteps(image, edge, across, from, to, mm) {
+  'worklet';
+  const {level, outward} = edge;
   const pitch = Math.max(1, Math.round(mm / 3.5));
-  const near = Math.max(3, Math.round((1.8 * mm) / pitch));
-  const margin = near + 3;
+  const near = Math.max(3, Math.round((NEAR_MM * mm) / pitch));
+  const margin = near + RAMP_REACH + 2;
   const first = Math.max(0, Math.floor(from) - margin * pitch);
-  const last = Math.min((upright ? image.height : image.width) - 1, Math.ceil(to) + margin * pitch);
+  const last = Math.min((level ? image.height : image.width) - 1, Math.ceil(to) + margin * pitch);
   const count = Math.floor((last - first) / pitch) + 1;
   const steps = [];
-  if (!(count > 2 * margin && across >= 1 && across < (upright ? image.width : image.height) - 1)) {
+  if (!(count > 2 * margin && across >= 2 && across < (level ? image.width : image.height) - 2)) {
     return steps;
   }
-  const run = readRun(image, upright, across, first, count, pitch);
-  // Six times the step's height, for a sharp step.
-  const slopes = new Int16Array(count);
-  for (let i = 2; i < count - 2; i++) {
-    slopes[i] = run[i + 2] + run[i + 1] - run[i - 1] - run[i - 2];
-  }
-  const least = 6 * LEAST_STEP;
+  const sideways = level ? 1 : image.stride;
+  const onward = level ? image.stride : 1;
+  const rises = readRises(image.luma, across * sideways + first * onward, onward * pitch, sideways, count);
+  const sharp = rises[1];
+  const least = LEAST_LEVELS * UNITS_PER_LEVEL;
   for (let i = margin; i < count - margin; i++) {
-    const slope = slopes[i];
+    const rise = sharp[i];
     const isPeak =
-      slope >= least
-        ? slope > slopes[i - 1] && slope >= slopes[i + 1]
-        : slope <= -least && slope < slopes[i - 1] && slope <= slopes[i + 1];
-    if (isPeak && isStrongestNearby(slopes, i, near)) {
-      const lasting = run[i + near] + run[i + near + 1] - run[i - near] - run[i - near - 1];
-      if (lasting / slope >= LEAST_LASTING_SHARE) {
-        const part = (slopes[i - 1] - slopes[i + 1]) / (2 * (slopes[i - 1] - 2 * slope + slopes[i + 1]));
-        steps.push({at: first + (i + part) * pitch + 0.5, rises: slope > 0});
-      }
+      rise >= least
+        ? rise > sharp[i - 1] && rise >= sharp[i + 1]
+        : rise <= -least && rise < sharp[i - 1] && rise <= sharp[i + 1];
+    if (isPeak && rises[0][i] / rise >= LEAST_REAL_SHARE && standsAlone(sharp, i, near, outward)) {
+      const part = (sharp[i - 1] - sharp[i + 1]) / (2 * (sharp[i - 1] - 2 * rise + sharp[i + 1]));
+      const levels = Math.abs(rise) / UNITS_PER_LEVEL;
+      steps.push({
+        at: first + (i + part) * pitch + 0.5,
+        rises: rise > 0,
+        thin: isThin(rises[0], i, near, outward),
+        weight: levels / (levels + HALF_WEIGHT_LEVELS),
+      });
     }
   }
   return steps;

@@ -1,4 +1,4 @@
-import {CARD_MM} from '../../optics/Card';
+import {CARD_MM, cardPose} from '../../optics/Card';
 import {cornerOf, findLines, lineAt} from './EdgeLines';
 
 const ASPECT = CARD_MM.height / CARD_MM.width;
@@ -15,15 +15,30 @@ const MOST_KEYSTONE = 0.05;
 /** The card's height as seen, over that of a card seen square on. Foreheads lean back. */
 const HEIGHT = {min: 0.9, max: 1.04};
 /** How much of each edge must be seen. Fingers and hair hide the top most. */
-const SUPPORT = {bottom: 0.45, side: 0.35, top: 0.25};
+const SEEN = {bottom: 0.24, side: 0.24, top: 0.16};
 /** The share of an edge's length that is clear of the rounded corners. */
 const STRAIGHT_SHARE = 0.86;
+/** A line that is thin along more than this is a border printed on the card. */
+const MOST_THIN = 0.8;
 const MOST_BOTTOMS = 3;
-const MOST_PAIRS = 4;
+const MOST_PAIRS = 3;
+
+// What makes four edges a card: their weights, with the top's halved, their shape, and their right angles.
+const LEAST_WEIGHT = 0.9;
+const SHAPE_TOLERANCE = 0.025;
+const WEIGHT_PER_SHAPE_ERROR = 20;
+const MOST_SKEW = 0.04;
+/** Good enough to undo the perspective of a card that is nearly square on. */
+const ARMS_LENGTH_MM = 500;
 
 function gap(a, b) {
   'worklet';
   return Math.hypot(b.x - a.x, b.y - a.y);
+}
+
+function withoutPrint(lines) {
+  'worklet';
+  return lines.filter((line) => line.thin <= MOST_THIN);
 }
 
 function findBottoms(image, face) {
@@ -31,10 +46,10 @@ function findBottoms(image, face) {
   const {x, y, span, slope, mm} = face;
   const height = ((BOTTOM_HEIGHT.min + BOTTOM_HEIGHT.max) / 2) * span;
   const reach = ((BOTTOM_HEIGHT.max - BOTTOM_HEIGHT.min) / 2) * span;
-  const guess = {level: true, centre: x + height * slope, offset: y - height, slope};
-  return findLines(image, guess, {halfLength: 0.5 * span, reach, turn: MOST_ROLL, support: SUPPORT.bottom, mm})
-    .sort((a, b) => b.offset - a.offset)
-    .slice(0, MOST_BOTTOMS);
+  const guess = {level: true, outward: 1, centre: x + height * slope, offset: y - height, slope};
+  return withoutPrint(
+    findLines(image, guess, {halfLength: 0.5 * span, reach, turn: MOST_ROLL, seen: SEEN.bottom, mm}),
+  ).slice(0, MOST_BOTTOMS);
 }
 
 /** Upright edges that rise from the bottom one, at the image's left (-1) or right (1). */
@@ -45,15 +60,18 @@ function findSides(image, face, bottom, side) {
   const rise = 0.4 * span;
   const guess = {
     level: false,
+    outward: side,
     centre: lineAt(bottom, foot) - rise,
     offset: foot + rise * bottom.slope,
     slope: -bottom.slope,
   };
   const reach = ((SIDE_OFFSET.max - SIDE_OFFSET.min) / 2) * span;
-  return findLines(image, guess, {halfLength: 0.34 * span, reach, turn: MOST_KEYSTONE, support: SUPPORT.side, mm});
+  return withoutPrint(
+    findLines(image, guess, {halfLength: 0.34 * span, reach, turn: MOST_KEYSTONE, seen: SEEN.side, mm}),
+  );
 }
 
-/** Pairs of sides that are a card's width apart. Print lies inside a card's edges, so the widest comes first. */
+/** Pairs of sides that are a card's width apart, the clearest first. */
 function pairSides(face, bottom, lefts, rights) {
   'worklet';
   const pairs = [];
@@ -61,23 +79,41 @@ function pairSides(face, bottom, lefts, rights) {
     for (let j = 0; j < rights.length; j++) {
       const width = gap(cornerOf(bottom, lefts[i]), cornerOf(bottom, rights[j]));
       if (width >= WIDTH.min * face.span && width <= WIDTH.max * face.span) {
-        pairs.push({left: lefts[i], right: rights[j], width});
+        pairs.push({left: lefts[i], right: rights[j], width, weight: lefts[i].weight + rights[j].weight});
       }
     }
   }
-  return pairs.sort((a, b) => b.width - a.width).slice(0, MOST_PAIRS);
+  return pairs.sort((a, b) => b.weight - a.weight).slice(0, MOST_PAIRS);
 }
 
 /** Finds an edge again over its whole length, now that its ends are known. */
-function retrace(image, line, from, to, support, mm) {
+function retrace(image, line, from, to, seen, mm) {
   'worklet';
   const centre = (from + to) / 2;
-  const guess = {level: line.level, centre, offset: lineAt(line, centre), slope: line.slope};
+  const guess = {...line, centre, offset: lineAt(line, centre)};
   const halfLength = (STRAIGHT_SHARE * (to - from)) / 2;
-  return findLines(image, guess, {halfLength, reach: 0.4 * mm, turn: 0.015, support, mm})[0];
+  return findLines(image, guess, {halfLength, reach: 0.4 * mm, turn: 0.035, seen, mm})[0];
 }
 
-/** The card's corners, if a top edge closes the other three at a card's height. */
+/** How well four edges make a card, as {corners, score}; null when they do not. */
+function judgeCard(image, mm, top, right, bottom, left) {
+  'worklet';
+  const corners = [cornerOf(top, left), cornerOf(top, right), cornerOf(bottom, right), cornerOf(bottom, left)];
+  const {shape} = cardPose(corners, {width: image.width, height: image.height, focalPx: mm * ARMS_LENGTH_MM});
+  const shapeError = Math.abs(shape - 1);
+  const skew = Math.abs(left.slope + right.slope + top.slope + bottom.slope) / 2;
+  const weight = top.weight / 2 + right.weight + bottom.weight + left.weight;
+  return shapeError <= SHAPE_TOLERANCE && skew <= MOST_SKEW && weight >= LEAST_WEIGHT
+    ? {corners, score: weight - WEIGHT_PER_SHAPE_ERROR * shapeError}
+    : null;
+}
+
+function bestOf(cards) {
+  'worklet';
+  return cards.reduce((best, card) => (card && (!best || card.score > best.score) ? card : best), null);
+}
+
+/** The best card that a top edge makes of the other three, or null. */
 function closeCard(image, roughBottom, pair) {
   'worklet';
   const mm = pair.width / CARD_MM.width;
@@ -86,27 +122,25 @@ function closeCard(image, roughBottom, pair) {
   const rise = ((HEIGHT.min + HEIGHT.max) / 2) * ASPECT * (end.x - start.x);
   const guess = {
     level: true,
+    outward: -1,
     centre: (lineAt(pair.left, start.y - rise) + lineAt(pair.right, end.y - rise)) / 2,
     offset: (start.y + end.y) / 2 - rise,
     slope: roughBottom.slope,
   };
   const reach = ((HEIGHT.max - HEIGHT.min) / 2) * ASPECT * pair.width;
   const halfLength = (STRAIGHT_SHARE * (end.x - start.x)) / 2;
-  const tops = findLines(image, guess, {halfLength, reach, turn: MOST_KEYSTONE, support: SUPPORT.top, mm});
+  const tops = findLines(image, guess, {halfLength, reach, turn: MOST_KEYSTONE, seen: SEEN.top, mm});
   if (tops.length === 0) {
     return null;
   }
-  const top = tops[0];
-  const bottom = retrace(image, roughBottom, start.x, end.x, SUPPORT.bottom, mm);
-  const left = retrace(image, pair.left, cornerOf(top, pair.left).y, start.y, SUPPORT.side, mm);
-  const right = retrace(image, pair.right, cornerOf(top, pair.right).y, end.y, SUPPORT.side, mm);
-  return bottom && left && right
-    ? [cornerOf(top, left), cornerOf(top, right), cornerOf(bottom, right), cornerOf(bottom, left)]
-    : null;
+  const left = retrace(image, pair.left, start.y - rise, start.y, SEEN.side, mm);
+  const right = left && retrace(image, pair.right, end.y - rise, end.y, SEEN.side, mm);
+  const bottom = right && retrace(image, roughBottom, start.x, end.x, SEEN.bottom, mm);
+  return bottom ? bestOf(tops.map((top) => judgeCard(image, mm, top, right, bottom, left))) : null;
 }
 
 /**
- * Finds a bank-sized card on the forehead above two pupils, from a few thousand pixels: first its bottom edge, then
+ * Finds a bank-sized card on the forehead above two pupils, from a sparse set of rows and columns: first its bottom edge, then
  * the sides that rise from it, then the top where the card's shape says it must be.
  * Gives {corners: [tl, tr, br, bl], widthPx} or {refused: 'noCard'}.
  */
@@ -125,11 +159,10 @@ export function findCard(image, pupils) {
   for (let i = 0; i < bottoms.length; i++) {
     const bottom = bottoms[i];
     const pairs = pairSides(face, bottom, findSides(image, face, bottom, -1), findSides(image, face, bottom, 1));
-    for (let j = 0; j < pairs.length; j++) {
-      const corners = closeCard(image, bottom, pairs[j]);
-      if (corners) {
-        return {corners, widthPx: (gap(corners[0], corners[1]) + gap(corners[3], corners[2])) / 2};
-      }
+    const card = bestOf(pairs.map((pair) => closeCard(image, bottom, pair)));
+    if (card) {
+      const {corners} = card;
+      return {corners, widthPx: (gap(corners[0], corners[1]) + gap(corners[3], corners[2])) / 2};
     }
   }
   return {refused: 'noCard'};
