@@ -98,7 +98,7 @@ test('notes of any length end above the footer', async ({page}) => {
   const report = await reportOf(HARD_CASES['a long name and two long notes'], LETTER);
   const wordy = reportLanguage('en', lengthen);
   for (const word of ['line\n', 'Wide words ', '眼鏡', 'கண்ணாடி ']) {
-    for (const length of [10, 30, 60, 100, 200, 350, 500]) {
+    for (const length of [0, 10, 30, 60, 100, 200, 350, 500]) {
       const note = word.repeat(length).slice(0, length);
       for (const sample of [true, false]) {
         const measurement = {...report.measurement, note, sample, rightPdMm: sample ? 31.2 : null};

@@ -37,7 +37,7 @@ function heightOf({lines, widths}, {fontSize, joined}, width) {
 export function fitNotes(texts, room) {
   const notes = texts.map(read);
   const fits = (setting) =>
-    notes.reduce((sum, note) => sum + heightOf(note, setting, room.width), 0) <= Math.max(room[setting.spacing], 0);
+    notes.reduce((sum, note) => sum + heightOf(note, setting, room.width), 0) <= room[setting.spacing];
   const {spacing, fontSize, joined, ownPage = false} = SETTINGS.find(fits) ?? ON_THEIR_OWN_PAGE;
   return {
     spacing,
