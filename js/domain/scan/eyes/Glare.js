@@ -10,6 +10,7 @@ const CRISP = {iris: 75, softness: 0.125};
 const MOST_COVERED = 0.25;
 const MOST_DAZZLED = 0.15;
 const MOST_VEIL = 0.14;
+const MOST_LIFT = 0.35;
 
 function isOverexposed(irises, light) {
   'worklet';
@@ -34,10 +35,12 @@ export function showsGlare(irises, light) {
   );
 }
 
-/** A faint reflection washes out one side of an iris, and not its mirror image in the other eye. */
+/** A faint reflection lifts and washes out one side of an iris, and not its mirror image in the other eye. */
 export function isVeiled(irises) {
   'worklet';
+  const lift = (irises[0].left.iris + irises[1].left.iris - irises[0].right.iris - irises[1].right.iris) / 2;
   return (
+    Math.abs(lift) > MOST_LIFT * (meanOfSides(irises, 'sclera') - meanOfSides(irises, 'iris')) ||
     Math.abs(irises[0].left.contrast - irises[1].right.contrast) > MOST_VEIL ||
     Math.abs(irises[0].right.contrast - irises[1].left.contrast) > MOST_VEIL
   );

@@ -29,6 +29,7 @@ const MOST_SCATTER = 0.028;
 const MOST_ERROR = 0.008;
 const MOST_MISMATCH = 0.055;
 
+const MOST_OF_BOTH = 1.31;
 const LEAST_CONTRAST = 0.24;
 const LEAST_SUPPORT = 0.24;
 
@@ -70,6 +71,14 @@ function sitInLids(irises, lids) {
   );
 }
 
+/** How soft the edges are, where 1 is the limit across, up and down, or both together. */
+function blurOf(irises) {
+  'worklet';
+  const across = meanOfSides(irises, 'softness') / MOST_SOFTNESS;
+  const below = (irises[0].softnessBelow + irises[1].softnessBelow) / 2 / MOST_SOFTNESS_BELOW;
+  return Math.max(across, below, Math.hypot(across, below) / MOST_OF_BOTH);
+}
+
 /** Motion on a slant softens the same side of both irises, where a face's own differences are mirrored. */
 function skewOf(irises) {
   'worklet';
@@ -86,10 +95,7 @@ export function judgeIrises(irises, lids, light) {
   'worklet';
   const [first, second] = irises;
   const irisPx = (first.circle.radius + second.circle.radius) * LIMBUS_FACTOR;
-  const blur = Math.max(
-    meanOfSides(irises, 'softness') / MOST_SOFTNESS,
-    (first.softnessBelow + second.softnessBelow) / 2 / MOST_SOFTNESS_BELOW,
-  );
+  const blur = blurOf(irises);
   const raggedness = Math.max(
     Math.max(first.scatter, second.scatter) / MOST_SCATTER,
     Math.hypot(first.error, second.error) / 2 / MOST_ERROR,

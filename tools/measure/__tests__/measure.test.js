@@ -1,0 +1,74 @@
+import {spawnSync} from 'node:child_process';
+import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import sharp from 'sharp';
+
+import {drawFace} from '../../face/DrawnFace';
+import {renderJpeg} from '../../face/render';
+
+const ROOT = path.join(__dirname, '../../..');
+let folder;
+
+beforeAll(() => {
+  folder = mkdtempSync(path.join(tmpdir(), 'measure-'));
+  mkdirSync(path.join(folder, 'set/photos'), {recursive: true});
+});
+afterAll(() => rmSync(folder, {recursive: true}));
+
+const measure = (...names) =>
+  spawnSync(process.execPath, ['-r', './tools/register.js', 'tools/measure.js', ...names], {
+    cwd: ROOT,
+    env: {...process.env, INIT_CWD: folder},
+    encoding: 'utf8',
+  });
+
+async function savePhoto(file, face, store = (jpeg) => jpeg) {
+  const drawing = drawFace({width: 600, height: 400, focalPx: 920, ...face});
+  writeFileSync(path.join(folder, 'set', file), await store(await renderJpeg(drawing)));
+  return {file, eyes: drawing.truth.detection.face.contours.map((contour) => contour.map(({x, y}) => [x, y]))};
+}
+
+it('prints one line for each record, in order, whatever is wrong with the others', async () => {
+  const good = await savePhoto('photos/good.jpg', {pdMm: 60});
+  const onItsSide = (jpeg) => sharp(jpeg).rotate(-90).withMetadata({orientation: 6}).jpeg({quality: 95}).toBuffer();
+  const records = [
+    good,
+    {...good, file: 'photos/missing.jpg'},
+    await savePhoto('photos/text.jpg', {}, () => 'not a photo'),
+    {...good, eyes: [good.eyes[0]]},
+    null,
+    await savePhoto('photos/wide.jpg', {pdMm: 84}),
+    await savePhoto('photos/shut.jpg', {blink: 1}),
+    await savePhoto('photos/turned.jpg', {pdMm: 70}, onItsSide),
+    await savePhoto('photos/grey.png', {pdMm: 50}, (jpeg) => sharp(jpeg).toColourspace('b-w').png().toBuffer()),
+    good,
+  ];
+  writeFileSync(path.join(folder, 'set/faces.json'), JSON.stringify(records));
+
+  const {stdout, status} = measure('set/faces.json');
+  const lines = stdout.trimEnd().split('\n').map(JSON.parse);
+
+  expect(status).toBe(0);
+  expect(lines.map((line) => line.refused ?? Math.round(line.farPdMm))).toEqual([
+    60,
+    'unreadable',
+    'unreadable',
+    'badRecord',
+    'badRecord',
+    'outOfRange',
+    'squint',
+    70,
+    50,
+    60,
+  ]);
+  expect(Object.keys(lines[0])).toEqual(['file', 'pupils', 'irisPx', 'farPdMm']);
+  expect(lines[1]).toEqual({file: 'photos/missing.jpg', refused: 'unreadable'});
+  expect(lines.at(-1)).toEqual(lines[0]);
+});
+
+it('names a faces file that it cannot read, and prints no result', () => {
+  const {stdout, stderr, status} = measure('nowhere.json');
+  expect({stdout, status}).toEqual({stdout: '', status: 1});
+  expect(stderr).toContain(path.join(folder, 'nowhere.json'));
+});
