@@ -10,6 +10,8 @@ import {causeOfPoorEdges, judgeIrises, refusalBeforeSearch} from './Verdict';
 
 /** After this many frames that start from the last fit, one searches afresh, so a wrong fit cannot last. */
 export const FRAMES_BETWEEN_SEARCHES = 15;
+/** A frame whose PD differs by this share from the last one's is searched afresh too. */
+const MOST_CHANGE = 0.008;
 
 /** A circle round the strongest one is taken for the limbus at this confidence. */
 const CONVINCING = 0.8;
@@ -36,10 +38,16 @@ function remember(iris, eye, lids) {
   return {along: along / lids.span, down: down / lids.span, radius: iris.radius / LIMBUS_FACTOR / lids.span};
 }
 
-function recall(last, eye, lids) {
+function recall(place, eye, lids) {
   'worklet';
-  const {x, y} = offsetFrom(eye, lids, last.along * lids.span, last.down * lids.span);
-  return {x, y, radius: last.radius * lids.span};
+  const {x, y} = offsetFrom(eye, lids, place.along * lids.span, place.down * lids.span);
+  return {x, y, radius: place.radius * lids.span};
+}
+
+/** How many iris widths apart the irises are, which does not change as a face moves. */
+function proportionOf({irises, irisPx}) {
+  'worklet';
+  return Math.hypot(irises[1].x - irises[0].x, irises[1].y - irises[0].y) / irisPx;
 }
 
 function measureFrom(starts, tracker, image, lids, light) {
@@ -81,9 +89,9 @@ function measureAfresh(tracker, image, lids, whites, light) {
 function followOrSearch(tracker, last, image, lids, whites, light) {
   'worklet';
   if (last && tracker.framesTracked < FRAMES_BETWEEN_SEARCHES) {
-    const starts = lids.eyes.map((eye, side) => recall(last[side], eye, lids));
+    const starts = lids.eyes.map((eye, side) => recall(last.places[side], eye, lids));
     const tracked = measureFrom(starts, tracker, image, lids, light);
-    if (!tracked.refused) {
+    if (tracked.irises && Math.abs(proportionOf(tracked) / last.proportion - 1) < MOST_CHANGE) {
       tracker.framesTracked++;
       return tracked;
     }
@@ -114,7 +122,8 @@ export function findEyes(tracker, image, contours) {
   }
   const result = followOrSearch(tracker, last, image, lids, whites, light);
   if (result.irises) {
-    tracker.last = result.irises.map((iris, side) => remember(iris, lids.eyes[side], lids));
+    const places = result.irises.map((iris, side) => remember(iris, lids.eyes[side], lids));
+    tracker.last = {places, proportion: proportionOf(result)};
   }
   return result;
 }
