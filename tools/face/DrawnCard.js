@@ -63,6 +63,7 @@ const PATTERNS = {
   border: [box(-39.5, -23.5, 39.5, -22.5), box(-39.5, 22.5, 39.5, 23.5)].concat(
     [-39.5, 38.5].map((left) => box(left, -23.5, left + 1, 23.5)),
   ),
+  panel: [box(-38.8, -23, 38.8, 23)],
   diagonals: times(5, (index) => box(-62 + index * 26, -30, -54 + index * 26, 30).map(([x, y]) => [x - y * 0.7, y])),
   swoosh: [arc(38, 34, 46, 0, 1, 48)],
 };

@@ -26,9 +26,10 @@ export function cardPose(corners, {width, height, focalPx}) {
   });
   const [across, down] = [topRight, bottomLeft].map((corner) => corner.map((value, axis) => value - topLeft[axis]));
   const [acrossLength, downLength] = [Math.hypot(...across), Math.hypot(...down)];
+  const yaw = Math.asin(across[2] / acrossLength);
   return {
-    yaw: Math.asin(across[2] / acrossLength) * DEGREES,
-    pitch: Math.asin(-down[2] / downLength) * DEGREES,
+    yaw: yaw * DEGREES,
+    pitch: Math.asin(-down[2] / downLength / Math.cos(yaw)) * DEGREES,
     shape: downLength / acrossLength / (CARD_MM.height / CARD_MM.width),
   };
 }

@@ -12,7 +12,7 @@ const NUMBER = '(\\d+(?:\\.\\d+)?)\\.?';
 const UNIT = '(?:mm|мм|㎜|毫米|公釐|ミリ|مم|ملم)\\.?';
 const LABEL = '(?:i?pd|o[dsu]|[rl]e?|right|left)';
 const VALUE = `(?:${LABEL} ?[:=]? ?){0,2}${NUMBER}(?: ?${UNIT})?`;
-const PATTERN = new RegExp(`^${VALUE}(?:(?: ?[/\\\\|+;-] ?| )${VALUE})?$`, 'i');
+const PATTERN = new RegExp(`^${VALUE}(?:(?: ?[/\\\\|+;] ?| )${VALUE})?$`, 'i');
 
 const isOneEye = (mm) => mm >= ONE_EYE_MM.min && mm <= ONE_EYE_MM.max;
 const inRange = (farPdMm) => (isPlausiblePd(farPdMm) ? {farPdMm} : {error: 'outOfRange'});

@@ -13,7 +13,8 @@ export const CARD_OVAL_SHARE = 0.3;
 /** Any nearer, and not knowing the forehead's depth costs too much. A short arm reaches this. */
 const NEAREST_MM = 360;
 const MAX_TILT_DEGREES = {yaw: 12, pitch: 25};
-const SHAPE_TOLERANCE = 0.03;
+/** The finder checks the shape too, but without the focal length. */
+const SHAPE_TOLERANCE = 0.02;
 /** Frames agree when the card's width over the pupils' distance is within this share of the median. */
 const AGREEMENT = 0.007;
 const AGREEING_SHARE = 0.7;

@@ -9,7 +9,7 @@ const PROBES = 24;
 const STRAIGHT_MM = 0.25;
 const MOST_LINES = 8;
 /** The least that a line's steps may weigh, as a share of the most they could. */
-const LEAST_VOTES = 0.11;
+const LEAST_VOTES = 0.09;
 /** A step this strong needs no neighbour to count. */
 const CLEAR_WEIGHT = 0.7;
 

@@ -13,7 +13,7 @@ const LEAST_REAL_SHARE = 0.3;
 const NEAR_MM = 1.8;
 const MOST_ALIKE = 1.7;
 const MOST_OPPOSITE = 0.9;
-const MOST_SHADOW = 1.3;
+const MOST_SHADOW = 1.6;
 /** A step that is undone this sharply just outside may still be a printed line. */
 const THIN_SHARE = 0.8;
 
@@ -43,15 +43,18 @@ function readRises(luma, start, onward, sideways, count) {
   return [plain, sharp];
 }
 
-function standsAlone(sharp, at, near, outward) {
+function standsAlone(plain, sharp, at, near, outward) {
   'worklet';
   const rise = sharp[at];
   const mostOutside = rise * outward < 0 ? MOST_SHADOW : MOST_OPPOSITE;
-  for (let i = outward, end = (near + 1) * outward; i !== end; i += outward) {
-    const outside = sharp[at + i] / rise;
-    const inside = sharp[at - i] / rise;
-    if (outside < -mostOutside || inside < -MOST_OPPOSITE || outside > MOST_ALIKE || inside > MOST_ALIKE) {
-      return false;
+  for (let i = -near; i <= near; i++) {
+    const share = sharp[at + i] / rise;
+    if (share > MOST_ALIKE || share < -(i * outward > 0 ? mostOutside : MOST_OPPOSITE)) {
+      // Bold print further off leaves an echo here, which is no reason to doubt a faint edge.
+      const isEcho = Math.abs(i) > RAMP_REACH && plain[at + i] / sharp[at + i] < LEAST_REAL_SHARE;
+      if (!isEcho) {
+        return false;
+      }
     }
   }
   return true;
@@ -96,7 +99,7 @@ export function findSteps(image, edge, across, from, to, mm) {
       rise >= least
         ? rise > sharp[i - 1] && rise >= sharp[i + 1]
         : rise <= -least && rise < sharp[i - 1] && rise <= sharp[i + 1];
-    if (isPeak && rises[0][i] / rise >= LEAST_REAL_SHARE && standsAlone(sharp, i, near, outward)) {
+    if (isPeak && rises[0][i] / rise >= LEAST_REAL_SHARE && standsAlone(rises[0], sharp, i, near, outward)) {
       const part = (sharp[i - 1] - sharp[i + 1]) / (2 * (sharp[i - 1] - 2 * rise + sharp[i + 1]));
       const levels = Math.abs(rise) / UNITS_PER_LEVEL;
       steps.push({

@@ -20,25 +20,36 @@ const SEEN = {bottom: 0.24, side: 0.24, top: 0.16};
 const STRAIGHT_SHARE = 0.86;
 /** A line that is thin along more than this is a border printed on the card. */
 const MOST_THIN = 0.8;
+/** So is one with a clear, parallel edge a margin's width outside it. */
+const MARGIN_MM = {min: 2.2, max: 9};
+const CLEAR_OUTER_WEIGHT = 0.3;
+const PARALLEL = 0.015;
 const MOST_BOTTOMS = 3;
 const MOST_PAIRS = 3;
 
 // What makes four edges a card: their weights, with the top's halved, their shape, and their right angles.
-const LEAST_WEIGHT = 0.9;
-const SHAPE_TOLERANCE = 0.025;
+const LEAST_WEIGHT = 1;
+const SHAPE_TOLERANCE = 0.02;
 const WEIGHT_PER_SHAPE_ERROR = 20;
 const MOST_SKEW = 0.04;
-/** Good enough to undo the perspective of a card that is nearly square on. */
-const ARMS_LENGTH_MM = 500;
+/** Undoing the perspective takes the card's distance, which is somewhere between these. */
+const ARMS_LENGTH_MM = [380, 650];
 
 function gap(a, b) {
   'worklet';
   return Math.hypot(b.x - a.x, b.y - a.y);
 }
 
-function withoutPrint(lines) {
+function withoutPrint(lines, mm) {
   'worklet';
-  return lines.filter((line) => line.thin <= MOST_THIN);
+  const edges = lines.filter((line) => line.thin <= MOST_THIN);
+  return edges.filter((inner) =>
+    edges.every((outer) => {
+      const marginMm = ((outer.offset - inner.offset) * inner.outward) / mm;
+      const isBeside = marginMm > MARGIN_MM.min && marginMm < MARGIN_MM.max;
+      return !(isBeside && outer.weight >= CLEAR_OUTER_WEIGHT && Math.abs(outer.slope - inner.slope) < PARALLEL);
+    }),
+  );
 }
 
 function findBottoms(image, face) {
@@ -49,6 +60,7 @@ function findBottoms(image, face) {
   const guess = {level: true, outward: 1, centre: x + height * slope, offset: y - height, slope};
   return withoutPrint(
     findLines(image, guess, {halfLength: 0.5 * span, reach, turn: MOST_ROLL, seen: SEEN.bottom, mm}),
+    mm,
   ).slice(0, MOST_BOTTOMS);
 }
 
@@ -68,6 +80,7 @@ function findSides(image, face, bottom, side) {
   const reach = ((SIDE_OFFSET.max - SIDE_OFFSET.min) / 2) * span;
   return withoutPrint(
     findLines(image, guess, {halfLength: 0.34 * span, reach, turn: MOST_KEYSTONE, seen: SEEN.side, mm}),
+    mm,
   );
 }
 
@@ -99,8 +112,9 @@ function retrace(image, line, from, to, seen, mm) {
 function judgeCard(image, mm, top, right, bottom, left) {
   'worklet';
   const corners = [cornerOf(top, left), cornerOf(top, right), cornerOf(bottom, right), cornerOf(bottom, left)];
-  const {shape} = cardPose(corners, {width: image.width, height: image.height, focalPx: mm * ARMS_LENGTH_MM});
-  const shapeError = Math.abs(shape - 1);
+  const {width, height} = image;
+  const shapes = ARMS_LENGTH_MM.map((distance) => cardPose(corners, {width, height, focalPx: mm * distance}).shape);
+  const shapeError = Math.max(0, Math.min(shapes[0], shapes[1]) - 1, 1 - Math.max(shapes[0], shapes[1]));
   const skew = Math.abs(left.slope + right.slope + top.slope + bottom.slope) / 2;
   const weight = top.weight / 2 + right.weight + bottom.weight + left.weight;
   return shapeError <= SHAPE_TOLERANCE && skew <= MOST_SKEW && weight >= LEAST_WEIGHT
