@@ -1,6 +1,8 @@
 import {AppRegistry} from 'react-native';
 import app from './app.json';
 import {App} from './js/App';
+import {prefetchPdfLibraries} from './js/platform/Pdf/Libraries';
 
 AppRegistry.registerComponent(app.name, () => App);
 AppRegistry.runApplication(app.name, {rootTag: document.getElementById('root')});
+prefetchPdfLibraries();

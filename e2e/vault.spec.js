@@ -71,7 +71,7 @@ test.beforeEach(async ({page}) => {
   await page.goto('./');
   await buyPremium(page);
   await tap(page, 'home.vault');
-  await expect(page.getByTestId('vault.banner')).toHaveText('Expiry reminders need the phone app.');
+  await expect(page.getByTestId('vault.banner')).toHaveText('Reminders need the phone app.');
   await tap(page, 'vault.add');
 });
 

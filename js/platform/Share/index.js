@@ -2,10 +2,13 @@ import {CachesDirectoryPath, copyFile, mkdir} from '@dr.pogodin/react-native-fs'
 import Share from 'react-native-share';
 import {pathOf, removeIfPresent} from '../Photos/Bytes';
 
+/** iOS ends an app that saves to the photo library without asking for that permission, which we never do. */
+const SAVE_IMAGE = 'com.apple.UIKit.activity.SaveToCameraRoll';
+
 const toFileUrl = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 async function openSheet(options) {
-  const {dismissedAction} = await Share.open({...options, failOnCancel: false});
+  const {dismissedAction} = await Share.open({...options, failOnCancel: false, excludedActivityTypes: [SAVE_IMAGE]});
   return dismissedAction ? 'cancelled' : 'shared';
 }
 

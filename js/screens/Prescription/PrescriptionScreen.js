@@ -1,19 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {ButtonRow} from '../../components/ButtonRow';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {DeleteRecordDialog} from '../../components/DeleteRecordDialog';
 import {EmptyState} from '../../components/EmptyState';
 import {ExpiryBadge} from '../../components/ExpiryBadge';
 import {Panel} from '../../components/Panel';
 import {PillButton} from '../../components/PillButton';
 import {Screen} from '../../components/Screen';
-import {showSaveError} from '../../components/Toasts';
 import {Txt} from '../../components/Txt';
 import {formatValue, hasEyeValues} from '../../domain/prescription/Format';
 import {useFormat} from '../../i18n';
-import {deletePrescription, selectPrescriptionById, selectProfileById} from '../../state';
+import {selectPrescriptionById, selectProfileById} from '../../state';
 import {space} from '../../theme';
 import {cellLabel, EyeGrid} from './EyeGrid';
 import {PrescriptionPhoto} from './PrescriptionPhoto';
@@ -90,24 +89,15 @@ function Details({prescription}) {
 
 export function PrescriptionScreen({navigation, route}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const {id} = route.params;
   const saved = useSelector((state) => selectPrescriptionById(state, id));
-  const [asking, setAsking] = useState(false);
+  const [doomed, setDoomed] = useState(null);
   // The record stays on show while the screen slides away after its deletion.
-  const [deleting, setDeleting] = useState(null);
-  const prescription = saved ?? deleting;
-
-  const remove = async () => {
-    setDeleting(saved);
-    try {
-      await dispatch(deletePrescription(id));
-      navigation.goBack();
-    } catch (error) {
-      setDeleting(null);
-      showSaveError(error);
-    }
-    setAsking(false);
+  const [deleted, setDeleted] = useState(null);
+  const prescription = saved ?? doomed ?? deleted;
+  const leave = () => {
+    setDeleted(doomed);
+    navigation.goBack();
   };
 
   if (!prescription) {
@@ -143,17 +133,10 @@ export function PrescriptionScreen({navigation, route}) {
         kind="danger"
         icon="delete-outline"
         label={t('common.delete')}
-        onPress={() => setAsking(true)}
+        onPress={() => setDoomed(saved)}
         testID="prescription.delete"
       />
-      <ConfirmDialog
-        visible={asking}
-        title={t('prescription.deleteTitle')}
-        text={t('prescription.deleteText')}
-        busy={deleting !== null}
-        onConfirm={remove}
-        onCancel={() => setAsking(false)}
-      />
+      <DeleteRecordDialog record={doomed} onClose={() => setDoomed(null)} onDeleted={leave} />
     </Screen>
   );
 }

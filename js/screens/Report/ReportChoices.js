@@ -26,7 +26,7 @@ export function ReportChoices({choice, onChange}) {
       ? {label: t('report.noPrescription')}
       : {
           label: join(t(`prescription.kind.${kind}`), t(`prescription.status.${expiryStatus(expiryDate)}`)),
-          detail: t('report.expires', {date: format.date(expiryDate)}),
+          detail: t('vault.expiry', {date: format.date(expiryDate)}),
         };
 
   return (

@@ -13,7 +13,7 @@ export function ReminderBanner() {
   const {t} = useTranslation();
   const permission = useNotificationPermission();
   if (!canNotify) {
-    return <Notice icon="cellphone" text={t('vault.needsPhone')} testID="vault.banner" />;
+    return <Notice icon="cellphone" text={t('settings.remindersNeedPhone')} testID="vault.banner" />;
   }
   if (permission === null || permission === 'granted') {
     return null;
@@ -23,7 +23,7 @@ export function ReminderBanner() {
     <Notice tone="warning" icon="bell-off-outline" text={t('vault.notAllowed')} testID="vault.banner">
       <PillButton
         kind="secondary"
-        label={canAsk ? t('vault.allow') : t('common.openSettings')}
+        label={canAsk ? t('onboarding.allow') : t('common.openSettings')}
         onPress={() => (canAsk ? requestNotificationPermission() : openNotificationSettings())}
         testID="vault.allow"
       />
