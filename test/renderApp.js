@@ -1,9 +1,18 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../js/App';
+import {i18n} from '../js/i18n';
 import {Billing} from '../js/platform/Billing';
 import {finishOnboarding, openStore, updateSettings} from '../js/state';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// A key that is put together at run time, and does not exist, fails the test that meets it.
+Object.assign(i18n.options, {
+  saveMissing: true,
+  missingKeyHandler(_languages, _namespace, key) {
+    throw new Error(`No string for ${key}`);
+  },
+});
 
 /**
  * Starts the whole app on the phone fakes, at Home. `seed(store)` may first save records with the real thunks.

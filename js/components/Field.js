@@ -1,6 +1,7 @@
 import {StyleSheet, TextInput, View} from 'react-native';
 import {countCharacters, limitCharacters} from '../domain/text/Text';
-import {border, colors, radius, size, space, type} from '../theme';
+import {colors, size, space} from '../theme';
+import {FieldError, fieldStyles} from './FieldParts';
 import {Txt} from './Txt';
 
 /** A labelled text field with its error under it. `limit` counts whole characters, and shows a counter. */
@@ -18,13 +19,16 @@ export function Field({label, hideLabel, value, onChangeText, error, limit, mult
         placeholderTextColor={colors.secondary}
         testID={testID}
         {...props}
-        style={[styles.input, multiline && styles.multiline, error && styles.invalid, style]}
+        style={[
+          fieldStyles.box,
+          fieldStyles.text,
+          styles.input,
+          multiline && styles.multiline,
+          error && fieldStyles.invalid,
+          style,
+        ]}
       />
-      {error ? (
-        <Txt role="alert" variant="small" color="danger" testID={`${testID}.error`}>
-          {error}
-        </Txt>
-      ) : null}
+      <FieldError text={error} testID={testID} />
       {limit ? (
         <Txt variant="small" color="secondary" style={styles.counter}>
           {`${countCharacters(value)}/${limit}`}
@@ -36,19 +40,7 @@ export function Field({label, hideLabel, value, onChangeText, error, limit, mult
 
 const styles = StyleSheet.create({
   field: {gap: space.xs},
-  input: {
-    fontFamily: type.body.fontFamily,
-    fontSize: type.body.fontSize,
-    minHeight: size.touch,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.field,
-    borderWidth: border.thin,
-    borderColor: colors.fieldEdge,
-    backgroundColor: colors.page,
-    color: colors.text,
-  },
+  input: {paddingVertical: space.sm},
   multiline: {minHeight: size.note, textAlignVertical: 'top'},
-  invalid: {borderWidth: border.thick, borderColor: colors.danger},
   counter: {alignSelf: 'flex-end'},
 });

@@ -2,7 +2,7 @@ import 'intl-pluralrules';
 import {createInstance} from 'i18next';
 import moment from 'moment';
 import {initReactI18next, useTranslation} from 'react-i18next';
-import {systemLanguages} from '../platform/Locale';
+import {deviceRegion, systemLanguages} from '../platform/Locale';
 import {createFormat} from './Format';
 import {LANGUAGES} from './Languages';
 import {matchLanguage} from './MatchLanguage';
@@ -29,6 +29,8 @@ i18n
     postProcess: showSyntax.name,
   });
 
+const DAY_FIRST_ENGLISH = {dates: 'en-gb', loadDates: () => require('moment/locale/en-gb')};
+
 const formats = new Map();
 
 /** Switches to a language, or with null to the system's. */
@@ -40,10 +42,12 @@ export function applyLanguage(chosenTag) {
   if (!formats.has(tag)) {
     const language = LANGUAGES.find((candidate) => candidate.tag === tag);
     i18n.addResourceBundle(tag, 'translation', language.load());
-    language.loadDates?.();
+    // English outside the United States puts the day first.
+    const {dates, loadDates} = tag === 'en' && deviceRegion() !== 'US' ? DAY_FIRST_ENGLISH : language;
+    loadDates?.();
     // Loading a moment locale makes it the global one, which would put its digits into stored dates.
     moment.locale('en');
-    formats.set(tag, createFormat(language, i18n.getFixedT(tag)));
+    formats.set(tag, createFormat({tag, dates}, i18n.getFixedT(tag)));
   }
   if (i18n.language !== tag) {
     i18n.changeLanguage(tag);

@@ -3,10 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {ButtonRow} from '../../components/ButtonRow';
-import {Notice} from '../../components/Notice';
 import {Panel} from '../../components/Panel';
-import {PillButton} from '../../components/PillButton';
+import {SaveOrRetake} from '../../components/SaveOrRetake';
 import {Screen} from '../../components/Screen';
 import {saveErrorText, showToast} from '../../components/Toasts';
 import {Txt} from '../../components/Txt';
@@ -46,27 +44,14 @@ export function Review({capture, method, outcome, profileId, onRetake, children}
   const problem = outcome.refused ? refusal : saveProblem;
 
   const footer = (
-    <>
-      {problem ? <Notice tone="danger" text={problem} testID="review.problem" /> : null}
-      <ButtonRow>
-        <PillButton
-          kind="secondary"
-          icon="camera-retake-outline"
-          label={t('result.retake')}
-          disabled={saving}
-          onPress={onRetake}
-          testID="review.retake"
-        />
-        <PillButton
-          icon="check"
-          label={t('common.save')}
-          busy={saving}
-          disabled={Boolean(outcome.refused)}
-          onPress={save}
-          testID="review.save"
-        />
-      </ButtonRow>
-    </>
+    <SaveOrRetake
+      problem={problem}
+      canSave={!outcome.refused}
+      saving={saving}
+      onSave={save}
+      onRetake={onRetake}
+      testID="review"
+    />
   );
   return (
     <Screen title={t('calibration.title')} footer={footer}>

@@ -49,20 +49,16 @@ export const HistoryRow = memo(({record, profileName, isPremium, onOpen, onDelet
   const {t} = useTranslation();
   const format = useFormat();
   // A browser ends a swipe with a click, which must not open the record.
-  const swiped = useRef(false);
+  const swiping = useRef(false);
   const Values = isPrescription(record) ? PrescriptionValues : MeasurementValues;
   const date = format.date(timeOf(record));
   return (
     <SwipeToDelete
       onDelete={() => onDelete(record)}
-      onSwipeStart={() => (swiped.current = true)}
+      onSwiping={(now) => (swiping.current = now)}
       testID="history.swipe">
       <View style={styles.row}>
-        <Touch
-          onPressIn={() => (swiped.current = false)}
-          onPress={() => swiped.current || onOpen(record)}
-          style={styles.record}
-          testID="history.row">
+        <Touch onPress={() => swiping.current || onOpen(record)} style={styles.record} testID="history.row">
           <View aria-hidden>
             <StoredPhoto
               thumbnail

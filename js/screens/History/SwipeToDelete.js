@@ -13,7 +13,7 @@ const bin = () => (
 );
 
 /** A swipe against the line of reading calls `onDelete`, which should ask first, and the row slides back. */
-export function SwipeToDelete({onDelete, onSwipeStart, children, testID}) {
+export function SwipeToDelete({onDelete, onSwiping, children, testID}) {
   const direction = useDirection();
   const swipeable = useRef(null);
   const ask = () => {
@@ -26,7 +26,8 @@ export function SwipeToDelete({onDelete, onSwipeStart, children, testID}) {
       <Swipeable
         ref={swipeable}
         {...(direction === 'rtl' ? {renderLeftActions: bin} : {renderRightActions: bin})}
-        onSwipeableOpenStartDrag={onSwipeStart}
+        onSwipeableOpenStartDrag={() => onSwiping(true)}
+        onSwipeableClose={() => onSwiping(false)}
         onSwipeableWillOpen={ask}
         testID={testID}>
         <Direction value={direction}>{children}</Direction>

@@ -47,7 +47,7 @@ function Failure({reason}) {
  * A whole screen that guides a scan of a 'face', or of a face with a 'card', and hands `onCapture` the outcome with
  * its `photo`, `takenAt` and whether it is of the `sample` face. `irisMm` is the person's own iris width, if known.
  */
-export function Scanner({mode, title, irisMm, onCapture}) {
+export function Scanner({mode, title, irisMm, withSample = true, onCapture}) {
   const {t} = useTranslation();
   const access = useCameraAccess();
   const isOnStage = useOnStage();
@@ -85,14 +85,15 @@ export function Scanner({mode, title, irisMm, onCapture}) {
       testID="measure.capture"
     />
   );
-  const sourceButton = hasSampleFace ? (
-    <PillButton
-      kind={trouble ? 'secondary' : 'link'}
-      label={isSample ? t('measure.useCamera') : t('measure.trySample')}
-      onPress={switchSource}
-      testID={isSample ? 'measure.camera' : 'measure.sample'}
-    />
-  ) : null;
+  const sourceButton =
+    hasSampleFace && withSample ? (
+      <PillButton
+        kind={trouble ? 'secondary' : 'link'}
+        label={isSample ? t('measure.useCamera') : t('measure.trySample')}
+        onPress={switchSource}
+        testID={isSample ? 'measure.camera' : 'measure.sample'}
+      />
+    ) : null;
   const footer = (captureButton || sourceButton) && (
     <>
       {scan.failure && !trouble ? <Failure reason={scan.failure} /> : null}

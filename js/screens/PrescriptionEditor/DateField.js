@@ -8,7 +8,7 @@ import {Txt} from '../../components/Txt';
 import {useFormat} from '../../i18n';
 import {DayInput} from '../../platform/DatePicker';
 import {space} from '../../theme';
-import {FieldError, fieldStyles} from './FieldParts';
+import {FieldError, fieldStyles} from '../../components/FieldParts';
 
 export function DateField({name, label, clearable, children}) {
   const {t} = useTranslation();

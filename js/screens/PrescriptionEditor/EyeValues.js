@@ -10,7 +10,7 @@ import {COLUMNS, formatPower, formatValue} from '../../domain/prescription/Forma
 import {LIMITS, parseValue} from '../../domain/prescription/Parse';
 import {useDirection} from '../../i18n';
 import {EyeGrid} from '../Prescription/EyeGrid';
-import {FieldError} from './FieldParts';
+import {FieldError} from '../../components/FieldParts';
 import {ValueCell} from './ValueCell';
 
 /** Under an eye's row: what is wrong with a cell, or how its text is being read when that is not plain to see. */

@@ -11,7 +11,7 @@ import {openCameraSettings, pickPhoto} from '../../platform/PhotoPicker';
 import {space} from '../../theme';
 import {PrescriptionPhoto} from '../Prescription/PrescriptionPhoto';
 import {CropSheet} from './CropSheet';
-import {FieldError} from './FieldParts';
+import {FieldError} from '../../components/FieldParts';
 
 const ICONS = {camera: 'camera-outline', library: 'image-outline'};
 

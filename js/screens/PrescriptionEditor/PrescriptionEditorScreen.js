@@ -27,7 +27,7 @@ import {
 import {space} from '../../theme';
 import {DateField} from './DateField';
 import {EyeValues} from './EyeValues';
-import {FieldError} from './FieldParts';
+import {FieldError} from '../../components/FieldParts';
 import {PhotoField} from './PhotoField';
 import {useTemporaryPhotos} from './useTemporaryPhotos';
 

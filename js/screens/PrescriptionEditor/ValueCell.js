@@ -7,7 +7,7 @@ import {Txt} from '../../components/Txt';
 import {formatValue} from '../../domain/prescription/Format';
 import {parseValue} from '../../domain/prescription/Parse';
 import {cellLabel} from '../Prescription/EyeGrid';
-import {fieldStyles} from './FieldParts';
+import {fieldStyles} from '../../components/FieldParts';
 import {TileSheet} from './TileSheet';
 
 /** One value of the grid: a text field while `typing`, and otherwise a button that opens the tiles. */

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {AccuracyPanel} from '../../components/AccuracyPanel';
-import {ButtonRow} from '../../components/ButtonRow';
 import {Field} from '../../components/Field';
 import {GazeChoice} from '../../components/GazeChoice';
 import {PupilEditor} from '../../components/MarkerEditor/PupilEditor';
@@ -10,6 +9,7 @@ import {Notice} from '../../components/Notice';
 import {Panel} from '../../components/Panel';
 import {PillButton} from '../../components/PillButton';
 import {ProfileChoice} from '../../components/ProfileChoice';
+import {SaveOrRetake} from '../../components/SaveOrRetake';
 import {Screen} from '../../components/Screen';
 import {saveErrorText} from '../../components/Toasts';
 import {Txt} from '../../components/Txt';
@@ -58,27 +58,14 @@ export function ResultScreen({navigation, route}) {
   };
 
   const footer = (
-    <>
-      {problem ? <Notice tone="danger" text={problem} testID="result.problem" /> : null}
-      <ButtonRow>
-        <PillButton
-          kind="secondary"
-          icon="camera-retake-outline"
-          label={t('result.retake')}
-          disabled={saving}
-          onPress={() => navigation.goBack()}
-          testID="result.retake"
-        />
-        <PillButton
-          icon="check"
-          label={t('common.save')}
-          busy={saving}
-          disabled={!draft}
-          onPress={save}
-          testID="result.save"
-        />
-      </ButtonRow>
-    </>
+    <SaveOrRetake
+      problem={problem}
+      canSave={Boolean(draft)}
+      saving={saving}
+      onSave={save}
+      onRetake={() => navigation.goBack()}
+      testID="result"
+    />
   );
   return (
     <Screen title={t('result.title')} footer={footer}>

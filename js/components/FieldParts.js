@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Txt} from '../../components/Txt';
-import {border, colors, radius, size, space, type} from '../../theme';
+import {Txt} from './Txt';
+import {border, colors, radius, size, space, type} from '../theme';
 
 export function FieldError({text, testID}) {
   return text ? (
@@ -10,7 +10,7 @@ export function FieldError({text, testID}) {
   ) : null;
 }
 
-/** The outline of a text field, for controls that stand in for one. */
+/** The outline of a text field, and of controls that stand in for one. */
 export const fieldStyles = StyleSheet.create({
   box: {
     minHeight: size.touch,
