@@ -6,7 +6,6 @@ export {expect};
 /** Playwright's `test` with the build served at `baseURL`. A page error, or a request to another origin, fails it. */
 export const test = base.extend({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, run) => {
       const server = await serve();
       await run(server);

@@ -70,7 +70,6 @@ export async function photoClip(...photos) {
  */
 export const test = base.extend({
   clipFile: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, run) => {
       const folder = await mkdtemp(join(tmpdir(), 'pupil-gauge-feed-'));
       await run(join(folder, 'camera.y4m'));

@@ -15,9 +15,21 @@ import {NudgeButtons} from './NudgeButtons';
  *
  * A tool is {name, label, motion, focus, step, change(by)}: `motion` picks its nudge buttons, `focus` is where the
  * loupe looks, and `change` applies a movement to the marker as it was when the tool was made.
- * A grip is {name, at, tool, change?}. `draw(zoom)` gives the markers, where zoom is the loupe's extra magnification.
+ * A grip is {name, at, tool, change?}. `renderMarkers(zoom)` gives the markers, where zoom is the loupe's extra magnification.
  */
-export function MarkerEditor({photo, label, region, loupePx, tools, grips, active, onActivate, draw, onReset, testID}) {
+export function MarkerEditor({
+  photo,
+  label,
+  region,
+  loupePx,
+  tools,
+  grips,
+  active,
+  onActivate,
+  renderMarkers,
+  onReset,
+  testID,
+}) {
   const {t} = useTranslation();
   const shownWidth = useRef(0);
   const tool = tools.find(({name}) => name === active);
@@ -35,20 +47,20 @@ export function MarkerEditor({photo, label, region, loupePx, tools, grips, activ
           <PhotoRegion
             photo={photo}
             label={label}
-            drawing={draw(0.4)}
+            drawing={renderMarkers(0.4)}
             style={styles.rounded}
             testID={`${testID}.photo`}
           />
         </View>
         <View aria-hidden style={styles.loupe}>
-          <PhotoRegion photo={photo} region={loupe} drawing={draw(2)} testID={`${testID}.loupe`} />
+          <PhotoRegion photo={photo} region={loupe} drawing={renderMarkers(2)} testID={`${testID}.loupe`} />
         </View>
       </Direction>
       <PhotoRegion
         aria-hidden
         photo={photo}
         region={region}
-        drawing={draw(1)}
+        drawing={renderMarkers(1)}
         onLayout={({nativeEvent}) => (shownWidth.current = nativeEvent.layout.width)}
         style={styles.rounded}
         testID={`${testID}.strip`}>

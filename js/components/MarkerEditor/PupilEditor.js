@@ -56,7 +56,7 @@ export function PupilEditor({capture, edits, onEdit, withBridge, testID}) {
       grips={grips}
       active={tools.some(({name}) => name === active) ? active : tools[0].name}
       onActivate={setActive}
-      draw={(zoom) => <PupilMarkers markers={shown} active={active} weight={markerWeight(capture) / zoom} />}
+      renderMarkers={(zoom) => <PupilMarkers markers={shown} active={active} weight={markerWeight(capture) / zoom} />}
       onReset={Object.keys(edits).length > 0 ? () => onEdit({}) : undefined}
       testID={testID}
     />

@@ -55,7 +55,7 @@ export function CardReview({capture, profileId, onRetake}) {
         grips={tools.map((tool) => ({name: tool.name, at: tool.focus, tool}))}
         active={active}
         onActivate={setActive}
-        draw={draw}
+        renderMarkers={draw}
         onReset={cardEdges === capture.cardEdges ? undefined : () => setCardEdges(capture.cardEdges)}
         testID="review"
       />
