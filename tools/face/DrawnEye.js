@@ -50,7 +50,7 @@ export function drawEye(id, centreX, {pose, pinhole, pxPerMm}, look) {
   const centre = pose([centreX, 0, PUPIL_AHEAD_MM]);
   const direction = gazeDirection(centre, look);
   const pupil = moved(centre, direction, PUPIL_AHEAD_MM);
-  const across = unit(cross(direction, [0, 1, 0]));
+  const across = unit(cross(direction, moved(pose([0, 1, 0]), pose([0, 0, 0]), -1)));
   const seen = (axis, mm) => pinhole(moved(pupil, axis, mm));
   const [left, right] = [-1, 1].map((side) => seen(across, (side * look.irisMm) / 2));
 
