@@ -1,6 +1,6 @@
 // Builders of whole, valid records, in plain JavaScript for Jest, Playwright and the tools.
 import {DEFAULT_SETTINGS} from '../js/domain/records/Records';
-import {EMPTY_SNAPSHOT, planWrite} from '../js/domain/records/StoredFormat';
+import {EMPTY_LAYOUT, planWrite} from '../js/domain/records/StoredFormat';
 
 /** The id of the profile that records belong to unless told otherwise. */
 export const PROFILE_ID = 'profile-me';
@@ -75,5 +75,5 @@ export function makePrescription(overrides = {}) {
 export function storedEntries({profiles = [makeProfile()], measurements = [], prescriptions = [], settings} = {}) {
   const allSettings = {...DEFAULT_SETTINGS, onboarded: true, activeProfileId: profiles[0]?.id ?? null, ...settings};
   const records = {settings: allSettings, profiles, measurements, prescriptions};
-  return planWrite(EMPTY_SNAPSHOT, records, `seed-${++count}`).entries;
+  return planWrite(EMPTY_LAYOUT, {records}, `seed-${++count}`).entries;
 }

@@ -1,11 +1,10 @@
 import {RecordsError} from '../domain/records/Errors';
-import {NO_RECORDS} from '../domain/records/Records';
 import {
   allPageKeys,
-  EMPTY_SNAPSHOT,
+  EMPTY_LAYOUT,
   KEY_PREFIX,
   parseRoot,
-  parseSnapshot,
+  parsePages,
   planWrite,
   ROOT_KEY,
 } from '../domain/records/StoredFormat';
@@ -30,7 +29,7 @@ async function readPages(root) {
 }
 
 /** Resolves with null when nothing was ever saved. */
-async function readSnapshot() {
+async function readAll() {
   const hasKeys = (await database.getAllKeys()).some((key) => key.startsWith(KEY_PREFIX));
   const root = await readRoot();
   if (!root) {
@@ -41,7 +40,7 @@ async function readSnapshot() {
   }
   const texts = await readPages(root);
   const savedMeanwhile = (await readRoot())?.revision !== root.revision;
-  return savedMeanwhile ? readSnapshot() : {...parseSnapshot(root, texts), version: root.version};
+  return savedMeanwhile ? readAll() : parsePages(root, texts);
 }
 
 /**
@@ -49,26 +48,25 @@ async function readSnapshot() {
  * pages that changed.
  */
 export function createPagedStorage() {
-  let snapshot = EMPTY_SNAPSHOT;
+  let layout = EMPTY_LAYOUT;
   let isWritable = false;
 
   return {
     async getItem() {
-      const stored = await readSnapshot();
-      snapshot = stored ?? EMPTY_SNAPSHOT;
-      return stored && {...stored.records, _persist: {version: stored.version}};
+      const stored = await readAll();
+      layout = stored?.layout ?? EMPTY_LAYOUT;
+      return stored && {...stored.records, _persist: {version: layout.version}};
     },
 
     /** redux-persist swallows a rejection, so a failure comes back as `{error}`, which `flush` hands on. */
-    async setItem(key, state) {
-      if (!isWritable || Object.keys(NO_RECORDS).every((part) => state[part] === snapshot.records[part])) {
+    async setItem(key, {change, ...records}) {
+      if (!isWritable) {
         return {};
       }
       try {
-        // redux-persist goes on changing the object that it passed.
-        const plan = planWrite(snapshot, {...state}, newId());
+        const plan = planWrite(layout, {records, change}, newId());
         await database.setMany(plan.entries);
-        snapshot = plan.snapshot;
+        layout = plan.layout;
         return {};
       } catch (error) {
         return {error};
@@ -90,12 +88,12 @@ export function createPagedStorage() {
 
     /** Whether the disk still holds what this engine last read or wrote. */
     async isCurrent() {
-      return ((await readRoot())?.revision ?? null) === snapshot.revision;
+      return ((await readRoot())?.revision ?? null) === layout.revision;
     },
 
     /** Makes `isCurrent` false until the next successful read. */
     forget() {
-      snapshot = {...snapshot, revision: undefined};
+      layout = {...layout, revision: undefined};
     },
   };
 }

@@ -15,9 +15,11 @@ export function savedReducer(saved = NO_RECORDS, action) {
   return recordsSettled.match(action) ? action.payload : saved;
 }
 
-/** What redux-persist writes: the saved records, plus the one change on its way to the disk. */
+/** What redux-persist writes: the records with the one change that is on its way to the disk, and that change. */
 export function draftReducer(draft = NO_RECORDS, action) {
-  return changeDrafted.match(action) ? applyChange(draft, action.payload) : savedReducer(draft, action);
+  return changeDrafted.match(action)
+    ? {...applyChange(draft, action.payload), change: action.payload}
+    : savedReducer(draft, action);
 }
 
 export const entitlementSlice = createSlice({

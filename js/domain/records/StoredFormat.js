@@ -1,5 +1,5 @@
 import {RecordsError} from './Errors';
-import {COLLECTIONS, DEFAULT_SETTINGS, NO_RECORDS, orderOf, TIME_FIELD} from './Records';
+import {COLLECTIONS, DEFAULT_SETTINGS, orderOf, TIME_FIELD} from './Records';
 
 export const FORMAT_VERSION = 1;
 export const DATABASE_NAME = 'pupil-gauge';
@@ -12,8 +12,8 @@ const RECORDS_A_PAGE = 20;
 const pageKey = (collection, number) => `${KEY_PREFIX}${collection}/${number}`;
 const byCollection = (make) => Object.fromEntries(COLLECTIONS.map((name) => [name, make(name)]));
 
-/** A snapshot mirrors the disk: the records in order, and the same records as they lie in their pages. */
-export const EMPTY_SNAPSHOT = {revision: null, records: NO_RECORDS, pages: byCollection(() => [])};
+/** A layout mirrors the disk: its version and revision, and the records as they lie in their pages. */
+export const EMPTY_LAYOUT = {version: null, revision: null, pages: byCollection(() => [])};
 
 function parse(text, isValid) {
   let value;
@@ -47,7 +47,7 @@ export function allPageKeys(root) {
   return COLLECTIONS.flatMap((collection) => pageKeysOf(root, collection));
 }
 
-export function parseSnapshot(root, texts) {
+export function parsePages(root, texts) {
   const pages = byCollection((collection) => {
     const isRecord = (record) => typeof record?.id === 'string' && typeof record[TIME_FIELD[collection]] === 'string';
     return pageKeysOf(root, collection).map((key) =>
@@ -55,55 +55,44 @@ export function parseSnapshot(root, texts) {
     );
   });
   const lists = byCollection((collection) => pages[collection].flat().sort(orderOf(collection)));
-  return {revision: root.revision, pages, records: {settings: {...DEFAULT_SETTINGS, ...root.settings}, ...lists}};
+  return {
+    layout: {version: root.version, revision: root.revision, pages},
+    records: {settings: {...DEFAULT_SETTINGS, ...root.settings}, ...lists},
+  };
 }
 
-/** Records are immutable and in order, so two lists differ only between their common start and their common end. */
-function difference(before, after) {
-  const shortest = Math.min(before.length, after.length);
-  let start = 0;
-  while (start < shortest && before[start] === after[start]) {
-    start++;
-  }
-  let end = 0;
-  while (end < shortest - start && before[before.length - 1 - end] === after[after.length - 1 - end]) {
-    end++;
-  }
-  const gone = new Set(before.slice(start, before.length - end));
-  const come = after.slice(start, after.length - end).filter((record) => !gone.delete(record));
-  return {gone, come};
-}
-
-function repage(pages, before, after) {
-  const {gone, come} = difference(before, after);
-  const isGone = (record) => gone.has(record);
-  const next = gone.size
-    ? pages.map((page) => (page.some(isGone) ? page.filter((record) => !isGone(record)) : page))
-    : pages.slice();
-  for (let number = 0; come.length > 0; number++) {
+function changePages(pages, {add = [], update = [], remove = []}) {
+  const goneIds = new Set([...update, ...remove].map((record) => record.id));
+  const stays = (record) => !goneIds.has(record.id);
+  const next = goneIds.size ? pages.map((page) => (page.every(stays) ? page : page.filter(stays))) : pages.slice();
+  const waiting = [...update, ...add];
+  for (let number = 0; waiting.length > 0; number++) {
     const page = next[number] ?? [];
     if (page.length < RECORDS_A_PAGE) {
-      next[number] = page.concat(come.splice(0, RECORDS_A_PAGE - page.length));
+      next[number] = page.concat(waiting.splice(0, RECORDS_A_PAGE - page.length));
     }
   }
   return next;
 }
 
-/** The keys to write, in one transaction, to bring the disk from a snapshot to `records`; and the snapshot after. */
-export function planWrite(snapshot, records, revision) {
+/**
+ * The keys to write, in one transaction, for a `change` (see `applyChange`) that led to `records`; and the layout
+ * after it. Records that were migrated, or never stored, are written whole.
+ */
+export function planWrite(layout, {records, change}, revision) {
   const entries = {};
   const pages = byCollection((collection) => {
-    const before = snapshot.pages[collection];
-    if (snapshot.records[collection] === records[collection]) {
-      return before;
-    }
-    const after = repage(before, snapshot.records[collection], records[collection]);
-    after.forEach((page, number) => {
+    const before = layout.pages[collection];
+    const after =
+      layout.version === FORMAT_VERSION
+        ? change[collection] && changePages(before, change[collection])
+        : changePages(before, {remove: before.flat(), add: records[collection]});
+    after?.forEach((page, number) => {
       if (page !== before[number]) {
         entries[pageKey(collection, number)] = JSON.stringify(page);
       }
     });
-    return after;
+    return after ?? before;
   });
   entries[ROOT_KEY] = JSON.stringify({
     version: FORMAT_VERSION,
@@ -111,5 +100,5 @@ export function planWrite(snapshot, records, revision) {
     settings: records.settings,
     pages: byCollection((collection) => pages[collection].length),
   });
-  return {entries, snapshot: {revision, records, pages}};
+  return {entries, layout: {version: FORMAT_VERSION, revision, pages}};
 }

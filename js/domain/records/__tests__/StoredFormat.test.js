@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {applyChange, findById} from '../Records';
-import {EMPTY_SNAPSHOT, parseRoot, parseSnapshot, planWrite, ROOT_KEY} from '../StoredFormat';
+import {applyChange, findById, NO_RECORDS} from '../Records';
+import {EMPTY_LAYOUT, parsePages, parseRoot, planWrite, ROOT_KEY} from '../StoredFormat';
 
 const record = fc.record({
   id: fc.nat(80).map(String),
@@ -13,18 +13,20 @@ test('after any run of changes the written keys read back as the records', () =>
   fc.assert(
     fc.property(fc.array(batch, {minLength: 1, maxLength: 8}), (batches) => {
       const keys = {};
-      let snapshot = EMPTY_SNAPSHOT;
+      let layout = EMPTY_LAYOUT;
+      let records = NO_RECORDS;
       for (const items of batches) {
         const measurements = {add: [], update: [], remove: []};
         for (const [one, isKept] of items) {
           const whenPresent = isKept ? 'update' : 'remove';
-          measurements[findById(snapshot.records.measurements, one.id) ? whenPresent : 'add'].push(one);
+          measurements[findById(records.measurements, one.id) ? whenPresent : 'add'].push(one);
         }
-        const plan = planWrite(snapshot, applyChange(snapshot.records, {measurements}), 'revision');
+        records = applyChange(records, {measurements});
+        const plan = planWrite(layout, {records, change: {measurements}}, 'revision');
         Object.assign(keys, plan.entries);
-        snapshot = plan.snapshot;
+        layout = plan.layout;
       }
-      expect(parseSnapshot(parseRoot(keys[ROOT_KEY]), keys)).toEqual(snapshot);
+      expect(parsePages(parseRoot(keys[ROOT_KEY]), keys)).toEqual({layout, records});
     }),
   );
 });

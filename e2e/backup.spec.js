@@ -1,0 +1,56 @@
+import {readFileSync} from 'node:fs';
+import {unzipSync} from 'fflate';
+import {makeMeasurement, makePrescription, makeProfile} from '../test/records';
+import {expect, finishOnboarding, tap, test} from './support/app';
+import {seedApp} from './support/seed';
+
+async function saveBackup(page) {
+  const download = page.waitForEvent('download');
+  await tap(page, 'backup.export');
+  expect((await download).suggestedFilename()).toMatch(/^pupil-gauge-backup-[\d-]{10}\.zip$/);
+  return readFileSync(await (await download).path());
+}
+
+async function restore(page, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'backup.restore');
+  await (await chooser).setFiles({name: 'backup.zip', mimeType: 'application/zip', buffer});
+}
+
+async function openSettings(page) {
+  await page.goto('./');
+  await tap(page, 'home.settings');
+}
+
+async function wipe(page, context, baseURL) {
+  await page.goto('about:blank');
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', {origin: new URL(baseURL).origin, storageTypes: 'all'});
+}
+
+test('backup, wipe and restore gives back the same records and photo bytes', async ({page, context, baseURL}) => {
+  const profiles = [makeProfile(), makeProfile({name: 'José 👓'})];
+  await seedApp(page, {
+    profiles,
+    measurements: [makeMeasurement({note: 'For VR'}), makeMeasurement({profileId: profiles[1].id})],
+    prescriptions: [makePrescription()],
+  });
+  await openSettings(page);
+  await expect(page.getByTestId('backup.noCloud')).toContainText('Nothing goes to a cloud');
+  const backup = await saveBackup(page);
+  expect(Object.keys(unzipSync(backup))).toHaveLength(9);
+
+  await wipe(page, context, baseURL);
+  await page.goto('./');
+  await finishOnboarding(page);
+  await tap(page, 'home.settings');
+  await restore(page, backup.subarray(0, backup.length / 2));
+  await expect(page.getByTestId('backup.message')).toContainText('damaged');
+  await restore(page, backup);
+  await expect(page.getByTestId('backup.message')).toContainText('Profiles: 2. Measurements: 2. Prescriptions: 1.');
+  await tap(page, 'bar.back');
+  await expect(page.getByTestId('home.latest')).toBeVisible();
+
+  await openSettings(page);
+  expect(unzipSync(await saveBackup(page))).toEqual(unzipSync(backup));
+});

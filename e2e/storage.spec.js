@@ -1,0 +1,138 @@
+import {buildSync} from 'esbuild';
+import sharp from 'sharp';
+import {makeMeasurement} from '../test/records';
+import {expect, tap, test} from './support/app';
+import {seedApp} from './support/seed';
+
+// The app's own state and photo modules, with no screens, on the browser's real IndexedDB, locks and canvas.
+const [{text: MODULES}] = buildSync({
+  stdin: {
+    contents: ['state', 'platform/Photos', 'platform/Storage'].map((name) => `export * from '../js/${name}';`).join(''),
+    resolveDir: __dirname,
+  },
+  bundle: true,
+  write: false,
+  globalName: 'window.app',
+  resolveExtensions: ['.web.js', '.js'],
+  define: {'process.env.NODE_ENV': '"production"'},
+}).outputFiles;
+
+async function loadModules(page) {
+  await page.route('**/modules.html', (route) => route.fulfill({contentType: 'text/html', body: '<title>_</title>'}));
+  await page.goto('modules.html');
+  await page.addScriptTag({content: MODULES});
+}
+
+const QUARTERS = [
+  [255, 0, 0],
+  [0, 255, 0],
+  [0, 0, 255],
+  [255, 255, 0],
+];
+const quartered = sharp(Buffer.from(QUARTERS.flat()), {raw: {width: 2, height: 2, channels: 3}});
+const asDataUri = (bytes) => `data:image/jpeg;base64,${bytes.toString('base64')}`;
+const bytesOf = (uri) => Buffer.from(uri.split(',')[1], 'base64');
+
+/** Colours are read from the middle of each quarter, away from the seams. */
+async function describePicture(bytes) {
+  const {data, info} = await sharp(bytes).raw().toBuffer({resolveWithObject: true});
+  const at = (x, y) => 3 * (Math.floor(y * info.height) * info.width + Math.floor(x * info.width));
+  const corners = [at(0.25, 0.25), at(0.75, 0.25), at(0.25, 0.75), at(0.75, 0.75)];
+  const colours = corners.map((start) => [...data.subarray(start, start + 3)].map((level) => (level > 127 ? 255 : 0)));
+  return {width: info.width, height: info.height, colours};
+}
+
+test('all eight orientations are stored upright, shrunk and without location', async ({page}) => {
+  await loadModules(page);
+  for (let orientation = 1; orientation <= 8; orientation++) {
+    const source = await quartered
+      .clone()
+      .resize(2400, 1200, {fit: 'fill', kernel: 'nearest'})
+      .withExif({IFD3: {GPSLatitudeRef: 'N', GPSLatitude: '52/1 31/1 12/1'}})
+      .withMetadata({orientation})
+      .jpeg()
+      .toBuffer();
+    const [photo, thumbnail, corner] = await page.evaluate(async (uri) => {
+      const {keepPhoto, photoSource, readPhotoDataUri} = window.app;
+      await keepPhoto(uri, 'a.jpg');
+      const part = await readPhotoDataUri('a.jpg', {maxSide: 100, crop: {x: 0.6, y: 0, width: 0.4, height: 0.4}});
+      return [await photoSource('a.jpg'), await photoSource('a.jpg', {thumbnail: true}), part.uri];
+    }, asDataUri(source));
+
+    const {colours} = await describePicture(await sharp(source).autoOrient().toBuffer());
+    const sized = (long) => (orientation > 4 ? {width: long / 2, height: long} : {width: long, height: long / 2});
+    expect(await describePicture(bytesOf(photo))).toEqual({...sized(2000), colours});
+    expect(await describePicture(bytesOf(thumbnail))).toEqual({...sized(240), colours});
+    expect(await describePicture(bytesOf(corner))).toEqual({...sized(100), colours: Array(4).fill(colours[1])});
+    expect((await sharp(source).metadata()).exif).toBeDefined();
+    expect((await sharp(bytesOf(photo)).metadata()).exif).toBeUndefined();
+  }
+});
+
+test('tabs that start up and save at once lose no record and sweep no photo', async ({page, context}) => {
+  await seedApp(page, {measurements: [makeMeasurement()]});
+  await page.goto('./');
+  await tap(page, 'home.history');
+  await expect(page.getByTestId('history.row')).toHaveCount(1);
+
+  const photo = asDataUri(await quartered.clone().resize(300, 400).jpeg().toBuffer());
+  const tabs = [await context.newPage(), await context.newPage()];
+  await Promise.all(tabs.map(loadModules));
+  const saveAll = async ({drafts, uri}) => {
+    const store = await window.app.openStore();
+    for (const draft of drafts) {
+      // Each opening sweeps, while the other tab is between writing a photo and writing its record.
+      await Promise.all([store.dispatch(window.app.saveMeasurement(draft, uri)), window.app.openStore()]);
+    }
+  };
+  const draftsOf = (tab) => Array.from({length: 12}, (_, at) => makeMeasurement({note: `tab${tab} save${at}.`}));
+  await Promise.all(tabs.map((tab, at) => tab.evaluate(saveAll, {drafts: draftsOf(at), uri: photo})));
+
+  const found = await tabs[0].evaluate(async () => {
+    const measurements = window.app.selectMeasurements((await window.app.openStore()).getState());
+    const photos = await Promise.all(measurements.map(({photoUri}) => window.app.photoSource(photoUri)));
+    return [measurements.length, photos.filter(Boolean).length, (await window.app.listPhotoFiles()).length];
+  });
+  expect(found).toEqual([25, 25, 50]);
+
+  await page.bringToFront();
+  await page.getByTestId('history.search').fill('save11.');
+  await expect(page.getByTestId('history.row')).toHaveCount(2);
+});
+
+test('a full disk is named, and the save works once there is room', async ({page, context, baseURL}) => {
+  const devTools = await context.newCDPSession(page);
+  const setQuota = (quotaSize) =>
+    devTools.send('Storage.overrideQuotaForOrigin', {origin: new URL(baseURL).origin, quotaSize});
+  const noise = {type: 'gaussian', mean: 128, sigma: 60};
+  const photo = sharp({create: {width: 1500, height: 2000, channels: 3, background: 'grey', noise}});
+  const given = {draft: makeMeasurement(), uri: asDataUri(await photo.jpeg().toBuffer())};
+  const save = () =>
+    page.evaluate(async ({draft, uri}) => {
+      const store = await window.app.openStore();
+      const {code} = await store.dispatch(window.app.saveMeasurement(draft, uri)).catch((error) => error);
+      return [code, window.app.selectMeasurements(store.getState()).length, (await window.app.listPhotoFiles()).length];
+    }, given);
+
+  // Chromium remembers the room that it last saw, so the limit comes before the first write.
+  await setQuota(300000);
+  await seedApp(page);
+  await loadModules(page);
+  expect(await save()).toEqual(['diskFull', 0, 0]);
+  await setQuota(undefined);
+  expect(await save()).toEqual([undefined, 1, 2]);
+});
+
+test('unreadable records show Retry and are kept', async ({page}) => {
+  const key = 'records/measurements/0';
+  await seedApp(page, {measurements: [makeMeasurement()], values: {[key]: '[{"id":'}});
+  await page.goto('./');
+  await tap(page, 'startup.retry');
+  await expect(page.getByTestId('startup.retry')).toBeVisible();
+  await loadModules(page);
+  const kept = await page.evaluate(
+    async (pageKey) => [await window.app.keyValue.getItem(pageKey), (await window.app.listPhotoFiles()).length],
+    key,
+  );
+  expect(kept).toEqual(['[{"id":', 2]);
+});
