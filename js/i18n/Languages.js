@@ -30,8 +30,6 @@ export const LANGUAGES = [
     load: () => require('../../json/locales/hr.json'), loadDates: () => require('moment/locale/hr')},
   {tag: 'it', name: 'Italiano', dates: 'it',
     load: () => require('../../json/locales/it.json'), loadDates: () => require('moment/locale/it')},
-  {tag: 'lv', name: 'Latviešu', dates: 'lv',
-    load: () => require('../../json/locales/lv.json'), loadDates: () => require('moment/locale/lv')},
   {tag: 'lt', name: 'Lietuvių', dates: 'lt',
     load: () => require('../../json/locales/lt.json'), loadDates: () => require('moment/locale/lt')},
   {tag: 'hu', name: 'Magyar', dates: 'hu',
