@@ -9,6 +9,15 @@ const PHONE_LENS = assumedFocalPx(3, 4) / 3;
 /** The eyes' distance over the focal length at about 400 mm. A card may not come much nearer than that. */
 const NEAREST_EYE_SPAN = 63 / 400;
 
+/** A typical lens and sensor blur an edge by about this much, as a standard deviation. */
+const BLUR_PX = 1;
+
+/**
+ * Blur draws a disc's halfway edge inward by its variance over the diameter. That is 0.2% of an iris at arm's length,
+ * and a quarter as much in the close scans that the calibration is for.
+ */
+const unblurred = (irisPx) => irisPx + (2 * BLUR_PX ** 2) / irisPx;
+
 function problem(reading) {
   const {eyes, face, focalPx} = reading;
   if (eyes.refused === 'tooSmall') {
@@ -31,6 +40,6 @@ export const cardScan = () => ({
   finish(frames, watched, isTimeUp) {
     const {index, cardCapture} = frames.length >= CARD_FRAMES || isTimeUp ? agreeOnCard(frames) : {};
     const photo = frames[index]?.photo;
-    return photo ? {capture: {...cardCapture, photo}} : null;
+    return photo ? {capture: {...cardCapture, irisPx: unblurred(cardCapture.irisPx), photo}} : null;
   },
 });

@@ -59,7 +59,8 @@ function useScrollToError() {
     }),
     reveal: (errors) => {
       const first = Object.keys(sections).find((field) => field in errors);
-      sections[first].measure((x, y) => scrollRef.current?.scrollTo({y: y - space.lg}));
+      // The messages that appear at the same moment can cut a gliding scroll short.
+      sections[first].measure((x, y) => scrollRef.current?.scrollTo({y: y - space.lg, animated: false}));
     },
   };
 }
