@@ -1,6 +1,7 @@
 const path = require('node:path');
 const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
+const MinimizerPlugin = require('minimizer-webpack-plugin');
 const webpack = require('webpack');
 const rules = require('./webpack.rules');
 
@@ -28,6 +29,8 @@ module.exports = (_env, {mode}) => ({
     },
   },
   module: {rules},
+  // webpack's default minifier can give two variables one name when it inlines a function.
+  optimization: {minimizer: [new MinimizerPlugin({minify: MinimizerPlugin.esbuildMinify})]},
   plugins: [
     new HtmlPlugin({template: 'web/index.html'}),
     new webpack.DefinePlugin({

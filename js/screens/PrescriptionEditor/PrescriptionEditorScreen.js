@@ -59,8 +59,7 @@ function useScrollToError() {
     }),
     reveal: (errors) => {
       const first = Object.keys(sections).find((field) => field in errors);
-      // The messages that appear at the same moment can cut a gliding scroll short.
-      sections[first].measure((x, y) => scrollRef.current?.scrollTo({y: y - space.lg, animated: false}));
+      sections[first].measure((x, y) => scrollRef.current?.scrollTo({y: y - space.lg}));
     },
   };
 }
