@@ -12,7 +12,7 @@ export function shareTextOf(measurement, profileName, {t, format}) {
       ? []
       : [line(t('pd.right'), format.mm(round(rightPdMm))), line(t('pd.left'), format.mm(round(leftPdMm)))];
   const paragraphs = [
-    [t('pd.title'), `${profileName}, ${format.date(takenAt)}`, sample],
+    [t('pd.title'), profileName, format.date(takenAt), sample],
     [
       line(t('pd.far'), format.mm(farPdMm)),
       line(t('pd.nearAt', {distance: format.mm(readingDistanceMm, 0)}), format.mm(nearPdMm)),

@@ -70,7 +70,7 @@ export const HistoryRow = memo(({record, profileName, isPremium, onOpen, onDelet
           <View style={styles.text}>
             <Values record={record} isPremium={isPremium} />
             <Txt variant="small" color="secondary">
-              {`\u2068${profileName}\u2069 · ${date}`}
+              {`\u2068${profileName}\u2069 · \u2068${date}\u2069`}
             </Txt>
             {record.note ? (
               <Txt variant="small" color="secondary" numberOfLines={2}>
