@@ -52,10 +52,11 @@ module.exports = (_env, {mode}) => ({
       ],
     }),
   ],
-  // Sentry probes for Expo's packages, and PDF.js can import its worker by address.
+  // Sentry probes for Expo's packages, PDF.js can import its worker by address, and html2canvas repeats a case.
   ignoreWarnings: [
     {module: /@sentry/, message: /resolve 'expo-/},
     {module: /pdfjs-dist/, message: /Critical dependency/},
+    {message: /duplicate-case/},
   ],
   performance: false,
   stats: 'errors-warnings',

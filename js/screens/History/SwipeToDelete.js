@@ -4,7 +4,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {Direction} from '../../components/Direction';
 import {Icon} from '../../components/Icon';
 import {useDirection} from '../../i18n';
-import {colors, size} from '../../theme';
+import {colors, size, space} from '../../theme';
 
 const bin = () => (
   <View style={styles.bin}>
@@ -37,5 +37,11 @@ export function SwipeToDelete({onDelete, onSwiping, children, testID}) {
 }
 
 const styles = StyleSheet.create({
-  bin: {width: size.note, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.danger},
+  bin: {
+    marginVertical: space.xxs,
+    width: size.note,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.danger,
+  },
 });
