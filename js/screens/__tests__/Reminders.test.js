@@ -16,7 +16,7 @@ import {
   save,
   startWith,
 } from '../../../test/vaultUser';
-import {applyLanguage, LANGUAGES} from '../../i18n';
+import {applyLanguage} from '../../i18n';
 import {
   deleteProfile,
   openStore,
@@ -26,9 +26,6 @@ import {
   updateSettings,
 } from '../../state';
 import {useReminders} from '../useReminders';
-
-const TEST_LANGUAGE = {tag: 'eo', dates: 'en', load: () => ({reminder: {title: 'Memorigo: {{name}}'}})};
-LANGUAGES.push(TEST_LANGUAGE);
 
 const shown = () => fakeNotifications.pending().map(({notification}) => notification);
 
@@ -93,9 +90,9 @@ describePhones('reminders', (os) => {
 
   test('are written again in a new language', async () => {
     const {settle} = await launch({prescriptions: [makePrescription()]});
-    await act(async () => applyLanguage(TEST_LANGUAGE.tag));
+    await act(async () => applyLanguage('de'));
     await settle();
-    expect(shown().map(({title}) => title)).toEqual(['Memorigo: Me', 'Memorigo: Me']);
+    expect(shown().map(({title}) => title)).toEqual(['Rezept läuft ab: Me', 'Rezept läuft ab: Me']);
   });
 
   test('are restored when the system forgets them, and put right at launch when it holds the wrong time', async () => {
