@@ -1,7 +1,6 @@
+import {READING_DISTANCE_MM} from '../optics/Pd';
 import {countCharacters, NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
 import {RecordsError} from './Errors';
-
-export const READING_DISTANCE_MM = {min: 300, max: 500};
 
 // One character can carry any number of combining marks. The longest emoji takes 15 code units.
 const MOST_UNITS_A_CHARACTER = 16;

@@ -1,10 +1,13 @@
 import * as z from 'zod/mini';
+import {PD_RANGE_MM} from '../optics/Pd';
 import {isPhotoName} from '../photos/PhotoFiles';
+import {LIMITS} from '../prescription/Parse';
 import {NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
 import {fitsLimit, isReadingDistance} from './Rules';
 
 const where = (schema, isValid) => schema.check(z.refine(isValid));
 const between = (min, max) => z.number().check(z.gte(min), z.lte(max));
+const within = ({min, max}) => between(min, max);
 
 const orNull = (schema) => z._default(z.nullable(schema), null);
 const flag = z._default(z.boolean(), false);
@@ -29,7 +32,7 @@ const measurements = z.object({
   id,
   profileId: id,
   takenAt: time,
-  farPdMm: between(45, 80),
+  farPdMm: within(PD_RANGE_MM),
   nearPdMm: between(40, 80),
   rightPdMm: orNull(positive),
   leftPdMm: orNull(positive),
@@ -53,10 +56,10 @@ const measurements = z.object({
 });
 
 const eye = z.object({
-  sph: orNull(between(-20, 20)),
-  cyl: orNull(between(-10, 10)),
-  axis: orNull(between(1, 180)),
-  add: orNull(between(0.75, 4)),
+  sph: orNull(within(LIMITS.sph)),
+  cyl: orNull(within(LIMITS.cyl)),
+  axis: orNull(within(LIMITS.axis)),
+  add: orNull(within(LIMITS.add)),
 });
 
 const prescriptions = z.object({
