@@ -105,6 +105,6 @@ export function ProfilesScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', alignItems: 'center'},
-  improve: {flex: 1, justifyContent: 'flex-start'},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  improve: {flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-start'},
 });
