@@ -30,8 +30,21 @@ export function orderOf(collection) {
   return (a, b) => direction * (compareText(a[field], b[field]) || compareText(a.id, b.id));
 }
 
+// `indexOf` is native code, where `find` calls back into the interpreter for each record. Lists never change.
+const idsByList = new WeakMap();
+
+function idsOf(list) {
+  if (!idsByList.has(list)) {
+    idsByList.set(
+      list,
+      list.map((record) => record.id),
+    );
+  }
+  return idsByList.get(list);
+}
+
 export function findById(list, id) {
-  return list.find((record) => record.id === id);
+  return list[idsOf(list).indexOf(id)];
 }
 
 /** The names of the photos that these measurements and prescriptions refer to. */
@@ -41,10 +54,17 @@ export function photoNamesOf(records) {
     .filter(Boolean);
 }
 
+function inserted(items, at, item) {
+  const next = items.slice();
+  next.splice(at, 0, item);
+  return next;
+}
+
 function insertInOrder(list, record, order) {
-  const at = list.findIndex((other) => order(record, other) < 0);
-  const next = list.slice();
-  next.splice(at < 0 ? list.length : at, 0, record);
+  const later = list.findIndex((other) => order(record, other) < 0);
+  const at = later < 0 ? list.length : later;
+  const next = inserted(list, at, record);
+  idsByList.set(next, inserted(idsOf(list), at, record.id));
   return next;
 }
 
