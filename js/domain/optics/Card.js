@@ -1,5 +1,5 @@
 /** ISO/IEC 7810 ID-1: bank cards, driving licences and most loyalty cards. */
-export const CARD_MM = {width: 85.6, height: 53.98};
+export const CARD_MM = {width: 85.6, height: 53.98, cornerRadius: 3.18};
 /** How far a card on the forehead lies ahead of the pupils. */
 export const CARD_AHEAD_MM = 15;
 

@@ -3,6 +3,8 @@ const UNITS_PER_LEVEL = 10;
 const LEAST_LEVELS = 2.5;
 /** A step of this many levels has half the weight of the strongest. */
 const HALF_WEIGHT_LEVELS = 10;
+/** A shadow moves a faint step most, so a fit goes on trusting stronger steps more up to about this many levels. */
+const FULL_TRUST_LEVELS = 60;
 /** The rise this many samples to either side is taken off, which cancels the slow ramp of a shadow. */
 const RAMP_REACH = 3;
 /** Taking it off leaves echoes beside a real step. They have less than this share of their rise in the picture. */
@@ -14,8 +16,6 @@ const NEAR_MM = 1.8;
 const MOST_ALIKE = 1.7;
 const MOST_OPPOSITE = 0.9;
 const MOST_SHADOW = 1.6;
-/** A step that is undone this sharply just outside may still be a printed line. */
-const THIN_SHARE = 0.8;
 
 /** How sharply brightness rises at each of `count` samples, as [the plain rise, the same without any ramp]. */
 function readRises(luma, start, onward, sideways, count) {
@@ -60,19 +60,9 @@ function standsAlone(plain, sharp, at, near, outward) {
   return true;
 }
 
-function isThin(plain, at, near, outward) {
-  'worklet';
-  for (let i = 1; i <= near; i++) {
-    if (plain[at + i * outward] / plain[at] < -THIN_SHARE) {
-      return true;
-    }
-  }
-  return false;
-}
-
 /**
  * The steps in brightness that could be on an `edge`, along the one column (for a level edge) or row at `across`,
- * between `from` and `to`. Each is {at, rises, weight, thin}, with `at` to a fraction of a pixel. `mm` is about how many
+ * between `from` and `to`. Each is {at, rises, weight, trust}, with `at` to a fraction of a pixel. `mm` is about how many
  * pixels make a millimetre.
  */
 export function findSteps(image, edge, across, from, to, mm) {
@@ -105,8 +95,8 @@ export function findSteps(image, edge, across, from, to, mm) {
       steps.push({
         at: first + (i + part) * pitch + 0.5,
         rises: rise > 0,
-        thin: isThin(rises[0], i, near, outward),
         weight: levels / (levels + HALF_WEIGHT_LEVELS),
+        trust: (levels / (levels + FULL_TRUST_LEVELS)) ** 2,
       });
     }
   }

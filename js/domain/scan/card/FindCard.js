@@ -1,5 +1,6 @@
-import {CARD_MM, cardPose} from '../../optics/Card';
+import {CARD_MM} from '../../optics/Card';
 import {cornerOf, findLines, lineAt} from './EdgeLines';
+import {judgeCard} from './JudgeCard';
 
 const ASPECT = CARD_MM.height / CARD_MM.width;
 const TYPICAL_PD_MM = 62;
@@ -15,41 +16,30 @@ const MOST_KEYSTONE = 0.05;
 /** The card's height as seen, over that of a card seen square on. Foreheads lean back. */
 const HEIGHT = {min: 0.9, max: 1.04};
 /** How much of each edge must be seen. Fingers and hair hide the top most. */
-const SEEN = {bottom: 0.24, side: 0.24, top: 0.16};
+const SEEN = {bottom: 0.24, side: 0.2, top: 0.16};
 /** The share of an edge's length that is clear of the rounded corners. */
 const STRAIGHT_SHARE = 0.86;
-/** A line that is thin along more than this is a border printed on the card. */
-const MOST_THIN = 0.8;
-/** So is one with a clear, parallel edge a margin's width outside it. */
+/** A side with a clear, parallel edge a margin's width outside it may be print on the card. */
 const MARGIN_MM = {min: 2.2, max: 9};
 const CLEAR_OUTER_WEIGHT = 0.3;
 const PARALLEL = 0.015;
-const MOST_BOTTOMS = 3;
-const MOST_PAIRS = 3;
-
-// What makes four edges a card: their weights, with the top's halved, their shape, and their right angles.
-const LEAST_WEIGHT = 1;
-const SHAPE_TOLERANCE = 0.02;
-const WEIGHT_PER_SHAPE_ERROR = 20;
-const MOST_SKEW = 0.04;
-/** Undoing the perspective takes the card's distance, which is somewhere between these. */
-const ARMS_LENGTH_MM = [380, 650];
+/** Such a side is tried as if its weight were this much less. */
+const INSET_HANDICAP = 0.2;
+const MOST_BOTTOMS = 4;
+const MOST_PAIRS = 4;
 
 function gap(a, b) {
   'worklet';
   return Math.hypot(b.x - a.x, b.y - a.y);
 }
 
-function withoutPrint(lines, mm) {
+function isInset(side, sides, mm) {
   'worklet';
-  const edges = lines.filter((line) => line.thin <= MOST_THIN);
-  return edges.filter((inner) =>
-    edges.every((outer) => {
-      const marginMm = ((outer.offset - inner.offset) * inner.outward) / mm;
-      const isBeside = marginMm > MARGIN_MM.min && marginMm < MARGIN_MM.max;
-      return !(isBeside && outer.weight >= CLEAR_OUTER_WEIGHT && Math.abs(outer.slope - inner.slope) < PARALLEL);
-    }),
-  );
+  return sides.some((outer) => {
+    const marginMm = ((outer.offset - side.offset) * side.outward) / mm;
+    const isBeside = marginMm > MARGIN_MM.min && marginMm < MARGIN_MM.max;
+    return isBeside && outer.weight >= CLEAR_OUTER_WEIGHT && Math.abs(outer.slope - side.slope) < PARALLEL;
+  });
 }
 
 function findBottoms(image, face) {
@@ -58,10 +48,8 @@ function findBottoms(image, face) {
   const height = ((BOTTOM_HEIGHT.min + BOTTOM_HEIGHT.max) / 2) * span;
   const reach = ((BOTTOM_HEIGHT.max - BOTTOM_HEIGHT.min) / 2) * span;
   const guess = {level: true, outward: 1, centre: x + height * slope, offset: y - height, slope};
-  return withoutPrint(
-    findLines(image, guess, {halfLength: 0.5 * span, reach, turn: MOST_ROLL, seen: SEEN.bottom, mm}),
-    mm,
-  ).slice(0, MOST_BOTTOMS);
+  const search = {halfLength: 0.56 * span, reach, turn: MOST_ROLL, seen: SEEN.bottom, mm};
+  return findLines(image, guess, search).slice(0, MOST_BOTTOMS);
 }
 
 /** Upright edges that rise from the bottom one, at the image's left (-1) or right (1). */
@@ -69,7 +57,7 @@ function findSides(image, face, bottom, side) {
   'worklet';
   const {span, mm} = face;
   const foot = bottom.centre + ((side * (SIDE_OFFSET.min + SIDE_OFFSET.max)) / 2) * span;
-  const rise = 0.4 * span;
+  const rise = 0.46 * span;
   const guess = {
     level: false,
     outward: side,
@@ -78,13 +66,16 @@ function findSides(image, face, bottom, side) {
     slope: -bottom.slope,
   };
   const reach = ((SIDE_OFFSET.max - SIDE_OFFSET.min) / 2) * span;
-  return withoutPrint(
-    findLines(image, guess, {halfLength: 0.34 * span, reach, turn: MOST_KEYSTONE, seen: SEEN.side, mm}),
-    mm,
-  );
+  const sides = findLines(image, guess, {halfLength: 0.4 * span, reach, turn: MOST_KEYSTONE, seen: SEEN.side, mm});
+  return sides.map((line) => ({...line, isInset: isInset(line, sides, mm)}));
 }
 
-/** Pairs of sides that are a card's width apart, the clearest first. */
+function promiseOf(side) {
+  'worklet';
+  return side.weight - (side.isInset ? INSET_HANDICAP : 0);
+}
+
+/** Pairs of sides that are a card's width apart, the likeliest first. */
 function pairSides(face, bottom, lefts, rights) {
   'worklet';
   const pairs = [];
@@ -92,11 +83,11 @@ function pairSides(face, bottom, lefts, rights) {
     for (let j = 0; j < rights.length; j++) {
       const width = gap(cornerOf(bottom, lefts[i]), cornerOf(bottom, rights[j]));
       if (width >= WIDTH.min * face.span && width <= WIDTH.max * face.span) {
-        pairs.push({left: lefts[i], right: rights[j], width, weight: lefts[i].weight + rights[j].weight});
+        pairs.push({left: lefts[i], right: rights[j], width, promise: promiseOf(lefts[i]) + promiseOf(rights[j])});
       }
     }
   }
-  return pairs.sort((a, b) => b.weight - a.weight).slice(0, MOST_PAIRS);
+  return pairs.sort((a, b) => b.promise - a.promise).slice(0, MOST_PAIRS);
 }
 
 /** Finds an edge again over its whole length, now that its ends are known. */
@@ -106,20 +97,6 @@ function retrace(image, line, from, to, seen, mm) {
   const guess = {...line, centre, offset: lineAt(line, centre)};
   const halfLength = (STRAIGHT_SHARE * (to - from)) / 2;
   return findLines(image, guess, {halfLength, reach: 0.4 * mm, turn: 0.035, seen, mm})[0];
-}
-
-/** How well four edges make a card, as {corners, score}; null when they do not. */
-function judgeCard(image, mm, top, right, bottom, left) {
-  'worklet';
-  const corners = [cornerOf(top, left), cornerOf(top, right), cornerOf(bottom, right), cornerOf(bottom, left)];
-  const {width, height} = image;
-  const shapes = ARMS_LENGTH_MM.map((distance) => cardPose(corners, {width, height, focalPx: mm * distance}).shape);
-  const shapeError = Math.max(0, Math.min(shapes[0], shapes[1]) - 1, 1 - Math.max(shapes[0], shapes[1]));
-  const skew = Math.abs(left.slope + right.slope + top.slope + bottom.slope) / 2;
-  const weight = top.weight / 2 + right.weight + bottom.weight + left.weight;
-  return shapeError <= SHAPE_TOLERANCE && skew <= MOST_SKEW && weight >= LEAST_WEIGHT
-    ? {corners, score: weight - WEIGHT_PER_SHAPE_ERROR * shapeError}
-    : null;
 }
 
 function bestOf(cards) {
@@ -154,8 +131,8 @@ function closeCard(image, roughBottom, pair) {
 }
 
 /**
- * Finds a bank-sized card on the forehead above two pupils, from a sparse set of rows and columns: first its bottom edge, then
- * the sides that rise from it, then the top where the card's shape says it must be.
+ * Finds a bank-sized card on the forehead above two pupils, from a sparse set of rows and columns: first its bottom
+ * edge, then the sides that rise from it, then the top where the card's shape says it must be.
  * Gives {corners: [tl, tr, br, bl], widthPx} or {refused: 'noCard'}.
  */
 export function findCard(image, pupils) {
@@ -172,7 +149,8 @@ export function findCard(image, pupils) {
   const bottoms = canHoldCard ? findBottoms(image, face) : [];
   for (let i = 0; i < bottoms.length; i++) {
     const bottom = bottoms[i];
-    const pairs = pairSides(face, bottom, findSides(image, face, bottom, -1), findSides(image, face, bottom, 1));
+    const lefts = findSides(image, face, bottom, -1);
+    const pairs = lefts.length ? pairSides(face, bottom, lefts, findSides(image, face, bottom, 1)) : [];
     const card = bestOf(pairs.map((pair) => closeCard(image, bottom, pair)));
     if (card) {
       const {corners} = card;

@@ -1,7 +1,7 @@
 import {fitCircle} from './CircleFit';
 import {offsetFrom} from './Lids';
 import {findLimbusEdges} from './LimbusEdges';
-import {isInside} from './Sampling';
+import {isInside} from '../Sampling';
 
 const MOST_PASSES = 6;
 /** A pass that moves the circle less than this share of its radius is the last. */

@@ -1,6 +1,6 @@
 import {offsetFrom} from './Lids';
 import {PROFILE_LENGTH, PROFILE_MIDDLE, SAMPLES_PER_RADIUS} from './LimbusEdges';
-import {createBuffer, sampleLine} from './Sampling';
+import {createBuffer, sampleLine} from '../Sampling';
 
 // Columns run down from near the iris's centre, across its lower rim or the lower lid.
 const COLUMNS = [-0.44, -0.22, 0, 0.22, 0.44];

@@ -1,5 +1,5 @@
 import {offsetFrom} from './Lids';
-import {createBuffer, isInside, sampleLine} from './Sampling';
+import {createBuffer, isInside, sampleLine} from '../Sampling';
 
 // The search runs on a coarse grid round each eye, whose cells scale with the distance between the eyes.
 const CELLS_PER_SPAN = 80;

@@ -1,5 +1,5 @@
 import {offsetFrom} from './Lids';
-import {createBuffer, sampleLine} from './Sampling';
+import {createBuffer, sampleLine} from '../Sampling';
 
 const COLUMNS = 18;
 const ROWS = 3;

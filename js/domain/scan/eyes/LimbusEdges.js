@@ -1,5 +1,5 @@
 import {createEdge} from './CircleFit';
-import {createBuffer, sampleLine} from './Sampling';
+import {createBuffer, sampleLine} from '../Sampling';
 
 // The limbus is crossed on its two side arcs, in degrees below the line between the eyes. Lids hide the rest.
 const FIRST_ANGLE = -20;

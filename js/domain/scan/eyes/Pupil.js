@@ -1,6 +1,6 @@
 import {createEdge, fitCircle} from './CircleFit';
 import {offsetFrom} from './Lids';
-import {createBuffer, sampleLine} from './Sampling';
+import {createBuffer, sampleLine} from '../Sampling';
 
 // Rays leave the iris's centre everywhere but upward, where lashes and their shadow are as dark as the pupil.
 const RAYS = 16;

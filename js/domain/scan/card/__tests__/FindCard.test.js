@@ -6,6 +6,7 @@ import {distanceBetween} from '../../../optics/Pd';
 import {readFrame} from '../../ReadFrame';
 import {createEyeTracker} from '../../eyes';
 import {MIN_CARD_FRAMES, agreeOnCard} from '../CardBurst';
+import {roundnessAt} from '../Corners';
 import {findCard} from '../index';
 
 async function photograph(options, seed = 1) {
@@ -46,6 +47,22 @@ test.each([
   expect(worstPx / card.widthPx).toBeLessThan(0.01);
 });
 
+test("tells a card's round corners from the square ones of its print", async () => {
+  const {image, card} = await photograph({
+    skin: '#8d5a3b',
+    card: {colour: '#f7f7f5', ink: '#1f5fa8', patterns: ['panel'], fingers: []},
+  });
+  const mm = card.widthPx / 85.6;
+  const panel = card.corners.map(({x, y}, index) => ({
+    x: x + (index % 3 === 0 ? 4 : -4) * mm,
+    y: y + (index < 2 ? 4 : -4) * mm,
+  }));
+  for (const index of [0, 1, 2, 3]) {
+    expect(roundnessAt(image, card.corners, index, mm)).toBeGreaterThan(0.3);
+    expect(roundnessAt(image, panel, index, mm)).toBeLessThan(-0.3);
+  }
+});
+
 test('reads rows with padding alike', async () => {
   const {image, pupils} = await photograph();
   const stride = image.width + 48;
@@ -59,6 +76,10 @@ test('reads rows with padding alike', async () => {
 test.each([
   ['a bare forehead', {card: null}],
   ['a card that runs off the frame', {offset: {x: 0, y: -95}}],
+  [
+    'a printed panel on a card as bright as the skin and hair',
+    {pdMm: 63, skin: '#5f3b28', card: {colour: '#3c3c3c', ink: '#bbbbbb', patterns: ['panel']}},
+  ],
   ['a card with a side hidden', {card: {fingers: [-1, 0, 1].map((along) => ({edge: 'right', along, overMm: 18}))}}],
 ])('refuses %s', async (_, options) => {
   const {image, pupils} = await photograph(options);

@@ -1,0 +1,36 @@
+import {cardPose} from '../../optics/Card';
+import {roundnessAt} from './Corners';
+import {cornerOf} from './EdgeLines';
+
+const SHAPE_TOLERANCE = 0.02;
+const MOST_SKEW = 0.04;
+/** Undoing the perspective takes the card's distance, which is somewhere between these. */
+const ARMS_LENGTH_MM = [380, 650];
+/** A corner that is any squarer belongs to something printed on the card. */
+const LEAST_ROUNDNESS = -0.3;
+
+// The sides give the width, so the score starts from the weight of the fainter one. The rest are in the proportions
+// that best told right outlines from wrong ones on drawn cards.
+const SCORE_PER = {roundness: 0.28, shapeError: -2.6, skew: -8.6, insetSide: -0.4};
+const LEAST_SCORE = 0.42;
+
+/** How well four edges make a card, as {corners, score}; null when they do not. `mm` is in pixels. */
+export function judgeCard(image, mm, top, right, bottom, left) {
+  'worklet';
+  const corners = [cornerOf(top, left), cornerOf(top, right), cornerOf(bottom, right), cornerOf(bottom, left)];
+  const {width, height} = image;
+  const shapes = ARMS_LENGTH_MM.map((distance) => cardPose(corners, {width, height, focalPx: mm * distance}).shape);
+  const shapeError = Math.max(0, Math.min(shapes[0], shapes[1]) - 1, 1 - Math.max(shapes[0], shapes[1]));
+  const skew = Math.abs(left.slope + right.slope + top.slope + bottom.slope) / 2;
+  if (!(shapeError <= SHAPE_TOLERANCE && skew <= MOST_SKEW)) {
+    return null;
+  }
+  const roundness = corners.map((_, index) => roundnessAt(image, corners, index, mm));
+  const score =
+    Math.min(left.weight, right.weight) +
+    SCORE_PER.roundness * roundness.reduce((sum, each) => sum + each) +
+    SCORE_PER.shapeError * shapeError +
+    SCORE_PER.skew * skew +
+    (left.isInset || right.isInset ? SCORE_PER.insetSide : 0);
+  return score >= LEAST_SCORE && roundness.every((each) => each >= LEAST_ROUNDNESS) ? {corners, score} : null;
+}
