@@ -16,9 +16,9 @@ const MOST_KEYSTONE = 0.05;
 /** The card's height as seen, over that of a card seen square on. Foreheads lean back. */
 const HEIGHT = {min: 0.9, max: 1.04};
 /** How much of each edge must be seen. Fingers and hair hide the top most. */
-const SEEN = {bottom: 0.24, side: 0.2, top: 0.16};
+const SEEN = {bottom: 0.16, side: 0.24, top: 0.12};
 /** The share of an edge's length that is clear of the rounded corners. */
-const STRAIGHT_SHARE = 0.86;
+const STRAIGHT_SHARE = 0.9;
 /** A side with a clear, parallel edge a margin's width outside it may be print on the card. */
 const MARGIN_MM = {min: 2.2, max: 9};
 const CLEAR_OUTER_WEIGHT = 0.3;
@@ -96,7 +96,7 @@ function retrace(image, line, from, to, seen, mm) {
   const centre = (from + to) / 2;
   const guess = {...line, centre, offset: lineAt(line, centre)};
   const halfLength = (STRAIGHT_SHARE * (to - from)) / 2;
-  return findLines(image, guess, {halfLength, reach: 0.4 * mm, turn: 0.035, seen, mm})[0];
+  return findLines(image, guess, {halfLength, reach: 0.8 * mm, turn: 0.035, seen, mm})[0];
 }
 
 function bestOf(cards) {

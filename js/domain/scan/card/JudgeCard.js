@@ -7,12 +7,12 @@ const MOST_SKEW = 0.04;
 /** Undoing the perspective takes the card's distance, which is somewhere between these. */
 const ARMS_LENGTH_MM = [380, 650];
 /** A corner that is any squarer belongs to something printed on the card. */
-const LEAST_ROUNDNESS = -0.3;
+const LEAST_ROUNDNESS = -0.4;
 
 // The sides give the width, so the score starts from the weight of the fainter one. The rest are in the proportions
 // that best told right outlines from wrong ones on drawn cards.
 const SCORE_PER = {roundness: 0.28, shapeError: -2.6, skew: -8.6, insetSide: -0.4};
-const LEAST_SCORE = 0.42;
+const LEAST_SCORE = 0.34;
 
 /** How well four edges make a card, as {corners, score}; null when they do not. `mm` is in pixels. */
 export function judgeCard(image, mm, top, right, bottom, left) {
