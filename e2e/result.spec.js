@@ -54,6 +54,17 @@ test('markers sit on the pupils at any size, follow a drag, and can be reset', a
   expect(await shownMm(page, 'result.farPd')).toBe(scanned);
 });
 
+for (const sides of [
+  {rightPdMm: 30, leftPdMm: 33},
+  {rightPdMm: 33, leftPdMm: 30},
+]) {
+  test(`a face with ${sides.rightPdMm} mm right and ${sides.leftPdMm} left reads that way`, async ({page, camera}) => {
+    await openResult({page, camera}, sides);
+    expect(Math.abs((await shownMm(page, 'result.rightPd')) - sides.rightPdMm)).toBeLessThan(0.5);
+    expect(Math.abs((await shownMm(page, 'result.leftPd')) - sides.leftPdMm)).toBeLessThan(0.5);
+  });
+}
+
 for (const [way, calibrate] of [
   [
     "an optician's PD",

@@ -2,7 +2,7 @@ import {roundToTenth} from './Pd';
 
 /** Beyond this turn of the head, the error in the yaw itself outweighs what the correction gains. */
 export const MONOCULAR_MAX_YAW_DEGREES = 2.5;
-/** The nose bridge lies about 25 mm ahead of the eyes' centres of rotation, and detectors read a turn a little low. */
+/** The nose bridge lies about 25 mm ahead of the eyes' centres of rotation, which so near a lens looks like more. */
 const BRIDGE_AHEAD_MM = 28;
 /** Sides further apart than this mean a misplaced marker. */
 export const MAX_SIDE_DIFFERENCE_MM = 8;
@@ -15,6 +15,7 @@ function shareAlong(point, right, left) {
 
 /** Where the detector's nose bridge, [top, bottom], crosses the line between the pupils, [right, left]; or null. */
 export function bridgePoint(noseBridge, [right, left]) {
+  'worklet';
   if (!noseBridge) {
     return null;
   }

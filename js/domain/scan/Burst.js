@@ -1,4 +1,3 @@
-import {bridgePoint} from '../optics/Monocular';
 import {cameraDistanceMm, distanceBetween, seenPdMm, toFarGazeMm} from '../optics/Pd';
 import {judgeGaze, noiseOf} from './Gaze';
 import {glanceDegrees} from './Glance';
@@ -13,16 +12,11 @@ const AGREEMENT = {narrowest: 0.015, widest: 0.04};
 /** A photo is a whole frame in memory. */
 export const PHOTOS_HELD = 3;
 
-/** How far along from the right pupil to the left the nose bridge crosses, or null. */
-function bridgeShare([right, left], noseBridge) {
-  const point = bridgePoint(noseBridge, [right, left]);
-  return point && distanceBetween(right, point) / distanceBetween(right, left);
-}
-
 /** What the burst and the gaze check keep of a reading whose eyes were found. */
 export function eyeFrameOf(reading) {
-  const {eyes, face, focalPx} = reading;
-  const seenMm = seenPdMm(distanceBetween(...eyes.pupils), eyes.irisPx);
+  const {eyes, face, noseBridge, focalPx} = reading;
+  const spanPx = distanceBetween(...eyes.pupils);
+  const seenMm = seenPdMm(spanPx, eyes.irisPx);
   return {
     seenMm,
     convertedMm: toFarGazeMm(seenMm, cameraDistanceMm(focalPx, eyes.irisPx)),
@@ -30,7 +24,7 @@ export function eyeFrameOf(reading) {
     pupils: eyes.pupils,
     focalPx,
     yaw: face.yaw,
-    bridgeShare: bridgeShare(eyes.pupils, face.noseBridge),
+    bridgeShare: noseBridge && distanceBetween(eyes.pupils[0], noseBridge) / spanPx,
     photo: reading.photo ?? null,
   };
 }
@@ -58,8 +52,9 @@ export function addFrame(frames, frame) {
 }
 
 /**
- * The outcome of a burst, or null while it has too few frames that agree with each other and with those watched. The markers are those of the photo's own
- * frame, the one nearest the median, and the iris width is the one with which they give that median exactly.
+ * The outcome of a burst, or null while it has too few frames that agree with each other and with those watched. The
+ * markers are those of the photo's own frame, the one nearest the median, and the iris width is the one with which they
+ * give that median exactly.
  */
 export function finishBurst(frames, watched, isTimeUp) {
   const agreed = agreeingFrames(frames, watched);

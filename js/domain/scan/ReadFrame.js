@@ -1,3 +1,4 @@
+import {findBridge} from './Bridge';
 import {findCard} from './card';
 import {findEyes} from './eyes';
 
@@ -31,7 +32,6 @@ function describeFace(face, frameWidth) {
     pitch: face.pitch,
     eyesOpen: eyesOpen ? Math.min(eyesOpen[0], eyesOpen[1]) : null,
     contours: face.contours,
-    noseBridge: face.noseBridge,
   };
 }
 
@@ -58,6 +58,7 @@ export function readFrame(tracker, image, detection, options) {
     faceCount,
     face: face ? describeFace(face, image.width) : null,
     eyes,
+    noseBridge: eyes?.pupils ? findBridge(tracker.bridge, image, eyes.pupils, face.noseBridge) : null,
     card,
   };
 }

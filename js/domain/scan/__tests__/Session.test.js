@@ -104,7 +104,7 @@ describe('the capture', () => {
   });
 
   test('has no nose bridge when the detector gave none', () => {
-    expect(ready().capture(readingOf({gaze: 'far'}, {face: {noseBridge: null}})).capture.noseBridge).toBeNull();
+    expect(ready().capture(readingOf({gaze: 'far'}, {noseBridge: null})).capture.noseBridge).toBeNull();
   });
 
   test.each([44, 81])('is refused for a PD of %i mm', (pdMm) => {

@@ -1,5 +1,6 @@
 import {drawFace} from '../../../../tools/face/DrawnFace';
 import {createRandom} from '../../../../tools/face/Random';
+import {bridgePoint} from '../../optics/Monocular';
 import {addReading, isReady, startCountdown, startSession} from '../Session';
 import {faceScan} from '../FaceScan';
 
@@ -21,6 +22,7 @@ export function readingOf(pose = {}, {face, eyes, ...rest} = {}) {
     faceCount: detection.faceCount,
     face: face === null ? null : {...detection.face, widthShare: 0.55, eyesOpen: detection.face.eyesOpen[0], ...face},
     eyes: eyes === null ? null : {...(eyes?.refused ? {} : {pupils, irises, irisPx}), light: LIGHT, ...eyes},
+    noseBridge: bridgePoint(detection.face.noseBridge, pupils),
     card: null,
     ...rest,
   };

@@ -1,3 +1,4 @@
+import {createBridgeBuffers} from '../Bridge';
 import {fitIris} from './IrisFit';
 import {createQualityBuffers, describeIris} from './IrisQuality';
 import {canSearch, createSearchBuffers, searchIrises} from './IrisSearch';
@@ -26,6 +27,7 @@ export function createEyeTracker() {
     limbus: createLimbusBuffers(),
     quality: createQualityBuffers(),
     pupil: createPupilBuffers(),
+    bridge: createBridgeBuffers(),
     last: null,
     framesTracked: 0,
   };

@@ -53,8 +53,8 @@ describePhones('reading frames', (os) => {
   });
 
   it.each([false, true])('keeps the right eye right (eye labels swapped: %s)', async (swapsEyeLabels) => {
-    const {eyes, face} = await readOne(await sceneWithFace({swapsEyeLabels}, {rightPdMm: 30, leftPdMm: 33}));
-    const [right, left] = eyes.pupils.map(({x}) => seenPdMm(Math.abs(x - face.noseBridge[0].x), eyes.irisPx));
+    const {eyes, noseBridge} = await readOne(await sceneWithFace({swapsEyeLabels}, {rightPdMm: 30, leftPdMm: 33}));
+    const [right, left] = eyes.pupils.map(({x}) => seenPdMm(Math.abs(x - noseBridge.x), eyes.irisPx));
     expect(Math.abs(right - 30)).toBeLessThan(0.5);
     expect(Math.abs(left - 33)).toBeLessThan(0.5);
   });
@@ -82,7 +82,8 @@ describePhones('reading frames', (os) => {
     const scene = await sceneWithFace({contours, eyesOpen: null, noseBridge: null});
     expect(await readOne(scene, {withPhotos: true})).toMatchObject({
       faceCount: 1,
-      face: {contours: null, eyesOpen: null, noseBridge: null},
+      face: {contours: null, eyesOpen: null},
+      noseBridge: null,
       eyes: null,
     });
     expect(fakeCamera.undisposed().images).toBe(0);

@@ -1,0 +1,125 @@
+import {bridgePoint} from '../optics/Monocular';
+import {createBuffer, isInside, sampleLine} from './Sampling';
+
+// Detectors place the bridge mostly where it lies on an average face, midway between the eyes. So the upper nose is read
+// in rows along the pupils' line, on a grid whose cells are about a millimetre, and its mirror axis is found.
+const CELLS_PER_SPAN = 63;
+/** The rows start this far above the pupils' line. Lower on the nose, its own slant would count. */
+const ABOVE = 4;
+const BANDS = 5;
+const LINES_PER_BAND = 4;
+/** The nose's ridge and both flanks lie within this many cells of its axis. */
+const FLANK = 10;
+/** How far the axis may be from the detector's. */
+const REACH = 3;
+/** Dividing by the mean of the cells this near leaves the ridge and creases, without the slope that light gives a face. */
+const SHADE = 3;
+const HALF = FLANK + REACH + SHADE;
+const COLUMNS = 2 * HALF + 1;
+
+/** The least correlation between the nose and its mirror image. */
+const LEAST_LIKENESS = 0.5;
+/** Light from one side carries the bright ridge toward it, and shows as flanks whose brightness differs by more. */
+const MOST_IMBALANCE = 0.15;
+
+export function createBridgeBuffers() {
+  'worklet';
+  return {
+    line: createBuffer(COLUMNS),
+    band: createBuffer(COLUMNS),
+    total: createBuffer(COLUMNS),
+    detail: createBuffer(BANDS * COLUMNS),
+    likeness: createBuffer(4 * REACH + 1),
+  };
+}
+
+/** Fills `total` with each column's brightness, and `detail` with each band's, less its shading. */
+function readNose(buffers, image, origin, cell) {
+  'worklet';
+  const {line, band, total, detail} = buffers;
+  total.fill(0);
+  for (let index = 0; index < BANDS; index++) {
+    band.fill(0);
+    for (let row = 0; row < LINES_PER_BAND; row++) {
+      const down = index * LINES_PER_BAND + row + 0.5 - ABOVE;
+      const x = origin.x - HALF * cell.x - down * cell.y;
+      const y = origin.y - HALF * cell.y + down * cell.x;
+      sampleLine(image, x, y, cell.x, cell.y, COLUMNS, line, 0);
+      for (let i = 0; i < COLUMNS; i++) {
+        band[i] += line[i];
+      }
+    }
+    for (let i = SHADE; i < COLUMNS - SHADE; i++) {
+      let around = 0;
+      for (let j = i - SHADE; j <= i + SHADE; j++) {
+        around += band[j];
+      }
+      const smoothed = (band[i - 1] + 2 * band[i] + band[i + 1]) / 4;
+      detail[index * COLUMNS + i] = (smoothed * (2 * SHADE + 1)) / around - 1;
+      total[i] += band[i];
+    }
+  }
+}
+
+/** The correlation between the columns that mirror each other about an axis, given in half cells from the first. */
+function likenessAbout(detail, axis) {
+  'worklet';
+  let products = 0;
+  let squares = 0;
+  for (let apart = 2 - (axis % 2); apart <= 2 * FLANK; apart += 2) {
+    const weight = Math.min(1, (2 * FLANK + 1 - apart) / (0.6 * FLANK));
+    for (let at = (axis - apart) / 2; at < detail.length; at += COLUMNS) {
+      const left = detail[at];
+      const right = detail[at + apart];
+      products += weight * left * right;
+      squares += weight * (left * left + right * right);
+    }
+  }
+  return (2 * products) / squares;
+}
+
+function imbalanceAbout(total, column) {
+  'worklet';
+  let left = 0;
+  let right = 0;
+  for (let i = SHADE; i <= FLANK; i++) {
+    left += total[column - i];
+    right += total[column + i];
+  }
+  return (2 * Math.abs(right - left)) / (right + left);
+}
+
+/** How many cells the nose's mirror axis lies toward the image's right of the grid's middle; 0 when it is unclear. */
+function findAxis({detail, total, likeness}) {
+  'worklet';
+  let best = 0;
+  for (let i = 0; i < likeness.length; i++) {
+    likeness[i] = likenessAbout(detail, 2 * (HALF - REACH) + i);
+    best = likeness[i] > likeness[best] ? i : best;
+  }
+  const peak = likeness[best];
+  if (!(peak >= LEAST_LIKENESS) || best === 0 || best === likeness.length - 1) {
+    return 0;
+  }
+  const before = likeness[best - 1];
+  const after = likeness[best + 1];
+  const cells = (best + (before - after) / (2 * (before - 2 * peak + after))) / 2 - REACH;
+  return imbalanceAbout(total, HALF + Math.round(cells)) <= MOST_IMBALANCE ? cells : 0;
+}
+
+/**
+ * The point of the nose bridge on the line between the pupils, or null when the detector's `noseBridge` is missing or
+ * passes outside them. Where the pixels are unclear, the detector's point stands.
+ */
+export function findBridge(buffers, image, pupils, noseBridge) {
+  'worklet';
+  const origin = bridgePoint(noseBridge, pupils);
+  const cell = {x: (pupils[1].x - pupils[0].x) / CELLS_PER_SPAN, y: (pupils[1].y - pupils[0].y) / CELLS_PER_SPAN};
+  const reach = Math.hypot(cell.x, cell.y) * Math.hypot(HALF, BANDS * LINES_PER_BAND - ABOVE);
+  if (!origin || !isInside(image, origin.x, origin.y, reach, reach)) {
+    return origin;
+  }
+  readNose(buffers, image, origin, cell);
+  const cells = findAxis(buffers);
+  return {x: origin.x + cells * cell.x, y: origin.y + cells * cell.y};
+}
