@@ -1,5 +1,5 @@
 import {StyleSheet, TextInput, View} from 'react-native';
-import {countCharacters, limitCharacters} from '../domain/text/Text';
+import {countCharacters, limitEdit} from '../domain/text/Text';
 import {colors, size, space} from '../theme';
 import {FieldError, fieldStyles} from './FieldParts';
 import {Txt} from './Txt';
@@ -13,7 +13,7 @@ export function Field({label, hideLabel, value, onChangeText, error, limit, mult
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={value}
-        onChangeText={(text) => onChangeText(limit ? limitCharacters(text, limit) : text)}
+        onChangeText={(text) => onChangeText(limit ? limitEdit(value, text, limit) : text)}
         multiline={multiline}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.secondary}

@@ -22,6 +22,26 @@ export function limitCharacters(text, limit) {
   return kept;
 }
 
+/** What an edit leaves within a limit. It is the new part that is cut short, never the text after it. */
+export function limitEdit(before, after, limit) {
+  if (after.length <= limit) {
+    return after;
+  }
+  const characters = [...splitGraphemes(before)];
+  let start = 0;
+  let kept = 0;
+  while (kept < characters.length && after.startsWith(characters[kept], start)) {
+    start += characters[kept++].length;
+  }
+  let end = after.length;
+  let room = limit;
+  while (kept < characters.length && end > start && after.endsWith(characters.at(-1), end)) {
+    end -= characters.pop().length;
+    room--;
+  }
+  return limitCharacters(after.slice(0, end), room) + after.slice(end);
+}
+
 // Letters that have no decomposed form, and the punctuation that phone keyboards put in place of plain.
 const PLAIN = {
   ø: 'o',
