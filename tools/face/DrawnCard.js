@@ -5,6 +5,7 @@ import {curve, filled, gradient, polygon, shade, stroked, tag} from './Svg';
 const HALF_WIDTH = 85.6 / 2;
 const HALF_HEIGHT = 53.98 / 2;
 const CORNER_RADIUS = 3.18;
+const FRAME_RADIUS = 2.5;
 const SHADOW_LAYERS = 8;
 const CORNERS = [
   [-1, -1],
@@ -28,6 +29,9 @@ export const CARD_DEFAULTS = {
   shadow: {x: 0.6, y: 1.6, opacity: 0.25},
   /** Any of CARD_PATTERNS. */
   patterns: ['chip', 'logo'],
+  /** A panel with round corners, {insetMm}, or with `lineMm` just its outline. */
+  frame: null,
+  cornerMm: CORNER_RADIUS,
   /** Each is {edge: 'top' | 'left' | 'right', along: -1 to 1, overMm: how far it covers the card}. */
   fingers: [{edge: 'top', along: 0, overMm: 14}],
 };
@@ -45,9 +49,10 @@ const arc = (x, y, radius, from, turns, count) =>
     return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
   });
 
-const OUTLINE = CORNERS.flatMap(([x, y], index) =>
-  arc(x * (HALF_WIDTH - CORNER_RADIUS), y * (HALF_HEIGHT - CORNER_RADIUS), CORNER_RADIUS, 0.5 + index / 4, 0.25, 6),
-);
+const roundedBox = (insetMm, radius) =>
+  CORNERS.flatMap(([x, y], index) =>
+    arc(x * (HALF_WIDTH - insetMm - radius), y * (HALF_HEIGHT - insetMm - radius), radius, 0.5 + index / 4, 0.25, 6),
+  );
 
 /** Printed shapes, as polygons on the card. */
 const PATTERNS = {
@@ -68,6 +73,11 @@ const PATTERNS = {
   swoosh: [arc(38, 34, 46, 0, 1, 48)],
 };
 export const CARD_PATTERNS = Object.keys(PATTERNS);
+
+function drawFrame({frame, ink}, project, pxPerMm) {
+  const path = polygon(project(roundedBox(frame.insetMm, FRAME_RADIUS)));
+  return frame.lineMm ? stroked(path, ink, frame.lineMm * pxPerMm) : filled(path, ink);
+}
 
 function drawFinger({edge, along, overMm}, project, pxPerMm, skin) {
   const side = edge === 'left' ? -1 : 1;
@@ -92,11 +102,12 @@ export function drawCard(options, {pose, pinhole, pxPerMm}, skin) {
   const card = {...CARD_DEFAULTS, ...options};
   const onHead = createPose({...card, origin: [card.x, card.y, -card.aheadMm]});
   const project = (shape) => shape.map(([x, y, z = 0]) => pinhole(pose(onHead([x, y, z]))));
-  const outline = polygon(project(OUTLINE));
+  const edge = roundedBox(0, card.cornerMm);
+  const outline = polygon(project(edge));
   // Layers that reach less and less far make a soft shadow, darkest against the card.
   const shadow = times(SHADOW_LAYERS, (layer) => {
     const reach = (2 * (layer + 1)) / SHADOW_LAYERS;
-    const cast = OUTLINE.map(([x, y]) => [
+    const cast = edge.map(([x, y]) => [
       x * (1 + reach / 50) + card.shadow.x * reach,
       y * (1 + reach / 32) + card.shadow.y * reach,
     ]);
@@ -115,6 +126,7 @@ export function drawCard(options, {pose, pinhole, pxPerMm}, skin) {
       {'clip-path': 'url(#card-outline)'},
       card.patterns.flatMap((name) => PATTERNS[name].map((shape) => filled(polygon(project(shape)), card.ink))),
     ),
+    card.frame ? drawFrame(card, project, pxPerMm) : '',
     ...card.fingers.map((finger) => drawFinger(finger, project, pxPerMm, skin)),
   ].join('');
 

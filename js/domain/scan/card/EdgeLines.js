@@ -95,13 +95,14 @@ function stepNear(probe, line, tolerance) {
 
 /**
  * Weighted least squares through the steps near a line. A faint step counts only beside another that goes the same
- * way, which hair and noise seldom manage. `seen` is the share of probes that count, and `weight` the mean over
- * all probes.
+ * way, which hair and noise seldom manage. `seen` is the share of probes that count, `weight` the mean over all
+ * probes, and `thin` the share of that weight which may be a printed line.
  */
 function fitLine(probes, line, tolerance) {
   'worklet';
   let seen = 0;
   let weight = 0;
+  let thin = 0;
   let total = 0;
   let sumAlong = 0;
   let sumAt = 0;
@@ -118,6 +119,7 @@ function fitLine(probes, line, tolerance) {
       const {trust} = step;
       seen += 1;
       weight += step.weight;
+      thin += step.thin ? step.weight : 0;
       total += trust;
       sumAlong += trust * along;
       sumAt += trust * step.at;
@@ -132,6 +134,7 @@ function fitLine(probes, line, tolerance) {
     slope,
     seen: seen / PROBES,
     weight: weight / PROBES,
+    thin: thin / weight,
   };
 }
 
@@ -150,7 +153,7 @@ export function findLines(image, guess, search) {
     const fit = rough.seen >= search.seen ? fitLine(probes, fitLine(probes, rough, tolerance), tolerance) : rough;
     const offset = guess.offset + fit.offset;
     if (fit.seen >= search.seen && lines.every((line) => Math.abs(line.offset - offset) > tolerance)) {
-      lines.push({...guess, offset, slope: guess.slope + fit.slope, weight: fit.weight});
+      lines.push({...guess, offset, slope: guess.slope + fit.slope, weight: fit.weight, thin: fit.thin});
     }
   }
   return lines.sort((a, b) => b.weight - a.weight);

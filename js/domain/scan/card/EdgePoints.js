@@ -16,6 +16,8 @@ const NEAR_MM = 1.8;
 const MOST_ALIKE = 1.7;
 const MOST_OPPOSITE = 0.9;
 const MOST_SHADOW = 1.6;
+/** A step that is undone this sharply just outside may still be a printed line. */
+const THIN_SHARE = 0.8;
 
 /** How sharply brightness rises at each of `count` samples, as [the plain rise, the same without any ramp]. */
 function readRises(luma, start, onward, sideways, count) {
@@ -60,10 +62,20 @@ function standsAlone(plain, sharp, at, near, outward) {
   return true;
 }
 
+function isThin(plain, at, near, outward) {
+  'worklet';
+  for (let i = 1; i <= near; i++) {
+    if (plain[at + i * outward] / plain[at] < -THIN_SHARE) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /**
  * The steps in brightness that could be on an `edge`, along the one column (for a level edge) or row at `across`,
- * between `from` and `to`. Each is {at, rises, weight, trust}, with `at` to a fraction of a pixel. `mm` is about how many
- * pixels make a millimetre.
+ * between `from` and `to`. Each is {at, rises, weight, trust, thin}, with `at` to a fraction of a pixel. `mm` is about
+ * how many pixels make a millimetre.
  */
 export function findSteps(image, edge, across, from, to, mm) {
   'worklet';
@@ -95,6 +107,7 @@ export function findSteps(image, edge, across, from, to, mm) {
       steps.push({
         at: first + (i + part) * pitch + 0.5,
         rises: rise > 0,
+        thin: isThin(rises[0], i, near, outward),
         weight: levels / (levels + HALF_WEIGHT_LEVELS),
         trust: (levels / (levels + FULL_TRUST_LEVELS)) ** 2,
       });

@@ -19,12 +19,12 @@ const HEIGHT = {min: 0.9, max: 1.04};
 const SEEN = {bottom: 0.16, side: 0.24, top: 0.12};
 /** The share of an edge's length that is clear of the rounded corners. */
 const STRAIGHT_SHARE = 0.9;
-/** A side with a clear, parallel edge a margin's width outside it may be print on the card. */
+/** A side that is thin along more than this is a border printed on the card. Along the bottom it may be a shadow. */
+const MOST_THIN = 0.8;
+/** An edge with a clear, parallel one a margin's width outside it is print too. */
 const MARGIN_MM = {min: 2.2, max: 9};
 const CLEAR_OUTER_WEIGHT = 0.3;
 const PARALLEL = 0.015;
-/** Such a side is tried as if its weight were this much less. */
-const INSET_HANDICAP = 0.2;
 const MOST_BOTTOMS = 4;
 const MOST_PAIRS = 4;
 
@@ -33,13 +33,15 @@ function gap(a, b) {
   return Math.hypot(b.x - a.x, b.y - a.y);
 }
 
-function isInset(side, sides, mm) {
+function outermost(lines, mm) {
   'worklet';
-  return sides.some((outer) => {
-    const marginMm = ((outer.offset - side.offset) * side.outward) / mm;
-    const isBeside = marginMm > MARGIN_MM.min && marginMm < MARGIN_MM.max;
-    return isBeside && outer.weight >= CLEAR_OUTER_WEIGHT && Math.abs(outer.slope - side.slope) < PARALLEL;
-  });
+  return lines.filter((inner) =>
+    lines.every((outer) => {
+      const marginMm = ((outer.offset - inner.offset) * inner.outward) / mm;
+      const isBeside = marginMm > MARGIN_MM.min && marginMm < MARGIN_MM.max;
+      return !(isBeside && outer.weight >= CLEAR_OUTER_WEIGHT && Math.abs(outer.slope - inner.slope) < PARALLEL);
+    }),
+  );
 }
 
 function findBottoms(image, face) {
@@ -49,7 +51,7 @@ function findBottoms(image, face) {
   const reach = ((BOTTOM_HEIGHT.max - BOTTOM_HEIGHT.min) / 2) * span;
   const guess = {level: true, outward: 1, centre: x + height * slope, offset: y - height, slope};
   const search = {halfLength: 0.56 * span, reach, turn: MOST_ROLL, seen: SEEN.bottom, mm};
-  return findLines(image, guess, search).slice(0, MOST_BOTTOMS);
+  return outermost(findLines(image, guess, search), mm).slice(0, MOST_BOTTOMS);
 }
 
 /** Upright edges that rise from the bottom one, at the image's left (-1) or right (1). */
@@ -67,15 +69,10 @@ function findSides(image, face, bottom, side) {
   };
   const reach = ((SIDE_OFFSET.max - SIDE_OFFSET.min) / 2) * span;
   const sides = findLines(image, guess, {halfLength: 0.4 * span, reach, turn: MOST_KEYSTONE, seen: SEEN.side, mm});
-  return sides.map((line) => ({...line, isInset: isInset(line, sides, mm)}));
+  return outermost(sides, mm).filter((line) => line.thin <= MOST_THIN);
 }
 
-function promiseOf(side) {
-  'worklet';
-  return side.weight - (side.isInset ? INSET_HANDICAP : 0);
-}
-
-/** Pairs of sides that are a card's width apart, the likeliest first. */
+/** Pairs of sides that are a card's width apart, the clearest first. */
 function pairSides(face, bottom, lefts, rights) {
   'worklet';
   const pairs = [];
@@ -83,11 +80,11 @@ function pairSides(face, bottom, lefts, rights) {
     for (let j = 0; j < rights.length; j++) {
       const width = gap(cornerOf(bottom, lefts[i]), cornerOf(bottom, rights[j]));
       if (width >= WIDTH.min * face.span && width <= WIDTH.max * face.span) {
-        pairs.push({left: lefts[i], right: rights[j], width, promise: promiseOf(lefts[i]) + promiseOf(rights[j])});
+        pairs.push({left: lefts[i], right: rights[j], width, weight: lefts[i].weight + rights[j].weight});
       }
     }
   }
-  return pairs.sort((a, b) => b.promise - a.promise).slice(0, MOST_PAIRS);
+  return pairs.sort((a, b) => b.weight - a.weight).slice(0, MOST_PAIRS);
 }
 
 /** Finds an edge again over its whole length, now that its ends are known. */

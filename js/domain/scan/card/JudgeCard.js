@@ -1,6 +1,7 @@
 import {cardPose} from '../../optics/Card';
 import {roundnessAt} from './Corners';
 import {cornerOf} from './EdgeLines';
+import {hasRim} from './Rim';
 
 const SHAPE_TOLERANCE = 0.02;
 const MOST_SKEW = 0.04;
@@ -8,11 +9,22 @@ const MOST_SKEW = 0.04;
 const ARMS_LENGTH_MM = [380, 650];
 /** A corner that is any squarer belongs to something printed on the card. */
 const LEAST_ROUNDNESS = -0.4;
+/** Unless the card itself is cut square: then no corner is round, two are clearly square, and the shape is exact. */
+const CUT_SQUARE = {roundest: 0.1, clear: -0.3, misshape: 0.005};
 
 // The sides give the width, so the score starts from the weight of the fainter one. The rest are in the proportions
 // that best told right outlines from wrong ones on drawn cards.
-const SCORE_PER = {roundness: 0.28, shapeError: -2.6, skew: -8.6, insetSide: -0.4};
+const SCORE_PER = {cornerFit: 0.28, shapeError: -2.6, skew: -8.6};
 const LEAST_SCORE = 0.34;
+
+function isCutSquare(roundness, misshape) {
+  'worklet';
+  return (
+    misshape <= CUT_SQUARE.misshape &&
+    roundness.every((each) => each < CUT_SQUARE.roundest) &&
+    roundness.filter((each) => each < CUT_SQUARE.clear).length >= 2
+  );
+}
 
 /** How well four edges make a card, as {corners, score}; null when they do not. `mm` is in pixels. */
 export function judgeCard(image, mm, top, right, bottom, left) {
@@ -26,11 +38,16 @@ export function judgeCard(image, mm, top, right, bottom, left) {
     return null;
   }
   const roundness = corners.map((_, index) => roundnessAt(image, corners, index, mm));
+  const fits = isCutSquare(roundness, shapeError + skew) ? roundness.map((each) => -each) : roundness;
   const score =
     Math.min(left.weight, right.weight) +
-    SCORE_PER.roundness * roundness.reduce((sum, each) => sum + each) +
+    SCORE_PER.cornerFit * fits.reduce((sum, each) => sum + each) +
     SCORE_PER.shapeError * shapeError +
-    SCORE_PER.skew * skew +
-    (left.isInset || right.isInset ? SCORE_PER.insetSide : 0);
-  return score >= LEAST_SCORE && roundness.every((each) => each >= LEAST_ROUNDNESS) ? {corners, score} : null;
+    SCORE_PER.skew * skew;
+  const isCard =
+    score >= LEAST_SCORE &&
+    fits.every((each) => each >= LEAST_ROUNDNESS) &&
+    !hasRim(image, corners[1], corners[2], mm) &&
+    !hasRim(image, corners[3], corners[0], mm);
+  return isCard ? {corners, score} : null;
 }

@@ -29,6 +29,9 @@ test.each([
     'that is white with a dark border and stripe',
     {card: {colour: '#ffffff', ink: '#111111', patterns: ['border', 'magneticStripe']}},
   ],
+  ['with a rounded panel', {card: {ink: '#ffffff', frame: {insetMm: 3.5}}}],
+  ['with a rounded border', {card: {ink: '#ffffff', frame: {insetMm: 3.5, lineMm: 0.8}}}],
+  ['that is cut square', {card: {colour: '#f7f7f5', cornerMm: 0}}],
   ['that is white, on dark skin', {skin: '#5f3b28', card: {colour: '#f7f7f5'}}],
   ['with a finger over a side', {card: {fingers: [{edge: 'left', along: 0, overMm: 15}]}}],
   ['that is askew on a rolled head', {roll: 4, card: {roll: 6, x: 6}}],
@@ -45,6 +48,12 @@ test.each([
   expect(Math.abs(widthPx / card.widthPx - 1)).toBeLessThan(0.005);
   const worstPx = Math.max(...corners.map((corner, index) => distanceBetween(corner, card.corners[index])));
   expect(worstPx / card.widthPx).toBeLessThan(0.01);
+});
+
+test.each([1.5, 2, 2.5])('does not take a panel %d mm inside the edge for the card', async (insetMm) => {
+  const {image, pupils, card} = await photograph({card: {colour: '#8a8a8a', ink: '#ffffff', frame: {insetMm}}});
+  const {widthPx = card.widthPx} = findCard(image, pupils);
+  expect(Math.abs(widthPx / card.widthPx - 1)).toBeLessThan(0.005);
 });
 
 test("tells a card's round corners from the square ones of its print", async () => {
