@@ -1,6 +1,7 @@
 import {CARD_MM} from '../../optics/Card';
 import {cornerOf, findLines, lineAt} from './EdgeLines';
 import {judgeCard} from './JudgeCard';
+import {hasRim} from './Rim';
 
 const ASPECT = CARD_MM.height / CARD_MM.width;
 const TYPICAL_PD_MM = 62;
@@ -22,7 +23,7 @@ const STRAIGHT_SHARE = 0.9;
 /** A side that is thin along more than this is a border printed on the card. Along the bottom it may be a shadow. */
 const MOST_THIN = 0.8;
 /** An edge with a clear, parallel one a margin's width outside it is print too. */
-const MARGIN_MM = {min: 2.2, max: 9};
+const MARGIN_MM = {min: 2.2, max: 6};
 const CLEAR_OUTER_WEIGHT = 0.3;
 const PARALLEL = 0.015;
 const MOST_BOTTOMS = 4;
@@ -127,6 +128,17 @@ function closeCard(image, roughBottom, pair) {
   return bottom ? bestOf(tops.map((top) => judgeCard(image, mm, top, right, bottom, left))) : null;
 }
 
+/** A rim refuses the frame, and no other outline is tried: the next best is more often print than the card. */
+function measureOutline(image, corners) {
+  'worklet';
+  const bottomPx = gap(corners[3], corners[2]);
+  const mm = bottomPx / CARD_MM.width;
+  if (hasRim(image, corners[1], corners[2], mm) || hasRim(image, corners[3], corners[0], mm)) {
+    return {refused: 'noCard'};
+  }
+  return {corners, widthPx: (gap(corners[0], corners[1]) + bottomPx) / 2};
+}
+
 /**
  * Finds a bank-sized card on the forehead above two pupils, from a sparse set of rows and columns: first its bottom
  * edge, then the sides that rise from it, then the top where the card's shape says it must be.
@@ -150,8 +162,7 @@ export function findCard(image, pupils) {
     const pairs = lefts.length ? pairSides(face, bottom, lefts, findSides(image, face, bottom, 1)) : [];
     const card = bestOf(pairs.map((pair) => closeCard(image, bottom, pair)));
     if (card) {
-      const {corners} = card;
-      return {corners, widthPx: (gap(corners[0], corners[1]) + gap(corners[3], corners[2])) / 2};
+      return measureOutline(image, card.corners);
     }
   }
   return {refused: 'noCard'};

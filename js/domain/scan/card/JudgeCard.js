@@ -1,7 +1,6 @@
 import {cardPose} from '../../optics/Card';
 import {roundnessAt} from './Corners';
 import {cornerOf} from './EdgeLines';
-import {hasRim} from './Rim';
 
 const SHAPE_TOLERANCE = 0.02;
 const MOST_SKEW = 0.04;
@@ -15,7 +14,7 @@ const CUT_SQUARE = {roundest: 0.1, clear: -0.3, misshape: 0.005};
 // The sides give the width, so the score starts from the weight of the fainter one. The rest are in the proportions
 // that best told right outlines from wrong ones on drawn cards.
 const SCORE_PER = {cornerFit: 0.28, shapeError: -2.6, skew: -8.6};
-const LEAST_SCORE = 0.34;
+const LEAST_SCORE = 0.38;
 
 function isCutSquare(roundness, misshape) {
   'worklet';
@@ -44,10 +43,5 @@ export function judgeCard(image, mm, top, right, bottom, left) {
     SCORE_PER.cornerFit * fits.reduce((sum, each) => sum + each) +
     SCORE_PER.shapeError * shapeError +
     SCORE_PER.skew * skew;
-  const isCard =
-    score >= LEAST_SCORE &&
-    fits.every((each) => each >= LEAST_ROUNDNESS) &&
-    !hasRim(image, corners[1], corners[2], mm) &&
-    !hasRim(image, corners[3], corners[0], mm);
-  return isCard ? {corners, score} : null;
+  return score >= LEAST_SCORE && fits.every((each) => each >= LEAST_ROUNDNESS) ? {corners, score} : null;
 }
