@@ -128,12 +128,13 @@ function closeCard(image, roughBottom, pair) {
   return bottom ? bestOf(tops.map((top) => judgeCard(image, mm, top, right, bottom, left))) : null;
 }
 
-/** A rim refuses the frame, and no other outline is tried: the next best is more often print than the card. */
-function measureOutline(image, corners) {
+/** Doubt about the best outline refuses the frame: the next best is more often print than the card. */
+function measureOutline(image, card) {
   'worklet';
+  const {corners} = card;
   const bottomPx = gap(corners[3], corners[2]);
   const mm = bottomPx / CARD_MM.width;
-  if (hasRim(image, corners[1], corners[2], mm) || hasRim(image, corners[3], corners[0], mm)) {
+  if (card.doubtful || hasRim(image, corners[1], corners[2], mm) || hasRim(image, corners[3], corners[0], mm)) {
     return {refused: 'noCard'};
   }
   return {corners, widthPx: (gap(corners[0], corners[1]) + bottomPx) / 2};
@@ -162,7 +163,7 @@ export function findCard(image, pupils) {
     const pairs = lefts.length ? pairSides(face, bottom, lefts, findSides(image, face, bottom, 1)) : [];
     const card = bestOf(pairs.map((pair) => closeCard(image, bottom, pair)));
     if (card) {
-      return measureOutline(image, card.corners);
+      return measureOutline(image, card);
     }
   }
   return {refused: 'noCard'};

@@ -14,7 +14,11 @@ const CUT_SQUARE = {roundest: 0.1, clear: -0.3, misshape: 0.005};
 // The sides give the width, so the score starts from the weight of the fainter one. The rest are in the proportions
 // that best told right outlines from wrong ones on drawn cards.
 const SCORE_PER = {cornerFit: 0.28, shapeError: -2.6, skew: -8.6};
-const LEAST_SCORE = 0.38;
+const LEAST_SCORE = 0.3;
+/** Hair and brows can cross in a card's shape, so one corner must be seen to be round. */
+const SEEN_ROUND = 0.15;
+/** An outline that is part print and part card is misshapen. Past this error, three corners must vouch for it. */
+const MISSHAPEN = {shapeError: 0.012, fit: 0.1};
 
 function isCutSquare(roundness, misshape) {
   'worklet';
@@ -25,7 +29,13 @@ function isCutSquare(roundness, misshape) {
   );
 }
 
-/** How well four edges make a card, as {corners, score}; null when they do not. `mm` is in pixels. */
+function isDoubtful(fits, shapeError) {
+  'worklet';
+  const isVouchedFor = shapeError <= MISSHAPEN.shapeError || fits.filter((each) => each > MISSHAPEN.fit).length >= 3;
+  return !(isVouchedFor && fits.some((each) => each > SEEN_ROUND));
+}
+
+/** How well four edges make a card, as {corners, score, doubtful}; null when they do not. `mm` is in pixels. */
 export function judgeCard(image, mm, top, right, bottom, left) {
   'worklet';
   const corners = [cornerOf(top, left), cornerOf(top, right), cornerOf(bottom, right), cornerOf(bottom, left)];
@@ -43,5 +53,6 @@ export function judgeCard(image, mm, top, right, bottom, left) {
     SCORE_PER.cornerFit * fits.reduce((sum, each) => sum + each) +
     SCORE_PER.shapeError * shapeError +
     SCORE_PER.skew * skew;
-  return score >= LEAST_SCORE && fits.every((each) => each >= LEAST_ROUNDNESS) ? {corners, score} : null;
+  const isCard = score >= LEAST_SCORE && fits.every((each) => each >= LEAST_ROUNDNESS);
+  return isCard ? {corners, score, doubtful: isDoubtful(fits, shapeError)} : null;
 }

@@ -89,6 +89,14 @@ test.each([
     'a printed panel on a card as bright as the skin and hair',
     {pdMm: 63, skin: '#5f3b28', card: {colour: '#3c3c3c', ink: '#bbbbbb', patterns: ['panel']}},
   ],
+  [
+    'an outline that takes one side from the card and the other from its panel',
+    {pdMm: 70, skin: '#e8c0a0', card: {colour: '#a0a0a0', ink: '#ffffff', frame: {insetMm: 3}}},
+  ],
+  [
+    'a rounded panel whose card fades into dark skin',
+    {pdMm: 70, skin: '#5f3b28', card: {colour: '#3c3c3c', ink: '#111111', frame: {insetMm: 3}}},
+  ],
   ['a card with a side hidden', {card: {fingers: [-1, 0, 1].map((along) => ({edge: 'right', along, overMm: 18}))}}],
 ])('refuses %s', async (_, options) => {
   const {image, pupils} = await photograph(options);
