@@ -9,7 +9,10 @@ const LENS_TO_ROTATION_MM = 27;
 
 export const roundToTenth = (mm) => Math.round(mm * 10) / 10;
 
-export const distanceBetween = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+export function distanceBetween(a, b) {
+  'worklet';
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
 
 /** The pupils' separation as seen, which is the far PD when the eyes look into the distance. */
 export const seenPdMm = (pupilDistancePx, irisPx, irisMm = AVERAGE_IRIS_MM) => (pupilDistancePx * irisMm) / irisPx;

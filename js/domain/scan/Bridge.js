@@ -1,5 +1,5 @@
 import {bridgePoint} from '../optics/Monocular';
-import {createBuffer, isInside, sampleLine} from './Sampling';
+import {createBuffer, isInside, peakOffset, sampleLine} from './Sampling';
 
 // Detectors place the bridge mostly where it lies on an average face, midway between the eyes. So the upper nose is read
 // in rows along the pupils' line, on a grid whose cells are about a millimetre, and its mirror axis is found.
@@ -101,9 +101,7 @@ function findAxis({detail, total, likeness}) {
   if (!(peak >= LEAST_LIKENESS) || best === 0 || best === likeness.length - 1) {
     return 0;
   }
-  const before = likeness[best - 1];
-  const after = likeness[best + 1];
-  const cells = (best + (before - after) / (2 * (before - 2 * peak + after))) / 2 - REACH;
+  const cells = (best + peakOffset(likeness[best - 1], peak, likeness[best + 1])) / 2 - REACH;
   return imbalanceAbout(total, HALF + Math.round(cells)) <= MOST_IMBALANCE ? cells : 0;
 }
 

@@ -40,3 +40,9 @@ export function sampleLine(image, startX, startY, stepX, stepY, count, out, offs
     y += stepY;
   }
 }
+
+/** How far a peak lies from the middle one of three samples, by the parabola through them. */
+export function peakOffset(before, peak, after) {
+  'worklet';
+  return (before - after) / (2 * (before - 2 * peak + after));
+}

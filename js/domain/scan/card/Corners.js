@@ -1,4 +1,5 @@
 import {CARD_MM} from '../../optics/Card';
+import {distanceBetween} from '../../optics/Pd';
 import {isInside, sampleLine} from '../Sampling';
 
 // A square patch is read at each corner, in millimetres along the two edges from where they would meet.
@@ -18,7 +19,8 @@ function templateOf(coverAt) {
   const cover = Array.from({length: SIDE * SIDE}, (_, i) => coverAt(place(i % SIDE), place(Math.floor(i / SIDE))));
   const mean = cover.reduce((sum, share) => sum + share) / cover.length;
   const centred = cover.map((share) => share - mean);
-  return centred.map((share) => share / Math.hypot(...centred));
+  const length = Math.hypot(...centred);
+  return centred.map((share) => share / length);
 }
 
 const {cornerRadius} = CARD_MM;
@@ -27,7 +29,7 @@ const SQUARE = templateOf((a, b) => covered(a) * covered(b));
 
 function millimetreToward(from, to, mm) {
   'worklet';
-  const scale = mm / Math.hypot(to.x - from.x, to.y - from.y);
+  const scale = mm / distanceBetween(from, to);
   return {x: (to.x - from.x) * scale, y: (to.y - from.y) * scale};
 }
 

@@ -1,3 +1,5 @@
+import {peakOffset} from '../Sampling';
+
 /** A step is counted in tenths of a brightness level: five pixels side by side, and two on each side of the step. */
 const UNITS_PER_LEVEL = 10;
 const LEAST_LEVELS = 2.5;
@@ -102,7 +104,7 @@ export function findSteps(image, edge, across, from, to, mm) {
         ? rise > sharp[i - 1] && rise >= sharp[i + 1]
         : rise <= -least && rise < sharp[i - 1] && rise <= sharp[i + 1];
     if (isPeak && rises[0][i] / rise >= LEAST_REAL_SHARE && standsAlone(rises[0], sharp, i, near, outward)) {
-      const part = (sharp[i - 1] - sharp[i + 1]) / (2 * (sharp[i - 1] - 2 * rise + sharp[i + 1]));
+      const part = peakOffset(sharp[i - 1], rise, sharp[i + 1]);
       const levels = Math.abs(rise) / UNITS_PER_LEVEL;
       steps.push({
         at: first + (i + part) * pitch + 0.5,

@@ -1,4 +1,5 @@
 import {CARD_MM} from '../../optics/Card';
+import {distanceBetween} from '../../optics/Pd';
 import {cornerOf, findLines, lineAt} from './EdgeLines';
 import {judgeCard} from './JudgeCard';
 import {hasRim} from './Rim';
@@ -28,11 +29,6 @@ const CLEAR_OUTER_WEIGHT = 0.3;
 const PARALLEL = 0.015;
 const MOST_BOTTOMS = 4;
 const MOST_PAIRS = 4;
-
-function gap(a, b) {
-  'worklet';
-  return Math.hypot(b.x - a.x, b.y - a.y);
-}
 
 function outermost(lines, mm) {
   'worklet';
@@ -79,7 +75,7 @@ function pairSides(face, bottom, lefts, rights) {
   const pairs = [];
   for (let i = 0; i < lefts.length; i++) {
     for (let j = 0; j < rights.length; j++) {
-      const width = gap(cornerOf(bottom, lefts[i]), cornerOf(bottom, rights[j]));
+      const width = distanceBetween(cornerOf(bottom, lefts[i]), cornerOf(bottom, rights[j]));
       if (width >= WIDTH.min * face.span && width <= WIDTH.max * face.span) {
         pairs.push({left: lefts[i], right: rights[j], width, weight: lefts[i].weight + rights[j].weight});
       }
@@ -132,12 +128,12 @@ function closeCard(image, roughBottom, pair) {
 function measureOutline(image, card) {
   'worklet';
   const {corners} = card;
-  const bottomPx = gap(corners[3], corners[2]);
+  const bottomPx = distanceBetween(corners[3], corners[2]);
   const mm = bottomPx / CARD_MM.width;
   if (card.doubtful || hasRim(image, corners[1], corners[2], mm) || hasRim(image, corners[3], corners[0], mm)) {
     return {refused: 'noCard'};
   }
-  return {corners, widthPx: (gap(corners[0], corners[1]) + bottomPx) / 2};
+  return {corners, widthPx: (distanceBetween(corners[0], corners[1]) + bottomPx) / 2};
 }
 
 /**
@@ -147,7 +143,7 @@ function measureOutline(image, card) {
  */
 export function findCard(image, pupils) {
   'worklet';
-  const span = gap(pupils[0], pupils[1]);
+  const span = distanceBetween(pupils[0], pupils[1]);
   const face = {
     x: (pupils[0].x + pupils[1].x) / 2,
     y: (pupils[0].y + pupils[1].y) / 2,

@@ -1,3 +1,4 @@
+import {distanceBetween} from '../../optics/Pd';
 import {createBuffer, isInside, sampleLine} from '../Sampling';
 
 // A narrow margin hides a card's true edge from the search, beside the bolder edge of its print. Averaging along a side
@@ -30,7 +31,7 @@ export function hasRim(image, from, to, mm) {
   if (![from, to].every(({x, y}) => isInside(image, x, y, count * pitch, count * pitch))) {
     return false;
   }
-  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const length = distanceBetween(from, to);
   const cos = (to.x - from.x) / length;
   const sin = (to.y - from.y) / length;
   const start = CLEAR_OF_CORNER_MM * mm;

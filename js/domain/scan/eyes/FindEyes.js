@@ -1,3 +1,4 @@
+import {distanceBetween} from '../../optics/Pd';
 import {createBridgeBuffers} from '../Bridge';
 import {fitIris} from './IrisFit';
 import {createQualityBuffers, describeIris} from './IrisQuality';
@@ -49,7 +50,7 @@ function recall(place, eye, lids) {
 /** How many iris widths apart the irises are, which does not change as a face moves. */
 function proportionOf({irises, irisPx}) {
   'worklet';
-  return Math.hypot(irises[1].x - irises[0].x, irises[1].y - irises[0].y) / irisPx;
+  return distanceBetween(irises[0], irises[1]) / irisPx;
 }
 
 function measureFrom(starts, tracker, image, lids, light) {

@@ -1,3 +1,5 @@
+import {distanceBetween} from '../../optics/Pd';
+
 function centroidOf(contour) {
   'worklet';
   let area = 0;
@@ -46,7 +48,7 @@ export function describeLids(contours) {
   const left = centroids[1].x < centroids[0].x ? 1 : 0;
   const first = centroids[left];
   const second = centroids[1 - left];
-  const span = Math.hypot(second.x - first.x, second.y - first.y);
+  const span = distanceBetween(first, second);
   const cos = (second.x - first.x) / span;
   const sin = (second.y - first.y) / span;
   return {

@@ -1,6 +1,6 @@
 import {createEdge, fitCircle} from './CircleFit';
 import {offsetFrom} from './Lids';
-import {createBuffer, sampleLine} from '../Sampling';
+import {createBuffer, peakOffset, sampleLine} from '../Sampling';
 
 // Rays leave the iris's centre everywhere but upward, where lashes and their shadow are as dark as the pupil.
 const RAYS = 16;
@@ -83,7 +83,7 @@ function placeEdges(buffers, radius) {
     const after = rises[at + 1];
     const isPeak = before > 0 && after > 0 && before < rises[at] && after <= rises[at];
     edges[i].trust = isPeak ? rises[at] : 0;
-    edges[i].distance = at - first + (isPeak ? (after - before) / (2 * (2 * rises[at] - before - after)) : 0);
+    edges[i].distance = at - first + (isPeak ? peakOffset(before, rises[at], after) : 0);
     total += edges[i].trust;
   }
   for (let i = 0; i < RAYS && total > 0; i++) {

@@ -1,3 +1,5 @@
+import {distanceBetween} from '../../../domain/optics/Pd';
+
 // Landmark numbers of MediaPipe's face mesh. The iris points, from 468 up, are never read: phones have none.
 const FACE_POINTS = 468;
 /** The image's left eye first, each clockwise from its left corner. */
@@ -27,7 +29,6 @@ const HALF_OPEN_RATIO = 0.16;
 const OPENNESS_SPREAD = 0.02;
 
 const degrees = (opposite, adjacent) => (Math.atan2(opposite, adjacent) * 180) / Math.PI;
-const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
 function boundsOf(points) {
   const xs = points.map((point) => point.x);
@@ -45,13 +46,14 @@ function anglesOf(points) {
   return {
     yaw: degrees(z, Math.hypot(x, y)),
     roll: degrees(-y, x),
-    pitch: degrees(points[FOREHEAD].z - points[CHIN].z, gap(points[FOREHEAD], points[CHIN])),
+    pitch: degrees(points[FOREHEAD].z - points[CHIN].z, distanceBetween(points[FOREHEAD], points[CHIN])),
   };
 }
 
 function openProbability(lid) {
-  const opening = (gap(lid[3], lid[13]) + gap(lid[4], lid[12]) + gap(lid[5], lid[11])) / 3;
-  return 1 / (1 + Math.exp((HALF_OPEN_RATIO - opening / gap(lid[0], lid[8])) / OPENNESS_SPREAD));
+  const opening =
+    (distanceBetween(lid[3], lid[13]) + distanceBetween(lid[4], lid[12]) + distanceBetween(lid[5], lid[11])) / 3;
+  return 1 / (1 + Math.exp((HALF_OPEN_RATIO - opening / distanceBetween(lid[0], lid[8])) / OPENNESS_SPREAD));
 }
 
 function faceOf(mesh, width, height) {
