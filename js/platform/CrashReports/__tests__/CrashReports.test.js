@@ -31,7 +31,8 @@ async function switchedOn() {
 
 beforeAll(() => {
   // React Native's promises run on setImmediate under Jest.
-  jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
+  // The clock keeps to whole seconds, because a timestamp such as 1799243762.831 holds the private 62.8.
+  jest.useFakeTimers({now: new Date('2027-01-01T00:00:00Z'), doNotFake: ['setImmediate', 'nextTick']});
   // The real SDK runs down to its last step, where this transport keeps each request in place of the network.
   global.fetch = (url, {body}) => {
     sent.push(body);
@@ -102,7 +103,7 @@ test.each([
   await settle();
 
   expect(sent).toHaveLength(1);
-  expect(sent[0].replace(/"(sent_at|timestamp)":[^,}]+/g, '')).not.toMatch(PRIVATE);
+  expect(sent[0]).not.toMatch(PRIVATE);
 });
 
 test('no line of any message is sent', async () => {
