@@ -5,7 +5,8 @@ import {EMPTY_LAYOUT, planWrite} from '../js/domain/records/StoredFormat';
 /** The id of the profile that records belong to unless told otherwise. */
 export const PROFILE_ID = 'profile-me';
 
-const FIRST_TIME = Date.UTC(2026, 2, 14, 12);
+/** Local noon, so that the records show the same day in every time zone. */
+const FIRST_TIME = new Date(2026, 2, 14, 12).getTime();
 let count = 0;
 
 /** Each record is a minute newer than the one built before it. */
