@@ -56,3 +56,17 @@ test('the photo zooms', async ({page}) => {
   await tap(page, 'viewer.close');
   await expect(page.getByTestId('viewer.picture')).toBeHidden();
 });
+
+test('a paste that would take a note past its limit is refused, and the note stays as it was', async ({page}) => {
+  const rows = await openHistory(page, {measurements: [makeMeasurement({note: 'VR headset'})]});
+  await rows.first().click();
+  const note = page.getByTestId('measurement.note');
+  await note.click();
+  await page.keyboard.insertText('word '.repeat(100));
+  await expect(page.getByTestId('measurement.note.error')).toContainText('The limit is 500 characters');
+  await expect(note).toHaveValue('VR headset');
+
+  await page.keyboard.type(' 2');
+  await expect(note).toHaveValue('VR headset 2');
+  await expect(page.getByTestId('measurement.note.error')).toHaveCount(0);
+});

@@ -1,19 +1,35 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {countCharacters, limitEdit} from '../domain/text/Text';
+import {countCharacters, fitsLimit} from '../domain/text/Text';
 import {colors, size, space} from '../theme';
 import {FieldError, fieldStyles} from './FieldParts';
 import {Txt} from './Txt';
 
-/** A labelled text field with its error under it. `limit` counts whole characters, and shows a counter. */
+/**
+ * A labelled text field with its error under it.
+ * `limit` counts whole characters and shows a counter. An edit that would pass it is refused whole, so no text is cut.
+ */
 export function Field({label, hideLabel, value, onChangeText, error, limit, multiline, style, testID, ...props}) {
+  const {t} = useTranslation();
+  const [refused, setRefused] = useState(false);
+  const problem = refused ? t('common.tooLong', {limit}) : error;
+  const change = (typed) => {
+    // Pasted text often brings a space or line break at its ends.
+    const text = limit ? [typed, typed.trim()].find((each) => fitsLimit(each, limit)) : typed;
+    setRefused(text === undefined);
+    if (text !== undefined) {
+      onChangeText(text);
+    }
+  };
   return (
     <View style={styles.field}>
       {hideLabel ? null : <Txt bold>{label}</Txt>}
       <TextInput
         aria-label={label}
-        aria-invalid={Boolean(error)}
+        aria-invalid={Boolean(problem)}
         value={value}
-        onChangeText={(text) => onChangeText(limit ? limitEdit(value, text, limit) : text)}
+        onChangeText={change}
         multiline={multiline}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.secondary}
@@ -24,11 +40,11 @@ export function Field({label, hideLabel, value, onChangeText, error, limit, mult
           fieldStyles.text,
           styles.input,
           multiline && styles.multiline,
-          error && fieldStyles.invalid,
+          problem && fieldStyles.invalid,
           style,
         ]}
       />
-      <FieldError text={error} testID={testID} />
+      <FieldError text={problem} testID={testID} />
       {limit ? (
         <Txt variant="small" color="secondary" style={styles.counter}>
           {`${countCharacters(value)}/${limit}`}

@@ -1,13 +1,6 @@
 import {READING_DISTANCE_MM} from '../optics/Pd';
-import {countCharacters, NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
+import {fitsLimit, NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
 import {RecordsError} from './Errors';
-
-// One character can carry any number of combining marks. The longest emoji takes 15 code units.
-const MOST_UNITS_A_CHARACTER = 16;
-
-export function fitsLimit(text, limit) {
-  return text.length <= limit || (text.length <= limit * MOST_UNITS_A_CHARACTER && countCharacters(text) <= limit);
-}
 
 export function isReadingDistance(value) {
   return Number.isInteger(value) && value >= READING_DISTANCE_MM.min && value <= READING_DISTANCE_MM.max;

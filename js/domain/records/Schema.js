@@ -2,8 +2,8 @@ import * as z from 'zod/mini';
 import {PD_RANGE_MM} from '../optics/Pd';
 import {isPhotoName} from '../photos/PhotoFiles';
 import {LIMITS} from '../prescription/Parse';
-import {NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
-import {fitsLimit, isReadingDistance} from './Rules';
+import {fitsLimit, NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
+import {isReadingDistance} from './Rules';
 
 const where = (schema, isValid) => schema.check(z.refine(isValid));
 const between = (min, max) => z.number().check(z.gte(min), z.lte(max));

@@ -7,6 +7,13 @@ export const NOTE_LIMIT = 500;
 /** Characters as a reader counts them: an emoji, or a letter with its marks, is one. */
 export const countCharacters = (text) => countGraphemes(text);
 
+// One character can carry any number of combining marks. The longest emoji takes 15 code units.
+const MOST_UNITS_A_CHARACTER = 16;
+
+export function fitsLimit(text, limit) {
+  return text.length <= limit || (text.length <= limit * MOST_UNITS_A_CHARACTER && countCharacters(text) <= limit);
+}
+
 export function limitCharacters(text, limit) {
   if (text.length <= limit) {
     return text;
@@ -20,26 +27,6 @@ export function limitCharacters(text, limit) {
     kept += character;
   }
   return kept;
-}
-
-/** What an edit leaves within a limit. It is the new part that is cut short, never the text after it. */
-export function limitEdit(before, after, limit) {
-  if (after.length <= limit) {
-    return after;
-  }
-  const characters = [...splitGraphemes(before)];
-  let start = 0;
-  let kept = 0;
-  while (kept < characters.length && after.startsWith(characters[kept], start)) {
-    start += characters[kept++].length;
-  }
-  let end = after.length;
-  let room = limit;
-  while (kept < characters.length && end > start && after.endsWith(characters.at(-1), end)) {
-    end -= characters.pop().length;
-    room--;
-  }
-  return limitCharacters(after.slice(0, end), room) + after.slice(end);
 }
 
 // Letters that have no decomposed form, and the punctuation that phone keyboards put in place of plain.

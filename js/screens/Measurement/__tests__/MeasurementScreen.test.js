@@ -60,6 +60,21 @@ test('the note and the profile can be changed, and History shows both', async ()
   ]);
 });
 
+test('a note past its limit is refused whole, and one that only has space around it is taken', async () => {
+  await openDetail();
+  await type('measurement.note', 'For the headset');
+  await type('measurement.note', `For the ${'a'.repeat(486)}headset`);
+  expect(screen.getByTestId('measurement.note')).toHaveDisplayValue('For the headset');
+  expect(screen.getByTestId('measurement.note.error')).toHaveTextContent(/too long.*500 characters/);
+
+  const full = '👍🏽'.repeat(500);
+  await type('measurement.note', ` ${full}\n`);
+  expect(screen.queryByTestId('measurement.note.error')).toBeNull();
+  await press('measurement.saveNote');
+  await find('measurement.share');
+  expect(selectMeasurements(await storedState())).toEqual([{...measurement, note: full}]);
+});
+
 test('Delete asks, then removes the record and its photo', async () => {
   await openDetail();
   await press('measurement.delete');

@@ -13,14 +13,16 @@ async function openProfiles() {
 
 beforeEach(resetDisk);
 
-test('a name must have 1 to 40 characters, and is never cut inside an emoji', async () => {
+test('a name must have 1 to 40 characters, and an emoji counts as one', async () => {
   await openProfiles();
   await press('profiles.add');
   await type('name.field', '   ');
   await press('name.save');
   expect(await find('name.field.error')).toHaveTextContent(/1 to 40/);
 
+  await type('name.field', `${'a'.repeat(39)}👩‍👩‍👧`);
   await type('name.field', `${'a'.repeat(39)}👩‍👩‍👧b`);
+  expect(await find('name.field.error')).toHaveTextContent(/too long.*40 characters/);
   await press('name.save');
   await waitFor(() => expect(screen.getAllByTestId('profiles.row')).toHaveLength(2));
   expect(selectProfiles(await storedState())[1].name).toBe(`${'a'.repeat(39)}👩‍👩‍👧`);
