@@ -50,6 +50,8 @@ export function readFrame(tracker, image, detection, options) {
     contours && options.withCard
       ? findCard(image, eyes.pupils ?? [centreOf(contours[0]), centreOf(contours[1])])
       : null;
+  const noseBridge =
+    eyes?.pupils && !options.withCard ? findBridge(tracker.bridge, image, eyes.pupils, face.noseBridge) : null;
   return {
     timeMs: options.timeMs,
     width: image.width,
@@ -58,7 +60,7 @@ export function readFrame(tracker, image, detection, options) {
     faceCount,
     face: face ? describeFace(face, image.width) : null,
     eyes,
-    noseBridge: eyes?.pupils ? findBridge(tracker.bridge, image, eyes.pupils, face.noseBridge) : null,
+    noseBridge,
     card,
   };
 }

@@ -103,13 +103,15 @@ describePhones('reading frames', (os) => {
     expect(await readOne({secondFace: true})).toMatchObject({faceCount: 2, eyes: null});
   });
 
-  it('finds the card only when asked to', async () => {
+  it('finds the card only when asked to, and the nose bridge only when not', async () => {
     const {readings, update} = await openCamera();
     const {truth} = await fakeCamera.play({card: true, distanceMm: 450, width: 1440, height: 1920});
     await update({withCard: true});
     await fakeCamera.play({card: true, distanceMm: 450, width: 1440, height: 1920});
     expect(readings[0].card).toBeNull();
     expect(readings[1].card.widthPx / truth.card.widthPx).toBeCloseTo(1, 2);
+    expect(readings[0].noseBridge).not.toBeNull();
+    expect(readings[1].noseBridge).toBeNull();
   });
 
   it.each([
