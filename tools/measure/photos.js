@@ -29,6 +29,8 @@ export const isUsableRecord = (record) =>
   record.eyes.length === 2 &&
   record.eyes.every(isContour);
 
+export const contoursOf = (record) => record.eyes.map((contour) => contour.map(([x, y]) => ({x, y})));
+
 /** Decodes a record's photo, upright, to the luma that a camera would give (BT.601). */
 export async function readPhoto(folder, record) {
   const {data, info} = await sharp(path.resolve(folder, record.file))
@@ -42,10 +44,7 @@ export async function readPhoto(folder, record) {
   for (let i = 0, at = 0; i < luma.length; i++, at += channels) {
     luma[i] = 0.299 * data[at] + 0.587 * data[at + 1] + 0.114 * data[at + 2] + 0.5;
   }
-  return {
-    image: {luma, width, height, stride: width},
-    contours: record.eyes.map((contour) => contour.map(([x, y]) => ({x, y}))),
-  };
+  return {image: {luma, width, height, stride: width}, contours: contoursOf(record)};
 }
 
 /** The app's own scan of one photo, for a far gaze, with nothing kept from any other. */
