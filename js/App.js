@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import {Direction} from './components/Direction';
+import {Direction} from './components/ui/Direction';
 import {applyLanguage, useDirection} from './i18n';
 import {pageLanguageProps} from './platform/Locale';
 import {ErrorBoundary} from './screens/Startup/ErrorBoundary';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Scanner} from '../Measure/Scanner';
+import {Scanner} from '../../components/scanner/Scanner';
 import {CardReview} from './CardReview';
 import {KnownPdReview} from './KnownPdReview';
 

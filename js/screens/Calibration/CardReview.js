@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MarkerEditor} from '../../components/MarkerEditor/MarkerEditor';
-import {MarkerPath, markerWeight} from '../../components/Markers';
-import {Txt} from '../../components/Txt';
+import {MarkerEditor} from '../../components/measurement/MarkerEditor/MarkerEditor';
+import {MarkerPath, markerWeight} from '../../components/measurement/Markers';
+import {Txt} from '../../components/ui/Txt';
 import {irisFromCard} from '../../domain/optics/Calibration';
 import {cardRegionOf, movedPoint, nudgePx} from '../../domain/optics/MarkerEdits';
 import {Review} from './Review';

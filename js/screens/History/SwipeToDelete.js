@@ -1,8 +1,8 @@
 import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {Direction} from '../../components/Direction';
-import {Icon} from '../../components/Icon';
+import {Direction} from '../../components/ui/Direction';
+import {Icon} from '../../components/ui/Icon';
 import {useDirection} from '../../i18n';
 import {colors, size, space} from '../../theme';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectActiveProfile} from '../../state';
-import {Scanner} from './Scanner';
+import {Scanner} from '../../components/scanner/Scanner';
 
 export function MeasureScreen({navigation}) {
   const {t} = useTranslation();

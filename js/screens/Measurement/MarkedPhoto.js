@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Direction} from '../../components/Direction';
-import {Icon} from '../../components/Icon';
-import {PupilMarkers} from '../../components/Markers';
-import {PhotoRegion} from '../../components/PhotoRegion';
-import {PhotoPlaceholder, usePhotoUri} from '../../components/StoredPhoto';
-import {Touch} from '../../components/Touch';
-import {ZoomViewer} from '../../components/ZoomViewer';
+import {Direction} from '../../components/ui/Direction';
+import {Icon} from '../../components/ui/Icon';
+import {PupilMarkers} from '../../components/measurement/Markers';
+import {PhotoRegion} from '../../components/measurement/PhotoRegion';
+import {PhotoPlaceholder, usePhotoUri} from '../../components/record/StoredPhoto';
+import {Touch} from '../../components/ui/Touch';
+import {ZoomViewer} from '../../components/ui/ZoomViewer';
 import {eyeStripOf} from '../../domain/optics/EyeStrip';
 import {colors, radius, size, space} from '../../theme';
 

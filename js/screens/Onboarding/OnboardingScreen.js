@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {EmptyState} from '../../components/EmptyState';
-import {FaceDiagram} from '../../components/FaceDiagram';
-import {IconLine} from '../../components/IconLine';
-import {Notice} from '../../components/Notice';
-import {Panel} from '../../components/Panel';
-import {PillButton} from '../../components/PillButton';
-import {Screen} from '../../components/Screen';
-import {showSaveError} from '../../components/Toasts';
-import {Txt} from '../../components/Txt';
+import {EmptyState} from '../../components/ui/EmptyState';
+import {FaceDiagram} from '../../components/measurement/FaceDiagram';
+import {IconLine} from '../../components/ui/IconLine';
+import {Notice} from '../../components/ui/Notice';
+import {Panel} from '../../components/ui/Panel';
+import {PillButton} from '../../components/ui/PillButton';
+import {Screen} from '../../components/ui/Screen';
+import {showSaveError} from '../../components/ui/Toasts';
+import {Txt} from '../../components/ui/Txt';
 import {canNotify, requestNotificationPermission} from '../../platform/Notifications';
 import {finishOnboarding} from '../../state';
 

@@ -1,16 +1,16 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ButtonRow} from '../../components/ButtonRow';
-import {IconLine} from '../../components/IconLine';
-import {Notice} from '../../components/Notice';
-import {Panel} from '../../components/Panel';
-import {PillButton} from '../../components/PillButton';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {Txt} from '../../components/Txt';
+import {ButtonRow} from '../../components/ui/ButtonRow';
+import {IconLine} from '../../components/ui/IconLine';
+import {Notice} from '../../components/ui/Notice';
+import {Panel} from '../../components/ui/Panel';
+import {PillButton} from '../../components/ui/PillButton';
+import {Row} from '../../components/ui/Row';
+import {Screen} from '../../components/ui/Screen';
+import {Txt} from '../../components/ui/Txt';
 import {Billing} from '../../platform/Billing';
-import {useStoreCall} from './useStoreCall';
+import {useStoreCall} from '../../hooks/useStoreCall';
 
 const BENEFITS = {
   exact: 'ruler',

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {usePremiumGate} from '../../components/usePremiumGate';
+import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {Paywall} from './Paywall';
 
 /** The Paywall over another screen, which it returns to on success. */

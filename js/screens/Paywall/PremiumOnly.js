@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {usePremiumGate} from '../../components/usePremiumGate';
+import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {Paywall} from './Paywall';
 
 /** Shows the Paywall in place of a screen until Premium is granted. A lapse never closes work that is open. */

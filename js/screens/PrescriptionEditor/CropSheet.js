@@ -1,10 +1,10 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Direction} from '../../components/Direction';
-import {PillButton} from '../../components/PillButton';
-import {Sheet} from '../../components/Sheet';
-import {Txt} from '../../components/Txt';
+import {Direction} from '../../components/ui/Direction';
+import {PillButton} from '../../components/ui/PillButton';
+import {Sheet} from '../../components/ui/Sheet';
+import {Txt} from '../../components/ui/Txt';
 import {moveCorner, WHOLE_AREA} from '../../domain/prescription/PhotoRules';
 import {border, colors, radius, size, space} from '../../theme';
 

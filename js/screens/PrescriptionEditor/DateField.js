@@ -1,14 +1,14 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {IconButton} from '../../components/IconButton';
-import {Touch} from '../../components/Touch';
-import {Txt} from '../../components/Txt';
+import {Icon} from '../../components/ui/Icon';
+import {IconButton} from '../../components/ui/IconButton';
+import {Touch} from '../../components/ui/Touch';
+import {Txt} from '../../components/ui/Txt';
 import {useFormat} from '../../i18n';
 import {DayInput} from '../../platform/DatePicker';
 import {space} from '../../theme';
-import {FieldError, fieldStyles} from '../../components/FieldParts';
+import {FieldError, fieldStyles} from '../../components/ui/FieldParts';
 
 export function DateField({name, label, clearable, children}) {
   const {t} = useTranslation();

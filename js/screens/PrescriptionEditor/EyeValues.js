@@ -1,16 +1,16 @@
 import {useState} from 'react';
 import {useFormContext, useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ButtonRow} from '../../components/ButtonRow';
-import {Choice} from '../../components/Choice';
-import {Direction} from '../../components/Direction';
-import {PillButton} from '../../components/PillButton';
-import {Txt} from '../../components/Txt';
+import {ButtonRow} from '../../components/ui/ButtonRow';
+import {Choice} from '../../components/ui/Choice';
+import {Direction} from '../../components/ui/Direction';
+import {PillButton} from '../../components/ui/PillButton';
+import {Txt} from '../../components/ui/Txt';
 import {COLUMNS, formatPower, formatValue} from '../../domain/prescription/Format';
 import {LIMITS, parseValue} from '../../domain/prescription/Parse';
 import {useDirection} from '../../i18n';
-import {EyeGrid} from '../Prescription/EyeGrid';
-import {FieldError} from '../../components/FieldParts';
+import {EyeGrid} from '../../components/prescription/EyeGrid';
+import {FieldError} from '../../components/ui/FieldParts';
 import {ValueCell} from './ValueCell';
 
 /** Under an eye's row: what is wrong with a cell, or how its text is being read when that is not plain to see. */

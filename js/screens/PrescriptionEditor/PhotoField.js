@@ -2,16 +2,16 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ButtonRow} from '../../components/ButtonRow';
-import {IconButton} from '../../components/IconButton';
-import {PillButton} from '../../components/PillButton';
-import {Txt} from '../../components/Txt';
+import {ButtonRow} from '../../components/ui/ButtonRow';
+import {IconButton} from '../../components/ui/IconButton';
+import {PillButton} from '../../components/ui/PillButton';
+import {Txt} from '../../components/ui/Txt';
 import {PHOTO_LIMIT_MB} from '../../domain/prescription/PhotoRules';
 import {openCameraSettings, pickPhoto} from '../../platform/PhotoPicker';
 import {space} from '../../theme';
-import {PrescriptionPhoto} from '../Prescription/PrescriptionPhoto';
+import {PrescriptionPhoto} from '../../components/prescription/PrescriptionPhoto';
 import {CropSheet} from './CropSheet';
-import {FieldError} from '../../components/FieldParts';
+import {FieldError} from '../../components/ui/FieldParts';
 
 const ICONS = {camera: 'camera-outline', library: 'image-outline'};
 

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {ButtonRow} from '../../components/ButtonRow';
-import {Direction} from '../../components/Direction';
-import {PillButton} from '../../components/PillButton';
-import {Sheet} from '../../components/Sheet';
-import {Touch} from '../../components/Touch';
-import {Txt} from '../../components/Txt';
+import {ButtonRow} from '../../components/ui/ButtonRow';
+import {Direction} from '../../components/ui/Direction';
+import {PillButton} from '../../components/ui/PillButton';
+import {Sheet} from '../../components/ui/Sheet';
+import {Touch} from '../../components/ui/Touch';
+import {Txt} from '../../components/ui/Txt';
 import {textOfTiles, tileRows, tilesOfText} from '../../domain/prescription/Tiles';
 import {border, colors, radius, size, space} from '../../theme';
 

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, TextInput} from 'react-native';
-import {Touch} from '../../components/Touch';
-import {Txt} from '../../components/Txt';
+import {Touch} from '../../components/ui/Touch';
+import {Txt} from '../../components/ui/Txt';
 import {formatValue} from '../../domain/prescription/Format';
 import {parseValue} from '../../domain/prescription/Parse';
-import {cellLabel} from '../Prescription/EyeGrid';
-import {fieldStyles} from '../../components/FieldParts';
+import {cellLabel} from '../../components/prescription/EyeGrid';
+import {fieldStyles} from '../../components/ui/FieldParts';
 import {TileSheet} from './TileSheet';
 
 /** One value of the grid: a text field while `typing`, and otherwise a button that opens the tiles. */

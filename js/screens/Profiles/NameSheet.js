@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../../components/Field';
-import {PillButton} from '../../components/PillButton';
-import {Sheet} from '../../components/Sheet';
-import {saveErrorText} from '../../components/Toasts';
+import {Field} from '../../components/ui/Field';
+import {PillButton} from '../../components/ui/PillButton';
+import {Sheet} from '../../components/ui/Sheet';
+import {saveErrorText} from '../../components/ui/Toasts';
 import {NAME_LIMIT} from '../../domain/text/Text';
 
 /** Asks for a profile's name, and stays open with the reason if `onSave` rejects. */

@@ -2,15 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
-import {IconButton} from '../../components/IconButton';
-import {Initials} from '../../components/Initials';
-import {Panel} from '../../components/Panel';
-import {PillButton} from '../../components/PillButton';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {showSaveError} from '../../components/Toasts';
-import {Txt} from '../../components/Txt';
+import {ConfirmDialog} from '../../components/ui/ConfirmDialog';
+import {IconButton} from '../../components/ui/IconButton';
+import {Initials} from '../../components/profile/Initials';
+import {Panel} from '../../components/ui/Panel';
+import {PillButton} from '../../components/ui/PillButton';
+import {Row} from '../../components/ui/Row';
+import {Screen} from '../../components/ui/Screen';
+import {showSaveError} from '../../components/ui/Toasts';
+import {Txt} from '../../components/ui/Txt';
 import {
   addProfile,
   deleteProfile,

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {Row} from '../../components/Row';
-import {Sheet} from '../../components/Sheet';
+import {Row} from '../../components/ui/Row';
+import {Sheet} from '../../components/ui/Sheet';
 import {limitCharacters} from '../../domain/text/Text';
 import {space} from '../../theme';
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Panel} from '../../components/Panel';
+import {Panel} from '../../components/ui/Panel';
 import {expiryStatus} from '../../domain/prescription/Expiry';
 import {useFormat} from '../../i18n';
 import {space} from '../../theme';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Touch} from '../../components/Touch';
-import {Txt} from '../../components/Txt';
-import {ZoomViewer} from '../../components/ZoomViewer';
+import {Icon} from '../../components/ui/Icon';
+import {Touch} from '../../components/ui/Touch';
+import {Txt} from '../../components/ui/Txt';
+import {ZoomViewer} from '../../components/ui/ZoomViewer';
 import {PdfPage} from '../../platform/Pdf';
 import {border, colors, radius, shadows, size, space} from '../../theme';
 

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {EmptyState} from '../../components/EmptyState';
-import {Notice} from '../../components/Notice';
-import {PillButton} from '../../components/PillButton';
-import {Screen} from '../../components/Screen';
-import {showSaveError, showToast} from '../../components/Toasts';
+import {EmptyState} from '../../components/ui/EmptyState';
+import {Notice} from '../../components/ui/Notice';
+import {PillButton} from '../../components/ui/PillButton';
+import {Screen} from '../../components/ui/Screen';
+import {showSaveError, showToast} from '../../components/ui/Toasts';
 import {paperFor} from '../../domain/report/Paper';
 import {deviceRegion} from '../../platform/Locale';
 import {shareFile} from '../../platform/Share';

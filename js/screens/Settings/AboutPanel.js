@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {SUPPORT_EMAIL} from '../../BuildSettings';
-import {IconLine} from '../../components/IconLine';
-import {Panel} from '../../components/Panel';
-import {Row} from '../../components/Row';
-import {Sheet} from '../../components/Sheet';
-import {showToast} from '../../components/Toasts';
-import {Txt} from '../../components/Txt';
+import {IconLine} from '../../components/ui/IconLine';
+import {Panel} from '../../components/ui/Panel';
+import {Row} from '../../components/ui/Row';
+import {Sheet} from '../../components/ui/Sheet';
+import {showToast} from '../../components/ui/Toasts';
+import {Txt} from '../../components/ui/Txt';
 
 const PRIVACY = {local: 'shield-lock-outline', crashes: 'bug-outline', detector: 'face-recognition'};
 

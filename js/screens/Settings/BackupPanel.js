@@ -2,10 +2,10 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {Notice} from '../../components/Notice';
-import {Panel} from '../../components/Panel';
-import {PillButton} from '../../components/PillButton';
-import {Txt} from '../../components/Txt';
+import {Notice} from '../../components/ui/Notice';
+import {Panel} from '../../components/ui/Panel';
+import {PillButton} from '../../components/ui/PillButton';
+import {Txt} from '../../components/ui/Txt';
 import {useFormat} from '../../i18n';
 import {exportBackup, restoreBackup} from '../../state';
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Row} from '../../components/Row';
-import {Sheet} from '../../components/Sheet';
+import {Row} from '../../components/ui/Row';
+import {Sheet} from '../../components/ui/Sheet';
 import {LANGUAGES} from '../../i18n';
 import {useSetting} from './useSetting';
 

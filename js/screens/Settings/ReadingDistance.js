@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconButton} from '../../components/IconButton';
-import {Panel} from '../../components/Panel';
-import {Txt} from '../../components/Txt';
+import {IconButton} from '../../components/ui/IconButton';
+import {Panel} from '../../components/ui/Panel';
+import {Txt} from '../../components/ui/Txt';
 import {READING_DISTANCE_MM} from '../../domain/optics/Pd';
 import {useFormat} from '../../i18n';
 import {space} from '../../theme';

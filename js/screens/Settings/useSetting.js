@@ -1,5 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {showSaveError} from '../../components/Toasts';
+import {showSaveError} from '../../components/ui/Toasts';
 import {selectSettings, updateSettings} from '../../state';
 
 /** One setting, and a function that stores a new value for it. */

@@ -2,7 +2,7 @@ import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@rea
 import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PaperProvider} from 'react-native-paper';
-import {Toasts} from '../../components/Toasts';
+import {Toasts} from '../../components/ui/Toasts';
 import {useDirection} from '../../i18n';
 import {colors} from '../../theme';
 import {paperTheme} from '../../theme/PaperTheme';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../../components/Notice';
-import {PillButton} from '../../components/PillButton';
+import {Notice} from '../../components/ui/Notice';
+import {PillButton} from '../../components/ui/PillButton';
 import {
   canNotify,
   openNotificationSettings,

@@ -8,7 +8,7 @@ import {farPdOf} from '../../../domain/optics/Pd';
 import {selectMeasurements} from '../../../state';
 
 let mockCapture;
-jest.mock('../../Measure/Scanner', () => {
+jest.mock('../../../components/scanner/Scanner', () => {
   const {Pressable} = require('react-native');
   return {Scanner: ({onCapture}) => <Pressable onPress={() => onCapture(mockCapture)} testID="measure.capture" />};
 });

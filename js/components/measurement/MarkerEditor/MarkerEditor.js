@@ -1,0 +1,112 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {border, colors, radius, size, space} from '../../../theme';
+import {Choice} from '../../ui/Choice';
+import {Direction} from '../../ui/Direction';
+import {PhotoRegion} from '../PhotoRegion';
+import {PillButton} from '../../ui/PillButton';
+import {DragHandle} from './DragHandle';
+import {NudgeButtons} from './NudgeButtons';
+
+/**
+ * The photo, a loupe on the chosen marker, and under them a zoomed `region` with markers to drag. The loupe is above
+ * the region so that the finger never hides it. All lengths are in photo pixels.
+ *
+ * A tool is {name, label, motion, focus, step, change(by)}: `motion` picks its nudge buttons, `focus` is where the
+ * loupe looks, and `change` applies a movement to the marker as it was when the tool was made.
+ * A grip is {name, at, tool, change?}. `renderMarkers(zoom)` gives the markers, where zoom is the loupe's extra magnification.
+ */
+export function MarkerEditor({
+  photo,
+  label,
+  region,
+  loupePx,
+  tools,
+  grips,
+  active,
+  onActivate,
+  renderMarkers,
+  onReset,
+  testID,
+}) {
+  const {t} = useTranslation();
+  const shownWidth = useRef(0);
+  const tool = tools.find(({name}) => name === active);
+  const loupe = {x: tool.focus.x - loupePx / 2, y: tool.focus.y - loupePx / 2, width: loupePx, height: loupePx};
+
+  const grab = (grip) => {
+    onActivate(grip.tool.name);
+    const scale = region.width / shownWidth.current;
+    return ({x, y}) => (x || y) && (grip.change ?? grip.tool.change)({x: x * scale, y: y * scale});
+  };
+  return (
+    <View style={styles.editor}>
+      <Direction style={styles.views}>
+        <View style={{width: (size.loupe * photo.width) / photo.height}}>
+          <PhotoRegion
+            photo={photo}
+            label={label}
+            drawing={renderMarkers(0.4)}
+            style={styles.rounded}
+            testID={`${testID}.photo`}
+          />
+        </View>
+        <View aria-hidden style={styles.loupe}>
+          <PhotoRegion photo={photo} region={loupe} drawing={renderMarkers(2)} testID={`${testID}.loupe`} />
+        </View>
+      </Direction>
+      <PhotoRegion
+        aria-hidden
+        photo={photo}
+        region={region}
+        drawing={renderMarkers(1)}
+        onLayout={({nativeEvent}) => (shownWidth.current = nativeEvent.layout.width)}
+        style={styles.rounded}
+        testID={`${testID}.strip`}>
+        {grips.map((grip) => (
+          <DragHandle
+            key={grip.name}
+            at={{x: (grip.at.x - region.x) / region.width, y: (grip.at.y - region.y) / region.height}}
+            onGrab={() => grab(grip)}
+            testID={`${testID}.grip.${grip.name}`}
+          />
+        ))}
+      </PhotoRegion>
+      <Choice
+        label={t('markers.hint')}
+        options={tools.map(({name, label: text}) => ({value: name, label: text}))}
+        value={active}
+        onChange={onActivate}
+        testID={`${testID}.tool`}
+      />
+      <NudgeButtons
+        motion={tool.motion}
+        onNudge={({x, y}) => tool.change({x: x * tool.step, y: y * tool.step})}
+        testID={`${testID}.nudge`}
+      />
+      <PillButton
+        kind="link"
+        icon="restore"
+        label={t('markers.reset')}
+        disabled={!onReset}
+        onPress={onReset}
+        testID={`${testID}.reset`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: {gap: space.md},
+  views: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly'},
+  rounded: {borderRadius: radius.tile},
+  loupe: {
+    width: size.loupe,
+    height: size.loupe,
+    overflow: 'hidden',
+    borderRadius: size.loupe / 2,
+    borderWidth: border.thick,
+    borderColor: colors.markerActive,
+  },
+});

@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+import {isPrescription} from '../../domain/history';
+import {deleteMeasurement, deletePrescription} from '../../state';
+import {ConfirmDialog} from '../ui/ConfirmDialog';
+import {showSaveError} from '../ui/Toasts';
+
+/** Asks before deleting a measurement or a prescription, and deletes it. It is shown while there is a `record`. */
+export function DeleteRecordDialog({record, onClose, onDeleted}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const [busy, setBusy] = useState(false);
+  if (!record) {
+    return null;
+  }
+  const [kind, remove] = isPrescription(record)
+    ? ['prescription', deletePrescription]
+    : ['measurement', deleteMeasurement];
+  const confirm = async () => {
+    setBusy(true);
+    await dispatch(remove(record.id)).then(onDeleted, showSaveError);
+    setBusy(false);
+    onClose();
+  };
+  return (
+    <ConfirmDialog
+      visible
+      title={t(`history.delete.${kind}`)}
+      text={t('history.deleteText')}
+      busy={busy}
+      onConfirm={confirm}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, Portal} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radius, size, space} from '../../theme';
+import {IconButton} from './IconButton';
+import {Txt} from './Txt';
+
+/**
+ * A bottom sheet over the page. Its children are drawn outside the navigator, so they get navigation by props.
+ * With `scroll` false they bring their own list.
+ */
+export function Sheet({visible, title, onClose, scroll = true, children, footer, testID}) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <View style={styles.screen}>
+          <Modal
+            visible
+            onDismiss={onClose}
+            overlayAccessibilityLabel={t('common.close')}
+            style={[styles.layer, {marginTop: insets.top + space.xl}]}
+            contentContainerStyle={styles.sheet}>
+            <View
+              role="dialog"
+              aria-label={title}
+              testID={testID}
+              style={[styles.shrink, {paddingBottom: insets.bottom}]}>
+              <View style={styles.head}>
+                <Txt role="heading" aria-level={2} variant="title" color="primary" style={styles.title}>
+                  {title}
+                </Txt>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} testID={`${testID}.close`} />
+              </View>
+              {scroll ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                  {children}
+                </ScrollView>
+              ) : (
+                children
+              )}
+              {footer ? <View style={styles.body}>{footer}</View> : null}
+            </View>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  layer: {justifyContent: 'flex-end', marginBottom: 0},
+  sheet: {
+    width: '100%',
+    maxWidth: size.page,
+    maxHeight: '100%',
+    alignSelf: 'center',
+    borderTopStartRadius: radius.panel,
+    borderTopEndRadius: radius.panel,
+    backgroundColor: colors.page,
+  },
+  shrink: {flexShrink: 1},
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
+    paddingTop: space.sm,
+  },
+  title: {flex: 1},
+  body: {gap: space.md, padding: space.lg, paddingTop: space.sm},
+});
