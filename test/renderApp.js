@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {App} from '../js/App';
+import {App} from '../js/app/App';
 import {i18n} from '../js/i18n';
 import {Billing} from '../js/platform/Billing';
 import {finishOnboarding, openStore, updateSettings} from '../js/state';

@@ -1,6 +1,6 @@
 import {Component} from 'react';
-import {i18n} from '../../i18n';
-import {reportError} from '../../platform/CrashReports';
+import {i18n} from '../i18n';
+import {reportError} from '../platform/CrashReports';
 import {FailurePage} from './FailurePage';
 
 /** After a crash, the way back mounts its children afresh, which starts at Home. */

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {applyLanguage} from '../../i18n';
-import {setCrashReporting} from '../../platform/CrashReports';
-import {selectSettings} from '../../state';
-import {recheckEntitlement} from '../../state/Purchases';
+import {applyLanguage} from '../i18n';
+import {setCrashReporting} from '../platform/CrashReports';
+import {selectSettings} from '../state';
+import {recheckEntitlement} from '../state/Purchases';
 
 /** Keeps the language, crash reports and Premium in line with the settings, at launch and on every return. */
 export function useUpkeep() {

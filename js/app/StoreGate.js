@@ -2,10 +2,10 @@ import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {Provider} from 'react-redux';
-import {applyLanguage} from '../../i18n';
-import {openStore, selectSettings} from '../../state';
-import {loadEntitlement} from '../../state/Purchases';
-import {colors} from '../../theme';
+import {applyLanguage} from '../i18n';
+import {openStore, selectSettings} from '../state';
+import {loadEntitlement} from '../state/Purchases';
+import {colors} from '../theme';
 import {FailurePage} from './FailurePage';
 
 async function start() {

@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
-import {Direction} from './components/ui/Direction';
-import {applyLanguage, useDirection} from './i18n';
-import {pageLanguageProps} from './platform/Locale';
-import {ErrorBoundary} from './screens/Startup/ErrorBoundary';
-import {Shell} from './screens/Startup/Shell';
-import {StoreGate} from './screens/Startup/StoreGate';
-import {colors} from './theme';
+import {Direction} from '../components/ui/Direction';
+import {applyLanguage, useDirection} from '../i18n';
+import {pageLanguageProps} from '../platform/Locale';
+import {ErrorBoundary} from './ErrorBoundary';
+import {Shell} from './Shell';
+import {StoreGate} from './StoreGate';
+import {colors} from '../theme';
 
 // The system's language serves until the settings are loaded, and if they cannot be.
 applyLanguage(null);

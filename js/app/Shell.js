@@ -2,12 +2,12 @@ import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@rea
 import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PaperProvider} from 'react-native-paper';
-import {Toasts} from '../../components/ui/Toasts';
-import {useDirection} from '../../i18n';
-import {colors} from '../../theme';
-import {paperTheme} from '../../theme/PaperTheme';
-import {Routes} from '../Routes';
-import {useReminders} from '../useReminders';
+import {Toasts} from '../components/ui/Toasts';
+import {useDirection} from '../i18n';
+import {colors} from '../theme';
+import {paperTheme} from '../theme/PaperTheme';
+import {Routes} from './Routes';
+import {useReminders} from './useReminders';
 import {useUpkeep} from './useUpkeep';
 
 const navigationTheme = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.page}};

@@ -1,11 +1,11 @@
-import {disk, resetDisk} from '../../../../test/fakeDisk';
-import {makeMeasurement} from '../../../../test/records';
-import {find, press, renderApp} from '../../../../test/renderApp';
-import {seedPhone} from '../../../../test/seedPhone';
-import {reportError} from '../../../platform/CrashReports';
+import {disk, resetDisk} from '../../../test/fakeDisk';
+import {makeMeasurement} from '../../../test/records';
+import {find, press, renderApp} from '../../../test/renderApp';
+import {seedPhone} from '../../../test/seedPhone';
+import {reportError} from '../../platform/CrashReports';
 
-jest.mock('../../../platform/CrashReports');
-jest.mock('../../History/HistoryScreen', () => ({
+jest.mock('../../platform/CrashReports');
+jest.mock('../../screens/History/HistoryScreen', () => ({
   HistoryScreen() {
     throw new TypeError('A screen broke');
   },

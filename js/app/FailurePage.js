@@ -1,8 +1,8 @@
 import {ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {EmptyState} from '../../components/ui/EmptyState';
-import {PillButton} from '../../components/ui/PillButton';
-import {size} from '../../theme';
+import {EmptyState} from '../components/ui/EmptyState';
+import {PillButton} from '../components/ui/PillButton';
+import {size} from '../theme';
 
 /** A whole page for a failure outside the navigator, with one way on. */
 export function FailurePage({title, text, actionLabel, onAction, testID}) {
