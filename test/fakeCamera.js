@@ -1,7 +1,7 @@
 import {act} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {liveImages} from 'react-native-nitro-image';
-import {drawFace} from '../tools/face/DrawnFace';
+import {drawFace} from '../js/sample/DrawnFace';
 import {renderImage} from '../tools/face/render';
 import {Frame} from './camera/Frame';
 import {phone, resetPhone} from './camera/Phone';

@@ -2,7 +2,7 @@ import {mkdtemp, rename, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import sharp from 'sharp';
-import {drawFace} from '../../tools/face/DrawnFace';
+import {drawFace} from '../../js/sample/DrawnFace';
 import {renderRgb} from '../../tools/face/render';
 import {chromiumOptions} from '../../tools/findChromium';
 import {test as base, expect, tap} from './app';

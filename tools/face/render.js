@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import {createRandom} from './Random';
-import {svgDocument, tag} from './Svg';
+import {svgDocument, tag} from '../../js/sample/Svg';
 
 const NOISE_TABLE_SIZE = 4096;
 

@@ -3,7 +3,7 @@ import {measurementValues} from '../../js/domain/optics/Measurement';
 import {addYears, addDays, dayOf} from '../../js/domain/prescription/Days';
 import {A4} from '../../js/domain/report/Paper';
 import {readReportPhotos} from '../../js/domain/report/ReportPhotos';
-import {drawFace} from '../face/DrawnFace';
+import {drawFace} from '../../js/sample/DrawnFace';
 import {renderJpeg} from '../face/render';
 import {drawPrescription} from './drawPrescription';
 

@@ -4,7 +4,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import {drawFace} from '../../face/DrawnFace';
+import {drawFace} from '../../../js/sample/DrawnFace';
 import {renderJpeg} from '../../face/render';
 
 const ROOT = path.join(__dirname, '../../..');

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {drawFace} from '../../../../tools/face/DrawnFace';
+import {drawFace} from '../../../sample/DrawnFace';
 import {irisFromKnownPd} from '../Calibration';
 import {expectedErrorMm} from '../ExpectedError';
 import {measurementValues} from '../Measurement';

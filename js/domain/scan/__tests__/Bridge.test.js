@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {SKIN_COLOURS, drawFace} from '../../../../tools/face/DrawnFace';
+import {SKIN_COLOURS, drawFace} from '../../../sample/DrawnFace';
 import {renderImage} from '../../../../tools/face/render';
 import {bridgePoint} from '../../optics/Monocular';
 import {distanceBetween} from '../../optics/Pd';

@@ -1,4 +1,4 @@
-import {drawFace} from '../../../../tools/face/DrawnFace';
+import {drawFace} from '../../../sample/DrawnFace';
 import {createRandom} from '../../../../tools/face/Random';
 import {bridgePoint} from '../../optics/Monocular';
 import {addReading, isReady, startCountdown, startSession} from '../Session';

@@ -1,4 +1,4 @@
-import {drawFace} from '../../../../tools/face/DrawnFace';
+import {drawFace} from '../../../sample/DrawnFace';
 
 const FRAME_MS = 1000 / 15;
 /** A card is held at arm's length, where the iris needs more pixels. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {drawFace} from '../../../../../tools/face/DrawnFace';
+import {drawFace} from '../../../../sample/DrawnFace';
 import {irisFromCard} from '../../../optics/Calibration';
 import {cardPose} from '../../../optics/Card';
 import {CARD_FRAMES, MIN_CARD_FRAMES, agreeOnCard, cardProblem} from '../CardBurst';

@@ -1,5 +1,5 @@
-import {CARD_PATTERNS} from '../../../../../tools/face/DrawnCard';
-import {drawFace} from '../../../../../tools/face/DrawnFace';
+import {CARD_PATTERNS} from '../../../../sample/DrawnCard';
+import {drawFace} from '../../../../sample/DrawnFace';
 import {renderImage} from '../../../../../tools/face/render';
 import {irisFromCard} from '../../../optics/Calibration';
 import {distanceBetween} from '../../../optics/Pd';

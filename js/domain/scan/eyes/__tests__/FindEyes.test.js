@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {createEyeTracker, findEyes} from '..';
 import * as edit from '../../../../../tools/bench/accuracy/edits';
-import {drawFace, IRIS_COLOURS, SKIN_COLOURS} from '../../../../../tools/face/DrawnFace';
+import {drawFace, IRIS_COLOURS, SKIN_COLOURS} from '../../../../sample/DrawnFace';
 import {createRandom} from '../../../../../tools/face/Random';
 import {renderImage} from '../../../../../tools/face/render';
 import {distanceBetween, seenPdMm} from '../../../optics/Pd';

@@ -1,5 +1,5 @@
-import {PUPIL_AHEAD_MM} from '../../js/domain/optics/Pd';
-import {LIMBUS_FACTOR} from '../../js/domain/scan/eyes/Limbus';
+import {PUPIL_AHEAD_MM} from '../domain/optics/Pd';
+import {LIMBUS_FACTOR} from '../domain/scan/eyes/Limbus';
 import {cross, moved, toRadians, unit} from './Projection';
 import {curve, filled, frameOf, gradient, mix, shade, stroked, tag} from './Svg';
 

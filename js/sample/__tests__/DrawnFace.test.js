@@ -1,9 +1,9 @@
-import {measurementValues} from '../../../js/domain/optics/Measurement';
-import {bridgePoint} from '../../../js/domain/optics/Monocular';
-import {distanceBetween} from '../../../js/domain/optics/Pd';
-import {createEyeTracker, findEyes} from '../../../js/domain/scan/eyes';
+import {measurementValues} from '../../domain/optics/Measurement';
+import {bridgePoint} from '../../domain/optics/Monocular';
+import {distanceBetween} from '../../domain/optics/Pd';
+import {createEyeTracker, findEyes} from '../../domain/scan/eyes';
 import {drawFace} from '../DrawnFace';
-import {renderImage} from '../render';
+import {renderImage} from '../../../tools/face/render';
 
 const seenMm = ({truth}) => (distanceBetween(...truth.pupils) * truth.irisMm) / truth.irisPx;
 
