@@ -4,7 +4,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {fakeCropper} from 'react-native-image-crop-picker';
 import {fakePicker} from 'react-native-image-picker';
-import {addDays, atLocalHour, dayOf} from '../js/domain/prescription/Days';
+import {addDays, atLocalHour, dayOf} from '../js/domain/calendar/Days';
 import {openStore, selectPrescriptions} from '../js/state';
 import {resetDisk} from './fakeDisk';
 import {find, press, renderApp} from './renderApp';

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import {measurementValues} from '../../js/domain/optics/Measurement';
-import {addYears, addDays, dayOf} from '../../js/domain/prescription/Days';
+import {addYears, addDays, dayOf} from '../../js/domain/calendar/Days';
 import {A4} from '../../js/domain/report/Paper';
 import {readReportPhotos} from '../../js/domain/report/ReportPhotos';
 import {drawFace} from '../../js/sample/DrawnFace';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {describeMeasurement} from '../../domain/text/DescribeMeasurement';
+import {describeMeasurement} from '../../domain/wording/DescribeMeasurement';
 import {useFormat} from '../../i18n';
 import {Panel} from '../ui/Panel';
 import {Txt} from '../ui/Txt';

@@ -1,4 +1,4 @@
-import {dayOf} from '../prescription/Days';
+import {dayOf} from '../calendar/Days';
 import {foldForSearch} from '../text/Text';
 import {timeOf} from './Timeline';
 

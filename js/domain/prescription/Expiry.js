@@ -1,4 +1,4 @@
-import {addYears, dayOf, daysBetween} from './Days';
+import {addYears, dayOf, daysBetween} from '../calendar/Days';
 
 export const EXPIRING_SOON_DAYS = 60;
 

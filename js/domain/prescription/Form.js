@@ -1,4 +1,4 @@
-import {isDay} from './Days';
+import {isDay} from '../calendar/Days';
 import {COLUMNS, EYES, formatValue} from './Format';
 import {parseValue} from './Parse';
 

@@ -1,4 +1,4 @@
-import {addDays, atLocalHour, dayOf} from '../prescription/Days';
+import {addDays, atLocalHour, dayOf} from '../calendar/Days';
 
 export const REMINDER_DAYS_BEFORE = [60, 7];
 export const REMINDER_HOUR = 9;

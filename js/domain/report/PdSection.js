@@ -1,5 +1,5 @@
 import {eyeStripOf} from '../optics/EyeStrip';
-import {describeMeasurement} from '../text/DescribeMeasurement';
+import {describeMeasurement} from '../wording/DescribeMeasurement';
 import {markup} from './Html';
 import {band, BLANK_CELL, box, fact, noteFact, picture} from './Parts';
 import {STRIP_WIDTH} from './Style';

@@ -1,6 +1,6 @@
 import {cameraDistanceMm, distanceBetween, seenPdMm, toFarGazeMm} from '../optics/Pd';
-import {judgeGaze, noiseOf} from './Gaze';
-import {glanceDegrees} from './Glance';
+import {judgeGaze, noiseOf} from './LookAwayCheck';
+import {glanceDegrees} from './SidewaysEyes';
 import {median} from './Median';
 
 export const BURST_FRAMES = 10;

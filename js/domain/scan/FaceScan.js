@@ -1,6 +1,6 @@
 import {farPdOf, isPlausiblePd} from '../optics/Pd';
 import {BURST_FRAMES, addFrame, agreeingFrames, eyeFrameOf, finishBurst} from './Burst';
-import {WATCHED_FRAMES} from './Gaze';
+import {WATCHED_FRAMES} from './LookAwayCheck';
 import {median} from './Median';
 import {FACE_WIDTH, READY_FRAMES, eyesProblem} from './Readiness';
 

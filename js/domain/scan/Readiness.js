@@ -1,4 +1,4 @@
-import {glanceDegrees, isSideways} from './Glance';
+import {glanceDegrees, isSideways} from './SidewaysEyes';
 
 export const READY_FRAMES = 15;
 export const MAX_ANGLE_DEGREES = 5;

@@ -1,7 +1,7 @@
 import {appendFile, CachesDirectoryPath, mkdir, read, stat, unlink} from '@dr.pogodin/react-native-fs';
 import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {MOST_BACKUP_BYTES} from '../../domain/backup/BackupFile';
-import {decode, encode, pathOf, removeIfPresent} from '../Photos/Bytes';
+import {decode, encode, pathOf, removeIfPresent} from '../Files';
 
 /** A file in the cache, where the share sheet can reach it. It replaces the one before, and goes at the next launch. */
 export async function createBackupFile(name) {

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
-import {atLocalHour, dayOf} from '../../domain/prescription/Days';
+import {atLocalHour, dayOf} from '../../domain/calendar/Days';
 
 // Some zones skip midnight when their clocks change, but none skips noon.
 const NOON = 12;

@@ -1,6 +1,6 @@
 import {generatePDF} from 'react-native-html-to-pdf';
 import uuid from 'react-native-uuid';
-import {pathOf, removeIfPresent} from '../Photos/Bytes';
+import {pathOf, removeIfPresent} from '../Files';
 import {oneAtATime} from './Queue';
 
 export {PdfPage} from './PdfPage';

@@ -4,7 +4,7 @@ import {Platform} from 'react-native';
 import {Images} from 'react-native-nitro-image';
 import {EXIF_HEAD_BYTES, uprightCorrection} from '../../domain/photos/Exif';
 import {cropInPixels, fitWithin, PHOTO, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
-import {decode, encode, pathOf, removeIfPresent} from './Bytes';
+import {decode, encode, pathOf, removeIfPresent} from '../Files';
 
 export {sweepTemporaryFiles} from './TemporaryFiles';
 

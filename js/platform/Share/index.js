@@ -1,6 +1,6 @@
 import {CachesDirectoryPath, copyFile, mkdir} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
-import {pathOf, removeIfPresent} from '../Photos/Bytes';
+import {pathOf, removeIfPresent} from '../Files';
 
 /** iOS ends an app that saves to the photo library without asking for that permission, which we never do. */
 const SAVE_IMAGE = 'com.apple.UIKit.activity.SaveToCameraRoll';

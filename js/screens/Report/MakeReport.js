@@ -1,4 +1,4 @@
-import {dayOf} from '../../domain/prescription/Days';
+import {dayOf} from '../../domain/calendar/Days';
 import {safeFileName} from '../../domain/report/FileName';
 import {buildReportHtml} from '../../domain/report/ReportHtml';
 import {readReportPhotos} from '../../domain/report/ReportPhotos';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {addDays} from '../../prescription/Days';
+import {addDays} from '../../calendar/Days';
 import {nextExpiry} from '../../prescription/Expiry';
 import {changedReminderIds, PENDING_LIMIT, planReminders} from '../Plan';
 

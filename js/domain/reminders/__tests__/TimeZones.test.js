@@ -4,7 +4,7 @@ import {buildSync} from 'esbuild';
 // A Jest test cannot change its own time zone, so the rules run in a Node process that is started in each zone.
 const rules = buildSync({
   stdin: {
-    contents: `export * from '../Plan'; export * from '../../prescription/Days'; export * from '../../prescription/Expiry';
+    contents: `export * from '../Plan'; export * from '../../calendar/Days'; export * from '../../prescription/Expiry';
       export {default as moment} from 'moment'; import 'moment/locale/ar'; import 'moment/locale/hi';`,
     resolveDir: __dirname,
   },

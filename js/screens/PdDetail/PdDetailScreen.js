@@ -21,7 +21,7 @@ import {selectMeasurementById, selectProfileById, updateMeasurement} from '../..
 import {MarkedPhoto} from './MarkedPhoto';
 import {ShareSheet} from './ShareSheet';
 
-export function MeasurementScreen({navigation, route}) {
+export function PdDetailScreen({navigation, route}) {
   const {id} = route.params;
   const {t} = useTranslation();
   const format = useFormat();

@@ -7,7 +7,7 @@ import {usePhotoUri} from '../../components/record/StoredPhoto';
 import {showToast} from '../../components/ui/Toasts';
 import {ToggleRow} from '../../components/ui/ToggleRow';
 import {Txt} from '../../components/ui/Txt';
-import {shareTextOf} from '../../domain/text/ShareText';
+import {shareTextOf} from '../../domain/wording/ShareText';
 import {useFormat} from '../../i18n';
 import {shareFile, shareText} from '../../platform/Share';
 
