@@ -1,9 +1,10 @@
+import pLimit from 'p-limit';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState} from 'react-native';
 import {useSelector, useStore} from 'react-redux';
 import {changedReminderIds, planReminders} from '../domain/reminders/Plan';
 import {currentFormat, i18n} from '../i18n';
+import {onReturnToApp} from '../platform/AppState';
 import {
   cancelReminders,
   canNotify,
@@ -60,18 +61,11 @@ async function reconcile(store, written) {
 /** One run at a time. Requests that come during a run share the next one. */
 function createReconciler(store) {
   const written = new Map();
-  let last = Promise.resolve();
-  let waiting = false;
+  const inTurn = pLimit(1);
   return () => {
-    if (canNotify && !waiting) {
-      waiting = true;
-      last = last
-        .then(() => {
-          waiting = false;
-          return reconcile(store, written);
-        })
-        // Whatever the system or the disk refused is tried again by the next run.
-        .catch(() => {});
+    if (canNotify && inTurn.pendingCount === 0) {
+      // Whatever the system or the disk refused is tried again by the next run.
+      inTurn(reconcile, store, written).catch(() => {});
     }
   };
 }
@@ -88,10 +82,7 @@ export function useReminders(openPrescription) {
 
   useEffect(requestRun, [requestRun, prescriptions, profiles, remindersOn, language, permission]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && requestRun());
-    return () => subscription.remove();
-  }, [requestRun]);
+  useEffect(() => onReturnToApp(requestRun), [requestRun]);
 
   useEffect(() => onReminderTapped(openPrescription), [openPrescription]);
 }

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {applyLanguage} from '../i18n';
+import {onReturnToApp} from '../platform/AppState';
 import {setCrashReporting} from '../platform/CrashReports';
 import {selectSettings} from '../state';
 import {recheckEntitlement} from '../state/Purchases';
@@ -21,7 +21,6 @@ export function useUpkeep() {
       dispatch(recheckEntitlement());
     };
     refresh();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
-    return () => subscription.remove();
+    return onReturnToApp(refresh);
   }, [dispatch, language]);
 }

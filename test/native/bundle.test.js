@@ -3,6 +3,7 @@ import {ROOT} from './project';
 
 test.each([
   'tools/face/index.js',
+  'js/sample/DrawnFace.js',
   'js/platform/Camera/index.web.js',
   'web/webpack.config.js',
   'node_modules/@mediapipe/face_mesh/face_mesh.js',

@@ -4,7 +4,7 @@ import path from 'node:path';
 export const PLATFORMS = ['ios', 'android'];
 
 const NOT_FOR_PHONES = [
-  ['the drawn face or other tooling', /^(tools|e2e|test|__mocks__)\//],
+  ['the drawn face or other tooling', /^(js\/sample|tools|e2e|test|__mocks__)\//],
   ['the development overlay', /DebugOverlay\.js$/],
   ['browser-only code', /^(web\/|index\.web\.js$|js\/.*\.web\.js$)/],
   [

@@ -1,7 +1,6 @@
-import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState} from 'react-native';
 import {daysUntilExpiry, expiryStatus} from '../../domain/prescription/Expiry';
+import {useToday} from '../../hooks/useToday';
 import {Badge} from '../ui/Badge';
 
 const LOOKS = {
@@ -10,17 +9,12 @@ const LOOKS = {
   expired: {tone: 'danger', icon: 'close-circle-outline'},
 };
 
-// A phone keeps an app open for days, so the count is taken again on every return.
-function onReturn(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 /** A prescription's status, and the days that it has left. */
 export function ExpiryBadge({expiryDate, style, testID = 'expiry.badge'}) {
   const {t} = useTranslation();
-  const days = useSyncExternalStore(onReturn, () => daysUntilExpiry(expiryDate));
-  const status = expiryStatus(expiryDate);
+  const today = useToday();
+  const days = daysUntilExpiry(expiryDate, today);
+  const status = expiryStatus(expiryDate, today);
   const word = t(`prescription.status.${status}`);
   const left = days === 0 ? t('prescription.lastDay') : t('prescription.daysLeft', {count: days});
   return <Badge label={days < 0 ? word : `${word} · ${left}`} {...LOOKS[status]} style={style} testID={testID} />;

@@ -1,14 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {currentAppState, onAppStateChange} from '../../platform/AppState';
 
 /** Whether this screen is the one in front, in an app that is in front. iOS is 'inactive' under its own prompts. */
 export function useOnStage() {
   const isFocused = useIsFocused();
-  const [appState, setAppState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
-    return () => subscription.remove();
-  }, []);
+  const [appState, setAppState] = useState(currentAppState);
+  useEffect(() => onAppStateChange(setAppState), []);
   return isFocused && appState !== 'background';
 }

@@ -5,7 +5,7 @@ import moment from 'moment';
 const DAY_FORMAT = 'YYYY-MM-DD';
 const calendar = (day) => moment.utc(day, DAY_FORMAT, 'en', true);
 
-/** The local day of a Date or a timestamp. */
+/** The local day of a Date, a timestamp or an ISO time. A day stays as it is. */
 export const dayOf = (instant) => moment(instant).locale('en').format(DAY_FORMAT);
 
 export const isDay = (text) => calendar(text).isValid();

@@ -1,4 +1,4 @@
-import {clamp} from './MarkerEdits';
+import {clamp} from '../maths/Clamp';
 import {distanceBetween} from './Pd';
 
 const WIDTH_IN_PUPIL_DISTANCES = 1.7;

@@ -1,3 +1,4 @@
+import {clamp} from '../maths/Clamp';
 import {AVERAGE_IRIS_MM, distanceBetween} from './Pd';
 
 /** A nudge moves a marker by about 0.1 mm on the face. */
@@ -6,8 +7,6 @@ const NUDGE_IN_IRISES = 0.1 / AVERAGE_IRIS_MM;
 const RESIZE_NUDGE = 0.002;
 /** Rings stay within this factor of the width that the scan found, so they can always be grabbed again. */
 const RESIZE_LIMIT = 2;
-
-export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 export const nudgePx = ({irisPx}) => irisPx * NUDGE_IN_IRISES;
 export const resizeNudgePx = ({irisPx}) => irisPx * RESIZE_NUDGE;

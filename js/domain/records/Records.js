@@ -1,3 +1,5 @@
+import {compareText} from '../text/Compare';
+
 export const COLLECTIONS = ['profiles', 'measurements', 'prescriptions'];
 
 export const DEFAULT_SETTINGS = {
@@ -18,10 +20,6 @@ export const PHOTO_FIELDS = {measurements: ['photoUri'], prescriptions: ['frontP
 
 /** The field that orders each collection. It holds an ISO time in UTC, which sorts as text. */
 export const TIME_FIELD = {profiles: 'createdAt', measurements: 'takenAt', prescriptions: 'createdAt'};
-
-function compareText(a, b) {
-  return a < b ? -1 : Number(a > b);
-}
 
 /** Profiles run oldest first, the rest newest first. */
 export function orderOf(collection) {

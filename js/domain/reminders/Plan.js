@@ -1,4 +1,5 @@
 import {addDays, atLocalHour, dayOf} from '../calendar/Days';
+import {compareText} from '../text/Compare';
 
 export const REMINDER_DAYS_BEFORE = [60, 7];
 export const REMINDER_HOUR = 9;
@@ -6,8 +7,6 @@ export const REMINDER_HOUR = 9;
 export const PENDING_LIMIT = 64;
 
 const reminderId = ({id, expiryDate}, daysBefore) => `${id}_${expiryDate}_${daysBefore}`;
-
-const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 /**
  * What the system should hold at `now`.

@@ -7,7 +7,8 @@ import notifee, {
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import {useEffect, useState} from 'react';
-import {AppState, Linking, Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
+import {onReturnToApp} from '../AppState';
 
 const CHANNEL_ID = 'expiry-reminders';
 
@@ -43,10 +44,10 @@ export function useNotificationPermission() {
     const read = () => notifee.getNotificationSettings().then(permissionOf).then(setPermission);
     read();
     permissionWatchers.add(setPermission);
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && read());
+    const stopReading = onReturnToApp(read);
     return () => {
       permissionWatchers.delete(setPermission);
-      subscription.remove();
+      stopReading();
     };
   }, []);
   return permission;

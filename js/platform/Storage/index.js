@@ -1,18 +1,13 @@
 import {getFSInfo, LibraryDirectoryPath, mkdir} from '@dr.pogodin/react-native-fs';
+import pLimit from 'p-limit';
 import {Platform} from 'react-native';
 
 export {database, keyValue} from './Database';
 
 const FULL_BELOW_BYTES = 20e6;
 
-let lastTask = Promise.resolve();
-
 /** Runs tasks one at a time, in the order of the calls. */
-export function exclusively(task) {
-  const result = lastTask.then(task);
-  lastTask = result.catch(() => {});
-  return result;
-}
+export const exclusively = pLimit(1);
 
 /** A phone runs one copy of the app, so there is nobody to tell or to hear from. */
 export function announceChange() {}

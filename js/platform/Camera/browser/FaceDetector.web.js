@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {detectionOfMeshes} from './MeshDetection';
 
 const FILES = [
@@ -42,12 +43,7 @@ async function createDetector() {
   await initialize(mesh);
 
   // One graph serves the page, so callers take turns.
-  let lastTurn = Promise.resolve();
-  function inTurn(work) {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
-  }
+  const inTurn = pLimit(1);
 
   async function send(canvas) {
     meshes = [];

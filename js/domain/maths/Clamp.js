@@ -1,0 +1,4 @@
+export function clamp(value, min, max) {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
