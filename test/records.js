@@ -19,7 +19,16 @@ function next(prefix, overrides) {
 export function makeProfile(overrides = {}) {
   const {id, time} = next('profile', overrides);
   const isMe = (overrides.name ?? 'Me') === 'Me';
-  return {id: isMe ? PROFILE_ID : id, name: 'Me', createdAt: time, calibration: null, ...overrides};
+  return {
+    id: isMe ? PROFILE_ID : id,
+    name: 'Me',
+    fullName: null,
+    birthDate: null,
+    createdAt: time,
+    updatedAt: null,
+    calibration: null,
+    ...overrides,
+  };
 }
 
 export function makeMeasurement(overrides = {}) {
@@ -27,7 +36,9 @@ export function makeMeasurement(overrides = {}) {
   return {
     id,
     profileId: PROFILE_ID,
+    source: 'scan',
     takenAt: time,
+    updatedAt: null,
     farPdMm: 62.8,
     nearPdMm: 58.8,
     rightPdMm: null,
@@ -42,16 +53,56 @@ export function makeMeasurement(overrides = {}) {
     irisPx: 50,
     irisMm: 11.7,
     scaleMethod: 'average',
+    scaleError: null,
     focalPx: 1500,
     distanceMm: 351,
     gaze: 'far',
     yaw: 0,
     note: '',
     manuallyAdjusted: false,
+    placedByHand: false,
     sample: false,
     ...overrides,
   };
 }
+
+/** A PD typed in from an optician's paper. */
+export function makeTypedPd(overrides = {}) {
+  const {id, time} = next('typed', overrides);
+  return {
+    id,
+    profileId: PROFILE_ID,
+    source: 'optician',
+    takenAt: time,
+    measuredOn: '2026-03-14',
+    updatedAt: null,
+    farPdMm: 62,
+    nearPdMm: null,
+    rightPdMm: 30.5,
+    leftPdMm: 31.5,
+    note: '',
+    ...overrides,
+  };
+}
+
+export const makeEye = (values) => ({
+  sph: null,
+  cyl: null,
+  axis: null,
+  add: null,
+  intermediateAdd: null,
+  horizontalPrism: null,
+  horizontalBase: null,
+  verticalPrism: null,
+  verticalBase: null,
+  balance: false,
+  brand: null,
+  baseCurve: null,
+  diameter: null,
+  addLevel: null,
+  addDesign: null,
+  ...values,
+});
 
 export function makePrescription(overrides = {}) {
   const {id, time} = next('prescription', overrides);
@@ -59,16 +110,21 @@ export function makePrescription(overrides = {}) {
     id,
     profileId: PROFILE_ID,
     createdAt: time,
+    updatedAt: null,
     kind: 'glasses',
+    purpose: null,
+    prescriber: null,
+    vertexMm: null,
     issueDate: '2026-03-01',
     expiryDate: '2036-03-01',
+    replaced: false,
     frontPhotoUri: `${id}-front.jpg`,
     backPhotoUri: `${id}-back.jpg`,
-    rightEye: {sph: -1.25, cyl: -0.5, axis: 90, add: null},
-    leftEye: {sph: -1.5, cyl: null, axis: null, add: null},
     note: '',
     reminderIds: [],
     ...overrides,
+    rightEye: makeEye(overrides.rightEye ?? {sph: -1.25, cyl: -0.5, axis: 90}),
+    leftEye: makeEye(overrides.leftEye ?? {sph: -1.5}),
   };
 }
 

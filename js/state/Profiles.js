@@ -8,7 +8,7 @@ import {checkedRecord, dropPhotos, mustFind, transaction} from './Transaction';
 function newProfile(name, profiles) {
   const latest = profiles.length ? Date.parse(profiles[profiles.length - 1].createdAt) : 0;
   const createdAt = new Date(Math.max(Date.now(), latest + 1)).toISOString();
-  return {id: newId(), name: checkedName(name), createdAt, calibration: null};
+  return checkedRecord('profiles', {id: newId(), name: checkedName(name), createdAt});
 }
 
 export const finishOnboarding = (firstProfileName) =>

@@ -24,7 +24,7 @@ export function mustFind(list, id) {
 /** A record as it will be stored. */
 export function checkedRecord(collection, draft) {
   // Required here so that loading zod is no part of start-up.
-  const {success, data, error} = require('../domain/records/Schema').SCHEMAS[collection].safeParse(draft);
+  const {success, data, error} = require('../domain/records/schema').SCHEMAS[collection].safeParse(draft);
   if (!success) {
     throw new RecordsError('invalid', error);
   }

@@ -1,13 +1,7 @@
 export {exportBackup, restoreBackup} from './Backup';
 export {newId} from './NewId';
-export {
-  deleteMeasurement,
-  deletePrescription,
-  saveMeasurement,
-  savePrescription,
-  setReminderIds,
-  updateMeasurement,
-} from './PhotoRecords';
+export {deleteMeasurement, saveMeasurement, updateMeasurement} from './Measurements';
+export {deletePrescription, savePrescription, setReminderIds} from './Prescriptions';
 export {addProfile, deleteProfile, finishOnboarding, renameProfile, setCalibration, updateSettings} from './Profiles';
 export {entitlementChanged} from './Reducers';
 export {

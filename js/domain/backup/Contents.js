@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import {filesOf} from '../photos/PhotoFiles';
 import {RecordsError} from '../records/Errors';
 import {COLLECTIONS, photoNamesOf} from '../records/Records';
-import {SCHEMAS} from '../records/Schema';
+import {SCHEMAS} from '../records/schema';
 
 const contents = z.object({
   ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, z.array(SCHEMAS[collection])])),

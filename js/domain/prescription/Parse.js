@@ -1,11 +1,5 @@
 import {toAsciiNumberText} from '../text/Digits';
-
-export const LIMITS = {
-  sph: {min: -20, max: 20, step: 0.25},
-  cyl: {min: -10, max: 10},
-  axis: {min: 1, max: 180},
-  add: {min: 0.75, max: 4},
-};
+import {LIMITS} from './Limits';
 
 const LONGEST_VALUE = 40;
 

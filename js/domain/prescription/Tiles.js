@@ -1,5 +1,6 @@
 import {formatValue} from './Format';
-import {LIMITS, parseValue} from './Parse';
+import {LIMITS} from './Limits';
+import {parseValue} from './Parse';
 
 const count = (last, step = 1) => Array.from({length: last / step + 1}, (_, index) => String(index * step));
 

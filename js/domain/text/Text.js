@@ -2,6 +2,7 @@ import {countGraphemes, splitGraphemes} from 'unicode-segmenter/grapheme';
 import {asciiDigitOf, OTHER_DIGITS} from './Digits';
 
 export const NAME_LIMIT = 40;
+export const FULL_NAME_LIMIT = 80;
 export const NOTE_LIMIT = 500;
 
 /** Characters as a reader counts them: an emoji, or a letter with its marks, is one. */

@@ -179,7 +179,7 @@ describePhones('saving', () => {
   });
 
   test('a calibration is set and cleared', async () => {
-    const calibration = {irisMm: 12.1, method: 'card', calibratedAt: '2026-05-01T10:00:00.000Z'};
+    const calibration = {irisMm: 12.1, method: 'card', scaleError: 0.006, calibratedAt: '2026-05-01T10:00:00.000Z'};
     await store.dispatch(state.setCalibration(PROFILE_ID, calibration));
     expect(saved(await launch()).profiles[0].calibration).toEqual(calibration);
     await store.dispatch(state.setCalibration(PROFILE_ID, null));

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {COLUMNS, formatAxis, formatPower} from '../Format';
-import {LIMITS, parseValue} from '../Parse';
+import {LIMITS} from '../Limits';
+import {parseValue} from '../Parse';
 import {textOfTiles, tileRows, tilesOfText} from '../Tiles';
 
 const rows = (columns, texts, result) => columns.flatMap((column) => texts.map((text) => [column, text, result]));

@@ -1,0 +1,52 @@
+import * as z from 'zod/mini';
+import {OPTICIAN_PD_RANGE_MM, PD_RANGE_MM} from '../../optics/Pd';
+import {SCALE_METHODS} from '../../optics/ScaleMethods';
+import {day, flag, id, note, orNull, photo, positive, readingDistanceMm, time, within} from './Fields';
+
+const point = z.object({x: z.number(), y: z.number()});
+
+const everyPd = {
+  id,
+  profileId: id,
+  takenAt: time,
+  updatedAt: orNull(time),
+  rightPdMm: orNull(positive),
+  leftPdMm: orNull(positive),
+  note,
+};
+
+const scanned = z.object({
+  ...everyPd,
+  source: z._default(z.literal('scan'), 'scan'),
+  farPdMm: within(PD_RANGE_MM),
+  nearPdMm: within({min: 40, max: 80}),
+  readingDistanceMm,
+  photoUri: photo,
+  photoWidth: positive,
+  photoHeight: positive,
+  rightPupil: point,
+  leftPupil: point,
+  noseBridge: orNull(point),
+  irisPx: positive,
+  irisMm: positive,
+  scaleMethod: z.enum(Object.keys(SCALE_METHODS)),
+  scaleError: orNull(positive),
+  focalPx: orNull(positive),
+  distanceMm: orNull(positive),
+  gaze: z.enum(['far', 'phone']),
+  yaw: orNull(z.number()),
+  manuallyAdjusted: flag,
+  placedByHand: flag,
+  sample: flag,
+});
+
+/** Typed in from an optician's paper. `measuredOn` is its date, and `takenAt` is noon on that day, for ordering. */
+const typed = z.object({
+  ...everyPd,
+  source: z.literal('optician'),
+  measuredOn: day,
+  farPdMm: within(OPTICIAN_PD_RANGE_MM),
+  nearPdMm: orNull(within({min: 35, max: 80})),
+});
+
+export const measurement = z.union([scanned, typed]);

@@ -1,0 +1,16 @@
+import * as z from 'zod/mini';
+import {id, orNull, readingDistanceMm} from './Fields';
+import {measurement} from './Measurement';
+import {prescription} from './Prescription';
+import {profile} from './Profile';
+
+/**
+ * One record of each collection, and the settings that a backup carries. Saving and restoring both check against
+ * these, so whatever was saved can be restored. Unknown fields are dropped.
+ */
+export const SCHEMAS = {
+  profiles: profile,
+  measurements: measurement,
+  prescriptions: prescription,
+  backupSettings: z.object({readingDistanceMm, remindersOn: z.boolean(), activeProfileId: orNull(id)}),
+};

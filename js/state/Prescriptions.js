@@ -1,0 +1,55 @@
+import {RecordsError} from '../domain/records/Errors';
+import {findById, photoNamesOf} from '../domain/records/Records';
+import {checkedNote, storedTime} from '../domain/records/Rules';
+import {discardTemporaryPhoto} from '../platform/Photos';
+import {deleteFrom, keepNewPhoto} from './PhotoRecords';
+import {checkedRecord, dropPhotos, mustFind, transaction} from './Transaction';
+
+/** Adds or edits. A side left out keeps its photo, and a `back` of null removes it. */
+export const savePrescription = (draft, {front, back} = {}) =>
+  transaction(async ({records, commit, claim, session}) => {
+    const before = findById(records.prescriptions, draft.id);
+    mustFind(records.profiles, draft.profileId);
+    if (!front && !before) {
+      throw new RecordsError('photoRequired');
+    }
+
+    // A double tap brings temporary photos that the first tap has stored and removed.
+    const photoFor = async (uri, current) => {
+      if (!uri || session.get(`source/${current}`) === uri) {
+        return current;
+      }
+      const name = await keepNewPhoto(uri, claim);
+      session.set(`source/${name}`, uri);
+      return name;
+    };
+    const record = checkedRecord('prescriptions', {
+      ...draft,
+      createdAt: before?.createdAt ?? storedTime(draft.createdAt ?? Date.now()),
+      reminderIds: before?.reminderIds ?? [],
+      note: checkedNote(draft.note),
+      frontPhotoUri: await photoFor(front, before?.frontPhotoUri),
+      backPhotoUri: back === null ? null : await photoFor(back, before?.backPhotoUri ?? null),
+    });
+    await commit({prescriptions: {[before ? 'update' : 'add']: [record]}});
+
+    const kept = photoNamesOf({prescriptions: [record]});
+    await dropPhotos(photoNamesOf({prescriptions: before && [before]}).filter((name) => !kept.includes(name)));
+    for (const uri of [front, back].filter(Boolean)) {
+      await discardTemporaryPhoto(uri);
+    }
+    return record;
+  });
+
+export const deletePrescription = (id) => deleteFrom('prescriptions', id);
+
+/** Writes only what differs, so that whoever watches the prescriptions is not woken in a loop. */
+export const setReminderIds = (idsByPrescription) =>
+  transaction(async ({records, commit}) => {
+    const update = records.prescriptions
+      .filter(({id, reminderIds}) => idsByPrescription[id] && String(idsByPrescription[id]) !== String(reminderIds))
+      .map((record) => checkedRecord('prescriptions', {...record, reminderIds: idsByPrescription[record.id]}));
+    if (update.length > 0) {
+      await commit({prescriptions: {update}});
+    }
+  });
