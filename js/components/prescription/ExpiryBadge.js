@@ -10,9 +10,12 @@ const LOOKS = {
 };
 
 /** A prescription's status, and the days that it has left. */
-export function ExpiryBadge({expiryDate, style, testID = 'expiry.badge'}) {
+export function ExpiryBadge({expiryDate, replaced, style, testID = 'expiry.badge'}) {
   const {t} = useTranslation();
   const today = useToday();
+  if (replaced) {
+    return <Badge label={t('prescription.status.replaced')} icon="history" style={style} testID={testID} />;
+  }
   const days = daysUntilExpiry(expiryDate, today);
   const status = expiryStatus(expiryDate, today);
   const word = t(`prescription.status.${status}`);

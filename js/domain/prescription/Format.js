@@ -1,20 +1,84 @@
 const MINUS = '\u2212';
 
-/** A lens power with its sign and two decimals, or '' for a blank one. Zero is a value, not a blank. */
-export function formatPower(power) {
-  if (power === null || power === undefined) {
-    return '';
-  }
-  return `${power < 0 ? MINUS : '+'}${Math.abs(power).toFixed(2)}`;
-}
+const isBlank = (value) => value === null || value === undefined;
+const joined = (parts, between = ' ') => parts.filter(Boolean).join(between);
 
-export const formatAxis = (axis) => (axis === null || axis === undefined ? '' : `${axis}°`);
+/** A lens power with its sign and two decimals, or '' for a blank one. Zero is a value, not a blank. */
+export const formatPower = (power) => (isBlank(power) ? '' : `${power < 0 ? MINUS : '+'}${Math.abs(power).toFixed(2)}`);
+
+const formatPrism = (prism) => `${prism.toFixed(2)}Δ`;
+// As on a lens box: 8.6 and 14.0, and a second decimal only for a rigid lens's 7.85.
+const formatLength = (mm) => mm.toFixed(2).replace(/0$/, '');
+
+const FORMATS = {
+  axis: (axis) => `${axis}°`,
+  horizontalPrism: formatPrism,
+  verticalPrism: formatPrism,
+  baseCurve: formatLength,
+  diameter: formatLength,
+  vertexMm: String,
+};
+
+/** The number of one field, or '' for a blank one. Lengths are in millimetres and carry no unit. */
+export const formatValue = (field, value) => (isBlank(value) ? '' : (FORMATS[field] ?? formatPower)(value));
 
 /** The rows and columns of a prescription, in the order that opticians write them. */
 export const EYES = ['rightEye', 'leftEye'];
 export const COLUMNS = ['sph', 'cyl', 'axis', 'add'];
 
-export const formatValue = (column, value) => (column === 'axis' ? formatAxis(value) : formatPower(value));
+/** What an eye can hold beyond the four columns, in the order that shops ask for it. */
+export const EXTRA_FIELDS = {
+  glasses: ['intermediateAdd', 'horizontalPrism', 'verticalPrism'],
+  contacts: ['baseCurve', 'diameter', 'brand'],
+};
 
-export const hasEyeValues = (prescription) =>
-  EYES.some((eye) => COLUMNS.some((column) => formatValue(column, prescription[eye][column]) !== ''));
+export const BASE_OF = {horizontalPrism: 'horizontalBase', verticalPrism: 'verticalBase'};
+
+/** An add with the level and the design letter that a contact lens can have: "+2.00", "+2.00 D", "HIGH N". */
+export const formatAdd = ({add, addLevel, addDesign}) => joined([addLevel ?? formatPower(add), addDesign]);
+
+/** One field of an eye as it is shown and printed, or ''. `t` translates a prism's base and "Balance". */
+export function formatEyeValue(t, eye, field) {
+  if (field === 'brand') {
+    return eye.brand ?? '';
+  }
+  if (field === 'add') {
+    return formatAdd(eye);
+  }
+  const number = formatValue(field, eye[field]);
+  if (field === 'sph' && eye.balance) {
+    return joined([number, t('prescription.balance')]);
+  }
+  const base = number && eye[BASE_OF[field]];
+  return joined([number, base && t(`prescription.base.${base}`)]);
+}
+
+const holds = (eye, field) => formatEyeValue(String, eye, field) !== '';
+
+/** The fields that either eye has a value for, in order. */
+export const filledFields = (prescription) =>
+  [...COLUMNS, ...EXTRA_FIELDS[prescription.kind]].filter((field) =>
+    EYES.some((eye) => holds(prescription[eye], field)),
+  );
+
+export const hasEyeValues = (prescription) => filledFields(prescription).length > 0;
+
+const keyOf = (kind, field) => (kind === 'contacts' && field === 'sph' ? 'power' : field);
+
+/** A field's full name, such as "Sphere" or "Base curve". A contact lens's sphere is its "Power". */
+export const fieldName = (t, kind, field) => t(`prescription.columnName.${keyOf(kind, field)}`);
+
+/** A table's heading for a field: the short form for the four columns, and the full name for the rest. */
+export const columnName = (t, kind, field) =>
+  COLUMNS.includes(field) ? t(`prescription.column.${keyOf(kind, field)}`) : fieldName(t, kind, field);
+
+/** An eye's powers on one line, such as "−2.00 −0.50 × 180° Add +2.00", or ''. Lay it out left to right. */
+export function summariseEye(t, eye) {
+  const [sph, cyl, axis, add] = COLUMNS.map((field) => formatEyeValue(t, eye, field));
+  const named = (field, text) => text && `${t(`prescription.column.${field}`)} ${text}`;
+  return joined([sph, joined([sph ? cyl : named('cyl', cyl), axis], ' × '), named('add', add)]);
+}
+
+/** What the prescription is for: "Reading glasses", or "Glasses" or "Contacts" when no purpose is stored. */
+export const titleOf = (t, {kind, purpose}) =>
+  t(purpose ? `prescription.purposes.${purpose}` : `prescription.kind.${kind}`);

@@ -22,11 +22,12 @@ export function planReminders({prescriptions, remindersOn}, now) {
   }
   const today = dayOf(now);
   const todayHasPassed = atLocalHour(today, REMINDER_HOUR) <= now;
+  const inUse = prescriptions.filter(({replaced}) => !replaced);
   const dueIds = [];
   const candidates = REMINDER_DAYS_BEFORE.flatMap((daysBefore) => {
     const expiryForToday = addDays(today, daysBefore);
     const ahead = [];
-    for (const prescription of prescriptions) {
+    for (const prescription of inUse) {
       if (prescription.expiryDate === expiryForToday && todayHasPassed) {
         dueIds.push(reminderId(prescription, daysBefore));
       } else if (prescription.expiryDate >= expiryForToday) {
