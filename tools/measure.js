@@ -1,12 +1,15 @@
 // Measures the photos of a faces file with the app's own scan: one line of JSON for each record, in order.
 import {positionalArguments} from './bench/output';
-import {isUsableRecord, measurePhoto, readFaces, readPhoto} from './measure/photos';
+import {cardInPhoto, isUsableRecord, measurePhoto, readFaces, readPhoto} from './measure/photos';
 
 async function measureRecord(folder, record) {
-  if (!isUsableRecord(record)) {
-    return {refused: 'badRecord'};
+  const isUsable = isUsableRecord(record);
+  const photo = isUsable ? await readPhoto(folder, record).catch(() => null) : null;
+  const card = record?.withCard ? {card: photo && cardInPhoto(photo)} : {};
+  if (!photo) {
+    return {refused: isUsable ? 'unreadable' : 'badRecord', ...card};
   }
-  return readPhoto(folder, record).then(measurePhoto, () => ({refused: 'unreadable'}));
+  return {...measurePhoto(photo), ...card};
 }
 
 async function main() {

@@ -18,6 +18,43 @@ function paddedLuma({luma, width, height, stride}) {
   return {bytes, bytesPerRow};
 }
 
+const GREY = 128;
+
+/**
+ * Planes 1 and up. iOS has one, of Cb and Cr in turn. Android has one for each: their samples are two bytes
+ * apart, or with the scene's `chromaStep: 1` side by side.
+ */
+function chromaPlanesOf({image, chromaStep}) {
+  const isIos = Platform.OS === 'ios';
+  const step = isIos ? 2 : (chromaStep ?? 2);
+  const [width, height] = [image.width, image.height].map((size) => Math.ceil(size / 2));
+  const bytesPerRow = width * step + ROW_PADDING[Platform.OS];
+  const planeOf = (names, length) => {
+    const bytes = new Uint8Array(length).fill(PADDING_BYTE);
+    const {chroma} = image;
+    names.forEach((name, offset) => {
+      for (let y = 0; y < height; y++) {
+        for (let x = 0; x < width; x++) {
+          bytes[y * bytesPerRow + x * step + offset] = chroma
+            ? chroma[name][y * chroma.stride + x * chroma.step]
+            : GREY;
+        }
+      }
+    });
+    return bytes.buffer;
+  };
+  if (isIos) {
+    return [{width, height, bytesPerRow, getPixelBuffer: () => planeOf(['cb', 'cr'], bytesPerRow * height)}];
+  }
+  const length = bytesPerRow * (height - 1) + (width - 1) * step + 1;
+  return ['cb', 'cr'].map((name) => ({
+    width: bytesPerRow / step,
+    height: length / bytesPerRow,
+    bytesPerRow,
+    getPixelBuffer: () => planeOf([name], length),
+  }));
+}
+
 /**
  * One camera frame of a scene (see fakeCamera.drawScene). Without physical rotation it is labelled and sized as the
  * sensor lies, on its side; its pixels are not turned, since nothing may read such a frame.
@@ -59,7 +96,7 @@ export class Frame {
       Platform.OS === 'ios'
         ? {width: this.width, height: this.height}
         : {width: bytesPerRow, height: bytes.length / bytesPerRow};
-    return [{...size, bytesPerRow, getPixelBuffer: () => bytes.buffer}];
+    return [{...size, bytesPerRow, getPixelBuffer: () => bytes.buffer}, ...chromaPlanesOf(this.scene)];
   }
 
   dispose() {

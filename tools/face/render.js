@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import {createRandom} from './Random';
+import {chromaPlanes} from '../../js/platform/Camera/browser/FramePixels';
 import {svgDocument, tag} from '../../js/sample/Svg';
 
 const NOISE_TABLE_SIZE = 4096;
@@ -38,14 +39,30 @@ export function lumaOf(rgb) {
   return luma;
 }
 
-/** The scan's `image`. With `only`, a box {x, y, width, height}, the rest stays black, which is much quicker. */
-export async function renderImage(drawing, {blur = 0, noise = 0, seed = 1, only = null} = {}) {
+/** The chroma of a frame that is grey but for one part, whose corner is on even coordinates. */
+function chromaWithPart({width, height}, part, left, top) {
+  const stride = 2 * Math.ceil(width / 2);
+  const pairs = new Uint8Array(stride * Math.ceil(height / 2)).fill(128);
+  for (let row = 0; row * part.stride < part.cb.length; row++) {
+    pairs.set(part.cb.subarray(row * part.stride, (row + 1) * part.stride), (top / 2 + row) * stride + left);
+  }
+  return {cb: pairs, cr: pairs.subarray(1), stride, step: 2};
+}
+
+/**
+ * The scan's `image`, with chroma if `colour` is set or a card is drawn. With `only`, a box {x, y, width, height},
+ * the rest stays black, which is much quicker.
+ */
+export async function renderImage(drawing, options = {}) {
+  const {blur = 0, noise = 0, seed = 1, only = null, colour = Boolean(drawing.truth?.card)} = options;
+  const grid = colour ? 2 : 1;
   const {width, height} = drawing;
-  const [left, top] = [only?.x ?? 0, only?.y ?? 0].map((start) => Math.max(0, Math.floor(start)));
+  const [left, top] = [only?.x ?? 0, only?.y ?? 0].map((start) => Math.max(0, grid * Math.floor(start / grid)));
   const across = (only ? Math.min(width, Math.ceil(only.x + only.width)) : width) - left;
   const down = (only ? Math.min(height, Math.ceil(only.y + only.height)) : height) - top;
   const svg = svgDocument(across, down, [tag('g', {transform: `translate(${-left} ${-top})`}, [drawing.svg])]);
-  const part = lumaOf(await rasterise({svg}, blur));
+  const rgb = await rasterise({svg}, blur);
+  const part = lumaOf(rgb);
   if (noise > 0) {
     addNoise(part, noise, seed);
   }
@@ -53,7 +70,14 @@ export async function renderImage(drawing, {blur = 0, noise = 0, seed = 1, only 
   for (let row = 0; row < down; row++) {
     luma.set(part.subarray(row * across, (row + 1) * across), (top + row) * width + left);
   }
-  return {luma, width, height, stride: width};
+  if (!colour) {
+    return {luma, width, height, stride: width};
+  }
+  const chroma = chromaPlanes({data: rgb, width: across, height: down});
+  if (noise > 0) {
+    addNoise(chroma.cb, noise / 2, seed + 1);
+  }
+  return {luma, width, height, stride: width, chroma: chromaWithPart(drawing, chroma, left, top)};
 }
 
 export async function renderJpeg(drawing, {quality = 95, ...options} = {}) {

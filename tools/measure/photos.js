@@ -3,7 +3,10 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import {distanceBetween, isPlausiblePd, seenPdMm} from '../../js/domain/optics/Pd';
+import {findCard} from '../../js/domain/scan/card';
 import {createEyeTracker, findEyes} from '../../js/domain/scan/eyes';
+import {centreOf} from '../../js/domain/scan/ReadFrame';
+import {chromaPlanes} from '../../js/platform/Camera/browser/FramePixels';
 
 /** Reads a faces file, named as it was typed to `npm run`. Throws a message for the user when it cannot. */
 export function readFaces(argument) {
@@ -31,7 +34,7 @@ export const isUsableRecord = (record) =>
 
 export const contoursOf = (record) => record.eyes.map((contour) => contour.map(([x, y]) => ({x, y})));
 
-/** Decodes a record's photo, upright, to the luma that a camera would give (BT.601). */
+/** Decodes a record's photo, upright, to the luma that a camera would give (BT.601), and for a card the chroma too. */
 export async function readPhoto(folder, record) {
   const {data, info} = await sharp(path.resolve(folder, record.file))
     .autoOrient()
@@ -44,7 +47,8 @@ export async function readPhoto(folder, record) {
   for (let i = 0, at = 0; i < luma.length; i++, at += channels) {
     luma[i] = 0.299 * data[at] + 0.587 * data[at + 1] + 0.114 * data[at + 2] + 0.5;
   }
-  return {image: {luma, width, height, stride: width}, contours: contoursOf(record)};
+  const colour = record.withCard ? {chroma: chromaPlanes({data, width, height})} : {};
+  return {image: {luma, width, height, stride: width, ...colour}, contours: contoursOf(record)};
 }
 
 /** The app's own scan of one photo, for a far gaze, with nothing kept from any other. */
@@ -55,4 +59,9 @@ export function measurePhoto({image, contours}) {
   }
   const farPdMm = seenPdMm(distanceBetween(...pupils), irisPx);
   return isPlausiblePd(farPdMm) ? {pupils, irisPx, farPdMm} : {refused: 'outOfRange'};
+}
+
+/** The corners of the card in a photo, as four [x, y], or null. */
+export function cardInPhoto({image, contours}) {
+  return findCard(image, contours.map(centreOf)).corners?.map(({x, y}) => [x, y]) ?? null;
 }

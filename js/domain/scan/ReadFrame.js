@@ -1,5 +1,5 @@
 import {findBridge} from './Bridge';
-import {findCard} from './card';
+import {trackCard} from './card';
 import {findEyes} from './eyes';
 
 /** The focal length of a typical front camera, as a share of the sensor's long side. */
@@ -39,6 +39,9 @@ function describeFace(face, frameWidth) {
  * All the work done on one frame, the same on every platform. The image is upright and not mirrored. The reading
  * holds plain numbers only, so it can leave the camera thread and outlive the frame.
  *
+ * For the card step the image also has `chroma`, {cb, cr, stride, step}: the colour of pixel (x, y) is at
+ * floor(y / 2) × stride + floor(x / 2) × step in both arrays.
+ *
  * Pixels are scanned only when exactly one face is in view: with two, the contours could be the wrong person's.
  */
 export function readFrame(tracker, image, detection, options) {
@@ -46,9 +49,10 @@ export function readFrame(tracker, image, detection, options) {
   const {faceCount, face} = detection;
   const contours = faceCount === 1 && face ? face.contours : null;
   const eyes = contours ? findEyes(tracker, image, contours) : null;
+  const focalPx = options.focalPx ?? assumedFocalPx(image.width, image.height);
   const card =
     contours && options.withCard
-      ? findCard(image, eyes.pupils ?? [centreOf(contours[0]), centreOf(contours[1])])
+      ? trackCard(tracker, image, [centreOf(contours[0]), centreOf(contours[1])], focalPx)
       : null;
   const noseBridge =
     eyes?.pupils && !options.withCard ? findBridge(tracker.bridge, image, eyes.pupils, face.noseBridge) : null;
@@ -56,7 +60,7 @@ export function readFrame(tracker, image, detection, options) {
     timeMs: options.timeMs,
     width: image.width,
     height: image.height,
-    focalPx: options.focalPx ?? assumedFocalPx(image.width, image.height),
+    focalPx,
     faceCount,
     face: face ? describeFace(face, image.width) : null,
     eyes,

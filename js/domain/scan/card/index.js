@@ -1,1 +1,2 @@
 export {findCard} from './FindCard';
+export {trackCard} from './TrackCard';

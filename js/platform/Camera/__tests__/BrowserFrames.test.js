@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {frameRegion, lumaImage} from '../browser/FramePixels';
+import {chromaPlanes, frameRegion, lumaImage} from '../browser/FramePixels';
 import {detectionOfMeshes} from '../browser/MeshDetection';
 
 const WIDTH = 900;
@@ -84,4 +84,13 @@ it('weighs colours as a luma plane does', () => {
     height: 2,
     stride: 2,
   });
+});
+
+it('gives each 2×2 block the Cb and Cr of a chroma plane, also at an odd edge', () => {
+  const [red, blue] = [
+    [255, 0, 0, 255],
+    [0, 0, 255, 255],
+  ];
+  const {cb, cr, step} = chromaPlanes({data: [red, red, blue, red, red, blue].flat(), width: 3, height: 2});
+  expect([cb[0], cr[0], cb[step], cr[step]]).toEqual([85, 255, 255, 107]);
 });

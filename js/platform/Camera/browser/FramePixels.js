@@ -13,3 +13,26 @@ export function lumaImage({data, width, height}, luma = new Uint8Array(width * h
   }
   return {luma, width, height, stride: width};
 }
+
+/**
+ * RGB or RGBA pixels as a phone camera's chroma: full-range BT.601 Cb and Cr, one pair for each 2×2 block.
+ * The memory of `reused`, an earlier result of the same size, is written over.
+ */
+export function chromaPlanes({data, width, height}, reused = null) {
+  const channels = data.length / (width * height);
+  const stride = 2 * Math.ceil(width / 2);
+  const pairs = reused?.cb ?? new Uint8Array(stride * Math.ceil(height / 2));
+  for (let y = 0, at = 0; y < height; y += 2) {
+    const down = y + 1 < height ? width * channels : 0;
+    for (let x = 0; x < width; x += 2, at += 2) {
+      const a = (y * width + x) * channels;
+      const b = x + 1 < width ? a + channels : a;
+      const red = data[a] + data[b] + data[a + down] + data[b + down];
+      const green = data[a + 1] + data[b + 1] + data[a + down + 1] + data[b + down + 1];
+      const blue = data[a + 2] + data[b + 2] + data[a + down + 2] + data[b + down + 2];
+      pairs[at] = 128.49 + (0.5 * blue - 0.1687 * red - 0.3313 * green) / 4;
+      pairs[at + 1] = 128.49 + (0.5 * red - 0.4187 * green - 0.0813 * blue) / 4;
+    }
+  }
+  return {cb: pairs, cr: pairs.subarray(1), stride, step: 2};
+}

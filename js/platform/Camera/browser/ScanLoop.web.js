@@ -1,7 +1,7 @@
 import {createEyeTracker} from '../../../domain/scan/eyes';
 import {readFrame} from '../../../domain/scan/ReadFrame';
 import {holdCanvasPhoto} from './CanvasPhoto.web';
-import {frameRegion, lumaImage} from './FramePixels';
+import {chromaPlanes, frameRegion, lumaImage} from './FramePixels';
 
 /**
  * Reads a feed until `signal` aborts. A feed is `{element, nextPicture()}`: something a canvas can draw, and a
@@ -14,6 +14,7 @@ export async function scanFeed({feed, detector, signal, props, onFrameSize}) {
   const context = canvas.getContext('2d', {willReadFrequently: true});
   let tracker = null;
   let luma = null;
+  let chroma = null;
 
   while (!signal.aborted) {
     const picture = await feed.nextPicture();
@@ -24,6 +25,7 @@ export async function scanFeed({feed, detector, signal, props, onFrameSize}) {
       Object.assign(canvas, {width, height});
       tracker = createEyeTracker();
       luma = new Uint8Array(width * height);
+      chroma = null;
       onFrameSize(width, height);
     }
     context.drawImage(feed.element, x, 0, width, height, 0, 0, width, height);
@@ -34,7 +36,8 @@ export async function scanFeed({feed, detector, signal, props, onFrameSize}) {
 
     const {withCard, withPhotos, onReading} = props.current;
     const pixels = context.getImageData(0, 0, width, height);
-    const reading = readFrame(tracker, lumaImage(pixels, luma), detection, {
+    chroma = withCard ? chromaPlanes(pixels, chroma) : null;
+    const reading = readFrame(tracker, {...lumaImage(pixels, luma), chroma}, detection, {
       timeMs,
       focalPx: picture.focalPx,
       withCard,

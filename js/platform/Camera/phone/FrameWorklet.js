@@ -8,12 +8,25 @@ import {detectFaces, faceDetectors} from './Detection';
 /** Frames are stamped in seconds on iOS and in nanoseconds on Android. */
 const MS_PER_TICK = {ios: 1e3, android: 1e-6};
 
-/** Plane 0 of a YUV frame, not copied: it is gone once the frame is disposed. Rows may be padded. */
-function lumaOf(frame) {
+/** iOS interleaves Cb and Cr in one plane. Android gives each its own, with samples one or two bytes apart. */
+function chromaOf(planes) {
   'worklet';
-  const plane = frame.getPlanes()[0];
+  const stride = planes[1].bytesPerRow;
+  const cb = new Uint8Array(planes[1].getPixelBuffer());
+  if (planes.length === 2) {
+    return {cb, cr: cb.subarray(1), stride, step: 2};
+  }
+  // The library does not give Android's pixel stride, but a plane's `width` is its row stride divided by it.
+  return {cb, cr: new Uint8Array(planes[2].getPixelBuffer()), stride, step: Math.round(stride / planes[1].width)};
+}
+
+/** A YUV frame's planes, not copied: they are gone once the frame is disposed. Rows may be padded. */
+function imageOf(frame, withColour) {
+  'worklet';
+  const planes = frame.getPlanes();
   const {width, height} = frame;
-  return {luma: new Uint8Array(plane.getPixelBuffer()), width, height, stride: plane.bytesPerRow};
+  const luma = new Uint8Array(planes[0].getPixelBuffer());
+  return {luma, width, height, stride: planes[0].bytesPerRow, chroma: withColour ? chromaOf(planes) : null};
 }
 
 /** A worklet's captured values are copies, so what must last between frames lives on the camera thread's global. */
@@ -36,7 +49,7 @@ function scanFrame(frame, settings) {
   const startMs = Date.now();
   const detection = detectFaces(settings.detectors, frame);
   const detectedMs = Date.now();
-  const reading = readFrame(threadTracker(), lumaOf(frame), detection, {
+  const reading = readFrame(threadTracker(), imageOf(frame, settings.withCard), detection, {
     timeMs: frame.timestamp * settings.msPerTick,
     focalPx: frame.cameraIntrinsicMatrix?.[0],
     withCard: settings.withCard,
