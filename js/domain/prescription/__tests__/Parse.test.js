@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {COLUMNS, formatAxis, formatPower} from '../Format';
+import {COLUMNS, formatPower, formatValue} from '../Format';
 import {LIMITS} from '../Limits';
 import {parseValue} from '../Parse';
 import {textOfTiles, tileRows, tilesOfText} from '../Tiles';
@@ -40,7 +40,7 @@ test.each([
 
 test('powers carry a sign and two decimals, and a blank stays blank', () => {
   expect([-2.25, 0.5, 0, -0, null].map(formatPower)).toEqual(['−2.25', '+0.50', '+0.00', '+0.00', '']);
-  expect([90, null].map(formatAxis)).toEqual(['90°', '']);
+  expect([90, null].map((axis) => formatValue('axis', axis))).toEqual(['90°', '']);
 });
 
 test('every sphere reads the same in any script, decimal mark, spacing and unit', () => {
