@@ -1,5 +1,5 @@
 import {buyPremium, expect, finishOnboarding, tap} from './support/app';
-import {drawnClip, expectStatus, scan, shownMm, test} from './support/feeds';
+import {answerGaze, drawnClip, expectStatus, scan, shownMm, test} from './support/feeds';
 
 const trackStates = (page) => page.evaluate(() => window.tracks.map((track) => track.readyState));
 
@@ -23,8 +23,8 @@ test('a landscape webcam is measured on its central part', async ({page, camera}
   await camera.play(await drawnClip({width: 1920, height: 1080, distanceMm: 420}));
   await buyPremium(page);
   await tap(page, 'home.measure');
-  await scan(page);
-  await expect(page.getByTestId('result.gaze.phone')).toBeChecked();
+  await scan(page, 'result.gaze.phone');
+  await answerGaze(page, 'phone');
   expect(Math.abs((await shownMm(page, 'result.farPd')) - 62.8)).toBeLessThanOrEqual(0.5);
 });
 

@@ -1,5 +1,5 @@
 import {buyPremium, expect, finishOnboarding, tap} from './support/app';
-import {drawnClip, expectNeverReady, expectStatus, scan, shownMm, test} from './support/feeds';
+import {answerGaze, drawnClip, expectNeverReady, expectStatus, scan, shownMm, test} from './support/feeds';
 
 const TRUE_PD_MM = 62.8;
 
@@ -27,9 +27,8 @@ test('a face in the camera is measured, saved, and still there after a reload', 
   await camera.play(await drawnClip());
   await buyPremium(page);
   await tap(page, 'home.measure');
-  await scan(page);
-
-  await expect(page.getByTestId('result.gaze.phone')).toBeChecked();
+  await scan(page, 'result.gaze.phone');
+  await answerGaze(page, 'phone');
   const farMm = await shownMm(page, 'result.farPd');
   expect(Math.abs(farMm - TRUE_PD_MM)).toBeLessThanOrEqual(0.5);
   expect(await liveTracks(page)).toBe(0);

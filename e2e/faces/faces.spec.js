@@ -3,7 +3,7 @@ import {join, resolve} from 'node:path';
 import sharp from 'sharp';
 import {distanceBetween} from '../../js/domain/optics/Pd';
 import {buyPremium, expect, finishOnboarding, tap} from '../support/app';
-import {expectNeverReady, photoClip, scan, shownMm, test} from '../support/feeds';
+import {answerGaze, expectNeverReady, photoClip, scan, shownMm, test} from '../support/feeds';
 
 const FOLDER = resolve(process.env.FACES ?? join(__dirname, '../../../shared/faces'));
 /** People of the Face Research Lab London Set whose heads are within 2° of straight. */
@@ -37,12 +37,9 @@ for (const person of STRAIGHT) {
     await camera.play(await photoClip(await framed(file, labels)));
     await buyPremium(page);
     await tap(page, 'home.measure');
-    await scan(page);
-
-    // A photo never looks away, but its sitter was looking at a distant camera.
-    await expect(page.getByTestId('result.gaze.phone')).toBeChecked();
-    await tap(page, 'result.gaze.far');
-    await expect(page.getByTestId('result.gaze.far')).toBeChecked();
+    await scan(page, 'result.gaze.far');
+    // A photo shows no change of gaze, so the app must ask. Its sitter was looking at a distant camera.
+    await answerGaze(page, 'far');
     const farMm = await shownMm(page, 'result.farPd');
     expect(Math.abs(farMm - labels.farPdMm)).toBeLessThan(LABEL_TOLERANCE_MM);
 

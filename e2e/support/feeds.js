@@ -108,6 +108,15 @@ export async function scan(page, nextTestId = 'result.save') {
   await page.getByTestId(nextTestId).waitFor({timeout: SCAN_TIMEOUT_MS});
 }
 
+/** On a Result that asks where the eyes looked, with no answer chosen and no value shown: gives the answer. */
+export async function answerGaze(page, gaze) {
+  await expect(page.getByTestId('result.gaze.far')).not.toBeChecked();
+  await expect(page.getByTestId('result.gaze.phone')).not.toBeChecked();
+  await expect(page.getByTestId('result.farPd')).toHaveCount(0);
+  await tap(page, `result.gaze.${gaze}`);
+  await page.getByTestId('result.farPd').waitFor();
+}
+
 /** Waits for a status, then watches for longer than Ready takes. */
 export async function expectNeverReady(page, status, watchMs = 6000) {
   await expectStatus(page, status);

@@ -10,7 +10,7 @@ const POSE_ERROR = 0.006;
 const MAX_ERROR = 0.35;
 /** A larger change is a wrong fit and not the eyes' doing, even allowing for a lens wider than assumed. */
 const MAX_RISE = 1.4;
-/** An answer must be a hundred times likelier than the other. */
+/** A full rise must be a hundred times likelier than none. */
 const MIN_LOG_ODDS = Math.log(100);
 
 /** The standard deviation of the noise in a series, from neighbouring values, so that a real change hardly counts. */
@@ -32,9 +32,11 @@ function lowestSteady(values, reach) {
 }
 
 /**
- * Where the eyes looked in the burst: 'far', 'phone', 'unsure', or null if no gaze explains it. `watched` are frames
- * from while the user watched the screen. Each frame is {seenMm, convertedMm}. Converted values are compared, as they
- * do not depend on how far away the phone was.
+ * Where the eyes looked in the burst: 'far' if the pupils clearly parted, else 'unsure', or null if no gaze explains
+ * the change. Pupils that did not part prove nothing: the eyes may have stayed on the phone, or looked past it all along.
+ *
+ * `watched` are the frames from aligning, and each frame is {seenMm, convertedMm}. Converted values are compared, as
+ * they do not depend on how far away the phone was.
  */
 export function judgeGaze(watched, burst) {
   if (watched.length < STRETCH_FRAMES) {
@@ -53,8 +55,5 @@ export function judgeGaze(watched, burst) {
   if (Math.abs(rise) > MAX_RISE + 2 * error) {
     return null;
   }
-  if (error > MAX_ERROR || Math.abs(logOddsOfFar) < MIN_LOG_ODDS) {
-    return 'unsure';
-  }
-  return logOddsOfFar > 0 ? 'far' : 'phone';
+  return error <= MAX_ERROR && logOddsOfFar >= MIN_LOG_ODDS ? 'far' : 'unsure';
 }

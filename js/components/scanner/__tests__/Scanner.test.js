@@ -180,7 +180,7 @@ describe('a capture that fails', () => {
     await expectFailure(/straight ahead/);
     expect(haptics().at(-1)).toBe('notificationError');
     await scanFace({gaze: 'phone'});
-    expect(onCapture.mock.calls).toEqual([[expect.objectContaining({gaze: 'phone'})]]);
+    expect(onCapture.mock.calls).toEqual([[expect.objectContaining({gaze: 'unsure'})]]);
     expect(screen.queryByTestId('measure.failure')).toBeNull();
   });
 
