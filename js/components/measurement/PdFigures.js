@@ -1,87 +1,87 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isTypedPd} from '../../domain/optics/CurrentPd';
+import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useFormat} from '../../i18n';
 import {border, colors, space} from '../../theme';
 import {Direction} from '../ui/Direction';
-import {Icon} from '../ui/Icon';
-import {PillButton} from '../ui/PillButton';
+import {IconButton} from '../ui/IconButton';
 import {Txt} from '../ui/Txt';
-import {usePremiumGate} from '../../hooks/usePremiumGate';
 
-/** A PD as this user may see it: exact with Premium, else to the whole millimetre. */
-export const pdText = (valueMm, isPremium, format) =>
-  isPremium ? format.mm(valueMm) : `≈ ${format.mm(Math.round(valueMm), 0)}`;
+/** Whether this user sees a record's exact values. What they typed in themselves is never locked. */
+export const showsExactPd = (measurement, isPremium) => isPremium || isTypedPd(measurement);
 
-function Figure({label, text, variant = 'heading', lock, style, testID}) {
+/** A PD as this user may see it: exact, or else to the whole millimetre. */
+export const pdText = (valueMm, isExact, format) =>
+  isExact ? format.mm(valueMm) : `≈ ${format.mm(Math.round(valueMm), 0)}`;
+
+/** A label with its value, which screen readers say together. */
+function Figure({label, text, variant = 'title', style, testID}) {
   return (
-    <View style={[styles.figure, style]}>
-      <Txt color="secondary" center>
+    <View accessible style={[styles.figure, style]} testID={`${testID}.figure`}>
+      <Txt variant="small" color="secondary" center>
         {label}
       </Txt>
-      <View style={styles.value}>
-        <Txt variant={variant} center testID={testID}>
-          {text}
-        </Txt>
-        {lock}
-      </View>
+      <Txt variant={variant} center testID={testID}>
+        {text}
+      </Txt>
     </View>
   );
 }
 
-/** A measurement's values behind the Premium gate, with test ids `<testID>.farPd`, `.nearPd`, `.lock` and so on. */
-export function PdFigures({measurement, testID}) {
+/**
+ * A scan's or a typed PD's values behind the Premium gate, with test ids `<testID>.farPd`, `.nearPd`, `.lock` and so
+ * on. Children stand right under the far PD.
+ */
+export function PdFigures({measurement, children, testID}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {isPremium, openPaywall} = usePremiumGate();
   const {farPdMm, nearPdMm, readingDistanceMm, rightPdMm, leftPdMm} = measurement;
-  const lock = (
-    <View testID={`${testID}.lock`}>
-      <Icon name="lock" color="secondary" />
-    </View>
+  const isExact = showsExactPd(measurement, isPremium);
+  const hasEyes = isExact && rightPdMm !== null;
+  const nearLabel = readingDistanceMm ? t('pd.nearAt', {distance: format.mm(readingDistanceMm, 0)}) : t('pd.near');
+  const side = (name, label, valueMm) => (
+    <Figure label={label} text={pdText(valueMm, isExact, format)} style={styles.side} testID={`${testID}.${name}`} />
   );
   return (
     <View style={styles.figures}>
-      <Figure
-        label={t('pd.far')}
-        text={pdText(farPdMm, isPremium, format)}
-        variant="figure"
-        lock={isPremium ? null : lock}
-        testID={`${testID}.farPd`}
-      />
-      <Figure
-        label={t('pd.nearAt', {distance: format.mm(readingDistanceMm, 0)})}
-        text={pdText(nearPdMm, isPremium, format)}
-        testID={`${testID}.nearPd`}
-      />
-      {isPremium && rightPdMm !== null ? (
-        <Direction style={styles.eyes}>
-          <Figure label={t('pd.right')} text={format.mm(rightPdMm)} style={styles.eye} testID={`${testID}.rightPd`} />
-          <Figure label={t('pd.left')} text={format.mm(leftPdMm)} style={styles.eye} testID={`${testID}.leftPd`} />
+      <View style={styles.far}>
+        <Figure
+          label={t('pd.far')}
+          text={pdText(farPdMm, isExact, format)}
+          variant="figure"
+          testID={`${testID}.farPd`}
+        />
+        {isExact ? null : (
+          <View testID={`${testID}.lock`}>
+            <IconButton outlined icon="lock" label={t('pd.unlock')} onPress={openPaywall} testID={`${testID}.unlock`} />
+          </View>
+        )}
+      </View>
+      {children}
+      {nearPdMm !== null || hasEyes ? (
+        <Direction style={styles.others}>
+          {hasEyes ? side('rightPd', t('pd.right'), rightPdMm) : null}
+          {hasEyes ? side('leftPd', t('pd.left'), leftPdMm) : null}
+          {nearPdMm === null ? null : side('nearPd', nearLabel, nearPdMm)}
         </Direction>
       ) : null}
-      {isPremium ? null : (
-        <PillButton
-          kind="link"
-          icon="lock-open-outline"
-          label={t('pd.unlock')}
-          onPress={openPaywall}
-          testID={`${testID}.unlock`}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   figures: {gap: space.sm},
-  figure: {alignItems: 'center'},
-  value: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  eyes: {
+  figure: {flexShrink: 1, alignItems: 'center'},
+  far: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'center', gap: space.md},
+  others: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.sm,
     paddingTop: space.sm,
     borderTopWidth: border.thin,
     borderColor: colors.hairline,
   },
-  eye: {flex: 1, justifyContent: 'space-between'},
+  side: {flexGrow: 1, flexBasis: '30%', minWidth: 'auto', justifyContent: 'space-between'},
 });

@@ -1,22 +1,37 @@
 import {addYears, dayOf} from '../calendar/Days';
+import {lacksOwnScale, usesScaleOf} from './ScaleMethods';
 
 const ADULT_YEARS = 18;
+/** With no date of birth, a PD under this is taken for a child's. Few adults have one. */
+const SMALL_PD_MM = 55;
 
 export const isTypedPd = (measurement) => measurement.source === 'optician';
 
 /** The day on which a PD was measured. */
 export const dayOfPd = (measurement) => measurement.measuredOn ?? dayOf(measurement.takenAt);
 
+const isOverAYearNewer = (newer, older) => dayOfPd(newer) > addYears(dayOfPd(older), 1);
+
+const wasGrowing = (measurement, {birthDate}) =>
+  birthDate ? dayOfPd(measurement) < addYears(birthDate, ADULT_YEARS) : measurement.farPdMm < SMALL_PD_MM;
+
 /**
- * The PD that every screen takes as this person's, or null; `measurements` run newest first. A sample, and then a
- * record dated after today, come last. An adult's PD does not change, so an optician's or a calibrated one comes
- * before a newer scan on the average iris.
+ * The PD that every screen takes as this person's, or null; `measurements` run newest first.
+ *
+ * An optician's PD comes before a scan on the person's own scale, unless that scan is over a year newer. Either comes
+ * before any other scan, unless the person was still growing and that scan is over a year newer. A record dated after
+ * today, and then a sample, count only when there is nothing else.
  */
 export function currentPd(measurements, profile, today) {
-  const isAdult = !profile.birthDate || addYears(profile.birthDate, ADULT_YEARS) <= today;
   const own = measurements.filter(({profileId}) => profileId === profile.id);
   const real = own.filter(({sample}) => !sample);
-  const isPast = (measurement) => dayOfPd(measurement) <= today;
-  const trusted = isAdult ? real.filter(({scaleMethod}) => scaleMethod !== 'average') : [];
-  return trusted.find(isPast) ?? real.find(isPast) ?? real[0] ?? own[0] ?? null;
+  const newestOf = (isWanted) => real.find((one) => isWanted(one) && dayOfPd(one) <= today);
+  const newest = newestOf(() => true);
+  const typed = newestOf(isTypedPd);
+  const calibrated = lacksOwnScale(profile) ? undefined : newestOf((one) => usesScaleOf(one, profile));
+  const best = !typed || (calibrated && isOverAYearNewer(calibrated, typed)) ? calibrated : typed;
+  if (best && !(wasGrowing(best, profile) && isOverAYearNewer(newest, best))) {
+    return best;
+  }
+  return newest ?? real[0] ?? own[0] ?? null;
 }

@@ -1,16 +1,30 @@
-import {AVERAGE_IRIS_MM, PUPIL_AHEAD_MM} from './Pd';
+import {isTypedPd} from './CurrentPd';
+import {PUPIL_AHEAD_MM} from './Pd';
+import {AVERAGE_SCALE, hasStrayScale, scaleErrorOf, scaleOfScan} from './ScaleMethods';
+import {scanErrorShare} from './ScanError';
 
-// Standard deviations, as shares of the PD. docs/calibration.md gives the ground for each.
-const SCALE_ERROR = {average: 0.42 / AVERAGE_IRIS_MM, card: 0.01, knownPd: 0.009};
-const SCAN_ERROR = 0.005;
-/** As a share of the conversion for eyes that stayed on the phone. */
+/** An optician's instrument repeats to about 0.75 mm, and the paper rounds to a half. */
+const OPTICIAN_ERROR_MM = 1;
+/** One standard deviation, as a share of the conversion for eyes that stayed on the phone. */
 const CONVERSION_ERROR = 0.15;
+/** The standard deviations that hold 95% of results. */
+const COVERAGE = 1.96;
 
-const NINETEEN_IN_TWENTY = 1.96;
-
-/** The ± that holds for about 19 people in 20, rounded up to half a millimetre. */
-export function expectedErrorMm({farPdMm, scaleMethod, gaze, distanceMm}) {
+/**
+ * The ± that holds 95% of the time, rounded up to half a millimetre, for a scan or a typed PD.
+ *
+ * `profile` is the record's owner. A calibration that is not theirs proves nothing, so the error is then that of the
+ * scale which they do have, plus the distance between the two scales.
+ */
+export function expectedErrorMm(measurement, profile) {
+  if (isTypedPd(measurement)) {
+    return OPTICIAN_ERROR_MM;
+  }
+  const {farPdMm, irisMm, gaze, distanceMm} = measurement;
+  const isStray = profile && hasStrayScale(measurement, profile);
+  const scale = isStray ? (profile.calibration ?? AVERAGE_SCALE) : scaleOfScan(measurement);
+  const offset = isStray ? Math.abs(1 - scale.irisMm / irisMm) : 0;
   const conversion = gaze === 'phone' && distanceMm > 0 ? PUPIL_AHEAD_MM / distanceMm : 0;
-  const share = Math.hypot(SCALE_ERROR[scaleMethod] ?? SCALE_ERROR.average, SCAN_ERROR, CONVERSION_ERROR * conversion);
-  return Math.ceil(2 * NINETEEN_IN_TWENTY * share * farPdMm) / 2;
+  const spread = Math.hypot(scaleErrorOf(scale), scanErrorShare(measurement), CONVERSION_ERROR * conversion);
+  return Math.ceil(2 * (COVERAGE * spread + offset) * farPdMm) / 2;
 }

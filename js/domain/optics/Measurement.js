@@ -1,12 +1,13 @@
 import {monocularPds} from './Monocular';
-import {AVERAGE_IRIS_MM, cameraDistanceMm, farPdOf, isPlausiblePd, nearPdMm, roundToTenth} from './Pd';
+import {cameraDistanceMm, farPdOf, isPlausiblePd, nearPdMm, roundToTenth} from './Pd';
+import {AVERAGE_SCALE} from './ScaleMethods';
 
 /**
  * The values stored for a capture, or null when its PD is out of range. A capture whose gaze is 'unsure' is read as
  * 'far', so ask the user first. Near PD follows from the rounded far PD, so that the two agree on paper.
  */
 export function measurementValues(capture, {calibration, readingDistanceMm}) {
-  const irisMm = calibration?.irisMm ?? AVERAGE_IRIS_MM;
+  const {method, irisMm, scaleError = null} = calibration ?? AVERAGE_SCALE;
   const farPdMm = roundToTenth(farPdOf(capture, irisMm));
   if (!isPlausiblePd(farPdMm)) {
     return null;
@@ -15,9 +16,10 @@ export function measurementValues(capture, {calibration, readingDistanceMm}) {
     farPdMm,
     nearPdMm: roundToTenth(nearPdMm(farPdMm, readingDistanceMm)),
     readingDistanceMm,
-    distanceMm: Math.round(cameraDistanceMm(capture.focalPx, capture.irisPx, irisMm)),
+    distanceMm: capture.focalPx ? Math.round(cameraDistanceMm(capture.focalPx, capture.irisPx, irisMm)) : null,
     irisMm,
-    scaleMethod: calibration?.method ?? 'average',
+    scaleMethod: method,
+    scaleError,
     ...monocularPds(capture, farPdMm),
   };
 }

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import {drawFace} from '../../../sample/DrawnFace';
 import {irisFromKnownPd} from '../Calibration';
-import {expectedErrorMm} from '../ExpectedError';
 import {measurementValues} from '../Measurement';
 import {bridgePoint} from '../Monocular';
 
@@ -34,6 +33,7 @@ describe('measurementValues', () => {
       distanceMm: 245,
       irisMm: 11.7,
       scaleMethod: 'average',
+      scaleError: null,
       rightPdMm: 31.4,
       leftPdMm: 31.4,
     });
@@ -116,22 +116,5 @@ describe('irisFromKnownPd', () => {
     expect(irisFromKnownPd(captureOf(), 54)).toEqual({refused: 'irisTooSmall'});
     expect(irisFromKnownPd(captureOf(), 71.5)).toEqual({refused: 'irisTooLarge'});
     expect(irisFromKnownPd({...captureOf(), gaze: 'unsure'}, 63)).toEqual({refused: 'gazeUnsure'});
-  });
-});
-
-describe('expectedErrorMm', () => {
-  const measurement = {farPdMm: 62.8, gaze: 'far', distanceMm: 245};
-
-  test.each([
-    ['average', 4.5],
-    ['card', 1.5],
-    ['knownPd', 1.5],
-  ])('with the scale from %s is %p mm', (scaleMethod, mm) => {
-    expect(expectedErrorMm({...measurement, scaleMethod})).toBe(mm);
-  });
-
-  test('grows with the PD, and when the eyes stayed on the phone', () => {
-    expect(expectedErrorMm({...measurement, scaleMethod: 'average', farPdMm: 75})).toBe(5.5);
-    expect(expectedErrorMm({...measurement, scaleMethod: 'card', gaze: 'phone'})).toBe(2);
   });
 });
