@@ -1,0 +1,54 @@
+import {isTypedPd} from '../optics/CurrentPd';
+import {expectedErrorMm} from '../optics/ExpectedError';
+import {needsRedoing} from '../optics/ScaleMethods';
+import {isProgressive, singleVision} from './Lenses';
+import {PROGRESSIVE_EYE_MM, singleVisionToleranceMm} from './Tolerance';
+
+/** How well a scan's split between the eyes repeats, on top of the error in the whole PD. */
+const SPLIT_ERROR_MM = 0.5;
+
+export const hasEyePds = ({rightPdMm, leftPdMm}) => Number.isFinite(rightPdMm) && Number.isFinite(leftPdMm);
+
+function forProgressives(measurement, errorMm) {
+  const eyeErrorMm = Math.hypot(errorMm / 2, isTypedPd(measurement) ? 0 : SPLIT_ERROR_MM);
+  const tooRough = eyeErrorMm > PROGRESSIVE_EYE_MM;
+  const closeEnough = !tooRough && hasEyePds(measurement);
+  const lacking = tooRough ? 'progressiveTooRough' : 'progressiveNoEyes';
+  return {kind: closeEnough ? 'progressive' : lacking, closeEnough, toleranceMm: PROGRESSIVE_EYE_MM};
+}
+
+function forSingleVision(prescription, errorMm) {
+  const lenses = prescription.purpose === 'reading' ? singleVision(prescription, 'reading') : prescription;
+  const toleranceMm = singleVisionToleranceMm(lenses);
+  const closeEnough = errorMm <= toleranceMm;
+  return toleranceMm && {kind: closeEnough ? 'closeEnough' : 'tooRough', closeEnough, toleranceMm};
+}
+
+function remedyFor(measurement, {calibration}) {
+  if (!calibration || needsRedoing(calibration)) {
+    return 'calibration';
+  }
+  return measurement.irisMm !== calibration.irisMm || !hasEyePds(measurement) ? 'measure' : 'typedPd';
+}
+
+/**
+ * Sets a PD's error against the making tolerance of a prescription's lenses. `profile` is the PD's owner.
+ * Gives {kind, closeEnough, errorMm, toleranceMm, remedy}, or null when there is nothing to judge: no PD, the sample
+ * face, contact lenses or no stored powers. `remedy` is null, or the way to a better PD: 'calibration', 'measure'
+ * with the scale that the person has by now, or else 'typedPd' from an optician.
+ */
+export function pdVerdict({measurement, prescription, profile}) {
+  if (!measurement || measurement.sample || prescription?.kind !== 'glasses') {
+    return null;
+  }
+  const errorMm = expectedErrorMm(measurement, profile);
+  const verdict = isProgressive(prescription)
+    ? forProgressives(measurement, errorMm)
+    : forSingleVision(prescription, errorMm);
+  return verdict && {...verdict, errorMm, remedy: verdict.closeEnough ? null : remedyFor(measurement, profile)};
+}
+
+/** A verdict as one plain sentence. `mm` formats a length with its unit. */
+export function describeVerdict({kind, closeEnough, errorMm, toleranceMm}, {t, mm}) {
+  return t(`order.verdict.${kind}`, {error: mm(errorMm), tolerance: closeEnough ? '' : mm(toleranceMm)});
+}
