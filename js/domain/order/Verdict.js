@@ -1,6 +1,6 @@
 import {isTypedPd} from '../optics/CurrentPd';
 import {expectedErrorMm} from '../optics/ExpectedError';
-import {needsRedoing} from '../optics/ScaleMethods';
+import {lacksOwnScale, usesScaleOf} from '../optics/ScaleMethods';
 import {isProgressive, singleVision} from './Lenses';
 import {PROGRESSIVE_EYE_MM, singleVisionToleranceMm} from './Tolerance';
 
@@ -24,11 +24,15 @@ function forSingleVision(prescription, errorMm) {
   return toleranceMm && {kind: closeEnough ? 'closeEnough' : 'tooRough', closeEnough, toleranceMm};
 }
 
-function remedyFor(measurement, {calibration}) {
-  if (!calibration || needsRedoing(calibration)) {
+function remedyFor(measurement, profile) {
+  // An optician's PD stays the current one whatever is scanned, so what it lacks has to be typed in.
+  if (isTypedPd(measurement)) {
+    return 'typedPd';
+  }
+  if (lacksOwnScale(profile)) {
     return 'calibration';
   }
-  return measurement.irisMm !== calibration.irisMm || !hasEyePds(measurement) ? 'measure' : 'typedPd';
+  return usesScaleOf(measurement, profile) && hasEyePds(measurement) ? 'typedPd' : 'measure';
 }
 
 /**
