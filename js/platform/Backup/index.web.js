@@ -1,3 +1,5 @@
+import {chooseFile} from '../Files/ChooseFile.web';
+
 let lastUrl;
 
 /** The parts are blobs, which the browser moves to disk as they add up. Each backup releases the one before. */
@@ -14,19 +16,9 @@ export async function createBackupFile() {
   };
 }
 
-function chooseFile() {
-  const input = Object.assign(document.createElement('input'), {type: 'file', accept: '.zip', hidden: true});
-  // Safari drops the events of an input that is not in the page.
-  document.body.append(input);
-  return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => resolve(input.files[0]);
-    input.click();
-  }).finally(() => input.remove());
-}
-
 /** Asks for a file. Resolves with `{size, read(position, length), close()}`, or null if the user backs out. */
 export async function pickBackupFile() {
-  const file = await chooseFile();
+  const file = await chooseFile({accept: '.zip'});
   if (!file) {
     return null;
   }

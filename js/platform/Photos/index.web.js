@@ -1,5 +1,6 @@
 import {createStore, delMany, get, keys, set, setMany} from 'idb-keyval';
 import {cropInPixels, fitWithin, PHOTO, PHOTO_DATABASE, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
+import {drawJpeg, toDataUri} from './CanvasJpeg.web';
 
 const JPEG = 'image/jpeg';
 const photos = createStore(PHOTO_DATABASE.name, PHOTO_DATABASE.store);
@@ -17,23 +18,10 @@ async function withBitmap(blob, work) {
 async function toJpeg(bitmap, {maxSide, quality, crop}) {
   const part = cropInPixels(bitmap, crop);
   const {width, height} = fitWithin(part, maxSide);
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d');
-  // JPEG has no transparency, and dark print on a clear ground would turn all black.
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(bitmap, part.x, part.y, part.width, part.height, 0, 0, width, height);
-  return {blob: await canvas.convertToBlob({type: JPEG, quality: quality / 100}), width, height};
-}
-
-function toDataUri(blob) {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
+  const blob = await drawJpeg({width, height, quality: quality / 100}, (context) =>
+    context.drawImage(bitmap, part.x, part.y, part.width, part.height, 0, 0, width, height),
+  );
+  return {blob, width, height};
 }
 
 /** Stores a picture and its thumbnail under a name. Both are encoded anew from pixels, so no metadata survives. */

@@ -1,11 +1,5 @@
+import {drawJpeg, toDataUri} from '../../Photos/CanvasJpeg.web';
 import {holdPhoto} from '../HeldPhoto';
-
-function toBlobUrl(canvas, quality) {
-  return new Promise((resolve, reject) => {
-    const finish = (blob) => (blob ? resolve(URL.createObjectURL(blob)) : reject(new Error('JPEG encoding failed.')));
-    canvas.toBlob(finish, 'image/jpeg', quality);
-  });
-}
 
 /** Holds a frame's ImageData. A browser may page a blob out to disk, so `inMemory` gives a data URI instead. */
 export function holdCanvasPhoto(imageData, {inMemory}) {
@@ -14,10 +8,9 @@ export function holdCanvasPhoto(imageData, {inMemory}) {
   return holdPhoto({
     width,
     height,
-    encode(quality) {
-      const canvas = Object.assign(document.createElement('canvas'), {width, height});
-      canvas.getContext('2d').putImageData(pixels, 0, 0);
-      return inMemory ? canvas.toDataURL('image/jpeg', quality) : toBlobUrl(canvas, quality);
+    async encode(quality) {
+      const jpeg = await drawJpeg({width, height, quality}, (context) => context.putImageData(pixels, 0, 0));
+      return inMemory ? toDataUri(jpeg) : URL.createObjectURL(jpeg);
     },
     dispose() {
       pixels = null;
