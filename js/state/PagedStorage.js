@@ -1,4 +1,6 @@
+import {getStoredState} from 'redux-persist';
 import {RecordsError} from '../domain/records/Errors';
+import {NO_RECORDS} from '../domain/records/Records';
 import {
   allPageKeys,
   EMPTY_LAYOUT,
@@ -9,6 +11,7 @@ import {
   ROOT_KEY,
 } from '../domain/records/StoredFormat';
 import {database} from '../platform/Storage';
+import {migrate} from './Migrations';
 import {newId} from './NewId';
 
 // Older SQLite takes at most 999 values in a query.
@@ -43,57 +46,35 @@ async function readAll() {
   return savedMeanwhile ? readAll() : parsePages(root, texts);
 }
 
-/**
- * A storage engine for redux-persist that takes state objects, spreads their records over pages, and writes only the
- * pages that changed.
- */
+/** Keeps the records in pages, and writes only the pages that a change touches. */
 export function createPagedStorage() {
   let layout = EMPTY_LAYOUT;
-  let isWritable = false;
 
   return {
-    async getItem() {
-      const stored = await readAll();
-      layout = stored?.layout ?? EMPTY_LAYOUT;
-      return stored && {...stored.records, _persist: {version: layout.version}};
+    /** The records, in today's format. */
+    async load() {
+      let found = EMPTY_LAYOUT;
+      const getItem = async () => {
+        const stored = await readAll();
+        found = stored?.layout ?? found;
+        return stored && {...stored.records, _persist: {version: found.version}};
+      };
+      const stored = await getStoredState({key: 'records', storage: {getItem}, deserialize: false});
+      const {settings, profiles, measurements, prescriptions} = (await migrate(stored)) ?? NO_RECORDS;
+      layout = found;
+      return {settings, profiles, measurements, prescriptions};
     },
 
-    /** redux-persist swallows a rejection, so a failure comes back as `{error}`, which `flush` hands on. */
-    async setItem(key, {change, ...records}) {
-      if (!isWritable) {
-        return {};
-      }
-      try {
-        const plan = planWrite(layout, {records, change}, newId());
-        await database.setMany(plan.entries);
-        layout = plan.layout;
-        return {};
-      } catch (error) {
-        return {error};
-      }
+    /** Writes a `change`, which led to `records`, in one transaction. */
+    async write(records, change) {
+      const plan = planWrite(layout, {records, change}, newId());
+      await database.setMany(plan.entries);
+      layout = plan.layout;
     },
 
-    /**
-     * Lets through the writes that `flush` starts, and no others. Left alone, redux-persist answers a failed read by
-     * writing its initial state over the stored one.
-     */
-    allowingWrites(flush) {
-      isWritable = true;
-      try {
-        return flush();
-      } finally {
-        isWritable = false;
-      }
-    },
-
-    /** Whether the disk still holds what this engine last read or wrote. */
+    /** Whether the disk still holds what was last loaded or written here. */
     async isCurrent() {
       return ((await readRoot())?.revision ?? null) === layout.revision;
-    },
-
-    /** Makes `isCurrent` false until the next successful read. */
-    forget() {
-      layout = {...layout, revision: undefined};
     },
   };
 }

@@ -1,10 +1,9 @@
 import {filesOf} from '../domain/photos/PhotoFiles';
 import {RecordsError} from '../domain/records/Errors';
-import {findById, NO_RECORDS} from '../domain/records/Records';
+import {applyChange, findById} from '../domain/records/Records';
 import {removePhotoFiles} from '../platform/Photos';
 import {announceChange, exclusively, isDiskFull, protectStorage} from '../platform/Storage';
-import {migrate} from './Migrations';
-import {changeDrafted, recordsSettled} from './Reducers';
+import {recordsSettled} from './Reducers';
 
 export async function withCode(error) {
   if (error instanceof RecordsError) {
@@ -36,19 +35,6 @@ export function dropPhotos(names) {
   return removePhotoFiles(names.flatMap(filesOf)).catch(() => {});
 }
 
-/** Takes up whatever another tab has saved. */
-async function catchUp(dispatch, storage) {
-  if (await storage.isCurrent()) {
-    return;
-  }
-  try {
-    dispatch(recordsSettled((await migrate(await storage.getItem())) ?? NO_RECORDS));
-  } catch (error) {
-    storage.forget();
-    throw error;
-  }
-}
-
 /**
  * A thunk that runs `work` alone, on the records as the disk has them. `work` is given:
  * - `records`;
@@ -57,27 +43,31 @@ async function catchUp(dispatch, storage) {
  * - `session`, memory that lasts as long as the store.
  */
 export function transaction(work) {
-  return (dispatch, getState, {storage, flush, session}) => {
+  return (dispatch, getState, {storage, session}) => {
     let claimed = [];
     let isInDoubt = false;
 
     async function commit(change) {
       await protectStorage();
-      dispatch(changeDrafted(change));
-      const [{error}] = await storage.allowingWrites(flush);
-      dispatch(recordsSettled(error ? getState().saved : getState().draft));
-      if (error) {
+      const records = applyChange(getState().saved, change);
+      try {
+        await storage.write(records, change);
+      } catch (error) {
         // Should the write have landed after all, its records need their photos.
         isInDoubt = !(await storage.isCurrent().catch(() => false));
         throw error;
       }
       claimed = [];
+      dispatch(recordsSettled(records));
       announceChange();
     }
 
     return exclusively(async () => {
       try {
-        await catchUp(dispatch, storage);
+        if (!(await storage.isCurrent())) {
+          // Another tab has saved.
+          dispatch(recordsSettled(await storage.load()));
+        }
         return await work({records: getState().saved, commit, claim: (name) => claimed.push(name), session});
       } catch (error) {
         // The cause is judged first, since removing the photos frees space.
