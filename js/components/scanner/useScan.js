@@ -1,7 +1,8 @@
-import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {UNIT_PREVIEW, pupilMarks} from '../../domain/scan/Preview';
 import {ringProgress, secondsLeft, startSession, statusOf} from '../../domain/scan/Session';
+import {useLatest} from '../../platform/useLatest';
 import {createScanRunner} from './ScanRunner';
 
 const RING_MS = 150;
@@ -22,10 +23,7 @@ export function useScan(kind, {active, source, onCapture}) {
   const [shown, setShown] = useState(() => shownOf(startSession(kind)));
   const progress = useSharedValue(0);
   const marks = useSharedValue(null);
-  const latestOnCapture = useRef(onCapture);
-  useLayoutEffect(() => {
-    latestOnCapture.current = onCapture;
-  });
+  const latestOnCapture = useLatest(onCapture);
 
   const runner = useMemo(() => {
     let words = null;
@@ -43,7 +41,7 @@ export function useScan(kind, {active, source, onCapture}) {
       },
       onCapture: (capture) => latestOnCapture.current(capture),
     });
-  }, [kind, marks, progress]);
+  }, [kind, latestOnCapture, marks, progress]);
 
   useEffect(() => {
     if (!active) {

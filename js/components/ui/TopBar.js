@@ -6,7 +6,7 @@ import {border, colors, size, space} from '../../theme';
 import {IconButton} from './IconButton';
 import {Txt} from './Txt';
 
-/** The teal bar: back, the title, and an `action` such as the profile switcher. */
+/** The teal bar: back, the title (text, or a control that names the page's subject), and an `action` such as the profile switcher. */
 export function TopBar({title, action, root}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -26,16 +26,15 @@ export function TopBar({title, action, root}) {
             />
           )}
         </View>
-        <Txt
-          role="heading"
-          aria-level={1}
-          variant="title"
-          color="onPrimary"
-          center
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}>
-          {title}
-        </Txt>
+        <View role="heading" aria-level={1} accessible={typeof title === 'string'} style={styles.title}>
+          {typeof title === 'string' ? (
+            <Txt variant="title" color="onPrimary" center maxFontSizeMultiplier={1.4}>
+              {title}
+            </Txt>
+          ) : (
+            title
+          )}
+        </View>
         <View style={styles.side}>{action}</View>
       </View>
     </View>

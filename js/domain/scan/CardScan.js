@@ -1,5 +1,4 @@
 import {distanceBetween} from '../optics/Pd';
-import {PHOTOS_HELD} from './Burst';
 import {CARD_FACE_WIDTH, CARD_FRAMES, CARD_OVAL_SHARE, agreeOnCard, cardProblem} from './card/CardBurst';
 import {assumedFocalPx, centreOf} from './ReadFrame';
 import {eyesProblem} from './Readiness';
@@ -34,8 +33,7 @@ export const cardScan = () => ({
   prompt: 'lookAtLens',
   problem,
   watch: (watched) => watched,
-  add: (frames, reading) =>
-    [...frames, reading].map((frame, index) => (index > frames.length - PHOTOS_HELD ? frame : {...frame, photo: null})),
+  add: (frames, reading) => [...frames, reading],
   progress: (frames) => frames.length / CARD_FRAMES,
   finish(frames, watched, isTimeUp) {
     const {index, cardCapture} = frames.length >= CARD_FRAMES || isTimeUp ? agreeOnCard(frames) : {};

@@ -1,5 +1,6 @@
 import {findBridge} from './Bridge';
 import {trackCard} from './card';
+import {isDarkFrame} from './DarkFrame';
 import {findEyes} from './eyes';
 
 /** The focal length of a typical front camera, as a share of the sensor's long side. */
@@ -62,6 +63,7 @@ export function readFrame(tracker, image, detection, options) {
     height: image.height,
     focalPx,
     faceCount,
+    isDark: !contours && isDarkFrame(image),
     face: face ? describeFace(face, image.width) : null,
     eyes,
     noseBridge,

@@ -19,9 +19,12 @@ const REFUSAL_STATUS = {
 };
 
 /** The first condition of the readiness rule that a reading breaks, or null. The order is the order to mend them in. */
-export function ruleProblem({faceCount, face, eyes}, width = FACE_WIDTH) {
+export function ruleProblem({faceCount, face, eyes, isDark}, width = FACE_WIDTH) {
   if (faceCount > 1) {
     return 'twoFaces';
+  }
+  if (isDark) {
+    return 'betterLight';
   }
   if (faceCount < 1 || !face) {
     return 'noFace';

@@ -70,7 +70,7 @@ function align(session, reading) {
     return {...session, guidance, watched: kind.watch(watched, reading)};
   }
   // Whoever is in view next may be someone else.
-  const isAnyoneNew = guidance.steadyFrames === 0 && (problem === 'noFace' || problem === 'twoFaces');
+  const isAnyoneNew = guidance.steadyFrames === 0 && reading.faceCount !== 1;
   return {...session, guidance, watched: isAnyoneNew ? [] : watched};
 }
 

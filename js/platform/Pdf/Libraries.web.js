@@ -1,12 +1,4 @@
-/** Remembers a load that worked. One that failed is tried again on the next call. */
-function once(load) {
-  let loading;
-  return () =>
-    (loading ??= load().catch((error) => {
-      loading = undefined;
-      throw error;
-    }));
-}
+import {loadOnce} from '../LoadOnce';
 
 // Kept as a blob, so that the worker starts with no network and whatever type the server gives to .mjs files.
 async function fetchWorker() {
@@ -17,9 +9,9 @@ async function fetchWorker() {
   return URL.createObjectURL(new Blob([await response.blob()], {type: 'text/javascript'}));
 }
 
-export const loadConverter = once(async () => (await import('html2pdf.js')).default);
+export const loadConverter = loadOnce(async () => (await import('html2pdf.js')).default);
 
-export const loadReader = once(async () => {
+export const loadReader = loadOnce(async () => {
   const [pdfjs, workerSrc] = await Promise.all([import('pdfjs-dist/legacy/build/pdf.min.mjs'), fetchWorker()]);
   pdfjs.GlobalWorkerOptions.workerSrc = workerSrc;
   return pdfjs;

@@ -131,6 +131,16 @@ describe('guidance', () => {
     expect(haptics()).toEqual([]);
   });
 
+  test.each([
+    ['Better light needed', 0.08],
+    ['No face in view', 1],
+  ])('says "%s" when the detector finds nobody in light of %d', async (status, light) => {
+    await open();
+    await cameraStarted();
+    await fakeCamera.play({...(await fakeCamera.drawScene({light})), detection: {faceCount: 0, face: null}});
+    expect(scanStatus()).toHaveTextContent(status);
+  });
+
   test('moves the markers with the pupils, mirrored, without a render', async () => {
     const {onRender} = await open();
     await cameraStarted();

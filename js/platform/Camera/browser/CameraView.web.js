@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {cameraError} from '../CameraError';
-import {useLatest} from '../useLatest';
+import {useLatest} from '../../useLatest';
 import {loadFaceDetector} from './FaceDetector.web';
 import {scanFeed} from './ScanLoop.web';
 import {openWebcamFeed} from './WebcamFeed.web';

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import {loadOnce} from '../../LoadOnce';
 import {detectionOfMeshes} from './MeshDetection';
 
 const FILES = [
@@ -64,16 +65,8 @@ async function createDetector() {
   };
 }
 
-let loading = null;
-
 /**
  * Loads MediaPipe once, from `face_mesh/` beside the page; a failed load is tried afresh by the next call.
  * Both methods take a canvas and resolve to the `detection` that readFrame expects.
  */
-export function loadFaceDetector() {
-  loading ??= createDetector().catch((error) => {
-    loading = null;
-    throw error;
-  });
-  return loading;
-}
+export const loadFaceDetector = loadOnce(createDetector);

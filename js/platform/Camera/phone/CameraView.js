@@ -2,7 +2,7 @@ import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Camera, CommonResolutions, getDefaultCameraDevice, useFrameOutput} from 'react-native-vision-camera';
 import {cameraError} from '../CameraError';
-import {useLatest} from '../useLatest';
+import {useLatest} from '../../useLatest';
 import {holdFramePhoto} from './FramePhoto';
 import {createFrameWorklet} from './FrameWorklet';
 
