@@ -36,7 +36,8 @@ export const contoursOf = (record) => record.eyes.map((contour) => contour.map((
 
 /** Decodes a record's photo, upright, to the luma that a camera would give (BT.601), and for a card the chroma too. */
 export async function readPhoto(folder, record) {
-  const {data, info} = await sharp(path.resolve(folder, record.file))
+  // Many phones write JPEGs that make the decoder warn, and that are whole all the same.
+  const {data, info} = await sharp(path.resolve(folder, record.file), {failOn: 'error'})
     .autoOrient()
     .removeAlpha()
     .toColourspace('srgb')
@@ -48,12 +49,16 @@ export async function readPhoto(folder, record) {
     luma[i] = 0.299 * data[at] + 0.587 * data[at + 1] + 0.114 * data[at + 2] + 0.5;
   }
   const colour = record.withCard ? {chroma: chromaPlanes({data, width, height})} : {};
-  return {image: {luma, width, height, stride: width, ...colour}, contours: contoursOf(record)};
+  return {
+    image: {luma, width, height, stride: width, ...colour},
+    contours: contoursOf(record),
+    withCard: Boolean(record.withCard),
+  };
 }
 
 /** The app's own scan of one photo, for a far gaze, with nothing kept from any other. */
-export function measurePhoto({image, contours}) {
-  const {refused, pupils, irisPx} = findEyes(createEyeTracker(), image, contours);
+export function measurePhoto({image, contours, withCard}) {
+  const {refused, pupils, irisPx} = findEyes(createEyeTracker(), image, contours, {withCard});
   if (refused) {
     return {refused};
   }

@@ -43,13 +43,15 @@ function describeFace(face, frameWidth) {
  * For the card step the image also has `chroma`, {cb, cr, stride, step}: the colour of pixel (x, y) is at
  * floor(y / 2) × stride + floor(x / 2) × step in both arrays.
  *
+ * `options` holds `timeMs`, and may hold `focalPx`, `withCard` and `noGlasses` (the person says that they wear none).
+ *
  * Pixels are scanned only when exactly one face is in view: with two, the contours could be the wrong person's.
  */
 export function readFrame(tracker, image, detection, options) {
   'worklet';
   const {faceCount, face} = detection;
   const contours = faceCount === 1 && face ? face.contours : null;
-  const eyes = contours ? findEyes(tracker, image, contours) : null;
+  const eyes = contours ? findEyes(tracker, image, contours, options) : null;
   const focalPx = options.focalPx ?? assumedFocalPx(image.width, image.height);
   const card =
     contours && options.withCard

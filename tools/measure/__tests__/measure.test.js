@@ -29,6 +29,12 @@ async function savePhoto(file, face, store = (jpeg) => jpeg) {
   return {file, eyes: drawing.truth.detection.face.contours.map((contour) => contour.map(({x, y}) => [x, y]))};
 }
 
+/** Zeroes the end of the spectral selection, as some phones do: "Invalid SOS parameters for sequential JPEG". */
+function withInvalidSos(jpeg) {
+  const start = jpeg.indexOf(Buffer.from([0xff, 0xda]));
+  return Buffer.from(jpeg).fill(0, start + jpeg.readUInt16BE(start + 2), start + jpeg.readUInt16BE(start + 2) + 1);
+}
+
 it('prints one line for each record, in order, whatever is wrong with the others', async () => {
   const good = await savePhoto('photos/good.jpg', {pdMm: 60});
   const onItsSide = (jpeg) => sharp(jpeg).rotate(-90).withMetadata({orientation: 6}).jpeg({quality: 95}).toBuffer();
@@ -42,6 +48,8 @@ it('prints one line for each record, in order, whatever is wrong with the others
     await savePhoto('photos/shut.jpg', {blink: 1}),
     await savePhoto('photos/turned.jpg', {pdMm: 70}, onItsSide),
     await savePhoto('photos/grey.png', {pdMm: 50}, (jpeg) => sharp(jpeg).toColourspace('b-w').png().toBuffer()),
+    await savePhoto('photos/warning.jpg', {pdMm: 56}, withInvalidSos),
+    await savePhoto('photos/cut.jpg', {}, (jpeg) => jpeg.subarray(0, jpeg.length / 2)),
     good,
   ];
   writeFileSync(path.join(folder, 'set/faces.json'), JSON.stringify(records));
@@ -60,6 +68,8 @@ it('prints one line for each record, in order, whatever is wrong with the others
     'squint',
     70,
     50,
+    56,
+    'unreadable',
     60,
   ]);
   expect(Object.keys(lines[0])).toEqual(['file', 'pupils', 'irisPx', 'farPdMm']);

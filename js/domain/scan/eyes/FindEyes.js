@@ -1,5 +1,6 @@
 import {distanceBetween} from '../../optics/Pd';
 import {createBridgeBuffers} from '../Bridge';
+import {createGlassesWatch, watchForGlasses} from './Glasses';
 import {fitIris} from './IrisFit';
 import {createQualityBuffers, describeIris} from './IrisQuality';
 import {canSearch, createSearchBuffers, searchIrises} from './IrisSearch';
@@ -29,6 +30,7 @@ export function createEyeTracker() {
     quality: createQualityBuffers(),
     pupil: createPupilBuffers(),
     bridge: createBridgeBuffers(),
+    glasses: createGlassesWatch(),
     last: null,
     framesTracked: 0,
   };
@@ -106,8 +108,9 @@ function followOrSearch(tracker, last, image, lids, whites, light) {
 /**
  * Finds both pupils and the iris width in an upright frame, from its luma and the two lid contours. Gives
  * `{pupils, irises, irisPx, confidence, light}` with the image's left eye first, or `{refused, light}`.
+ * `noGlasses` takes the person's word that they wear none; `withCard` says that a card may lie on their brows.
  */
-export function findEyes(tracker, image, contours) {
+export function findEyes(tracker, image, contours, options = {}) {
   'worklet';
   const {last} = tracker;
   tracker.last = null;
@@ -119,7 +122,9 @@ export function findEyes(tracker, image, contours) {
   }
   const whites = lids.eyes.map((eye) => whiteLevel(tracker.light, image, lids, eye));
   const light = judgeLight(image, whites);
-  const refused = refusalBeforeSearch(lids, light);
+  const wearsGlasses =
+    !options.noGlasses && watchForGlasses(tracker.glasses, image, lids, last !== null, options.withCard);
+  const refused = refusalBeforeSearch(lids, light, wearsGlasses);
   if (refused) {
     return {refused, light};
   }

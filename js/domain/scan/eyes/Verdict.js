@@ -34,13 +34,17 @@ const LEAST_CONTRAST = 0.24;
 const LEAST_SUPPORT = 0.24;
 
 /** Why eyes with these lids and this light are not worth searching, or null. */
-export function refusalBeforeSearch(lids, light) {
+export function refusalBeforeSearch(lids, light, wearsGlasses) {
   'worklet';
   if (2 * IRIS_RADIUS.max * lids.span < SMALLEST_IRIS_PX) {
     return 'tooSmall';
   }
   if (light.level < DARKEST) {
     return 'dark';
+  }
+  if (wearsGlasses) {
+    // The noise of a poor light can look like a frame.
+    return light.acceptable ? 'glasses' : 'dark';
   }
   return lids.eyes.some((eye) => !(eye.opening > SHUT * eye.width)) ? 'squint' : null;
 }
