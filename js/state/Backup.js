@@ -68,7 +68,7 @@ const mergeFile = (file, onProgress) =>
       onProgress((index + 1) / backup.files.length);
     }
     if (change) {
-      await commit(change);
+      await commit(change, {isRestore: true});
     }
     const countOf = (name) => (change ? change[name].add.length + (change[name].update?.length ?? 0) : 0);
     return Object.fromEntries(COLLECTIONS.map((name) => [name, countOf(name)]));

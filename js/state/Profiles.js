@@ -1,14 +1,25 @@
+import {dayOf} from '../domain/calendar/Days';
+import {withEdits} from '../domain/records/Edits';
 import {RecordsError} from '../domain/records/Errors';
 import {photoNamesOf} from '../domain/records/Records';
-import {checkedName, checkedSettings, storedTime} from '../domain/records/Rules';
+import {checkedBirthDate, checkedFullName, checkedName, checkedSettings, storedTime} from '../domain/records/Rules';
 import {newId} from './NewId';
 import {checkedRecord, dropPhotos, mustFind, transaction} from './Transaction';
 
-/** Later than every other profile's, so that they stay in the order in which they were added. */
-function newProfile(name, profiles) {
+/** Only the details that are given. */
+function checkedDetails({fullName, birthDate}) {
+  return {
+    ...(fullName !== undefined && {fullName: checkedFullName(fullName)}),
+    ...(birthDate !== undefined && {birthDate: checkedBirthDate(birthDate, dayOf(Date.now()))}),
+  };
+}
+
+function newProfile(name, profiles, details = {}) {
+  // Later than every other profile's, so that they stay in the order in which they were added.
   const latest = profiles.length ? Date.parse(profiles[profiles.length - 1].createdAt) : 0;
   const createdAt = new Date(Math.max(Date.now(), latest + 1)).toISOString();
-  return checkedRecord('profiles', {id: newId(), name: checkedName(name), createdAt});
+  const profile = {id: newId(), name: checkedName(name, profiles), createdAt, ...checkedDetails(details)};
+  return checkedRecord('profiles', profile);
 }
 
 export const finishOnboarding = (firstProfileName) =>
@@ -33,12 +44,12 @@ export const updateSettings = (changes) =>
 
 /** Resolves with the new profile. A second call with the same name, while the first is under way, joins it. */
 export const addProfile =
-  (name) =>
+  (name, details) =>
   (dispatch, getState, {session}) => {
     const key = `addProfile/${name}`;
     if (!session.has(key)) {
       const adding = transaction(async ({records, commit}) => {
-        const profile = newProfile(name, records.profiles);
+        const profile = newProfile(name, records.profiles, details);
         await commit({profiles: {add: [profile]}});
         return profile;
       });
@@ -50,13 +61,25 @@ export const addProfile =
     return session.get(key);
   };
 
-export const renameProfile = (id, name) =>
-  transaction(({records, commit}) =>
-    commit({
-      profiles: {update: [{...mustFind(records.profiles, id), name: checkedName(name)}]},
+/** Changes any of `{name, fullName, birthDate}`. `base` is the profile as the editor opened it: see `withEdits`. */
+export const editProfile = (id, {name, ...details}, base) =>
+  transaction(({records, commit}) => {
+    const before = mustFind(records.profiles, id);
+    const profile = withEdits(before, {name: name?.trim(), ...checkedDetails(details)}, base);
+    // Format 1 let two profiles share a name, so only a new name is held to the rules.
+    if (profile.name !== before.name) {
+      checkedName(
+        profile.name,
+        records.profiles.filter((other) => other !== before),
+      );
+    }
+    return commit({
+      profiles: {update: [checkedRecord('profiles', profile)]},
       settings: records.settings.starterProfileId === id && {starterProfileId: null},
-    }),
-  );
+    });
+  });
+
+export const renameProfile = (id, name) => editProfile(id, {name});
 
 export const setCalibration = (id, calibration) =>
   transaction(({records, commit}) => {

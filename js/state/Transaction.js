@@ -1,4 +1,5 @@
 import {filesOf} from '../domain/photos/PhotoFiles';
+import {stamped} from '../domain/records/Edits';
 import {RecordsError} from '../domain/records/Errors';
 import {applyChange, findById} from '../domain/records/Records';
 import {removePhotoFiles} from '../platform/Photos';
@@ -38,7 +39,8 @@ export function dropPhotos(names) {
 /**
  * A thunk that runs `work` alone, on the records as the disk has them. `work` is given:
  * - `records`;
- * - `commit(change)`, which writes a change (see `applyChange`) in one step and only then shows it;
+ * - `commit(change)`, which writes a change (see `applyChange`) in one step and only then shows it. It stamps
+ *   the time on what the change edits, unless it is also given `{isRestore: true}`;
  * - `claim(name)`, to call before writing a new photo, which is removed again unless a commit follows;
  * - `session`, memory that lasts as long as the store.
  */
@@ -47,8 +49,9 @@ export function transaction(work) {
     let claimed = [];
     let isInDoubt = false;
 
-    async function commit(change) {
+    async function commit(given, {isRestore = false} = {}) {
       await protectStorage();
+      const change = isRestore ? given : stamped(given, getState().saved, Date.now());
       const records = applyChange(getState().saved, change);
       try {
         await storage.write(records, change);

@@ -2,7 +2,16 @@ export {exportBackup, restoreBackup} from './Backup';
 export {newId} from './NewId';
 export {deleteMeasurement, saveMeasurement, updateMeasurement} from './Measurements';
 export {deletePrescription, savePrescription, setReminderIds} from './Prescriptions';
-export {addProfile, deleteProfile, finishOnboarding, renameProfile, setCalibration, updateSettings} from './Profiles';
+export {
+  addProfile,
+  deleteProfile,
+  editProfile,
+  finishOnboarding,
+  renameProfile,
+  setCalibration,
+  updateSettings,
+} from './Profiles';
+export {undoDelete} from './PhotoRecords';
 export {entitlementChanged} from './Reducers';
 export {
   selectActiveProfile,

@@ -1,6 +1,6 @@
 import {filesOf} from '../photos/PhotoFiles';
+import {createNamer} from '../records/Names';
 import {PHOTO_FIELDS, photoNamesOf} from '../records/Records';
-import {limitCharacters, NAME_LIMIT} from '../text/Text';
 
 const byId = (list) => new Map(list.map((record) => [record.id, record]));
 const ownedRecords = (records) => [...records.measurements, ...records.prescriptions];
@@ -14,16 +14,6 @@ function unusedStarter(local, backup, newProfiles) {
     !byId(backup.profiles).has(starter.id) &&
     !ownedRecords(local).some((record) => record.profileId === starter.id);
   return isUnused && newProfiles.length > 0 ? starter : undefined;
-}
-
-/** Two profiles called "Me" may be two people, so they stay apart, and the one that arrives is numbered. */
-function withDistinctName(profile, takenNames) {
-  let {name} = profile;
-  for (let number = 2; takenNames.has(name); number++) {
-    const suffix = ` (${number})`;
-    name = limitCharacters(profile.name, NAME_LIMIT - suffix.length) + suffix;
-  }
-  return {...profile, name};
 }
 
 /** On a device with no records the backup's settings apply, and its active profile if that has anything to show. */
@@ -80,9 +70,9 @@ export function planMerge({local, localFiles, backup, newPhotoName}) {
   const localProfiles = byId(local.profiles);
   const newProfiles = backup.profiles.filter((profile) => !localProfiles.has(profile.id));
   const starter = unusedStarter(local, backup, newProfiles);
-  const takenNames = new Set(local.profiles.filter((profile) => profile !== starter).map(({name}) => name));
+  const distinct = createNamer(local.profiles.filter((profile) => profile !== starter).map(({name}) => name));
   change.profiles = {
-    add: newProfiles.map((profile) => withDistinctName(profile, takenNames)),
+    add: newProfiles.map((profile) => ({...profile, name: distinct(profile.name)})),
     remove: starter ? [starter] : [],
   };
 

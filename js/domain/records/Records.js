@@ -11,6 +11,9 @@ export const DEFAULT_SETTINGS = {
   activeProfileId: null,
   // The profile that onboarding made, until it is renamed. While it is empty, a restore may take its place.
   starterProfileId: null,
+  backedUpAt: null,
+  // When a PD or a prescription was first added or edited after the last backup.
+  notBackedUpSince: null,
 };
 
 export const NO_RECORDS = {settings: DEFAULT_SETTINGS, profiles: [], measurements: [], prescriptions: []};

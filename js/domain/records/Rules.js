@@ -1,20 +1,44 @@
 import {READING_DISTANCE_MM} from '../optics/Pd';
-import {fitsLimit, NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
+import {fitsLimit, FULL_NAME_LIMIT, NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
 import {RecordsError} from './Errors';
+import {nameKey} from './Names';
 
 export function isReadingDistance(value) {
   return Number.isInteger(value) && value >= READING_DISTANCE_MM.min && value <= READING_DISTANCE_MM.max;
 }
 
-export function checkedName(typed) {
+/** A profile's name, which none of the `others` may have. */
+export function checkedName(typed, others) {
   const name = (typed ?? '').trim();
-  if (!name) {
-    throw new RecordsError('nameEmpty');
-  }
   if (!fitsLimit(name, NAME_LIMIT)) {
     throw new RecordsError('nameTooLong');
   }
+  const key = nameKey(name);
+  if (!key) {
+    throw new RecordsError('nameEmpty');
+  }
+  if (others.some((other) => nameKey(other.name) === key)) {
+    throw new RecordsError('nameTaken');
+  }
   return name;
+}
+
+/** Null for one that shows nothing. */
+export function checkedFullName(typed) {
+  const name = (typed ?? '').trim();
+  if (!fitsLimit(name, FULL_NAME_LIMIT)) {
+    throw new RecordsError('fullNameTooLong');
+  }
+  return nameKey(name) ? name : null;
+}
+
+const EARLIEST_BIRTH = '1900-01-01';
+
+export function checkedBirthDate(day, today) {
+  if (day && !(day >= EARLIEST_BIRTH && day <= today)) {
+    throw new RecordsError('birthDateInvalid');
+  }
+  return day || null;
 }
 
 export function checkedNote(typed) {

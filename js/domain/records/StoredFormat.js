@@ -1,7 +1,7 @@
 import {RecordsError} from './Errors';
 import {COLLECTIONS, DEFAULT_SETTINGS, orderOf, TIME_FIELD} from './Records';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 export const DATABASE_NAME = 'pupil-gauge';
 export const KEY_PREFIX = 'records/';
 export const ROOT_KEY = `${KEY_PREFIX}root`;

@@ -6,15 +6,20 @@ import {Sheet} from '../../components/ui/Sheet';
 import {saveErrorText} from '../../components/ui/Toasts';
 import {NAME_LIMIT} from '../../domain/text/Text';
 
+function nameErrorText(t, {code}) {
+  if (code === 'nameTaken') {
+    return t('profiles.nameTaken');
+  }
+  return code?.startsWith('name') ? t('profiles.nameRule', {limit: NAME_LIMIT}) : null;
+}
+
 /** Asks for a profile's name, and stays open with the reason if `onSave` rejects. */
 export function NameSheet({title, initialName = '', onSave, onClose}) {
   const {t} = useTranslation();
   const [name, setName] = useState(initialName);
   const [error, setError] = useState(null);
   const save = () =>
-    onSave(name).then(onClose, (failure) =>
-      setError(failure.code?.startsWith('name') ? t('profiles.nameRule', {limit: NAME_LIMIT}) : saveErrorText(failure)),
-    );
+    onSave(name).then(onClose, (failure) => setError(nameErrorText(t, failure) ?? saveErrorText(failure)));
   return (
     <Sheet visible title={title} onClose={onClose} testID="name">
       <Field

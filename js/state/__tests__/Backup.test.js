@@ -86,7 +86,11 @@ describePhones('backup', () => {
     await store.dispatch(state.updateMeasurement(kept.id, {note: 'Edited since'}));
     const added = await store.dispatch(state.saveMeasurement(makeMeasurement(), temporaryPhoto()));
     expect(await restore()).toEqual({profiles: 0, measurements: 1, prescriptions: 0});
-    expect(saved(store).measurements).toEqual([added, deleted, {...kept, note: 'Edited since'}]);
+    expect(saved(store).measurements).toEqual([
+      added,
+      deleted,
+      {...kept, note: 'Edited since', updatedAt: expect.any(String)},
+    ]);
     const before = everythingOnDisk();
     expect(await restore()).toEqual({profiles: 0, measurements: 0, prescriptions: 0});
     expect(everythingOnDisk()).toEqual(before);
@@ -169,7 +173,7 @@ describePhones('backup', () => {
     ['a picture', () => makeJpeg(), 'foreign'],
     ['some other zip', () => zipSync({'notes.txt': strToU8('x')}), 'foreign'],
     ['another format', () => edited((manifest) => (manifest.format = 'other')), 'foreign'],
-    ['a newer version', () => edited((manifest) => (manifest.version = 2)), 'newer'],
+    ['a newer version', () => edited((manifest) => (manifest.version += 1)), 'newer'],
     ['a cut file', () => backup.subarray(0, backup.length - 30), 'damaged'],
     ['one wrong byte in the last photo', withLastPhotoSpoiled, 'damaged'],
     ['a lost photo', () => edited(({files}, entries) => delete entries[`photos/${files.at(-1)}`]), 'damaged'],

@@ -104,7 +104,9 @@ describePhones('saving', () => {
     await start({profiles: [makeProfile(), ada], measurements: [record]});
     await store.dispatch(state.updateMeasurement(record.id, {note: 'Reading glasses'}));
     await store.dispatch(state.updateMeasurement(record.id, {profileId: ada.id}));
-    expect(saved(store).measurements).toEqual([{...record, note: 'Reading glasses', profileId: ada.id}]);
+    expect(saved(store).measurements).toEqual([
+      {...record, note: 'Reading glasses', profileId: ada.id, updatedAt: expect.any(String)},
+    ]);
     await expectRefusal(state.updateMeasurement(record.id, {profileId: 'nobody'}), 'notFound');
     await store.dispatch(state.deleteMeasurement(record.id));
     await expectRefusal(state.updateMeasurement(record.id, {note: 'Late'}), 'notFound');
