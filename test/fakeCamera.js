@@ -1,9 +1,9 @@
-import {act} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {liveImages} from 'react-native-nitro-image';
 import {drawFace} from '../js/sample/DrawnFace';
 import {renderImage} from '../tools/face/render';
-import {Frame} from './camera/Frame';
+import {Frame, mirrors} from './camera/Frame';
 import {phone, resetPhone} from './camera/Phone';
 
 const scenes = new Map();
@@ -22,7 +22,8 @@ function requireSession() {
 function frameSender({frameOutput, connection}) {
   const {onFrame, options} = frameOutput;
   const {mirrorMode} = connection.outputs.find(({output}) => output === frameOutput);
-  return (scene) => act(async () => onFrame(new Frame(scene, {options, mirrorMode})));
+  return (scene) =>
+    act(async () => onFrame(new Frame(scene, {options, mirrorMode, position: connection.input.position})));
 }
 
 const notify = (kind, value) => act(async () => requireSession().listeners[kind].forEach((tell) => tell(value)));
@@ -85,6 +86,19 @@ export const fakeCamera = {
   holdCamera: () => frameSender(requireSession()),
 
   isRunning: () => Boolean(runningSession()),
+  position: () => requireSession().connection.input.position,
+
+  /** What the user sees: the camera's own mirroring of the preview, and any flip by the style of the view round it. */
+  isPreviewMirrored() {
+    const {input, outputs} = requireSession().connection;
+    const {props} = screen.getByTestId('camera.mirror', {includeHiddenElements: true});
+    const isFlipped = Boolean(StyleSheet.flatten(props.style).transform?.some(({scaleX}) => scaleX < 0));
+    return mirrors(outputs[0].mirrorMode, input.position) !== isFlipped;
+  },
+
+  /** The frames' bitmaps that may be in memory. On iOS disposing of one frees nothing until the garbage is collected. */
+  bitmapsInMemory: () => phone.images.filter((image) => Platform.OS === 'ios' || liveImages.has(image)).length,
+
   promptCount: () => phone.prompts,
 
   /** What the app still holds: frames, which stall a real camera, and photos, which fill its memory. */

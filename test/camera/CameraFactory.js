@@ -24,16 +24,28 @@ class FrameOutput {
   setOnFrameDroppedCallback() {}
 }
 
+/** Android's sessions share one camera provider. Configuring or disposing of any of them unbinds every one. */
+function unbindAllOnAndroid() {
+  if (Platform.OS === 'android') {
+    phone.sessions.forEach((session) => (session.connection = null));
+  }
+}
+
 class Session {
-  isRunning = false;
+  isStarted = false;
   connection = null;
   listeners = {error: new Set(), interruption: new Set()};
+
+  get isRunning() {
+    return this.isStarted && this.connection !== null;
+  }
 
   get frameOutput() {
     return this.connection?.outputs.map(({output}) => output).find((output) => output instanceof FrameOutput);
   }
 
   async configure([connection = null]) {
+    unbindAllOnAndroid();
     this.connection = connection;
     if (connection && phone.permission !== 'authorized') {
       throw new Error('Camera Permission not yet granted!');
@@ -46,14 +58,16 @@ class Session {
   }
 
   async start() {
-    this.isRunning = true;
+    this.isStarted = true;
   }
 
   async stop() {
-    this.isRunning = false;
+    this.isStarted = false;
   }
 
-  dispose() {}
+  dispose() {
+    unbindAllOnAndroid();
+  }
 
   listen(kind, listener) {
     this.listeners[kind].add(listener);

@@ -1,11 +1,14 @@
 // After HybridFrame, HybridFramePlane and HybridFrameConverter, in Swift and Kotlin.
 import {Platform} from 'react-native';
 import {Images} from 'react-native-nitro-image';
+import {mirrorScene} from './Mirror';
 import {phone} from './Phone';
 
 const ROW_PADDING = {ios: 64, android: 32};
 const TICKS_PER_MS = {ios: 1e-3, android: 1e6};
 const PADDING_BYTE = 255;
+
+export const mirrors = (mirrorMode, position) => mirrorMode === 'on' || (mirrorMode === 'auto' && position === 'front');
 
 /** Rows are longer than the frame is wide. Android's buffer stops short of the last row's padding. */
 function paddedLuma({luma, width, height, stride}) {
@@ -62,8 +65,11 @@ function chromaPlanesOf({image, chromaStep}) {
 export class Frame {
   isValid = true;
 
-  constructor(scene, {options, mirrorMode}) {
+  constructor(trueScene, {options, mirrorMode, position}) {
     const isIos = Platform.OS === 'ios';
+    // iOS mirrors rotated buffers as asked, and on 'auto' may do so for the front camera. `isMirrored` shows neither.
+    const isFlipped = isIos && options.enablePhysicalBufferRotation && mirrors(mirrorMode, position);
+    const scene = isFlipped ? mirrorScene(trueScene) : trueScene;
     const {width, height} = scene.image;
     this.scene = scene;
     this.options = options;

@@ -38,6 +38,7 @@ async function open(mode = 'face') {
       <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
         <Stack.Screen name="home" component={Blank} />
         <Stack.Screen name="other" component={Blank} />
+        <Stack.Screen name="secondScan">{() => <Scanner mode="face" title="Second" />}</Stack.Screen>
         <Stack.Screen name="scan">
           {() => (
             <Profiler id="scan" onRender={onRender}>
@@ -87,6 +88,26 @@ describePhones('the Scanner', () => {
     expect(fileBytes(capture.photo.uri)).toBeDefined();
     expect(disk.files.size).toBe(1);
     expect(fakeCamera.undisposed()).toEqual(NOTHING_HELD);
+  });
+
+  test('makes only a handful of bitmaps in a burst that fails', async () => {
+    await open();
+    await alignFace();
+    await press('measure.capture');
+    await fakeCamera.play({yaw: 6}, {frames: 110});
+    expect(screen.getByTestId('measure.failure')).toBeVisible();
+    expect(fakeCamera.bitmapsInMemory()).toBeLessThanOrEqual(6);
+  });
+
+  test('scans again after another screen has used the camera', async () => {
+    const {navigation} = await open();
+    await cameraStarted();
+    await act(async () => navigation.navigate('secondScan'));
+    await cameraStarted();
+    await act(async () => navigation.goBack());
+    await waitFor(() => expect(screen.queryByText('Second', HIDDEN)).toBeNull());
+    expect(fakeCamera.isRunning()).toBe(true);
+    await alignFace();
   });
 
   test('explains a refused permission, and opens Settings', async () => {

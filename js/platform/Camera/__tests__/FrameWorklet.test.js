@@ -7,7 +7,7 @@ import {createEyeTracker} from '../../../domain/scan/eyes';
 import {readFrame} from '../../../domain/scan/ReadFrame';
 import {createFrameWorklet} from '../phone/FrameWorklet';
 
-const OUTPUT = {options: {pixelFormat: 'yuv', enablePhysicalBufferRotation: true}, mirrorMode: 'auto'};
+const OUTPUT = {options: {pixelFormat: 'yuv', enablePhysicalBufferRotation: true}, mirrorMode: 'off'};
 
 /** Everything that a worklet captures, at any depth, as [path, value]. */
 function captured(value, path) {

@@ -17,23 +17,23 @@ const PREVIEW_STYLE = {
   width: 'max(100cqw, 100cqh * var(--frame-aspect, 0.75))',
   height: 'max(100cqh, 100cqw / var(--frame-aspect, 0.75))',
   objectFit: 'cover',
-  transform: 'translate(-50%, -50%) scaleX(-1)',
+  translate: '-50% -50%',
 };
 
-async function openFeed({isSample, props, signal, onLost}) {
+async function openFeed({isSample, facing, props, signal, onLost}) {
   if (!isSample) {
-    return openWebcamFeed(signal, onLost);
+    return openWebcamFeed(facing, signal, onLost);
   }
   const {openSampleFeed} = await import('./SampleFeed.web');
   return openSampleFeed(() => props.current);
 }
 
 async function runCamera(session) {
-  const {stage, props, signal} = session;
+  const {stage, facing, props, signal} = session;
   const showFeed = async () => {
     const feed = await openFeed(session);
     signal.throwIfAborted();
-    Object.assign(feed.element.style, PREVIEW_STYLE);
+    Object.assign(feed.element.style, PREVIEW_STYLE, {scale: facing === 'front' ? '-1 1' : 'none'});
     stage.replaceChildren(feed.element);
     return feed;
   };
@@ -42,11 +42,11 @@ async function runCamera(session) {
   await scanFeed({feed, detector, signal, props, onFrameSize});
 }
 
-/** The webcam, or the drawn sample face, with a reading of every frame. After an error the camera is closed. */
-export function CameraView({active, withPhotos = false, withCard = false, sample = null, onReading, onError, style}) {
+/** The webcam, or the drawn sample face, with a reading of every frame. It takes the props of the phones' CameraView. */
+export function CameraView({active, facing = 'front', style, ...settings}) {
   const stageRef = useRef(null);
-  const props = useLatest({withPhotos, withCard, sample, onReading, onError});
-  const isSample = Boolean(sample);
+  const props = useLatest(settings);
+  const isSample = Boolean(settings.sample);
 
   useEffect(() => {
     if (!active) {
@@ -61,12 +61,12 @@ export function CameraView({active, withPhotos = false, withCard = false, sample
         props.current.onError(error?.name === 'CameraError' ? error : cameraError('failed', error));
       }
     };
-    runCamera({stage, isSample, props, signal, onLost: fail}).catch(fail);
+    runCamera({stage, isSample, facing, props, signal, onLost: fail}).catch(fail);
     return () => {
       running.abort();
       stage.replaceChildren();
     };
-  }, [active, isSample, props]);
+  }, [active, facing, isSample, props]);
 
   return (
     <View style={[styles.box, style]} testID="camera.preview">

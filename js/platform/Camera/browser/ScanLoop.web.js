@@ -1,5 +1,6 @@
 import {createEyeTracker} from '../../../domain/scan/eyes';
 import {readFrame} from '../../../domain/scan/ReadFrame';
+import {wantsPhoto} from '../WantsPhoto';
 import {holdCanvasPhoto} from './CanvasPhoto.web';
 import {chromaPlanes, frameRegion, lumaImage} from './FramePixels';
 
@@ -34,15 +35,16 @@ export async function scanFeed({feed, detector, signal, props, onFrameSize}) {
       return;
     }
 
-    const {withCard, withPhotos, onReading} = props.current;
+    const {withCard, noGlasses, onReading} = props.current;
     const pixels = context.getImageData(0, 0, width, height);
     chroma = withCard ? chromaPlanes(pixels, chroma) : null;
     const reading = readFrame(tracker, {...lumaImage(pixels, luma), chroma}, detection, {
       timeMs,
       focalPx: picture.focalPx,
       withCard,
+      noGlasses,
     });
-    if (withPhotos && reading.eyes?.pupils) {
+    if (wantsPhoto(reading, props.current)) {
       reading.photo = holdCanvasPhoto(pixels, {inMemory: withCard});
     }
     onReading(reading);

@@ -3,7 +3,9 @@ import {HybridFrameConverter} from 'react-native-vision-camera';
 import {scheduleOnRN} from 'react-native-worklets';
 import {createEyeTracker} from '../../../domain/scan/eyes';
 import {readFrame} from '../../../domain/scan/ReadFrame';
+import {wantsPhoto} from '../WantsPhoto';
 import {detectFaces, faceDetectors} from './Detection';
+import {createPhotoRation, takeFromRation} from './PhotoRation';
 
 /** Frames are stamped in seconds on iOS and in nanoseconds on Android. */
 const MS_PER_TICK = {ios: 1e3, android: 1e-6};
@@ -38,6 +40,16 @@ function threadTracker() {
   return globalThis.eyeTracker;
 }
 
+/** Any frame outside a burst renews the ration. */
+function photoOf(frame, reading, settings) {
+  'worklet';
+  if (!settings.withPhotos || !globalThis.photoRation) {
+    globalThis.photoRation = createPhotoRation();
+  }
+  const isTaken = wantsPhoto(reading, settings) && takeFromRation(globalThis.photoRation, reading.timeMs);
+  return isTaken ? HybridFrameConverter.convertFrameToImage(frame) : null;
+}
+
 function scanFrame(frame, settings) {
   'worklet';
   const {width, height, orientation, isMirrored} = frame;
@@ -53,18 +65,25 @@ function scanFrame(frame, settings) {
     timeMs: frame.timestamp * settings.msPerTick,
     focalPx: frame.cameraIntrinsicMatrix?.[0],
     withCard: settings.withCard,
+    noGlasses: settings.noGlasses,
   });
   const timing = {detectMs: detectedMs - startMs, scanMs: Date.now() - detectedMs};
-  const image = settings.withPhotos && reading.eyes?.pupils ? HybridFrameConverter.convertFrameToImage(frame) : null;
-  return {shape, timing, reading, image, withCard: settings.withCard};
+  return {shape, timing, reading, image: photoOf(frame, reading, settings), withCard: settings.withCard};
 }
 
 /**
  * The worklet that the camera thread calls with each frame. `receive` runs on the React Native thread with
  * `{shape, timing, reading, image, withCard}` or `{shape?, fault}`, and owns the image.
  */
-export function createFrameWorklet({withPhotos, withCard, receive}) {
-  const settings = {withPhotos, withCard, detectors: faceDetectors(), msPerTick: MS_PER_TICK[Platform.OS]};
+export function createFrameWorklet({withPhotos = false, byHand = false, withCard = false, noGlasses = false, receive}) {
+  const settings = {
+    withPhotos,
+    byHand,
+    withCard,
+    noGlasses,
+    detectors: faceDetectors(),
+    msPerTick: MS_PER_TICK[Platform.OS],
+  };
   return (frame) => {
     'worklet';
     let outcome;

@@ -1,0 +1,127 @@
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import {Camera, CommonResolutions, getDefaultCameraDevice, useFrameOutput} from 'react-native-vision-camera';
+import {useLatest} from '../../useLatest';
+import {startFrameWatchdog} from '../FrameWatchdog';
+import {holdFramePhoto} from './FramePhoto';
+import {createFrameWorklet} from './FrameWorklet';
+
+// Metro drops this require from release bundles.
+const DebugOverlay = __DEV__ ? require('./DebugOverlay').DebugOverlay : null;
+
+const FRAME_OUTPUT = {
+  targetResolution: CommonResolutions.FHD_4_3,
+  pixelFormat: 'yuv',
+  // Pixels, face points and the photo then share one upright space on both platforms.
+  enablePhysicalBufferRotation: true,
+  enableCameraMatrixDelivery: true,
+  // Frames are dropped all the time while one is scanned; without a handler, iOS warns of each.
+  onFrameDropped: () => {},
+};
+
+/**
+ * On 'auto', Android mirrors only the front preview. iOS may mirror the frames too and not say so, which would swap
+ * right and left, so there mirroring is off and the preview is flipped by its style.
+ */
+const MIRROR_MODE = {ios: 'off', android: 'auto'};
+
+/** iOS resumes by itself on return. Android gives no reason: there, another app nearly always has the camera. */
+const HARMLESS_INTERRUPTION = 'video-device-not-available-in-background';
+
+function useDevice(facing, fail) {
+  const [device, setDevice] = useState(null);
+  useEffect(() => {
+    getDefaultCameraDevice(facing).then(
+      (found) => (found ? setDevice(found) : fail('noCamera')),
+      (error) => fail('failed', error),
+    );
+  }, [facing, fail]);
+  return device;
+}
+
+/** A camera that runs for as long as it is mounted. See CameraView for its props. */
+export function OpenCamera({facing, withPhotos, byHand, withCard, noGlasses, onReading, onFailure}) {
+  const props = useLatest({withPhotos, onReading, onFailure});
+  const overlay = useRef(null);
+  // Null once the camera has closed. Frames and errors that were already on their way still arrive then.
+  const watchdog = useRef(null);
+
+  const stopListening = useCallback(() => {
+    watchdog.current?.stop();
+    watchdog.current = null;
+  }, []);
+
+  const fail = useCallback(
+    (code, cause) => {
+      if (watchdog.current) {
+        stopListening();
+        props.current.onFailure(code, cause);
+      }
+    },
+    [props, stopListening],
+  );
+
+  useEffect(() => {
+    watchdog.current = startFrameWatchdog((error) => fail('failed', error));
+    return stopListening;
+  }, [fail, stopListening]);
+
+  const receive = useCallback(
+    (outcome) => {
+      const {reading, image, fault} = outcome;
+      overlay.current?.show(outcome);
+      const keepImage = image && watchdog.current && props.current.withPhotos;
+      if (!keepImage) {
+        image?.dispose();
+      }
+      if (fault) {
+        fail(fault.code, fault);
+      } else if (watchdog.current) {
+        watchdog.current.sawFrame();
+        const photo = keepImage && holdFramePhoto(image, {inMemory: outcome.withCard});
+        props.current.onReading(photo ? {...reading, photo} : reading);
+      }
+    },
+    [fail, props],
+  );
+
+  const onFrame = useMemo(
+    () => createFrameWorklet({withPhotos, byHand, withCard, noGlasses, receive}),
+    [withPhotos, byHand, withCard, noGlasses, receive],
+  );
+  const frameOutput = useFrameOutput({...FRAME_OUTPUT, onFrame});
+  const outputs = useMemo(() => [frameOutput], [frameOutput]);
+  // The camera would otherwise pick its format to suit the preview, which needs fewer pixels than an iris does.
+  const constraints = useMemo(() => [{resolutionBias: frameOutput}], [frameOutput]);
+  const onCameraError = useCallback((error) => fail('failed', error), [fail]);
+  const onInterrupted = useCallback((reason) => reason !== HARMLESS_INTERRUPTION && fail('busy'), [fail]);
+  const device = useDevice(facing, fail);
+  const mirrorMode = MIRROR_MODE[Platform.OS];
+  const isFlipped = facing === 'front' && mirrorMode === 'off';
+
+  return (
+    <>
+      <View style={[StyleSheet.absoluteFill, isFlipped && styles.flipped]} testID="camera.mirror">
+        {device && (
+          <Camera
+            style={StyleSheet.absoluteFill}
+            device={device}
+            isActive
+            outputs={outputs}
+            constraints={constraints}
+            mirrorMode={mirrorMode}
+            orientationSource="interface"
+            resizeMode="cover"
+            // Android's default surface ignores rounded corners and the screen's transitions.
+            implementationMode="compatible"
+            onError={onCameraError}
+            onInterruptionStarted={onInterrupted}
+          />
+        )}
+      </View>
+      {DebugOverlay && <DebugOverlay ref={overlay} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({flipped: {transform: [{scaleX: -1}]}});
