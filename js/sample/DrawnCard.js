@@ -6,6 +6,7 @@ const HALF_WIDTH = 85.6 / 2;
 const HALF_HEIGHT = 53.98 / 2;
 const CORNER_RADIUS = 3.18;
 const FRAME_RADIUS = 2.5;
+const THICKNESS = 0.76;
 const SHADOW_LAYERS = 8;
 const CORNERS = [
   [-1, -1],
@@ -32,7 +33,19 @@ export const CARD_DEFAULTS = {
   /** A panel with round corners, {insetMm}, or with `lineMm` just its outline. */
   frame: null,
   cornerMm: CORNER_RADIUS,
-  /** Each is {edge: 'top' | 'left' | 'right', along: -1 to 1, overMm: how far it covers the card}. */
+  /** [width, height] of a card that is not bank-sized. */
+  sizeMm: null,
+  /** A second colour that the card fades to, from left to right. */
+  fadeTo: null,
+  /** More print, as [{points: [[x, y]], colour, opacity}], in millimetres from the centre. */
+  artwork: [],
+  /** A lamp's reflection, {x, y, radiusMm, opacity}. */
+  glare: null,
+  /** Print rubbed off along the edge, in dashes: {widthMm, opacity}. */
+  wear: null,
+  /** The colour of the card's 0.76 mm thickness, which shows when it is seen from aside. */
+  core: null,
+  /** Each is {edge: 'top' | 'left' | 'right', along: -1 to 1, overMm: how far it covers the card, slant?, skin?}. */
   fingers: [{edge: 'top', along: 0, overMm: 14}],
 };
 
@@ -79,16 +92,17 @@ function drawFrame({frame, ink}, project, pxPerMm) {
   return frame.lineMm ? stroked(path, ink, frame.lineMm * pxPerMm) : filled(path, ink);
 }
 
-function drawFinger({edge, along, overMm}, project, pxPerMm, skin) {
+function drawFinger({edge, along, overMm, slant = 0.15, skin}, project, pxPerMm) {
   const side = edge === 'left' ? -1 : 1;
   const at = (outMm) => {
     const beyond = outMm - overMm;
     return edge === 'top'
-      ? [along * 30 + outMm * 0.15, -HALF_HEIGHT - beyond, -6]
-      : [side * (HALF_WIDTH + beyond), along * 20 - outMm * 0.15, -6];
+      ? [along * 30 + outMm * slant, -HALF_HEIGHT - beyond, -6]
+      : [side * (HALF_WIDTH + beyond), along * 20 - outMm * slant, -6];
   };
   const path = (from, to) => curve(project([at(from), at(to)]));
   return [
+    ...[21, 19.5, 18].map((widthMm) => stroked(path(8, 90), '#000000', widthMm * pxPerMm, 0.05)),
     stroked(path(8, 90), shade(skin, 0.72), 16.5 * pxPerMm),
     stroked(path(130, 700), shade(skin, 0.92), 52 * pxPerMm),
     stroked(path(100, 122), shade(skin, 0.97), 72 * pxPerMm),
@@ -97,11 +111,24 @@ function drawFinger({edge, along, overMm}, project, pxPerMm, skin) {
   ].join('');
 }
 
+function drawGlare({x, y, radiusMm, opacity}, project) {
+  const stops = [0, 0.4, 1].map((offset) => [offset, '#ffffff', offset < 1 ? opacity : 0]);
+  const patch = polygon(project(arc(x, y, radiusMm, 0, 1, 24)));
+  return gradient('radial', {id: 'card-glare'}, stops) + filled(patch, 'url(#card-glare)');
+}
+
+function drawWear({widthMm, opacity}, outline, pxPerMm) {
+  const dashes = [9, 2, 3, 6, 14, 1, 1, 4].map((lengthMm) => lengthMm * pxPerMm).join(' ');
+  const stroke = {stroke: '#e9e6df', 'stroke-opacity': opacity, 'stroke-width': 2 * widthMm * pxPerMm};
+  return tag('path', {d: outline, fill: 'none', ...stroke, 'stroke-dasharray': dashes});
+}
+
 /** A bank-sized card held on the forehead of the head that `pose` places. `corners` are where its edges would meet. */
 export function drawCard(options, {pose, pinhole, pxPerMm}, skin) {
   const card = {...CARD_DEFAULTS, ...options};
   const onHead = createPose({...card, origin: [card.x, card.y, -card.aheadMm]});
-  const project = (shape) => shape.map(([x, y, z = 0]) => pinhole(pose(onHead([x, y, z]))));
+  const [wide, tall] = card.sizeMm ? [card.sizeMm[0] / 2 / HALF_WIDTH, card.sizeMm[1] / 2 / HALF_HEIGHT] : [1, 1];
+  const project = (shape) => shape.map(([x, y, z = 0]) => pinhole(pose(onHead([x * wide, y * tall, z]))));
   const edge = roundedBox(0, card.cornerMm);
   const outline = polygon(project(edge));
   // Layers that reach less and less far make a soft shadow, darkest against the card.
@@ -115,19 +142,21 @@ export function drawCard(options, {pose, pinhole, pxPerMm}, skin) {
   });
   const svg = [
     ...shadow,
+    card.core ? filled(polygon(project(edge.map(([x, y]) => [x, y, THICKNESS]))), card.core) : '',
     gradient('linear', {id: 'card-sheen', y2: 0.6}, [
       [0, shade(card.colour, 1.06)],
-      [1, shade(card.colour, 0.92)],
+      [1, shade(card.fadeTo ?? card.colour, 0.92)],
     ]),
     filled(outline, 'url(#card-sheen)'),
     tag('clipPath', {id: 'card-outline'}, [tag('path', {d: outline})]),
-    tag(
-      'g',
-      {'clip-path': 'url(#card-outline)'},
-      card.patterns.flatMap((name) => PATTERNS[name].map((shape) => filled(polygon(project(shape)), card.ink))),
-    ),
-    card.frame ? drawFrame(card, project, pxPerMm) : '',
-    ...card.fingers.map((finger) => drawFinger(finger, project, pxPerMm, skin)),
+    tag('g', {'clip-path': 'url(#card-outline)'}, [
+      ...card.artwork.map(({points, colour, opacity}) => filled(polygon(project(points)), colour, opacity)),
+      ...card.patterns.flatMap((name) => PATTERNS[name].map((shape) => filled(polygon(project(shape)), card.ink))),
+      card.frame ? drawFrame(card, project, pxPerMm) : '',
+      card.wear ? drawWear(card.wear, outline, pxPerMm) : '',
+      card.glare ? drawGlare(card.glare, project) : '',
+    ]),
+    ...card.fingers.map((finger) => drawFinger({skin, ...finger}, project, pxPerMm)),
   ].join('');
 
   const [left, right] = project([-1, 1].map((side) => [side * HALF_WIDTH, 0]));
