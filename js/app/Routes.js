@@ -12,6 +12,7 @@ const FREE = {
   result: () => require('../screens/Result/ResultScreen').ResultScreen,
   history: () => require('../screens/History/HistoryScreen').HistoryScreen,
   measurement: () => require('../screens/PdDetail/PdDetailScreen').PdDetailScreen,
+  typedPd: () => require('../screens/TypedPd/TypedPdScreen').TypedPdScreen,
   paywall: () => require('../screens/Paywall/PaywallScreen').PaywallScreen,
   settings: () => require('../screens/Settings/SettingsScreen').SettingsScreen,
   profiles: () => require('../screens/Profiles/ProfilesScreen').ProfilesScreen,

@@ -1,6 +1,10 @@
+import {recomputed} from '../domain/optics/Recompute';
+import {timeOfTypedPd} from '../domain/optics/TypedPd';
+import {RecordsError} from '../domain/records/Errors';
 import {findById} from '../domain/records/Records';
 import {checkedNote, storedTime} from '../domain/records/Rules';
 import {discardTemporaryPhoto} from '../platform/Photos';
+import {newId} from './NewId';
 import {deleteFrom, keepNewPhoto} from './PhotoRecords';
 import {checkedRecord, mustFind, transaction} from './Transaction';
 
@@ -22,12 +26,31 @@ export const saveMeasurement = (draft, temporaryPhotoUri) =>
     return record;
   });
 
-export const updateMeasurement = (id, changes) =>
+/** Adds a PD from an optician's paper, or replaces the one with this `id`. Resolves with the record. */
+export const saveTypedPd = ({id = newId(), ...typed}) =>
+  transaction(async ({records, commit}) => {
+    mustFind(records.profiles, typed.profileId);
+    const before = findById(records.measurements, id);
+    const record = checkedRecord('measurements', {
+      ...typed,
+      id,
+      source: 'optician',
+      takenAt: before?.measuredOn === typed.measuredOn ? before.takenAt : storedTime(timeOfTypedPd(typed, Date.now())),
+      note: checkedNote(typed.note),
+    });
+    await commit({measurements: {[before ? 'update' : 'add']: [record]}});
+    return record;
+  });
+
+/** Changes any of `note`, `gaze` and `profileId`. A scan given a profile is worked out again on that person's scale. */
+export const updateMeasurement = (id, {note, gaze, profileId}) =>
   transaction(({records, commit}) => {
     const before = mustFind(records.measurements, id);
-    const note = checkedNote(changes.note ?? before.note);
-    const profileId = mustFind(records.profiles, changes.profileId ?? before.profileId).id;
-    return commit({measurements: {update: [{...before, note, profileId}]}});
+    const after = recomputed(before, {gaze, profile: profileId && mustFind(records.profiles, profileId)});
+    if (!after) {
+      throw new RecordsError('invalid');
+    }
+    return commit({measurements: {update: [{...after, note: checkedNote(note ?? before.note)}]}});
   });
 
 export const deleteMeasurement = (id) => deleteFrom('measurements', id);

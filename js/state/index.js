@@ -1,6 +1,6 @@
 export {exportBackup, restoreBackup} from './Backup';
 export {newId} from './NewId';
-export {deleteMeasurement, saveMeasurement, updateMeasurement} from './Measurements';
+export {deleteMeasurement, saveMeasurement, saveTypedPd, updateMeasurement} from './Measurements';
 export {deletePrescription, savePrescription, setReminderIds} from './Prescriptions';
 export {
   addProfile,

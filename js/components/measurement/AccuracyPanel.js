@@ -4,17 +4,13 @@ import {useFormat} from '../../i18n';
 import {Panel} from '../ui/Panel';
 import {Txt} from '../ui/Txt';
 
-/** How far off a measurement may be, and why. */
-export function AccuracyPanel({measurement, children, testID}) {
+/** How a PD was measured, which is what its error follows from. */
+export function AccuracyPanel({measurement, profile, children, testID}) {
   const {t} = useTranslation();
-  const {error, method, gaze, adjusted} = describeMeasurement(measurement, {t, mm: useFormat().mm});
+  const {method, adjusted} = describeMeasurement(measurement, {t, mm: useFormat().mm, profile});
   return (
     <Panel quiet title={t('pd.accuracy')}>
-      <Txt bold testID={`${testID}.error`}>
-        {error}
-      </Txt>
-      <Txt testID={`${testID}.method`}>{`${method} ${adjusted}`}</Txt>
-      {gaze ? <Txt testID={`${testID}.gazeCorrection`}>{gaze}</Txt> : null}
+      <Txt testID={`${testID}.method`}>{[method, adjusted].filter(Boolean).join(' ')}</Txt>
       {children}
     </Panel>
   );

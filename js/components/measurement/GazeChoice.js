@@ -1,8 +1,42 @@
 import {useTranslation} from 'react-i18next';
-import {Choice} from '../ui/Choice';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../theme';
+import {Chip} from '../ui/Chip';
+import {Txt} from '../ui/Txt';
 
-export function GazeChoice(props) {
+/** Where the eyes looked, under the question or, when there is one, the `correction` that the answer led to. */
+export function GazeChoice({value, onChange, correction, testID}) {
   const {t} = useTranslation();
-  const options = ['far', 'phone'].map((value) => ({value, label: t(`result.gaze.${value}`)}));
-  return <Choice label={t('result.gazeQuestion')} options={options} {...props} />;
+  const isAsking = value === 'unsure';
+  return (
+    <View style={[styles.choice, isAsking && styles.asking]}>
+      <Txt variant={isAsking ? 'heading' : 'small'} center testID={correction ? `${testID}Correction` : undefined}>
+        {correction ?? t('result.gazeQuestion')}
+      </Txt>
+      <View role="radiogroup" aria-label={t('result.gazeQuestion')} style={styles.chips}>
+        {['far', 'phone'].map((gaze) => (
+          <View key={gaze} style={styles.chip}>
+            <Chip
+              label={t(`result.gaze.${gaze}`)}
+              selected={gaze === value}
+              onPress={() => onChange(gaze)}
+              testID={`${testID}.${gaze}`}
+            />
+          </View>
+        ))}
+      </View>
+      {isAsking ? (
+        <Txt variant="small" color="secondary" center>
+          {t('result.gazeWhy')}
+        </Txt>
+      ) : null}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  choice: {gap: space.xs},
+  asking: {gap: space.md},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  chip: {flexGrow: 1, maxWidth: '100%'},
+});

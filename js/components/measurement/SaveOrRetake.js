@@ -4,7 +4,7 @@ import {Notice} from '../ui/Notice';
 import {PillButton} from '../ui/PillButton';
 
 /** The footer under a capture: any `problem`, then Retake and Save. */
-export function SaveOrRetake({problem, canSave, saving, onSave, onRetake, testID}) {
+export function SaveOrRetake({problem, canSave, saveKind, saving, onSave, onRetake, testID}) {
   const {t} = useTranslation();
   return (
     <>
@@ -19,6 +19,7 @@ export function SaveOrRetake({problem, canSave, saving, onSave, onRetake, testID
           testID={`${testID}.retake`}
         />
         <PillButton
+          kind={saveKind}
           icon="check"
           label={t('common.save')}
           busy={saving}

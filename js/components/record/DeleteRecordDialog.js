@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {isPrescription} from '../../domain/history';
+import {isTypedPd} from '../../domain/optics/CurrentPd';
 import {deleteMeasurement, deletePrescription} from '../../state';
 import {ConfirmDialog} from '../ui/ConfirmDialog';
 import {showSaveError} from '../ui/Toasts';
@@ -27,7 +28,7 @@ export function DeleteRecordDialog({record, onClose, onDeleted}) {
     <ConfirmDialog
       visible
       title={t(`history.delete.${kind}`)}
-      text={t('history.deleteText')}
+      text={isTypedPd(record) ? null : t('history.deleteText')}
       busy={busy}
       onConfirm={confirm}
       onCancel={onClose}

@@ -8,8 +8,31 @@ const RESIZE_NUDGE = 0.002;
 /** Rings stay within this factor of the width that the scan found, so they can always be grabbed again. */
 const RESIZE_LIMIT = 2;
 
-export const nudgePx = ({irisPx}) => irisPx * NUDGE_IN_IRISES;
-export const resizeNudgePx = ({irisPx}) => irisPx * RESIZE_NUDGE;
+/** A first guess is further from the truth than a scan, so its markers take longer steps. */
+const BY_HAND_STEPS = 4;
+/** How far a pupil's centre can lie from the scanned one, in iris widths, before the pupil leaves that iris. */
+const PUPIL_REACH = 0.35;
+/** A first guess gives only the middle of the eye. */
+const BY_HAND_REACH = 1;
+
+export const PUPILS = ['rightPupil', 'leftPupil'];
+
+const stepOf = ({irisPx, placedByHand}) => irisPx * (placedByHand ? BY_HAND_STEPS : 1);
+export const nudgePx = (capture) => stepOf(capture) * NUDGE_IN_IRISES;
+export const resizeNudgePx = (capture) => stepOf(capture) * RESIZE_NUDGE;
+
+/** Whether the user's `edits` put a pupil outside its iris. */
+export function hasStrayPupil(capture, edits) {
+  const reachPx = capture.irisPx * (capture.placedByHand ? BY_HAND_REACH : PUPIL_REACH);
+  return PUPILS.some((name) => edits[name] && distanceBetween(edits[name], capture[name]) > reachPx);
+}
+
+/** The markers that are still only a first guess. No value may be worked out from those. */
+export const unplacedMarkers = (capture, edits) =>
+  capture.placedByHand ? [...PUPILS, 'irisPx'].filter((name) => !(name in edits)) : [];
+
+export const areMarkersUsable = (capture, edits) =>
+  !hasStrayPupil(capture, edits) && unplacedMarkers(capture, edits).length === 0;
 
 /** A point moved by {x, y}, kept inside a region. */
 export const movedPoint = (point, by, region) => ({

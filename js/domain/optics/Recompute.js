@@ -1,6 +1,6 @@
 import {isTypedPd} from './CurrentPd';
 import {measurementValues} from './Measurement';
-import {scaleOfScan} from './ScaleMethods';
+import {scaleOfScan, usesScaleOf} from './ScaleMethods';
 
 /**
  * A stored PD worked out again from its markers, or null when the result is out of range. With a `profile` it becomes
@@ -12,7 +12,11 @@ export function recomputed(measurement, {profile, gaze = measurement.gaze}) {
     return moved;
   }
   // The drawn face does not have this person's iris.
-  const calibration = profile && !measurement.sample ? profile.calibration : scaleOfScan(measurement);
+  const keepsScale = !profile || measurement.sample || usesScaleOf(measurement, profile);
+  if (keepsScale && gaze === measurement.gaze) {
+    return moved;
+  }
+  const calibration = keepsScale ? scaleOfScan(measurement) : profile.calibration;
   const values = measurementValues({...moved, gaze}, {calibration, readingDistanceMm: measurement.readingDistanceMm});
   return values && {...moved, gaze, ...values};
 }

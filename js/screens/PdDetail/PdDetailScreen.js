@@ -1,44 +1,73 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {AccuracyPanel} from '../../components/measurement/AccuracyPanel';
+import {GazeChoice} from '../../components/measurement/GazeChoice';
+import {HeadsetCard} from '../../components/measurement/HeadsetCard';
+import {ImproveButton} from '../../components/measurement/ImproveButton';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {DeleteRecordDialog} from '../../components/record/DeleteRecordDialog';
 import {Field} from '../../components/ui/Field';
-import {Notice} from '../../components/ui/Notice';
 import {Panel} from '../../components/ui/Panel';
-import {PdFigures} from '../../components/measurement/PdFigures';
 import {PillButton} from '../../components/ui/PillButton';
 import {ProfileChoice} from '../../components/profile/ProfileChoice';
 import {Screen} from '../../components/ui/Screen';
 import {showSaveError, showToast} from '../../components/ui/Toasts';
-import {Txt} from '../../components/ui/Txt';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
+import {isTypedPd} from '../../domain/optics/CurrentPd';
+import {recomputed} from '../../domain/optics/Recompute';
+import {lacksOwnScale} from '../../domain/optics/ScaleMethods';
+import {findById} from '../../domain/records/Records';
 import {NOTE_LIMIT} from '../../domain/text/Text';
-import {useFormat} from '../../i18n';
-import {selectMeasurementById, selectProfileById, updateMeasurement} from '../../state';
-import {MarkedPhoto} from './MarkedPhoto';
+import {selectMeasurementById, selectProfiles, updateMeasurement} from '../../state';
+import {MoveSheet} from './MoveSheet';
 import {ShareSheet} from './ShareSheet';
+import {StoredPd} from './StoredPd';
 
 export function PdDetailScreen({navigation, route}) {
   const {id} = route.params;
   const {t} = useTranslation();
-  const format = useFormat();
   const dispatch = useDispatch();
   const {isPremium, gated} = usePremiumGate();
   const measurement = useSelector((state) => selectMeasurementById(state, id));
-  const profile = useSelector((state) => selectProfileById(state, measurement?.profileId));
+  const profiles = useSelector(selectProfiles);
+  const profile = findById(profiles, measurement?.profileId);
   const [typedNote, setTypedNote] = useState(null);
   const [asked, setAsked] = useState(null);
+  const [movingTo, setMovingTo] = useState(null);
+  const [gazeChanged, setGazeChanged] = useState(false);
+  const page = useRef();
   const noteChanged = Boolean(measurement) && typedNote !== null && typedNote.trim() !== measurement.note;
   const {dialog, allowLeaving} = useLeaveGuard(noteChanged);
 
   if (!measurement) {
     return <Screen title={t('measurement.title')} />;
   }
+  // Every change takes the typed note along, so that "Saved." is true of the whole page.
   const update = (changes) =>
-    dispatch(updateMeasurement(id, changes)).then(() => showToast(t('measurement.saved')), showSaveError);
+    dispatch(updateMeasurement(id, {...changes, note: typedNote?.trim()})).then(
+      () => showToast(t('measurement.saved')),
+      showSaveError,
+    );
+  const move = (profileId) => {
+    const to = findById(profiles, profileId);
+    if (to === profile) {
+      return;
+    }
+    if (recomputed(measurement, {profile: to})?.farPdMm === measurement.farPdMm) {
+      update({profileId});
+    } else {
+      setMovingTo(to);
+    }
+  };
+  const showsGaze = measurement.gaze === 'phone' || gazeChanged;
+  const changeGaze = (gaze) => {
+    // The switch moves up to the value, and stays there so that the change can be undone.
+    setGazeChanged(true);
+    page.current.scrollTo({y: 0});
+    return recomputed(measurement, {gaze}) ? update({gaze}) : showToast(t('measurement.outOfRange'));
+  };
   const leave = () => {
     allowLeaving();
     navigation.goBack();
@@ -48,7 +77,7 @@ export function PdDetailScreen({navigation, route}) {
     <PillButton
       icon="check"
       label={t('measurement.saveNote')}
-      onPress={() => update({note: typedNote.trim()})}
+      onPress={() => update({})}
       testID="measurement.saveNote"
     />
   ) : (
@@ -69,15 +98,22 @@ export function PdDetailScreen({navigation, route}) {
     </ButtonRow>
   );
   return (
-    <Screen title={t('measurement.title')} footer={footer}>
-      {measurement.sample ? <Notice tone="warning" text={t('pd.sample')} testID="measurement.sample" /> : null}
-      <MarkedPhoto measurement={measurement} />
-      <Panel title={profile.name}>
-        <PdFigures measurement={measurement} testID="measurement" />
-        <Txt variant="small" color="secondary" center>
-          {format.dateTime(measurement.takenAt)}
-        </Txt>
-      </Panel>
+    <Screen title={t('measurement.title')} footer={footer} scrollRef={page}>
+      <StoredPd
+        measurement={measurement}
+        profile={profile}
+        onGaze={showsGaze ? changeGaze : null}
+        onRescale={() => setMovingTo(profile)}
+      />
+      {isTypedPd(measurement) ? (
+        <PillButton
+          kind="secondary"
+          icon="pencil-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('typedPd', {id})}
+          testID="measurement.edit"
+        />
+      ) : null}
       <Panel quiet>
         <Field
           multiline
@@ -87,9 +123,17 @@ export function PdDetailScreen({navigation, route}) {
           limit={NOTE_LIMIT}
           testID="measurement.note"
         />
-        <ProfileChoice value={profile.id} onChange={(profileId) => update({profileId})} testID="measurement.profile" />
+        <ProfileChoice value={profile.id} onChange={move} testID="measurement.profile" />
       </Panel>
-      <AccuracyPanel measurement={measurement} testID="measurement" />
+      <HeadsetCard measurement={measurement} profile={profile} testID="measurement" />
+      <AccuracyPanel measurement={measurement} profile={profile} testID="measurement">
+        {measurement.focalPx && !showsGaze ? (
+          <GazeChoice value={measurement.gaze} onChange={changeGaze} testID="measurement.gaze" />
+        ) : null}
+        {isTypedPd(measurement) && lacksOwnScale(profile) ? (
+          <ImproveButton profile={profile} testID="measurement" />
+        ) : null}
+      </AccuracyPanel>
       <PillButton
         kind="danger"
         icon="delete-outline"
@@ -99,6 +143,18 @@ export function PdDetailScreen({navigation, route}) {
       />
       {asked === 'share' ? (
         <ShareSheet measurement={measurement} profileName={profile.name} onClose={() => setAsked(null)} />
+      ) : null}
+      {movingTo ? (
+        <MoveSheet
+          measurement={measurement}
+          profile={movingTo}
+          isPremium={isPremium}
+          onSave={() => {
+            setMovingTo(null);
+            update({profileId: movingTo.id});
+          }}
+          onClose={() => setMovingTo(null)}
+        />
       ) : null}
       <DeleteRecordDialog
         record={asked === 'delete' ? measurement : null}

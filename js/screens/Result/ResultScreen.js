@@ -1,66 +1,101 @@
-import {useState} from 'react';
+import {usePreventRemove} from '@react-navigation/native';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AccuracyPanel} from '../../components/measurement/AccuracyPanel';
-import {Field} from '../../components/ui/Field';
 import {GazeChoice} from '../../components/measurement/GazeChoice';
-import {PupilEditor} from '../../components/measurement/MarkerEditor/PupilEditor';
-import {Notice} from '../../components/ui/Notice';
-import {Panel} from '../../components/ui/Panel';
-import {PillButton} from '../../components/ui/PillButton';
-import {ProfileChoice} from '../../components/profile/ProfileChoice';
+import {HeadsetCard} from '../../components/measurement/HeadsetCard';
+import {ImproveButton} from '../../components/measurement/ImproveButton';
+import {MarkedPhoto} from '../../components/measurement/MarkedPhoto';
+import {AdjustButton} from '../../components/measurement/MarkerEditor/AdjustButton';
 import {SaveOrRetake} from '../../components/measurement/SaveOrRetake';
+import {PdVerdict} from '../../components/order/PdVerdict';
+import {usePdVerdict} from '../../components/order/usePdVerdict';
+import {Field} from '../../components/ui/Field';
+import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
 import {saveErrorText} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
+import {draftMeasurement} from '../../domain/optics/Draft';
+import {areMarkersUsable} from '../../domain/optics/MarkerEdits';
+import {isStraightEnough} from '../../domain/optics/Monocular';
+import {lacksOwnScale} from '../../domain/optics/ScaleMethods';
+import {NOTE_LIMIT} from '../../domain/text/Text';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useTemporaryPhoto} from '../../hooks/useTemporaryPhoto';
-import {draftMeasurement} from '../../domain/optics/Draft';
-import {isStraightEnough} from '../../domain/optics/Monocular';
-import {NOTE_LIMIT} from '../../domain/text/Text';
-import {newId, saveMeasurement, selectActiveProfile, selectProfileById, selectSettings} from '../../state';
-import {ResultValues} from './ResultValues';
+import {newId, saveMeasurement, selectSettings} from '../../state';
+import {AdjustPage} from './AdjustPage';
+import {ResultCard} from './ResultCard';
+import {useResultRoute} from './useResultRoute';
 
 export function ResultScreen({navigation, route}) {
   const {capture} = route.params;
+  const {photo, sample} = capture;
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {isPremium} = usePremiumGate();
+  const {profile, chooseProfile, leaveSaved} = useResultRoute(navigation, route);
+  const {readingDistanceMm} = useSelector(selectSettings);
   const [id] = useState(newId);
   const [edits, setEdits] = useState({});
-  const [gaze, setGaze] = useState(capture.gaze);
-  const [profileId, setProfileId] = useState(null);
+  const [adjusting, setAdjusting] = useState(Boolean(capture.placedByHand));
+  const [answer, setAnswer] = useState(null);
   const [note, setNote] = useState('');
   const [saving, setSaving] = useState(false);
   const [problem, setProblem] = useState(null);
-  const profile = useSelector((state) => selectProfileById(state, profileId) ?? selectActiveProfile(state));
-  const {readingDistanceMm} = useSelector(selectSettings);
-  const {dialog, allowLeaving} = useLeaveGuard(saving || note.trim() !== '');
-  useTemporaryPhoto(capture.photo.uri);
+  const page = useRef();
+  useTemporaryPhoto(photo.uri);
 
+  // Back first closes the markers, keeping the corrections, and only then asks about leaving.
+  const hasWork = saving || note.trim() !== '' || Object.keys(edits).length > 0;
+  const {dialog, allowLeaving} = useLeaveGuard(hasWork && !adjusting);
+  usePreventRemove(adjusting, () => setAdjusting(false));
+
+  const gaze = answer ?? capture.gaze;
   const draft = draftMeasurement(capture, {edits, gaze, profile, readingDistanceMm});
+  const verdict = usePdVerdict(draft, profile);
+  const isOutOfRange = !draft && gaze !== 'unsure' && areMarkersUsable(capture, edits);
   const hasBridge = Boolean(capture.noseBridge) && isStraightEnough(capture.yaw);
-  const asksGaze = capture.gaze === 'unsure';
-  const gazeChoice = <GazeChoice value={gaze} onChange={setGaze} testID="result.gaze" />;
+  const shared = {capture, edits, draft, isOutOfRange};
+  if (adjusting) {
+    return (
+      <AdjustPage
+        {...shared}
+        onEdit={setEdits}
+        withBridge={isPremium && hasBridge}
+        onDone={() => setAdjusting(false)}
+      />
+    );
+  }
 
   const save = async () => {
     setSaving(true);
     setProblem(null);
     try {
-      await dispatch(saveMeasurement({...draft, id, note: note.trim()}, capture.photo.uri));
+      await dispatch(saveMeasurement({...draft, id, note: note.trim()}, photo.uri));
       allowLeaving();
-      navigation.reset({index: 1, routes: [navigation.getState().routes[0], {name: 'history'}]});
+      leaveSaved();
     } catch (error) {
       setProblem(saveErrorText(error));
       setSaving(false);
     }
   };
+  // A scan out of range may be in range on the person's own scale, so the offer stands then too.
+  const improvingLeads = !sample && lacksOwnScale(profile) && (Boolean(draft) || isOutOfRange);
+  const showsGaze = capture.gaze !== 'far' || answer !== null;
+  const answerBelow = (chosen) => {
+    setAnswer(chosen);
+    page.current.scrollTo({y: 0});
+  };
+  const markers = draft ?? {...capture, ...edits, photoWidth: photo.width, photoHeight: photo.height};
 
   const footer = (
     <SaveOrRetake
       problem={problem}
       canSave={Boolean(draft)}
+      saveKind={improvingLeads ? 'secondary' : 'primary'}
       saving={saving}
       onSave={save}
       onRetake={() => navigation.goBack()}
@@ -68,51 +103,44 @@ export function ResultScreen({navigation, route}) {
     />
   );
   return (
-    <Screen title={t('result.title')} footer={footer}>
-      {capture.sample ? <Notice tone="warning" text={t('pd.sample')} testID="result.sample" /> : null}
-      {asksGaze ? <Panel>{gazeChoice}</Panel> : null}
-      {gaze === 'unsure' ? null : <ResultValues draft={draft} />}
-      <Panel quiet>
-        <PupilEditor
-          capture={capture}
-          edits={edits}
-          onEdit={setEdits}
-          withBridge={isPremium && hasBridge}
-          testID="result"
-        />
-        {isPremium && draft?.rightPdMm === null ? (
+    <Screen title={t('result.title')} footer={footer} scrollRef={page}>
+      {sample ? <Notice tone="warning" text={t('pd.sample')} testID="result.sample" /> : null}
+      <ResultCard
+        {...shared}
+        gaze={gaze}
+        onGaze={setAnswer}
+        showsGaze={showsGaze}
+        profile={profile}
+        onProfile={chooseProfile}
+      />
+      <PdVerdict verdict={verdict} testID="result.verdict" />
+      {improvingLeads ? <ImproveButton kind="primary" explained={!verdict} profile={profile} testID="result" /> : null}
+      <View>
+        <MarkedPhoto measurement={markers} uri={photo.uri} testID="result" />
+        <AdjustButton onPress={() => setAdjusting(true)} testID="result" />
+        {isPremium && draft?.rightPdMm === null && !capture.placedByHand ? (
           <Txt variant="small" color="secondary" center testID="result.noMonocular">
             {hasBridge ? t('result.checkBridge') : t('result.noMonocular')}
           </Txt>
         ) : null}
-      </Panel>
+      </View>
+      <Field
+        multiline
+        label={t('common.note')}
+        value={note}
+        onChangeText={setNote}
+        limit={NOTE_LIMIT}
+        testID="result.note"
+      />
       {draft ? (
-        <AccuracyPanel measurement={draft} testID="result">
-          {asksGaze ? null : gazeChoice}
-          {capture.sample ? null : (
-            <PillButton
-              kind="secondary"
-              icon="target"
-              label={t('calibration.title')}
-              onPress={() => navigation.navigate('calibration', {profileId: profile.id})}
-              testID="result.improve"
-            />
-          )}
-        </AccuracyPanel>
-      ) : (
-        !asksGaze && <Panel quiet>{gazeChoice}</Panel>
-      )}
-      <Panel quiet>
-        <ProfileChoice value={profile.id} onChange={setProfileId} testID="result.profile" />
-        <Field
-          multiline
-          label={t('common.note')}
-          value={note}
-          onChangeText={setNote}
-          limit={NOTE_LIMIT}
-          testID="result.note"
-        />
-      </Panel>
+        <>
+          <HeadsetCard measurement={draft} profile={profile} testID="result" />
+          <AccuracyPanel measurement={draft} profile={profile} testID="result">
+            {showsGaze ? null : <GazeChoice value={gaze} onChange={answerBelow} testID="result.gaze" />}
+            {sample || improvingLeads ? null : <ImproveButton profile={profile} testID="result" />}
+          </AccuracyPanel>
+        </>
+      ) : null}
       <Txt variant="small" color="secondary" center>
         {t('common.disclaimer')}
       </Txt>

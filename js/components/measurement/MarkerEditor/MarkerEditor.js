@@ -1,11 +1,13 @@
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {border, colors, radius, size, space} from '../../../theme';
-import {Choice} from '../../ui/Choice';
+import {Chip} from '../../ui/Chip';
 import {Direction} from '../../ui/Direction';
 import {PhotoRegion} from '../PhotoRegion';
 import {PillButton} from '../../ui/PillButton';
+import {Txt} from '../../ui/Txt';
+import {AdjustButton} from './AdjustButton';
 import {DragHandle} from './DragHandle';
 import {NudgeButtons} from './NudgeButtons';
 
@@ -13,7 +15,10 @@ import {NudgeButtons} from './NudgeButtons';
  * The photo, a loupe on the chosen marker, and under them a zoomed `region` with markers to drag. The loupe is above
  * the region so that the finger never hides it. All lengths are in photo pixels.
  *
- * A tool is {name, label, motion, focus, step, change(by)}: `motion` picks its nudge buttons, `focus` is where the
+ * Until the user chooses to adjust, unless it starts `open`, only the region shows, so that a scroll moves no marker.
+ * The tools' chips stand two to a row and never flip, so the first two lie under the photo's left and right.
+ *
+ * A tool is {name, label, hint?, motion, focus, step, change(by)}: `motion` picks its nudge buttons, `focus` is where the
  * loupe looks, and `change` applies a movement to the marker as it was when the tool was made.
  * A grip is {name, at, tool, change?}. `renderMarkers(zoom)` gives the markers, where zoom is the loupe's extra magnification.
  */
@@ -28,9 +33,11 @@ export function MarkerEditor({
   onActivate,
   renderMarkers,
   onReset,
+  open = false,
   testID,
 }) {
   const {t} = useTranslation();
+  const [adjusting, setAdjusting] = useState(open);
   const shownWidth = useRef(0);
   const tool = tools.find(({name}) => name === active);
   const loupe = {x: tool.focus.x - loupePx / 2, y: tool.focus.y - loupePx / 2, width: loupePx, height: loupePx};
@@ -40,6 +47,14 @@ export function MarkerEditor({
     const scale = region.width / shownWidth.current;
     return ({x, y}) => (x || y) && (grip.change ?? grip.tool.change)({x: x * scale, y: y * scale});
   };
+  if (!adjusting) {
+    return (
+      <View style={styles.editor}>
+        <PhotoRegion photo={photo} label={label} region={region} drawing={renderMarkers(1)} style={styles.rounded} testID={`${testID}.strip`} />
+        <AdjustButton onPress={() => setAdjusting(true)} testID={testID} />
+      </View>
+    );
+  }
   return (
     <View style={styles.editor}>
       <Direction style={styles.views}>
@@ -73,18 +88,21 @@ export function MarkerEditor({
           />
         ))}
       </PhotoRegion>
-      <Choice
-        label={t('markers.hint')}
-        options={tools.map(({name, label: text}) => ({value: name, label: text}))}
-        value={active}
-        onChange={onActivate}
-        testID={`${testID}.tool`}
-      />
+      <Direction role="radiogroup" aria-label={t('markers.hint')} style={styles.tools}>
+        {tools.map(({name, label: text}) => (
+          <View key={name} style={styles.tool}>
+            <Chip label={text} selected={name === active} onPress={() => onActivate(name)} testID={`${testID}.tool.${name}`} />
+          </View>
+        ))}
+      </Direction>
       <NudgeButtons
         motion={tool.motion}
         onNudge={({x, y}) => tool.change({x: x * tool.step, y: y * tool.step})}
         testID={`${testID}.nudge`}
       />
+      <Txt variant="small" color="secondary" center testID={`${testID}.hint`}>
+        {tool.hint ?? t('markers.hint')}
+      </Txt>
       <PillButton
         kind="link"
         icon="restore"
@@ -98,7 +116,9 @@ export function MarkerEditor({
 }
 
 const styles = StyleSheet.create({
-  editor: {gap: space.md},
+  editor: {gap: space.sm},
+  tools: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
+  tool: {flexBasis: '45%', flexGrow: 1, minWidth: 0},
   views: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly'},
   rounded: {borderRadius: radius.tile},
   loupe: {

@@ -1,15 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {eyeStripOf} from '../../../domain/optics/EyeStrip';
-import {movedPoint, nudgePx, resizedIris, resizeNudgePx} from '../../../domain/optics/MarkerEdits';
+import {movedPoint, nudgePx, PUPILS, resizedIris, resizeNudgePx} from '../../../domain/optics/MarkerEdits';
 import {markerWeight, PupilMarkers} from '../Markers';
 import {MarkerEditor} from './MarkerEditor';
 
-const PUPILS = ['rightPupil', 'leftPupil'];
 const LOUPE_IN_IRISES = 1.6;
 
-/** Corrects a capture's pupils, iris rings and, `withBridge`, its nose bridge. `edits` holds only what was changed. */
-export function PupilEditor({capture, edits, onEdit, withBridge, testID}) {
+/**
+ * Corrects a capture's pupils, iris rings and, `withBridge`, its nose bridge. `edits` holds only what was changed;
+ * use them only while `areMarkersUsable`, and show `MarkerProblem` otherwise.
+ */
+export function PupilEditor({capture, edits, onEdit, withBridge, open, testID}) {
   const {t} = useTranslation();
   const [active, setActive] = useState('rightPupil');
   const {photo} = capture;
@@ -20,6 +22,7 @@ export function PupilEditor({capture, edits, onEdit, withBridge, testID}) {
     name,
     motion,
     label: t(`markers.tool.${name}`),
+    hint: motion === 'free' ? t('markers.pupilHint') : t('result.checkBridge'),
     focus: markers[name],
     step: nudgePx(capture),
     change: ({x, y}) =>
@@ -31,6 +34,7 @@ export function PupilEditor({capture, edits, onEdit, withBridge, testID}) {
     name: 'irisPx',
     motion: 'size',
     label: t('markers.tool.irisPx'),
+    hint: t('markers.irisHint'),
     focus: markers.rightPupil,
     step: resizeNudgePx(capture),
     change: ({x}) => onEdit({...edits, irisPx: resizedIris(markers.irisPx, x, capture.irisPx)}),
@@ -58,6 +62,7 @@ export function PupilEditor({capture, edits, onEdit, withBridge, testID}) {
       onActivate={setActive}
       renderMarkers={(zoom) => <PupilMarkers markers={shown} active={active} weight={markerWeight(capture) / zoom} />}
       onReset={Object.keys(edits).length > 0 ? () => onEdit({}) : undefined}
+      open={open}
       testID={testID}
     />
   );

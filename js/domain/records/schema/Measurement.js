@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import {MIN_NEAR_PD_MM} from '../../optics/KnownPd';
 import {OPTICIAN_PD_RANGE_MM, PD_RANGE_MM} from '../../optics/Pd';
 import {SCALE_METHODS} from '../../optics/ScaleMethods';
 import {day, flag, id, note, orNull, photo, positive, readingDistanceMm, time, within} from './Fields';
@@ -40,13 +41,13 @@ const scanned = z.object({
   sample: flag,
 });
 
-/** Typed in from an optician's paper. `measuredOn` is its date, and `takenAt` is noon on that day, for ordering. */
+/** Typed in from an optician's paper. `measuredOn` is its date, and `takenAt` is a time on that day, for ordering. */
 const typed = z.object({
   ...everyPd,
   source: z.literal('optician'),
   measuredOn: day,
   farPdMm: within(OPTICIAN_PD_RANGE_MM),
-  nearPdMm: orNull(within({min: 35, max: 80})),
+  nearPdMm: orNull(within({...OPTICIAN_PD_RANGE_MM, min: MIN_NEAR_PD_MM})),
 });
 
 export const measurement = z.union([scanned, typed]);

@@ -1,11 +1,11 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {disk, fileBytes, resetDisk} from '../../../../test/fakeDisk';
-import {makeProfile} from '../../../../test/records';
+import {makePrescription, makeProfile, PROFILE_ID} from '../../../../test/records';
 import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
 import {seedPhone, storedPhotoFiles, temporaryPhoto} from '../../../../test/seedPhone';
 import {farPdOf} from '../../../domain/optics/Pd';
-import {selectMeasurements} from '../../../state';
+import {selectMeasurements, selectSettings} from '../../../state';
 
 let mockCapture;
 jest.mock('../../../components/scanner/Scanner', () => {
@@ -16,7 +16,7 @@ jest.mock('../../../components/scanner/Scanner', () => {
 // Five pixels a millimetre, so the eye strip, which is 534 pixels wide, shows at one pixel a point.
 const STRIP_WIDTH = 534;
 
-async function openResult({premium = true, ...changes} = {}) {
+async function openResult({premium = true, ...changes} = {}, firstSeen = 'result.save') {
   await renderApp({premium});
   mockCapture = {
     photo: {uri: temporaryPhoto(), width: 1080, height: 1440},
@@ -33,7 +33,7 @@ async function openResult({premium = true, ...changes} = {}) {
   };
   await press('home.measure');
   await press('measure.capture');
-  await find('result.save');
+  await find(firstSeen);
 }
 
 async function drag(marker, translationX) {
@@ -53,84 +53,203 @@ async function saved() {
 
 beforeEach(resetDisk);
 
-test('dragging a pupil recomputes the values, and the stored markers reproduce them', async () => {
-  await openResult();
-  await drag('leftPupil', 10);
-  expect(shown('farPd')).toHaveTextContent('64.8 mm');
-  expect(shown('nearPd')).toHaveTextContent('60.7 mm');
+const figure = (name) => shown(`${name}.figure`);
+const missing = (name) => screen.queryByTestId(`result.${name}`, {includeHiddenElements: true}) === null;
 
-  const [record] = await saved();
-  expect(record).toMatchObject({farPdMm: 64.8, manuallyAdjusted: true, leftPupil: {x: 707, y: 640}});
-  expect(farPdOf(record, record.irisMm)).toBeCloseTo(64.8, 1);
+async function adjust(work) {
+  await press('result.adjust');
+  await work();
+  await press('result.done');
+}
+
+async function choose({id}) {
+  await press('result.profile');
+  await press(`result.profile.${id}`);
+}
+
+test('each value stands under its own label, with the person and the error', async () => {
+  await openResult();
+  expect(figure('farPd')).toHaveTextContent('Far PD62.8 mm');
+  expect(figure('nearPd')).toHaveTextContent('Near PD at 400 mm58.8 mm');
+  expect(figure('rightPd')).toHaveTextContent('Right eye PD (OD)30.0 mm');
+  expect(figure('leftPd')).toHaveTextContent('Left eye PD (OS)32.8 mm');
+  expect(shown('profile.name')).toHaveTextContent('Me');
+  expect(shown('error')).toHaveTextContent('Very likely within 4.5 mm of the true PD.');
 });
 
-test('nudges move a pupil and resize the rings, and Reset undoes both', async () => {
-  await openResult();
-  await press('result.nudge.left');
-  expect(shown('farPd')).toHaveTextContent('62.9 mm');
-  await press('result.tool.irisPx');
-  await drag('leftPupil', 1.5);
-  expect(shown('farPd')).toHaveTextContent('61.3 mm');
+describe('markers', () => {
+  test('have no grips until the user chooses to adjust them', async () => {
+    await openResult();
+    expect(missing('grip.rightPupil')).toBe(true);
+    await press('result.adjust');
+    expect(missing('grip.rightPupil')).toBe(false);
+  });
 
-  await press('result.reset');
-  expect(shown('farPd')).toHaveTextContent('62.8 mm');
-  expect(await saved()).toMatchObject([{farPdMm: 62.8, manuallyAdjusted: false}]);
-});
+  test('dragged, recompute the values, and the stored markers reproduce them', async () => {
+    await openResult();
+    await adjust(() => drag('leftPupil', 10));
+    expect(shown('farPd')).toHaveTextContent('64.8 mm');
+    expect(shown('nearPd')).toHaveTextContent('60.7 mm');
 
-test('markers dragged out of range give the refusal, and nothing can be saved', async () => {
-  await openResult();
-  await drag('leftPupil', -100);
-  expect(shown('unreliable')).toHaveTextContent("Couldn't measure reliably, try again");
-  expect(shown('save')).toBeDisabled();
-});
+    const [record] = await saved();
+    expect(record).toMatchObject({farPdMm: 64.8, manuallyAdjusted: true, leftPupil: {x: 707, y: 640}});
+    expect(farPdOf(record, record.irisMm)).toBeCloseTo(64.8, 1);
+  });
 
-test('the nose bridge splits the PD between the eyes, for a straight head only', async () => {
-  await openResult();
-  expect(shown('rightPd')).toHaveTextContent('30.0 mm');
-  await drag('noseBridge', 5);
-  expect(shown('rightPd')).toHaveTextContent('31.0 mm');
-  expect(shown('leftPd')).toHaveTextContent('31.8 mm');
+  test('can be nudged and resized, and Reset undoes both', async () => {
+    await openResult();
+    await adjust(async () => {
+      await press('result.nudge.left');
+      expect(shown('adjusted')).toHaveTextContent('Far PD: 62.9 mm');
+      await press('result.tool.irisPx');
+      await drag('leftPupil', 1.5);
+      expect(shown('adjusted')).toHaveTextContent('Far PD: 61.3 mm');
+      await press('result.reset');
+    });
+    expect(await saved()).toMatchObject([{farPdMm: 62.8, manuallyAdjusted: false}]);
+  });
+
+  test('outside the iris are refused, though the PD would be in range', async () => {
+    await openResult();
+    await press('result.adjust');
+    await drag('leftPupil', 28);
+    expect(shown('stray')).toHaveTextContent(/outside its iris/);
+    expect([missing('adjusted'), missing('done')]).toEqual([true, true]);
+    await press('bar.back');
+    expect(missing('farPd')).toBe(true);
+    expect(shown('save')).toBeDisabled();
+  });
+
+  test('that give a PD out of range are refused', async () => {
+    await openResult();
+    await adjust(async () => {
+      await press('result.tool.irisPx');
+      await drag('leftPupil', -20);
+    });
+    expect(shown('unreliable')).toHaveTextContent("Couldn't measure reliably, try again");
+    expect(shown('save')).toBeDisabled();
+  });
+
+  test('are kept by Back, which then asks before dropping them', async () => {
+    await openResult();
+    await press('result.adjust');
+    await drag('leftPupil', 10);
+    await press('bar.back');
+    await press('bar.back');
+    await press('confirm.no');
+    expect(shown('farPd')).toHaveTextContent('64.8 mm');
+  });
+
+  test('split the PD between the eyes at the nose bridge', async () => {
+    await openResult();
+    await adjust(() => drag('noseBridge', 5));
+    expect(shown('rightPd')).toHaveTextContent('31.0 mm');
+    expect(shown('leftPd')).toHaveTextContent('31.8 mm');
+  });
+
+  test('that are a first guess must each be placed before there is a value, whose error is wider', async () => {
+    await openResult({placedByHand: true, gaze: 'unsure', noseBridge: null}, 'result.unplaced');
+    await drag('rightPupil', 25);
+    await drag('leftPupil', 25);
+    expect(shown('unplaced')).toHaveTextContent(/Iris size/);
+    await press('bar.back');
+    await press('result.gaze.far');
+    expect(missing('farPd')).toBe(true);
+    expect(shown('save')).toBeDisabled();
+
+    await adjust(async () => {
+      await press('result.tool.irisPx');
+      await drag('leftPupil', 1.5);
+    });
+    expect(shown('error')).toHaveTextContent(/within 5\.5 mm/);
+    expect(await saved()).toMatchObject([{farPdMm: 61.2, placedByHand: true}]);
+  });
 });
 
 test('a turned head gets no PD for each eye, and is told why', async () => {
   await openResult({yaw: 4.5});
-  expect(screen.queryByTestId('result.rightPd')).toBeNull();
+  expect(missing('rightPd')).toBe(true);
   expect(shown('noMonocular')).toHaveTextContent(/straighter head/);
 });
 
-test('an unsure gaze is asked for before any value shows', async () => {
+test('an unsure gaze is asked for, with nothing chosen, before any value shows', async () => {
   await openResult({gaze: 'unsure'});
-  expect(screen.queryByTestId('result.farPd')).toBeNull();
+  expect(missing('farPd')).toBe(true);
+  expect(shown('gaze.far')).not.toBeChecked();
+  expect(shown('gaze.phone')).not.toBeChecked();
   expect(shown('save')).toBeDisabled();
 
-  await press('result.gaze.phone');
-  expect(shown('farPd')).toHaveTextContent('66.0 mm');
-  expect(shown('gazeCorrection')).toHaveTextContent(/3\.2 mm was added/);
   await press('result.gaze.far');
   expect(shown('farPd')).toHaveTextContent('62.8 mm');
+  await press('result.gaze.phone');
+  expect(await saved()).toMatchObject([{farPdMm: 66, gaze: 'phone'}]);
+});
+
+test('the conversion and its switch stand with the value', async () => {
+  await openResult({gaze: 'phone'});
+  expect(shown('card')).toHaveTextContent(/66\.0 mm.*3\.2 mm was added.*Far away.*At the phone.*Right eye/);
+  await press('result.gaze.far');
+  expect(shown('card')).toHaveTextContent(/62\.8 mm.*Far away.*At the phone/);
 });
 
 describe('with a calibrated profile', () => {
-  const calibrated = makeProfile({
-    name: 'Kim',
-    calibration: {irisMm: 11.1, method: 'card', calibratedAt: '2026-01-01T00:00:00.000Z'},
-  });
-  beforeEach(() => seedPhone({profiles: [makeProfile(), calibrated]}));
+  const calibration = {irisMm: 11.1, method: 'card', scaleError: 0.007, calibratedAt: '2026-01-01T00:00:00.000Z'};
+  const kim = makeProfile({name: 'Kim', calibration});
+  const old = makeProfile({name: 'Sam', calibration: {...calibration, scaleError: null}});
+  beforeEach(() => seedPhone({profiles: [makeProfile(), kim, old]}));
 
   test('choosing it recomputes with its scale, which the record keeps', async () => {
     await openResult();
-    await press(`result.profile.${calibrated.id}`);
-    expect(shown('farPd')).toHaveTextContent('59.6 mm');
-    expect(shown('method')).toHaveTextContent(/calibrated with a card/);
-    expect(await saved()).toMatchObject([{profileId: calibrated.id, irisMm: 11.1, scaleMethod: 'card'}]);
+    expect(shown('improveWhy')).toBeVisible();
+    await choose(kim);
+    expect(shown('card')).toHaveTextContent(/Kim.*59\.6 mm.*within 1\.5 mm/);
+    expect(shown('method')).toHaveTextContent(/own iris.*calibrated with a card/);
+    expect(missing('improveWhy')).toBe(true);
+    expect(await saved()).toMatchObject([{profileId: kim.id, irisMm: 11.1, scaleMethod: 'card', scaleError: 0.007}]);
+    expect(selectSettings(await storedState()).activeProfileId).toBe(PROFILE_ID);
+  });
+
+  test('Retake keeps the choice', async () => {
+    await openResult();
+    await choose(kim);
+    await press('result.retake');
+    await press('measure.capture');
+    expect(await find('result.profile.name')).toHaveTextContent('Kim');
+  });
+
+  test('an old card calibration states a wide error, and leads to a new one', async () => {
+    await openResult();
+    await choose(old);
+    expect(shown('error')).toHaveTextContent(/within 3\.5 mm/);
+    expect(shown('method')).toHaveTextContent(/should be done again/);
+    expect(shown('improveWhy')).toBeVisible();
   });
 
   test('the sample face keeps the average scale, and is marked', async () => {
     await openResult({sample: true});
-    await press(`result.profile.${calibrated.id}`);
+    await choose(kim);
     expect(shown('farPd')).toHaveTextContent('62.8 mm');
     expect(await saved()).toMatchObject([{sample: true, scaleMethod: 'average'}]);
   });
+});
+
+test.each([
+  [-1, /is close enough/],
+  [-7, /is not close enough/],
+])('lenses of %p get their verdict, which gives a free user no exact value', async (sph, verdict) => {
+  seedPhone({prescriptions: [makePrescription({rightEye: {sph}, leftEye: {sph}, expiryDate: '2999-01-01'})]});
+  await openResult({premium: false});
+  expect(shown('verdict')).toHaveTextContent(verdict);
+  expect(screen.queryByText(/62\.8|58\.8|30\.0|[17]\.00/)).toBeNull();
+});
+
+test('a free user gets the setting for a headset', async () => {
+  await openResult({premium: false});
+  await press('result.headset.quest3');
+  expect(shown('headset.setting')).toHaveTextContent('Set the lenses to 63 mm');
+  await press('result.headset.quest2');
+  expect(shown('headset.setting')).toHaveTextContent('Use lens position 2');
+  expect(shown('headset.range')).toHaveTextContent(/Positions 1 to 3/);
 });
 
 test('buying Premium returns to the unsaved Result, with its note', async () => {

@@ -1,20 +1,19 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Direction} from '../../components/ui/Direction';
-import {Icon} from '../../components/ui/Icon';
-import {PupilMarkers} from '../../components/measurement/Markers';
-import {PhotoRegion} from '../../components/measurement/PhotoRegion';
-import {PhotoPlaceholder, usePhotoUri} from '../../components/record/StoredPhoto';
-import {Touch} from '../../components/ui/Touch';
-import {ZoomViewer} from '../../components/ui/ZoomViewer';
+import {Direction} from '../ui/Direction';
+import {Icon} from '../ui/Icon';
+import {PupilMarkers} from './Markers';
+import {PhotoRegion} from './PhotoRegion';
+import {PhotoPlaceholder} from '../record/StoredPhoto';
+import {Touch} from '../ui/Touch';
+import {ZoomViewer} from '../ui/ZoomViewer';
 import {eyeStripOf} from '../../domain/optics/EyeStrip';
 import {colors, radius, size, space} from '../../theme';
 
-/** A saved measurement's photo and eye strip, with its markers. A tap opens the whole photo to zoom. */
-export function MarkedPhoto({measurement}) {
+/** A scan's photo and eye strip, with markers that cannot be moved. A tap opens the photo to zoom; a null `uri` is missing. */
+export function MarkedPhoto({measurement, uri, testID}) {
   const {t} = useTranslation();
-  const uri = usePhotoUri(measurement.photoUri);
   const [zoomed, setZoomed] = useState(false);
   if (uri === null) {
     return <PhotoPlaceholder style={[styles.rounded, styles.placeholder]} />;
@@ -22,14 +21,14 @@ export function MarkedPhoto({measurement}) {
   const photo = {uri, width: measurement.photoWidth, height: measurement.photoHeight};
   const strip = eyeStripOf(measurement);
   const markers = (
-    <PupilMarkers markers={measurement.rightPdMm === null ? {...measurement, noseBridge: null} : measurement} />
+    <PupilMarkers markers={measurement.rightPdMm ? measurement : {...measurement, noseBridge: null}} />
   );
   return (
     <>
       <Touch
         aria-label={`${t('pd.photo')}. ${t('common.zoomIn')}`}
         onPress={() => setZoomed(true)}
-        testID="measurement.photo">
+        testID={`${testID}.photo`}>
         <Direction aria-hidden style={styles.pair}>
           <View style={{flex: photo.width / photo.height}}>
             <PhotoRegion photo={photo} drawing={markers} style={styles.rounded} />

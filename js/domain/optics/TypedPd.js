@@ -1,0 +1,49 @@
+import {atLocalHour, dayOf, isDay} from '../calendar/Days';
+import {checkKnownPd, KNOWN_PD_LIMIT, parseKnownPd} from './KnownPd';
+import {labelledNumbers} from './PdNotation';
+
+const PD_FIELDS = ['farPdMm', 'rightPdMm', 'leftPdMm', 'nearPdMm'];
+const NOON = 12;
+
+/** The time that orders a typed PD among scans: now for one of today, else noon on its day. */
+export const timeOfTypedPd = ({measuredOn}, now) => (measuredOn === dayOf(now) ? now : atLocalHour(measuredOn, NOON));
+
+/** The form's boxes for a stored PD, or blank ones. Each eye's PD gives the total, so that either can be edited alone. */
+export function boxesOf(typed = {}) {
+  const shown = {...typed, farPdMm: typed.rightPdMm ? null : typed.farPdMm};
+  return Object.fromEntries(PD_FIELDS.map((field) => [field, String(shown[field] ?? '')]));
+}
+
+/** What one box says. The first takes a whole PD, such as 30.5/31.5; the others take their own number. */
+function readBox(field, text) {
+  if (field === 'farPdMm') {
+    return parseKnownPd(text);
+  }
+  const numbers = text.length > KNOWN_PD_LIMIT ? null : labelledNumbers(text);
+  const isOwnNumber = numbers?.length === 1 && (numbers[0].field ?? field) === field;
+  return isOwnNumber ? {[field]: numbers[0].mm} : {error: 'oneNumber'};
+}
+
+/** The form's boxes, as text under the stored names, read as one PD: its four values, or {error, field}. */
+export function readTypedPd(boxes) {
+  const values = {};
+  for (const field of PD_FIELDS.filter((name) => boxes[name].trim() !== '')) {
+    const read = readBox(field, boxes[field]);
+    if (read.error) {
+      return {error: read.error, field};
+    }
+    if ((values[field] ?? read[field]) !== read[field]) {
+      return {error: 'twoValues', field};
+    }
+    Object.assign(values, read);
+  }
+  return checkKnownPd(values);
+}
+
+/** What is wrong with a typed PD's date: 'date' (it is no day), 'future', or null. */
+export function typedDayError(day, today) {
+  if (!isDay(day)) {
+    return 'date';
+  }
+  return day > today ? 'future' : null;
+}

@@ -1,0 +1,95 @@
+import {screen} from '@testing-library/react-native';
+import {resetDisk} from '../../../../test/fakeDisk';
+import {makeMeasurement, makeProfile} from '../../../../test/records';
+import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
+import {seedPhone} from '../../../../test/seedPhone';
+import {selectMeasurements} from '../../../state';
+
+const scaleOf = (irisMm) => ({irisMm, method: 'card', scaleError: 0.007, calibratedAt: '2026-01-01T00:00:00.000Z'});
+const parent = makeProfile({calibration: scaleOf(12.4)});
+const child = makeProfile({name: 'Kim', calibration: scaleOf(11)});
+const baby = makeProfile({name: 'Bo', calibration: scaleOf(9)});
+const guest = makeProfile({name: 'Sam'});
+
+/** Kim, whose PD is 54, scanned under the parent's name. */
+const misfiled = makeMeasurement({
+  rightPupil: {x: 400, y: 640},
+  leftPupil: {x: 670, y: 640},
+  irisPx: 55,
+  irisMm: 12.4,
+  scaleMethod: 'card',
+  scaleError: 0.007,
+  farPdMm: 60.9,
+  nearPdMm: 57,
+});
+
+async function openDetail(measurement) {
+  seedPhone({profiles: [parent, child, baby, guest], measurements: [measurement]});
+  await renderApp({premium: true});
+  await press('home.history');
+  await press('history.row');
+  await find('measurement.farPd');
+}
+
+const shown = (name) => screen.getByTestId(`measurement.${name}`);
+const stored = async () => selectMeasurements(await storedState())[0];
+
+beforeEach(resetDisk);
+
+test('moving a scan shows the old and the new PD, and saves only when told', async () => {
+  await openDetail(misfiled);
+  await press(`measurement.profile.${child.id}`);
+  expect(await find('move.before')).toHaveTextContent('Before60.9 mm');
+  expect(await find('move.after')).toHaveTextContent('After54.0 mm');
+  await press('confirm.no');
+  expect(await stored()).toEqual(misfiled);
+
+  await press(`measurement.profile.${child.id}`);
+  await press('confirm.yes');
+  await find('toast.text');
+  expect(shown('card')).toHaveTextContent(/Kim.*Far PD54\.0 mm/);
+  expect(shown('method')).toHaveTextContent(/own iris, 11\.0 mm/);
+  expect(await stored()).toMatchObject({profileId: child.id, farPdMm: 54, nearPdMm: 50.6, irisMm: 11});
+});
+
+test('moved to someone with no calibration, it takes the average iris', async () => {
+  await openDetail(misfiled);
+  await press(`measurement.profile.${guest.id}`);
+  await press('confirm.yes');
+  await find('measurement.improve');
+  expect(await stored()).toMatchObject({farPdMm: 57.4, scaleMethod: 'average', scaleError: null});
+});
+
+test('a move that would leave the range is refused', async () => {
+  await openDetail(misfiled);
+  await press(`measurement.profile.${baby.id}`);
+  expect(await find('move.refused')).toHaveTextContent(/outside 45 to 80/);
+  expect(screen.queryByTestId('confirm.yes')).toBeNull();
+});
+
+test("a scan on another person's scale is not called this one's own, and can be put right", async () => {
+  await openDetail({...misfiled, profileId: child.id});
+  expect(shown('method')).not.toHaveTextContent(/own iris/);
+  expect(shown('error')).toHaveTextContent(/within 8\.5 mm/);
+  await press('measurement.rescale');
+  await press('confirm.yes');
+  await find('toast.text');
+  expect(shown('card')).toHaveTextContent(/54\.0 mm.*within 1\.5 mm/);
+});
+
+test('the gaze can be changed after saving, and the typed note is saved with it', async () => {
+  await openDetail({...misfiled, gaze: 'phone', farPdMm: 63, nearPdMm: 59});
+  expect(shown('card')).toHaveTextContent(/63\.0 mm.*2\.1 mm was added.*Far away/);
+  await type('measurement.note', 'She looked out of the window');
+  await press('measurement.gaze.far');
+  expect(await find('toast.text')).toHaveTextContent('Saved.');
+  expect(await stored()).toMatchObject({
+    gaze: 'far',
+    farPdMm: 60.9,
+    irisMm: 12.4,
+    note: 'She looked out of the window',
+  });
+
+  await press('measurement.gaze.phone');
+  expect(await stored()).toMatchObject({gaze: 'phone', farPdMm: 63});
+});
