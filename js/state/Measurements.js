@@ -1,5 +1,6 @@
 import {recomputed} from '../domain/optics/Recompute';
 import {timeOfTypedPd} from '../domain/optics/TypedPd';
+import {withEdits} from '../domain/records/Edits';
 import {RecordsError} from '../domain/records/Errors';
 import {findById} from '../domain/records/Records';
 import {checkedNote, storedTime} from '../domain/records/Rules';
@@ -26,17 +27,22 @@ export const saveMeasurement = (draft, temporaryPhotoUri) =>
     return record;
   });
 
-/** Adds a PD from an optician's paper, or replaces the one with this `id`. Resolves with the record. */
-export const saveTypedPd = ({id = newId(), ...typed}) =>
+/**
+ * Adds a PD from an optician's paper, or edits the one with this `id`; `base` is that record as its form opened it.
+ * Resolves with the record.
+ */
+export const saveTypedPd = ({id = newId(), ...typed}, base) =>
   transaction(async ({records, commit}) => {
-    mustFind(records.profiles, typed.profileId);
-    const before = findById(records.measurements, id);
+    const before = (base ? mustFind : findById)(records.measurements, id);
+    const edited = before ? withEdits(before, typed, base) : typed;
+    mustFind(records.profiles, edited.profileId);
+    const keepsDay = before?.measuredOn === edited.measuredOn;
     const record = checkedRecord('measurements', {
-      ...typed,
+      ...edited,
       id,
       source: 'optician',
-      takenAt: before?.measuredOn === typed.measuredOn ? before.takenAt : storedTime(timeOfTypedPd(typed, Date.now())),
-      note: checkedNote(typed.note),
+      takenAt: keepsDay ? before.takenAt : storedTime(timeOfTypedPd(edited, Date.now())),
+      note: checkedNote(edited.note),
     });
     await commit({measurements: {[before ? 'update' : 'add']: [record]}});
     return record;

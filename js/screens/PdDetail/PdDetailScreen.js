@@ -5,6 +5,7 @@ import {AccuracyPanel} from '../../components/measurement/AccuracyPanel';
 import {GazeChoice} from '../../components/measurement/GazeChoice';
 import {HeadsetCard} from '../../components/measurement/HeadsetCard';
 import {ImproveButton} from '../../components/measurement/ImproveButton';
+import {RemedyButton} from '../../components/order/RemedyButton';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {DeleteRecordDialog} from '../../components/record/DeleteRecordDialog';
 import {Field} from '../../components/ui/Field';
@@ -130,6 +131,9 @@ export function PdDetailScreen({navigation, route}) {
         {measurement.focalPx && !showsGaze ? (
           <GazeChoice value={measurement.gaze} onChange={changeGaze} testID="measurement.gaze" />
         ) : null}
+        {isTypedPd(measurement) ? null : (
+          <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="measurement.typePd" />
+        )}
         {isTypedPd(measurement) && lacksOwnScale(profile) ? (
           <ImproveButton profile={profile} testID="measurement" />
         ) : null}

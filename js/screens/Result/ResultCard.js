@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {GazeChoice} from '../../components/measurement/GazeChoice';
 import {MarkerProblem} from '../../components/measurement/MarkerEditor/MarkerProblem';
 import {PdSummary} from '../../components/measurement/PdSummary';
+import {RemedyButton} from '../../components/order/RemedyButton';
 import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
 import {Notice} from '../../components/ui/Notice';
 import {Panel} from '../../components/ui/Panel';
@@ -20,6 +21,10 @@ export function ResultCard({capture, edits, draft, isOutOfRange, gaze, onGaze, s
         <>
           <MarkerProblem capture={capture} edits={edits} testID="result" />
           {isOutOfRange ? <Notice tone="danger" text={t('common.unreliable')} testID="result.unreliable" /> : null}
+          {/* A small child's PD can lie below what a scan may read. */}
+          {isOutOfRange ? (
+            <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="result.typePd" />
+          ) : null}
           <GazeChoice value={gaze} onChange={onGaze} testID="result.gaze" />
         </>
       )}

@@ -41,7 +41,7 @@ export function TypedPdScreen({navigation, route}) {
   const dispatch = useDispatch();
   const today = useToday();
   const [id] = useState(() => route.params?.id ?? newId());
-  const stored = useSelector((state) => selectMeasurementById(state, id));
+  const [stored] = useState(useSelector((state) => selectMeasurementById(state, id)));
   const [first] = useState(() => ({
     ...boxesOf(stored),
     profileId: stored?.profileId ?? route.params?.profileId,
@@ -68,7 +68,7 @@ export function TypedPdScreen({navigation, route}) {
     setSaving(true);
     try {
       const {measuredOn, note} = form;
-      await dispatch(saveTypedPd({...values, id, profileId: profile.id, measuredOn, note: note.trim()}));
+      await dispatch(saveTypedPd({...values, id, profileId: profile.id, measuredOn, note: note.trim()}, stored));
       showToast(t('measurement.saved'));
       allowLeaving();
       navigation.goBack();

@@ -56,7 +56,7 @@ test('the note and the profile can be changed, and History shows both', async ()
 
   expect(await find('history.row')).toHaveTextContent(/Kim.*For the headset/);
   expect(selectMeasurements(await storedState())).toEqual([
-    {...measurement, profileId: other.id, note: 'For the headset'},
+    {...measurement, profileId: other.id, note: 'For the headset', updatedAt: expect.any(String)},
   ]);
 });
 
@@ -72,7 +72,9 @@ test('a note past its limit is refused whole, and one that only has space around
   expect(screen.queryByTestId('measurement.note.error')).toBeNull();
   await press('measurement.saveNote');
   await find('measurement.share');
-  expect(selectMeasurements(await storedState())).toEqual([{...measurement, note: full}]);
+  expect(selectMeasurements(await storedState())).toEqual([
+    {...measurement, note: full, updatedAt: expect.any(String)},
+  ]);
 });
 
 test('Delete asks, then removes the record and its photo', async () => {
@@ -94,7 +96,7 @@ describePhones('sharing', () => {
       'Far PD: 62.8 mm\nNear PD at 400 mm: 58.8 mm\nRight eye PD (OD): 30.7 mm\nLeft eye PD (OS): 32.1 mm',
     );
     expect(message).toContain('Far PD: 63 mm\nRight eye PD (OD): 30.5 mm\nLeft eye PD (OS): 32.0 mm');
-    expect(message).toMatch(/Expected error.*average iris.*not a medical device/s);
+    expect(message).toMatch(/within 4\.5 mm.*average iris.*not a medical device/s);
 
     await press('measurement.share');
     await press('share.photo');
