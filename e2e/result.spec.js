@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import {buyPremium, expect, finishOnboarding, tap} from './support/app';
-import {cardClip, drawnClip, scan, shownMm, test} from './support/feeds';
+import {answerGaze, cardClip, drawnClip, scan, shownMm, test} from './support/feeds';
+import {seedApp} from './support/seed';
 
 const TRUE_PD_MM = 62.8;
 /** With an iris this narrow, the average scale reads about 4 mm too high. */
@@ -13,6 +14,7 @@ async function openResult({page, camera}, face) {
   await buyPremium(page);
   await tap(page, 'home.measure');
   await scan(page);
+  await answerGaze(page, 'phone');
 }
 
 async function centreOf(locator) {
@@ -28,6 +30,7 @@ async function brightnessAt(page, {x, y}) {
 test('markers sit on the pupils at any size, follow a drag, and can be reset', async ({page, camera}) => {
   await openResult({page, camera});
   const scanned = await shownMm(page, 'result.farPd');
+  await tap(page, 'result.adjust');
   const [right, left] = ['rightPupil', 'leftPupil'].map((name) => page.getByTestId(`result.grip.${name}`));
 
   const hidden = await page.addStyleTag({content: '[data-testid="result.strip"] svg {display: none}'});
@@ -42,16 +45,73 @@ test('markers sit on the pupils at any size, follow a drag, and can be reset', a
   const [from, other] = [await centreOf(left), await centreOf(right)];
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
-  await page.mouse.move(from.x + 20, from.y, {steps: 20});
-  await expect.poll(() => shownMm(page, 'result.farPd')).toBeGreaterThan(scanned + 5);
+  await page.mouse.move(from.x + 10, from.y, {steps: 20});
+  await expect.poll(() => shownMm(page, 'result.adjusted')).toBeGreaterThan(scanned + 2);
   await page.mouse.up();
   const to = await centreOf(left);
-  expect(Math.abs(to.x - from.x - 20)).toBeLessThan(2);
+  expect(Math.abs(to.x - from.x - 10)).toBeLessThan(2);
+  await tap(page, 'result.done');
   expect(await shownMm(page, 'result.farPd')).toBeCloseTo((scanned * (to.x - other.x)) / (from.x - other.x), 0);
   await expect(page.getByTestId('result.method')).toContainText('adjusted by hand');
 
+  await tap(page, 'result.adjust');
   await tap(page, 'result.reset');
+  await tap(page, 'result.done');
   expect(await shownMm(page, 'result.farPd')).toBe(scanned);
+});
+
+test.describe('on a small touch screen', () => {
+  test.use({viewport: {width: 375, height: 667}, hasTouch: true, isMobile: true});
+
+  async function swipe(page, from, byY) {
+    const browser = await page.context().newCDPSession(page);
+    const touch = (type, ...touchPoints) => browser.send('Input.dispatchTouchEvent', {type, touchPoints});
+    await touch('touchStart', from);
+    for (let step = 1; step <= 10; step++) {
+      await touch('touchMove', {x: from.x, y: from.y + (byY * step) / 10});
+    }
+    await touch('touchEnd');
+  }
+
+  test('the person, the value, its error, the gaze and both actions show without scrolling', async ({page, camera}) => {
+    await openResult({page, camera});
+    for (const part of ['profile', 'farPd', 'nearPd', 'error', 'gaze.phone', 'improve', 'improveWhy', 'save']) {
+      await expect(page.getByTestId(`result.${part}`)).toBeInViewport({ratio: 1});
+    }
+  });
+
+  test('a scroll that starts on an eye moves no marker, until the user chooses to adjust', async ({page, camera}) => {
+    await openResult({page, camera});
+    const scanned = await shownMm(page, 'result.farPd');
+    const strip = page.getByTestId('result.photo').locator('svg').nth(1);
+    await strip.evaluate((element) => element.scrollIntoView({block: 'center'}));
+    const eye = strip.locator('path').first();
+    const before = await centreOf(eye);
+    await swipe(page, before, -80);
+    await expect.poll(async () => (await centreOf(eye)).y).toBeLessThan(before.y - 40);
+    expect(await shownMm(page, 'result.farPd')).toBe(scanned);
+
+    await tap(page, 'result.adjust');
+    await swipe(page, await centreOf(page.getByTestId('result.grip.rightPupil')), -40);
+    await expect(page.getByTestId('result.stray')).toBeVisible();
+  });
+});
+
+test.describe('in Arabic', () => {
+  test.use({locale: 'ar'});
+
+  test("each eye's chip lies under that eye", async ({page, camera}) => {
+    await camera.play(await drawnClip());
+    await seedApp(page);
+    await page.goto('');
+    await tap(page, 'home.measure');
+    await page.getByTestId('measure.capture').click({timeout: 90000});
+    await page.getByTestId('result.adjust').click({timeout: 90000});
+    for (const name of ['rightPupil', 'leftPupil']) {
+      const [eye, chip] = await Promise.all(['grip', 'tool'].map((part) => centreOf(page.getByTestId(`result.${part}.${name}`))));
+      expect(Math.abs(eye.x - chip.x)).toBeLessThan(40);
+    }
+  });
 });
 
 for (const sides of [
