@@ -5,7 +5,8 @@ import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useFormat} from '../../i18n';
 import {border, colors, space} from '../../theme';
 import {Direction} from '../ui/Direction';
-import {IconButton} from '../ui/IconButton';
+import {Icon} from '../ui/Icon';
+import {PillButton} from '../ui/PillButton';
 import {Txt} from '../ui/Txt';
 
 /** Whether this user sees a record's exact values. What they typed in themselves is never locked. */
@@ -16,15 +17,22 @@ export const pdText = (valueMm, isExact, format) =>
   isExact ? format.mm(valueMm) : `≈ ${format.mm(Math.round(valueMm), 0)}`;
 
 /** A label with its value, which screen readers say together. */
-function Figure({label, text, variant = 'title', style, testID}) {
+function Figure({label, text, variant = 'title', lockID, style, testID}) {
   return (
     <View accessible style={[styles.figure, style]} testID={`${testID}.figure`}>
       <Txt variant="small" color="secondary" center>
         {label}
       </Txt>
-      <Txt variant={variant} center testID={testID}>
-        {text}
-      </Txt>
+      <View style={styles.value}>
+        <Txt variant={variant} center testID={testID}>
+          {text}
+        </Txt>
+        {lockID ? (
+          <View testID={lockID}>
+            <Icon name="lock" color="secondary" />
+          </View>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -46,25 +54,28 @@ export function PdFigures({measurement, children, testID}) {
   );
   return (
     <View style={styles.figures}>
-      <View style={styles.far}>
-        <Figure
-          label={t('pd.far')}
-          text={pdText(farPdMm, isExact, format)}
-          variant="figure"
-          testID={`${testID}.farPd`}
-        />
-        {isExact ? null : (
-          <View testID={`${testID}.lock`}>
-            <IconButton outlined icon="lock" label={t('pd.unlock')} onPress={openPaywall} testID={`${testID}.unlock`} />
-          </View>
-        )}
-      </View>
+      <Figure
+        label={t('pd.far')}
+        text={pdText(farPdMm, isExact, format)}
+        variant="figure"
+        lockID={isExact ? null : `${testID}.lock`}
+        testID={`${testID}.farPd`}
+      />
       {children}
       {nearPdMm !== null || hasEyes ? (
         <Direction style={styles.others}>
           {hasEyes ? side('rightPd', t('pd.right'), rightPdMm) : null}
           {hasEyes ? side('leftPd', t('pd.left'), leftPdMm) : null}
           {nearPdMm === null ? null : side('nearPd', nearLabel, nearPdMm)}
+          {isExact ? null : (
+            <PillButton
+              kind="link"
+              label={t('pd.unlock')}
+              onPress={openPaywall}
+              style={styles.unlock}
+              testID={`${testID}.unlock`}
+            />
+          )}
         </Direction>
       ) : null}
     </View>
@@ -74,7 +85,8 @@ export function PdFigures({measurement, children, testID}) {
 const styles = StyleSheet.create({
   figures: {gap: space.sm},
   figure: {flexShrink: 1, alignItems: 'center'},
-  far: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'center', gap: space.md},
+  value: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  unlock: {flexGrow: 1, flexBasis: '40%', minWidth: 'auto', paddingVertical: 0},
   others: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AccuracyPanel} from '../../components/measurement/AccuracyPanel';
 import {GazeChoice} from '../../components/measurement/GazeChoice';
@@ -26,6 +26,7 @@ import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useTemporaryPhoto} from '../../hooks/useTemporaryPhoto';
 import {newId, saveMeasurement, selectSettings} from '../../state';
+import {space} from '../../theme';
 import {AdjustPage} from './AdjustPage';
 import {ResultCard} from './ResultCard';
 import {useResultRoute} from './useResultRoute';
@@ -105,16 +106,20 @@ export function ResultScreen({navigation, route}) {
   return (
     <Screen title={t('result.title')} footer={footer} scrollRef={page}>
       {sample ? <Notice tone="warning" text={t('pd.sample')} testID="result.sample" /> : null}
-      <ResultCard
-        {...shared}
-        gaze={gaze}
-        onGaze={setAnswer}
-        showsGaze={showsGaze}
-        profile={profile}
-        onProfile={chooseProfile}
-      />
-      <PdVerdict verdict={verdict} testID="result.verdict" />
-      {improvingLeads ? <ImproveButton kind="primary" explained={!verdict} profile={profile} testID="result" /> : null}
+      <View style={styles.first}>
+        <ResultCard
+          {...shared}
+          gaze={gaze}
+          onGaze={setAnswer}
+          showsGaze={showsGaze}
+          profile={profile}
+          onProfile={chooseProfile}
+        />
+        {improvingLeads ? (
+          <ImproveButton kind="primary" explained={!verdict} profile={profile} testID="result" />
+        ) : null}
+        <PdVerdict verdict={verdict} testID="result.verdict" />
+      </View>
       <View>
         <MarkedPhoto measurement={markers} uri={photo.uri} testID="result" />
         <AdjustButton onPress={() => setAdjusting(true)} testID="result" />
@@ -148,3 +153,5 @@ export function ResultScreen({navigation, route}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({first: {gap: space.sm}});
