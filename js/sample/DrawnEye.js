@@ -1,11 +1,9 @@
-import {PUPIL_AHEAD_MM} from '../domain/optics/Pd';
-import {LIMBUS_FACTOR} from '../domain/scan/eyes/Limbus';
 import {cross, moved, toRadians, unit} from './Projection';
 import {curve, filled, frameOf, gradient, mix, shade, stroked, tag} from './Svg';
 
-/** A real limbus is a soft band, whose halfway brightness lies a little outside the iris's stated width. */
-const LIMBUS_BAND_MM = 0.7;
 const SCLERA = '#f1ebe6';
+/** Where the lids meet, below the line between the eye's corners. */
+const SHUT_MM = 3.5;
 const LID_STEPS = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 
 function gazeDirection(centre, {gaze, gazeUp}) {
@@ -16,7 +14,7 @@ function gazeDirection(centre, {gaze, gazeUp}) {
 }
 
 /** Both lids from the image's left to its right, in the head's own millimetres. */
-function lidsOf(centreX, {blink, scale}) {
+function lidsOf(centreX, {blink, scale, eye}) {
   const side = Math.sign(centreX);
   const halfWidth = 13.6 * Math.sqrt(scale);
   const lid = (heightMm) =>
@@ -25,31 +23,32 @@ function lidsOf(centreX, {blink, scale}) {
       const arch = (1 - along * along) ** 0.9;
       return [centreX + side * 0.4 + along * halfWidth, 1 - side * along * 0.8 + heightMm * arch, 2 * along * along];
     });
-  return {upper: lid(-5.9 + 9.4 * blink), lower: lid(4.6 - 1.1 * blink)};
+  const towardShut = (openMm) => lid(openMm + (SHUT_MM - openMm) * blink);
+  return {upper: towardShut(-eye.upperLidMm), lower: towardShut(eye.lowerLidMm)};
 }
 
-function drawIris(id, transform, {irisMm, irisColour}) {
-  const halfway = irisMm / 2 / LIMBUS_FACTOR;
-  const radius = halfway + LIMBUS_BAND_MM / 2;
+function drawIris(id, transform, {irisMm, irisColour, eye}) {
+  const radius = irisMm / 2 + eye.limbusBandMm * (1 - eye.limbusMarkedAt);
   const rim = shade(irisColour, 0.72);
   const band = [0, 0.25, 0.5, 0.75, 1].map((share) => [
-    (radius - LIMBUS_BAND_MM * (1 - share)) / radius,
+    (radius - eye.limbusBandMm * (1 - share)) / radius,
     rim,
     1 - share * share * (3 - 2 * share),
   ]);
   return tag('g', {transform}, [
     gradient('radial', {id}, [[0.3, shade(irisColour, 0.85)], [0.5, shade(irisColour, 1.1)], [0.76, rim], ...band]),
     tag('circle', {r: radius, fill: `url(#${id})`}),
-    tag('circle', {r: 2.1, fill: '#0d0b0c'}),
+    tag('circle', {r: eye.pupilMm / 2, fill: '#0d0b0c'}),
     tag('circle', {cx: -1.7, cy: -1.8, r: 0.75, fill: '#ffffff'}),
   ]);
 }
 
 /** One eye, `centreX` millimetres from the midline. The eyeball turns about its centre; the lids stay on the head. */
 export function drawEye(id, centreX, {pose, pinhole, pxPerMm}, look) {
-  const centre = pose([centreX, 0, PUPIL_AHEAD_MM]);
+  const aheadMm = look.eye.rotationDepthMm - look.eye.pupilDepthMm;
+  const centre = pose([centreX, 0, aheadMm]);
   const direction = gazeDirection(centre, look);
-  const pupil = moved(centre, direction, PUPIL_AHEAD_MM);
+  const pupil = moved(centre, direction, aheadMm);
   const across = unit(cross(direction, moved(pose([0, 1, 0]), pose([0, 0, 0]), -1)));
   const seen = (axis, mm) => pinhole(moved(pupil, axis, mm));
   const [left, right] = [-1, 1].map((side) => seen(across, (side * look.irisMm) / 2));

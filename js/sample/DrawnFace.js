@@ -1,3 +1,4 @@
+import {TYPICAL_EYE} from './Anatomy';
 import {drawCard} from './DrawnCard';
 import {drawEye} from './DrawnEye';
 import {drawHead} from './DrawnHead';
@@ -17,6 +18,7 @@ export const FACE_DEFAULTS = {
   rightPdMm: null,
   leftPdMm: null,
   irisMm: 11.7,
+  eye: TYPICAL_EYE,
   irisColour: '#5b3a22',
   skin: '#ebbd9a',
   hair: '#4a2c20',
