@@ -1,3 +1,5 @@
+const {readdirSync} = require('node:fs');
+
 const DEVICE_LIBRARIES = [
   '@dr.pogodin/*',
   '@mediapipe/*',
@@ -25,12 +27,43 @@ const onlyInPlatform = {group: DEVICE_LIBRARIES, message: 'Only js/platform may 
 
 /** Each layer, with the layers it must not import. */
 const LAYERS = {
-  domain: ['platform', 'state', 'components', 'screens', 'i18n', 'theme'],
-  platform: ['state', 'components', 'screens'],
-  i18n: ['state', 'components', 'screens'],
-  state: ['components', 'screens'],
-  components: ['screens'],
+  domain: ['platform', 'state', 'hooks', 'components', 'screens', 'app', 'i18n', 'theme', 'sample'],
+  // The drawn face checks the app, so it shares nothing with it.
+  sample: ['domain', 'platform', 'state', 'hooks', 'components', 'screens', 'app', 'i18n', 'theme'],
+  platform: ['state', 'hooks', 'components', 'screens', 'app'],
+  i18n: ['state', 'hooks', 'components', 'screens', 'app'],
+  state: ['hooks', 'components', 'screens', 'app'],
+  hooks: ['screens', 'app'],
+  components: ['screens', 'app'],
+  screens: ['app'],
 };
+
+const foldersIn = (folder) =>
+  readdirSync(`${__dirname}/${folder}`, {withFileTypes: true})
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+
+/** The code in `folder` may not import `from`. */
+const zone = (folder, from, more) => ({target: `./${folder}/**/*.js`, from, ...more});
+
+const ZONES = [
+  ...Object.entries(LAYERS).map(([layer, above]) =>
+    zone(
+      `js/${layer}`,
+      above.map((name) => `./js/${name}`),
+    ),
+  ),
+  ...foldersIn('js/screens').map((screen) =>
+    zone(`js/screens/${screen}`, './js/screens', {
+      except: [`./${screen}`],
+      message: 'Shared parts go in js/components.',
+    }),
+  ),
+  zone('js/components/ui', ['./js/state']),
+  zone('js/components/ui', './js/components', {except: ['./ui'], message: 'The look knows no subject.'}),
+  zone('js/domain/text', './js/domain', {except: ['./text'], message: 'Text knows no other subject.'}),
+  zone('js', ['./tools', './e2e', './web']),
+];
 
 module.exports = {
   root: true,
@@ -54,15 +87,7 @@ module.exports = {
     'import/named': 'error',
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'import/no-extraneous-dependencies': 'error',
-    'import/no-restricted-paths': [
-      'error',
-      {
-        zones: Object.entries(LAYERS).map(([layer, above]) => ({
-          target: `./js/${layer}/**/!(*.test).js`,
-          from: above.map((name) => `./js/${name}`),
-        })),
-      },
-    ],
+    'import/no-restricted-paths': ['error', {zones: ZONES}],
   },
   overrides: [
     {
@@ -93,6 +118,7 @@ module.exports = {
       files: ['*.config.js', '__mocks__/**', '**/__tests__/**', 'e2e/**', 'test/**', 'tools/**', 'web/**'],
       env: {node: true},
     },
+    {files: ['**/__tests__/**'], rules: {'import/no-restricted-paths': 'off'}},
     {files: ['__mocks__/**', 'test/**'], env: {jest: true}},
     {
       files: ['**/*.test.js'],
