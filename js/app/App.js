@@ -3,6 +3,7 @@ import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Direction} from '../components/ui/Direction';
+import {DoubleTapGuard} from '../components/ui/DoubleTapGuard';
 import {applyLanguage, useDirection} from '../i18n';
 import {pageLanguageProps} from '../platform/Locale';
 import {ErrorBoundary} from './ErrorBoundary';
@@ -25,6 +26,7 @@ export function App() {
               <Shell />
             </ErrorBoundary>
           </StoreGate>
+          <DoubleTapGuard />
         </Direction>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,8 +1,10 @@
+import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, size, space} from '../../theme';
+import {guarded} from './DoubleTapGuard';
 import {IconButton} from './IconButton';
 import {Txt} from './Txt';
 
@@ -13,6 +15,12 @@ import {Txt} from './Txt';
 export function Sheet({visible, title, onClose, scroll = true, children, footer, testID}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  // KeyboardAvoidingView only hears of a keyboard that opens after it is mounted, so one that is up would hide the sheet.
+  useLayoutEffect(() => {
+    if (visible) {
+      Keyboard.dismiss();
+    }
+  }, [visible]);
   if (!visible) {
     return null;
   }
@@ -22,7 +30,7 @@ export function Sheet({visible, title, onClose, scroll = true, children, footer,
         <View style={styles.screen}>
           <Modal
             visible
-            onDismiss={onClose}
+            onDismiss={guarded(onClose)}
             overlayAccessibilityLabel={t('common.close')}
             style={[styles.layer, {marginTop: insets.top + space.xl}]}
             contentContainerStyle={styles.sheet}>

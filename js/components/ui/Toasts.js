@@ -3,12 +3,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {i18n} from '../../i18n';
 import {colors, radius, size, space} from '../../theme';
+import {Touch} from './Touch';
 import {Txt} from './Txt';
 
 const VISIBLE_MS = 4000;
+const WITH_ACTION_MS = 8000;
 
-export function showToast(text) {
-  Toast.show({type: 'strip', text1: text, visibilityTime: VISIBLE_MS});
+/** An `action`, {label, onPress}, is a button beside the text. */
+export function showToast(text, action) {
+  Toast.show({type: 'strip', text1: text, props: {action}, visibilityTime: action ? WITH_ACTION_MS : VISIBLE_MS});
   AccessibilityInfo.announceForAccessibility(text);
 }
 
@@ -18,12 +21,25 @@ export const saveErrorText = (error) => i18n.t(error.code === 'diskFull' ? 'comm
 export const showSaveError = (error) => showToast(saveErrorText(error));
 
 const config = {
-  strip: ({text1, isVisible}) =>
+  strip: ({text1, isVisible, props: {action}}) =>
     isVisible ? (
       <View role="status" style={styles.strip}>
-        <Txt color="onPrimary" center testID="toast.text">
+        <Txt color="onPrimary" center style={styles.text} testID="toast.text">
           {text1}
         </Txt>
+        {action ? (
+          <Touch
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+            style={styles.action}
+            testID="toast.action">
+            <Txt bold color="brandLight">
+              {action.label}
+            </Txt>
+          </Touch>
+        ) : null}
       </View>
     ) : null,
 };
@@ -39,14 +55,18 @@ export function Toasts() {
 }
 
 const styles = StyleSheet.create({
-  layer: {position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, overflow: 'hidden', pointerEvents: 'none'},
+  layer: {position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, overflow: 'hidden', pointerEvents: 'box-none'},
   strip: {
     maxWidth: size.page,
     marginHorizontal: space.lg,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
     borderRadius: radius.tile,
     backgroundColor: colors.toast,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
+  text: {paddingVertical: space.md, pointerEvents: 'none'},
+  action: {justifyContent: 'center'},
 });

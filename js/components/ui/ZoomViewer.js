@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures} from 'react-native-gesture-handler';
 import {Modal, Portal} from 'react-native-paper';
-import Animated, {clamp, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {clamp} from '../../domain/maths/Clamp';
 import {colors, space} from '../../theme';
 import {Direction} from './Direction';
 import {IconButton} from './IconButton';
@@ -51,6 +52,7 @@ function Zoomable({label, onClose, aspectRatio, children}) {
       <Direction style={[styles.buttons, {bottom: bottom + space.lg}]}>
         <IconButton
           outlined
+          repeats
           icon="magnify-minus-outline"
           label={t('common.zoomOut')}
           onPress={() => move(1 / ZOOM_STEP, 0, 0)}
@@ -58,6 +60,7 @@ function Zoomable({label, onClose, aspectRatio, children}) {
         />
         <IconButton
           outlined
+          repeats
           icon="magnify-plus-outline"
           label={t('common.zoomIn')}
           onPress={() => move(ZOOM_STEP, 0, 0)}

@@ -20,6 +20,7 @@ export function ReadingDistance() {
       <View style={styles.stepper}>
         <IconButton
           outlined
+          repeats
           icon="minus"
           label={t('common.decrease')}
           disabled={distance <= min}
@@ -31,6 +32,7 @@ export function ReadingDistance() {
         </Txt>
         <IconButton
           outlined
+          repeats
           icon="plus"
           label={t('common.increase')}
           disabled={distance >= max}
