@@ -9,6 +9,7 @@ export const provider = {
     return {
       // The real provider logs a throw and leaves the frame undisposed. Here the throw reaches the test.
       setOnFrameCallback: (output, onFrame) => output.setOnFrameCallback(onFrame && thread.receive(onFrame)),
+      setOnDepthFrameCallback: (output, onDepth) => output.setOnDepthFrameCallback(onDepth && thread.receive(onDepth)),
     };
   },
 };

@@ -6,9 +6,6 @@ const PATIENCE = {timeout: 20000};
 const MOST_FRAMES = 40;
 const GAP_MS = 200;
 
-/** The drawn face's options for the card step. */
-export const WITH_CARD = {card: true, distanceMm: 480, width: 1440, height: 1920};
-
 export const cameraStarted = () => waitFor(() => expect(fakeCamera.isRunning()).toBe(true), PATIENCE);
 
 export const scanStatus = () => screen.getByTestId('measure.status');
@@ -37,7 +34,6 @@ export async function captureFace(face = {}) {
  * `gaze` is where it looks during the burst, and the rest is drawFace's options:
  *
  *     await scanFace({pdMm: 60});
- *     await scanFace({...WITH_CARD, gaze: 'phone'});
  */
 export async function scanFace({gaze = 'far', ...face} = {}) {
   await alignFace(face);

@@ -1,5 +1,6 @@
 // Measures the photos of a faces file with the app's own scan: one line of JSON for each record, in order.
 import {positionalArguments} from './bench/output';
+import {readDepth} from './measure/depthMaps';
 import {cardInPhoto, isUsableRecord, measurePhoto, readFaces, readPhoto} from './measure/photos';
 
 async function measureRecord(folder, record) {
@@ -9,7 +10,9 @@ async function measureRecord(folder, record) {
   if (!photo) {
     return {refused: isUsable ? 'unreadable' : 'badRecord', ...card};
   }
-  return {...measurePhoto(photo), ...card};
+  const depth =
+    record.depth === undefined ? null : await readDepth(folder, record).catch(() => ({refused: 'badDepth'}));
+  return {...(depth?.refused ? depth : measurePhoto(photo, depth)), ...card};
 }
 
 async function main() {

@@ -12,6 +12,7 @@ export {
   updateSettings,
 } from './Profiles';
 export {undoDelete} from './PhotoRecords';
+export {rescaleLatestScan} from './Rescale';
 export {entitlementChanged} from './Reducers';
 export {
   selectActiveProfile,

@@ -1,5 +1,6 @@
 // After HybridCameraFactory, HybridCameraSession and the frame outputs, in Swift and Kotlin.
 import {Platform} from 'react-native';
+import {DepthOutput} from './Depth';
 import {phone} from './Phone';
 
 const NO_SUBSCRIPTION = {remove() {}};
@@ -7,6 +8,7 @@ const CAMERAS = [
   {id: '0', position: 'back', physicalDevices: []},
   {id: '1', position: 'front', physicalDevices: []},
 ];
+const TRUE_DEPTH = {id: '2', type: 'true-depth', position: 'front', physicalDevices: []};
 
 class FrameOutput {
   thread = {id: 'com.margelo.camera.frame'};
@@ -50,6 +52,9 @@ class Session {
     if (connection && phone.permission !== 'authorized') {
       throw new Error('Camera Permission not yet granted!');
     }
+    if (connection?.input !== TRUE_DEPTH && connection?.outputs.some(({output}) => output instanceof DepthOutput)) {
+      throw new Error('The given `device` does not have any `formats` that have `supportedDepthDataFormats`.');
+    }
     const options = this.frameOutput?.options;
     if (Platform.OS === 'android' && options?.pixelFormat === 'native' && options.enablePhysicalBufferRotation) {
       throw new Error('Cannot enable physical buffer rotation on GPU buffers.');
@@ -80,7 +85,8 @@ class Session {
 
 const deviceFactory = {
   get cameraDevices() {
-    return CAMERAS.filter(({position}) => position === 'back' || phone.hasFrontCamera);
+    const plain = CAMERAS.filter(({position}) => position === 'back' || phone.hasFrontCamera);
+    return phone.hasTrueDepth ? [...plain, TRUE_DEPTH] : plain;
   },
   getDefaultCamera: (wanted) => deviceFactory.cameraDevices.find(({position}) => position === wanted),
   addOnCameraDevicesChangedListener: () => NO_SUBSCRIPTION,
@@ -107,6 +113,7 @@ export const cameraFactory = {
   },
   createPreviewOutput: () => ({}),
   createFrameOutput: (options) => new FrameOutput(options),
+  createDepthFrameOutput: (options) => new DepthOutput(options),
   createOrientationManager: () => ({
     currentOrientation: 'up',
     startOrientationUpdates() {},

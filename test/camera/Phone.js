@@ -5,6 +5,7 @@ const FRESH = {
   allows: true,
   prompts: 0,
   hasFrontCamera: true,
+  hasTrueDepth: false,
   clockMs: 5000,
 };
 

@@ -2,6 +2,8 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
+import {irisFromDepth} from '../../js/domain/depth/IrisFromDepth';
+import {calibrationOf} from '../../js/domain/optics/Calibration';
 import {distanceBetween, isPlausiblePd, seenPdMm} from '../../js/domain/optics/Pd';
 import {findCard} from '../../js/domain/scan/card';
 import {createEyeTracker, findEyes} from '../../js/domain/scan/eyes';
@@ -56,14 +58,24 @@ export async function readPhoto(folder, record) {
   };
 }
 
-/** The app's own scan of one photo, for a far gaze, with nothing kept from any other. */
-export function measurePhoto({image, contours, withCard}) {
+function scaleFromDepth({map, focalPx}, {width, height}, eyes) {
+  const irisMm = irisFromDepth(map, {width, height, focalPx}, eyes, 'far');
+  const {refused} = irisMm === null ? {refused: 'noDepth'} : calibrationOf(irisMm, 0);
+  return refused ? {refused} : {irisMm};
+}
+
+/** The app's own scan of one photo, for a far gaze, with nothing kept from any other. `depth` gives it its scale. */
+export function measurePhoto({image, contours, withCard}, depth = null) {
   const {refused, pupils, irisPx} = findEyes(createEyeTracker(), image, contours, {withCard});
   if (refused) {
     return {refused};
   }
-  const farPdMm = seenPdMm(distanceBetween(...pupils), irisPx);
-  return isPlausiblePd(farPdMm) ? {pupils, irisPx, farPdMm} : {refused: 'outOfRange'};
+  const scale = depth ? scaleFromDepth(depth, image, {pupils, irisPx}) : {};
+  if (scale.refused) {
+    return scale;
+  }
+  const farPdMm = seenPdMm(distanceBetween(...pupils), irisPx, scale.irisMm);
+  return isPlausiblePd(farPdMm) ? {pupils, irisPx, ...scale, farPdMm} : {refused: 'outOfRange'};
 }
 
 /** The corners of the card in a photo, as four [x, y], or null. */

@@ -17,6 +17,9 @@ function hapticFor(before, after) {
   if (after.phase === 'done') {
     return before.phase === 'done' ? null : 'done';
   }
+  if (after.kind.step) {
+    return after.kind.stepOf(after.state) === after.kind.stepOf(before.state) ? null : 'ready';
+  }
   if (isCapturing(after)) {
     return secondsLeft(after) !== null && secondsLeft(after) !== secondsLeft(before) ? 'tick' : null;
   }
@@ -52,6 +55,9 @@ export function createScanRunner(kind, {onChange, onCapture}) {
   }
 
   async function handOver(finished) {
+    if (!finished.capture.photo) {
+      return onCapture(finished.capture);
+    }
     const takenAt = new Date().toISOString();
     const photo = await finished.capture.photo.save().catch(() => null);
     if (session !== finished) {

@@ -5,9 +5,11 @@ import {Notice} from '../ui/Notice';
 import {PillButton} from '../ui/PillButton';
 import {Screen} from '../ui/Screen';
 import {Txt} from '../ui/Txt';
-import {cardScan} from '../../domain/scan/CardScan';
+import {depthScan} from '../../domain/depth/DepthScan';
+import {cardSweep} from '../../domain/scale/CardSweep';
 import {faceScan} from '../../domain/scan/FaceScan';
 import {CameraView, hasSampleFace, useCameraAccess} from '../../platform/Camera';
+import {DepthCameraView} from '../../platform/DepthCamera';
 import {keepAwake} from '../../platform/KeepAwake';
 import {size, space} from '../../theme';
 import {CameraTrouble} from './CameraTrouble';
@@ -16,15 +18,16 @@ import {Viewfinder} from './Viewfinder';
 import {useOnStage} from './useOnStage';
 import {useScan} from './useScan';
 
-const KINDS = {face: faceScan, card: cardScan};
+const KINDS = {face: faceScan, card: () => cardSweep, depth: () => depthScan};
 const TIP_ICONS = {face: 'glasses', card: 'credit-card-outline'};
 
 function Tip({mode, isSample}) {
   const {t} = useTranslation();
+  const tip = mode === 'card' ? 'card' : 'face';
   return isSample ? (
     <Notice text={t('pd.sample')} testID="measure.tip" />
   ) : (
-    <Notice icon={TIP_ICONS[mode]} text={t(`measure.tip.${mode}`)} testID="measure.tip" />
+    <Notice icon={TIP_ICONS[tip]} text={t(`measure.tip.${tip}`)} testID="measure.tip" />
   );
 }
 
@@ -44,10 +47,11 @@ function Failure({reason}) {
 }
 
 /**
- * A whole screen that guides a scan of a 'face', or of a face with a 'card', and hands `onCapture` the outcome with
- * its `photo`, `takenAt` and whether it is of the `sample` face. `irisMm` is the person's own iris width, if known.
+ * A whole screen that guides a scan of a 'face', or a hands-free one with a 'card' or the 'depth' camera, and hands
+ * `onCapture` the outcome with its `photo`, `takenAt` and whether it is of the `sample` face. `irisMm` is as for
+ * faceScan. `who` names the person. `onCameraFailure` takes the place of the page that offers to retry.
  */
-export function Scanner({mode, title, irisMm, withSample = true, onCapture}) {
+export function Scanner({mode, title, who, irisMm, withSample = true, onCapture, onCameraFailure}) {
   const {t} = useTranslation();
   const access = useCameraAccess();
   const isOnStage = useOnStage();
@@ -71,20 +75,22 @@ export function Scanner({mode, title, irisMm, withSample = true, onCapture}) {
     }
   }, [isOnStage]);
 
+  const Camera = mode === 'depth' ? DepthCameraView : CameraView;
   const switchSource = () => {
     setErrorCode(null);
     setIsSample(!isSample);
   };
-  const captureButton = trouble ? null : (
-    <PillButton
-      label={t('measure.capture')}
-      icon="camera-iris"
-      disabled={scan.status !== 'ready'}
-      busy={scan.phase !== 'aligning'}
-      onPress={scan.capture}
-      testID="measure.capture"
-    />
-  );
+  const captureButton =
+    trouble || kind.step ? null : (
+      <PillButton
+        label={t('measure.capture')}
+        icon="camera-iris"
+        disabled={scan.status !== 'ready'}
+        busy={scan.phase !== 'aligning'}
+        onPress={scan.capture}
+        testID="measure.capture"
+      />
+    );
   const sourceButton =
     hasSampleFace && withSample ? (
       <PillButton
@@ -94,7 +100,7 @@ export function Scanner({mode, title, irisMm, withSample = true, onCapture}) {
         testID={isSample ? 'measure.camera' : 'measure.sample'}
       />
     ) : null;
-  const footer = (captureButton || sourceButton) && (
+  const footer = (captureButton || sourceButton || scan.failure) && (
     <>
       {scan.failure && !trouble ? <Failure reason={scan.failure} /> : null}
       {captureButton}
@@ -111,17 +117,18 @@ export function Scanner({mode, title, irisMm, withSample = true, onCapture}) {
           <StatusText mode={mode} status={scan.status} />
           <Viewfinder scan={scan}>
             {access.status === 'granted' ? (
-              <CameraView
+              <Camera
                 active={active}
                 withPhotos={scan.phase === 'burst'}
                 withCard={mode === 'card'}
-                sample={isSample ? {lookFar: scan.status === 'lookFar'} : null}
+                sample={isSample ? {lookFar: scan.status === 'lookFar', step: scan.step} : null}
                 onReading={scan.read}
-                onError={({code}) => setErrorCode(code)}
+                onError={onCameraFailure ?? (({code}) => setErrorCode(code))}
                 style={StyleSheet.absoluteFill}
               />
             ) : null}
           </Viewfinder>
+          {who}
           {scan.failure ? null : <Tip mode={mode} isSample={isSample} />}
         </>
       )}

@@ -8,7 +8,8 @@ import {createScanRunner} from './ScanRunner';
 const RING_MS = 150;
 
 const shownOf = (session, lens) => ({
-  ovalShare: session.kind.ovalShare(lens),
+  ovalShare: session.kind.ovalShare(lens, session.state),
+  step: session.kind.stepOf?.(session.state),
   phase: session.phase,
   status: statusOf(session),
   seconds: secondsLeft(session),

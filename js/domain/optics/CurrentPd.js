@@ -12,7 +12,7 @@ export const dayOfPd = (measurement) => measurement.measuredOn ?? dayOf(measurem
 
 const isOverAYearNewer = (newer, older) => dayOfPd(newer) > addYears(dayOfPd(older), 1);
 
-const wasGrowing = (measurement, {birthDate}) =>
+export const wasGrowing = (measurement, {birthDate}) =>
   birthDate ? dayOfPd(measurement) < addYears(birthDate, ADULT_YEARS) : measurement.farPdMm < SMALL_PD_MM;
 
 /**

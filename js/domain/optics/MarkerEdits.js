@@ -42,14 +42,3 @@ export const movedPoint = (point, by, region) => ({
 
 export const resizedIris = (irisPx, byPx, scannedPx) =>
   clamp(irisPx + byPx, scannedPx / RESIZE_LIMIT, scannedPx * RESIZE_LIMIT);
-
-/** The part of a card capture's photo that shows the card and the eyes under it. */
-export function cardRegionOf({corners, rightPupil, leftPupil, photo}) {
-  const margin = distanceBetween(rightPupil, leftPupil) / 3;
-  const span = (axis, limit) => {
-    const values = [...corners, rightPupil, leftPupil].map((point) => point[axis]);
-    return [Math.max(0, Math.min(...values) - margin), Math.min(limit, Math.max(...values) + margin)];
-  };
-  const [[x, right], [y, bottom]] = [span('x', photo.width), span('y', photo.height)];
-  return {x, y, width: right - x, height: bottom - y};
-}

@@ -11,10 +11,10 @@ function usualGlance(watched) {
 /** A capture of unsure gaze stands if either answer that the user may give is in range. */
 function isPlausible(capture, irisMm) {
   const gazes = capture.gaze === 'unsure' ? ['far', 'phone'] : [capture.gaze];
-  return gazes.some((gaze) => isPlausiblePd(farPdOf({...capture, gaze}, irisMm)));
+  return gazes.some((gaze) => [irisMm].flat().some((mm) => isPlausiblePd(farPdOf({...capture, gaze}, mm))));
 }
 
-/** The measurement, as a kind of scan for Session.js. `irisMm` is the person's own, for the range check. */
+/** The measurement, as a kind of scan for Session.js. `irisMm` is the person's own, or several that it may be. */
 export const faceScan = (irisMm) => ({
   width: FACE_WIDTH,
   ovalShare: () => 0.5,

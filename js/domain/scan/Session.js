@@ -1,5 +1,6 @@
 import {BURST_FRAMES} from './Burst';
 import {guide, progressOf, startGuidance} from './Guidance';
+import {followHandsFree} from './HandsFree';
 import {ruleProblem} from './Readiness';
 
 export const COUNTDOWN_SECONDS = 2;
@@ -10,10 +11,12 @@ const BURST_WIDTH_SLACK = 1.1;
 
 /**
  * One scan, from aligning to a capture: phases 'aligning', 'countdown', 'burst' and 'done'. It keeps time by the
- * readings' own clock. `kind` is FaceScan.js or CardScan.js. `failure` says why the last burst gave nothing.
+ * readings' own clock. `kind` is FaceScan.js, or one with a `step` of its own (see HandsFree.js). `failure` says why
+ * the last burst gave nothing.
  */
 export const startSession = (kind, failure = null) => ({
   kind,
+  state: kind.start,
   phase: 'aligning',
   guidance: startGuidance(),
   watched: [],
@@ -49,7 +52,10 @@ export function secondsLeft({phase, burstMs, timeMs}) {
 }
 
 /** How full the ring is, from 0 to 1. */
-export function ringProgress({phase, kind, guidance, frames, watched}) {
+export function ringProgress({phase, kind, state, guidance, frames, watched}) {
+  if (kind.step) {
+    return kind.progress(state);
+  }
   if (phase === 'aligning') {
     return progressOf(guidance);
   }
@@ -111,6 +117,9 @@ export function addReading(session, reading) {
     return addReading(startSession(session.kind, session.failure), reading);
   }
   const now = {...session, timeMs: reading.timeMs};
+  if (session.kind.step) {
+    return followHandsFree(now, reading);
+  }
   if (session.phase === 'aligning') {
     return align(now, reading);
   }

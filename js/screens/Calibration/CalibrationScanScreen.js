@@ -1,25 +1,62 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
 import {Scanner} from '../../components/scanner/Scanner';
+import {IRIS_RANGE_MM} from '../../domain/optics/Calibration';
+import {useProfile} from '../../hooks/useProfile';
 import {CardReview} from './CardReview';
+import {DepthFailed} from './DepthFailed';
 import {KnownPdReview} from './KnownPdReview';
+import {Review} from './Review';
 
-/** A scan and its review: of the face alone when there is a `knownPdMm`, else with a card. */
-export function CalibrationScanScreen({route}) {
-  const {profileId, knownPdMm} = route.params;
+const DepthReview = ({capture, ...props}) => <Review method="depth" outcome={capture} {...props} />;
+
+const REVIEWS = {knownPd: KnownPdReview, card: CardReview, depth: DepthReview};
+/** The iris is what is being measured, so no one width may decide whether a PD is in range. */
+const ANY_IRIS_MM = [IRIS_RANGE_MM.min, IRIS_RANGE_MM.max];
+
+/** A calibration's scan and its review. `method` is 'depth', 'card', or 'knownPd' with a `knownPdMm`. */
+export function CalibrationScanScreen({navigation, route}) {
+  const {method, knownPdMm} = route.params;
   const {t} = useTranslation();
+  const profile = useProfile(route.params.profileId);
   const [capture, setCapture] = useState(null);
+  const who = (
+    <WhoIsMeasured
+      profileId={profile.id}
+      onChange={(profileId) => navigation.setParams({profileId})}
+      testID="review.who"
+    />
+  );
+
   if (!capture) {
-    // The drawn face would give the profile an iris that is not the person's.
     return (
       <Scanner
-        mode={knownPdMm ? 'face' : 'card'}
+        mode={method === 'knownPd' ? 'face' : method}
         title={t('calibration.title')}
-        withSample={false}
+        who={who}
+        irisMm={ANY_IRIS_MM}
+        withSample={method === 'card'}
         onCapture={setCapture}
+        onCameraFailure={method === 'depth' ? () => setCapture({refused: 'noDepth'}) : undefined}
       />
     );
   }
-  const Review = knownPdMm ? KnownPdReview : CardReview;
-  return <Review capture={capture} knownPdMm={knownPdMm} profileId={profileId} onRetake={() => setCapture(null)} />;
+  if (method === 'depth' && capture.refused) {
+    const turnToCard = () => {
+      navigation.setParams({method: 'card'});
+      setCapture(null);
+    };
+    return <DepthFailed onContinue={turnToCard} />;
+  }
+  const MethodReview = REVIEWS[method];
+  return (
+    <MethodReview
+      capture={capture}
+      knownPdMm={knownPdMm}
+      profile={profile}
+      who={who}
+      onRetake={() => setCapture(null)}
+    />
+  );
 }

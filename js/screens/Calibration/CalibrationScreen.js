@@ -1,102 +1,89 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
-import {ConfirmDialog} from '../../components/ui/ConfirmDialog';
+import {useSelector} from 'react-redux';
 import {FaceDiagram} from '../../components/measurement/FaceDiagram';
-import {Field} from '../../components/ui/Field';
+import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
 import {IconLine} from '../../components/ui/IconLine';
-import {Notice} from '../../components/ui/Notice';
 import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {Screen} from '../../components/ui/Screen';
-import {showSaveError} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
-import {parseKnownPd} from '../../domain/optics/KnownPd';
-import {useFormat} from '../../i18n';
-import {selectProfileById, setCalibration} from '../../state';
+import {knownPdOf} from '../../domain/scale/KnownPdOf';
+import {useProfile} from '../../hooks/useProfile';
+import {useToday} from '../../hooks/useToday';
+import {findDepthCamera} from '../../platform/DepthCamera';
+import {selectMeasurements} from '../../state';
+import {CardSteps} from './CardSteps';
+import {CurrentCalibration} from './CurrentCalibration';
+import {KnownPdPanel} from './KnownPdPanel';
 
-const CARD_STEPS = {choose: 'credit-card-outline', hold: 'gesture-tap-hold', distance: 'arrow-expand-horizontal'};
+/** Null until it is known. */
+function useHasDepthCamera() {
+  const [hasOne, setHasOne] = useState(null);
+  useEffect(() => {
+    findDepthCamera().then(
+      (camera) => setHasOne(Boolean(camera)),
+      () => setHasOne(false),
+    );
+  }, []);
+  return hasOne;
+}
 
-function CurrentCalibration({profile}) {
+function DepthPanel({kind, onStart}) {
   const {t} = useTranslation();
-  const format = useFormat();
-  const dispatch = useDispatch();
-  const [asking, setAsking] = useState(false);
-  const {method, irisMm} = profile.calibration;
-  const remove = () => {
-    setAsking(false);
-    dispatch(setCalibration(profile.id, null)).catch(showSaveError);
-  };
   return (
-    <Notice tone="success" text={t(`pd.method.${method}`, {iris: format.mm(irisMm)})} testID="calibration.current">
-      <PillButton
-        kind="danger"
-        label={t('calibration.remove')}
-        onPress={() => setAsking(true)}
-        testID="calibration.remove"
-      />
-      <ConfirmDialog
-        visible={asking}
-        title={t('calibration.remove')}
-        text={t('calibration.removeText')}
-        onConfirm={remove}
-        onCancel={() => setAsking(false)}
-      />
-    </Notice>
+    <Panel title={t('calibration.depthTitle')} quiet={kind !== 'primary'}>
+      <IconLine icon="face-recognition" text={t('calibration.depthText')} />
+      <PillButton kind={kind} label={t('calibration.scan')} onPress={() => onStart()} testID="calibration.scanDepth" />
+    </Panel>
   );
 }
 
-export function CalibrationScreen({navigation, route}) {
-  const {profileId} = route.params;
+function CardPanel({kind, onStart}) {
   const {t} = useTranslation();
-  const profile = useSelector((state) => selectProfileById(state, profileId));
-  const [typed, setTyped] = useState('');
-  const [error, setError] = useState(null);
+  return (
+    <Panel title={t('calibration.cardTitle')} quiet={kind !== 'primary'}>
+      <CardSteps />
+      <PillButton
+        kind={kind}
+        label={t('calibration.scanCard')}
+        onPress={() => onStart()}
+        testID="calibration.scanCard"
+      />
+      <FaceDiagram withCard />
+    </Panel>
+  );
+}
 
-  const scanWithKnownPd = () => {
-    const parsed = parseKnownPd(typed);
-    setError(parsed.error);
-    if (!parsed.error) {
-      navigation.navigate('calibrationScan', {profileId, knownPdMm: parsed.farPdMm});
-    }
+const PANELS = {depth: DepthPanel, card: CardPanel, knownPd: KnownPdPanel};
+
+/** The ways to measure a person's iris, the best for this person and phone first. */
+export function CalibrationScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const [profileId, setProfileId] = useState(route.params?.profileId);
+  const profile = useProfile(profileId);
+  const today = useToday();
+  const knownPdMm = useSelector((state) => knownPdOf(selectMeasurements(state), profile, today));
+  const hasDepthCamera = useHasDepthCamera();
+
+  const measured = hasDepthCamera ? ['depth', 'card'] : ['card'];
+  const methods = knownPdMm ? ['knownPd', ...measured] : [...measured, 'knownPd'];
+  const panelOf = (method, index) => {
+    const MethodPanel = PANELS[method];
+    return (
+      <MethodPanel
+        key={`${method} ${profile.id}`}
+        kind={index === 0 ? 'primary' : 'secondary'}
+        knownPdMm={knownPdMm}
+        onStart={(params) => navigation.navigate('calibrationScan', {profileId: profile.id, method, ...params})}
+      />
+    );
   };
-  if (!profile) {
-    return <Screen title={t('calibration.title')} />;
-  }
   return (
     <Screen title={t('calibration.title')}>
-      <Txt variant="heading" center>
-        {profile.name}
-      </Txt>
-      <Txt center>{t('calibration.intro')}</Txt>
-      {profile.calibration ? <CurrentCalibration profile={profile} /> : null}
-      <Panel title={t('calibration.knownTitle')}>
-        <Field
-          label={t('calibration.knownLabel')}
-          value={typed}
-          onChangeText={setTyped}
-          onSubmitEditing={scanWithKnownPd}
-          error={error && t(`calibration.knownError.${error}`)}
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          testID="calibration.knownPd"
-        />
-        <Txt variant="small" color="secondary">
-          {t('calibration.knownHint')}
-        </Txt>
-        <PillButton label={t('calibration.scan')} onPress={scanWithKnownPd} testID="calibration.scanKnown" />
-      </Panel>
-      <Panel title={t('calibration.cardTitle')}>
-        <FaceDiagram withCard />
-        {Object.entries(CARD_STEPS).map(([name, icon]) => (
-          <IconLine key={name} icon={icon} text={t(`calibration.cardStep.${name}`)} />
-        ))}
-        <PillButton
-          label={t('calibration.scanCard')}
-          onPress={() => navigation.navigate('calibrationScan', {profileId})}
-          testID="calibration.scanCard"
-        />
-      </Panel>
+      <WhoIsMeasured profileId={profile.id} onChange={setProfileId} testID="calibration.who" />
+      {profile.calibration ? <CurrentCalibration profile={profile} /> : <Txt center>{t('calibration.intro')}</Txt>}
+      {hasDepthCamera === null ? null : methods.map(panelOf)}
     </Screen>
   );
 }

@@ -3,60 +3,70 @@ import {useTranslation} from 'react-i18next';
 import {MarkerEditor} from '../../components/measurement/MarkerEditor/MarkerEditor';
 import {MarkerPath, markerWeight} from '../../components/measurement/Markers';
 import {Txt} from '../../components/ui/Txt';
-import {irisFromCard} from '../../domain/optics/Calibration';
-import {cardRegionOf, movedPoint, nudgePx} from '../../domain/optics/MarkerEdits';
+import {movedPoint, nudgePx} from '../../domain/optics/MarkerEdits';
+import {CORNERS, cardRegionOf, guessCorners} from '../../domain/scale/HandCorners';
+import {scaleFromSweep} from '../../domain/scale/ScaleFromSweep';
+import {useTemporaryPhoto} from '../../hooks/useTemporaryPhoto';
 import {Review} from './Review';
 
-/** The card's sides, as they lie in the picture. */
-const EDGES = ['leftEdge', 'rightEdge'];
 const LOUPE_IN_IRISES = 2;
+/** The editor lays its chips out two to a row. */
+const CHIP_ORDER = [0, 1, 3, 2];
 
-export function CardReview({capture, profileId, onRetake}) {
+/** The card's outline on the sweep's photo: to check, or to place corner by corner when no card was found. */
+export function CardReview({capture, ...props}) {
   const {t} = useTranslation();
-  const [cardEdges, setCardEdges] = useState(capture.cardEdges);
-  const [active, setActive] = useState(EDGES[0]);
-  const {irisPx, cardAxis} = capture;
-  const region = cardRegionOf(capture);
+  const [moved, setMoved] = useState({});
+  const [active, setActive] = useState(CORNERS[0]);
+  useTemporaryPhoto(capture.photo.uri);
 
-  const tools = EDGES.map((name, side) => ({
-    name,
-    motion: 'sideways',
-    label: t(`markers.tool.${name}`),
-    focus: cardEdges[side],
-    step: nudgePx(capture),
-    change: (by) =>
-      setCardEdges(cardEdges.map((edge, index) => (index === side ? movedPoint(edge, by, region) : edge))),
+  const wasFound = Boolean(capture.corners);
+  const corners = (capture.corners ?? guessCorners(capture)).map((corner, index) => moved[CORNERS[index]] ?? corner);
+  const movedCount = Object.keys(moved).length;
+  // A first guess has a card's shape, and would pass for a measurement.
+  const isGuess = !wasFound && movedCount < CORNERS.length;
+  const outcome = isGuess ? {refused: 'unplaced'} : scaleFromSweep(capture, movedCount ? corners : null);
+
+  const region = cardRegionOf(capture);
+  const tools = CHIP_ORDER.map((index) => ({
+    name: CORNERS[index],
+    motion: 'free',
+    label: t(`calibration.corner.${CORNERS[index]}`),
+    focus: corners[index],
+    step: 2 * nudgePx(capture.far),
+    change: (by) => setMoved({...moved, [CORNERS[index]]: movedPoint(corners[index], by, region)}),
   }));
-  const [alongX, alongY] = [-cardAxis.y * irisPx, cardAxis.x * irisPx];
   const draw = (zoom) =>
-    cardEdges.map(({x, y}, side) => (
-      <MarkerPath
-        key={side}
-        d={`M${x - alongX} ${y - alongY}L${x + alongX} ${y + alongY}`}
-        weight={(1.5 * markerWeight(capture)) / zoom}
-        active={EDGES[side] === active}
-      />
-    ));
+    corners.map(({x, y}, index) => {
+      const [before, after] = [3, 1].map((step) => corners[(index + step) % 4]);
+      const halfwayTo = (other) => `${(x + other.x) / 2} ${(y + other.y) / 2}`;
+      return (
+        <MarkerPath
+          key={CORNERS[index]}
+          d={`M${halfwayTo(before)}L${x} ${y}L${halfwayTo(after)}`}
+          weight={markerWeight(capture.far) / zoom}
+          active={(!wasFound || movedCount > 0) && CORNERS[index] === active}
+        />
+      );
+    });
 
   return (
-    <Review
-      capture={capture}
-      method="card"
-      outcome={irisFromCard({...capture, cardEdges})}
-      profileId={profileId}
-      onRetake={onRetake}>
-      <Txt center>{t('calibration.checkEdges')}</Txt>
+    <Review method="card" outcome={outcome} isSample={capture.sample} valueLast={!wasFound} {...props}>
+      <Txt center testID="review.instruction">
+        {wasFound ? t('calibration.checkEdges') : t('calibration.placeCorners')}
+      </Txt>
       <MarkerEditor
         photo={capture.photo}
         label={t('calibration.cardPhoto')}
         region={region}
-        loupePx={irisPx * LOUPE_IN_IRISES}
+        loupePx={capture.far.irisPx * LOUPE_IN_IRISES}
         tools={tools}
         grips={tools.map((tool) => ({name: tool.name, at: tool.focus, tool}))}
         active={active}
         onActivate={setActive}
         renderMarkers={draw}
-        onReset={cardEdges === capture.cardEdges ? undefined : () => setCardEdges(capture.cardEdges)}
+        onReset={movedCount ? () => setMoved({}) : undefined}
+        open={!wasFound}
         testID="review"
       />
     </Review>

@@ -4,6 +4,8 @@ import {GazeChoice} from '../../components/measurement/GazeChoice';
 import {PupilEditor} from '../../components/measurement/MarkerEditor/PupilEditor';
 import {Txt} from '../../components/ui/Txt';
 import {irisFromKnownPd} from '../../domain/optics/Calibration';
+import {areMarkersUsable} from '../../domain/optics/MarkerEdits';
+import {useTemporaryPhoto} from '../../hooks/useTemporaryPhoto';
 import {useFormat} from '../../i18n';
 import {Review} from './Review';
 
@@ -12,16 +14,17 @@ export function KnownPdReview({capture, knownPdMm, ...props}) {
   const format = useFormat();
   const [edits, setEdits] = useState({});
   const [gaze, setGaze] = useState(capture.gaze);
+  useTemporaryPhoto(capture.photo.uri);
+
+  const outcome = areMarkersUsable(capture, edits)
+    ? irisFromKnownPd({...capture, ...edits, gaze}, knownPdMm)
+    : {refused: 'strayMarker'};
   return (
-    <Review
-      capture={capture}
-      method="knownPd"
-      outcome={irisFromKnownPd({...capture, ...edits, gaze}, knownPdMm)}
-      {...props}>
+    <Review method="knownPd" outcome={outcome} scan={{capture, edits, gaze}} {...props}>
+      <GazeChoice value={gaze} onChange={setGaze} testID="review.gaze" />
       <Txt center testID="review.knownPd">
         {t('calibration.knownUsed', {value: format.mm(knownPdMm)})}
       </Txt>
-      <GazeChoice value={gaze} onChange={setGaze} testID="review.gaze" />
       <PupilEditor capture={capture} edits={edits} onEdit={setEdits} testID="review" />
     </Review>
   );

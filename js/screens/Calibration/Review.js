@@ -1,66 +1,74 @@
-import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useDispatch} from 'react-redux';
-import {Panel} from '../../components/ui/Panel';
 import {SaveOrRetake} from '../../components/measurement/SaveOrRetake';
+import {Notice} from '../../components/ui/Notice';
+import {Panel} from '../../components/ui/Panel';
 import {Screen} from '../../components/ui/Screen';
-import {saveErrorText, showToast} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
-import {useTemporaryPhoto} from '../../hooks/useTemporaryPhoto';
 import {IRIS_RANGE_MM} from '../../domain/optics/Calibration';
+import {expectedErrorMm} from '../../domain/optics/ExpectedError';
 import {useFormat} from '../../i18n';
-import {setCalibration} from '../../state';
+import {useSaveCalibration} from './useSaveCalibration';
 
-/** The iris width that a calibration scan gave, to save or retake. `outcome` is {irisMm} or {refused}. */
-export function Review({capture, method, outcome, profileId, onRetake, children}) {
+/** The scan for which the error of a scale is quoted. */
+const TYPICAL_SCAN = {farPdMm: 63, irisPx: 60, gaze: 'far'};
+
+/** The page itself asks for what is missing, so those two need no message. */
+const REFUSALS = {
+  gazeUnsure: null,
+  unplaced: null,
+  strayMarker: 'markers.stray',
+  cardWrongShape: 'calibration.refused.shape',
+  cardTilted: 'calibration.refused.shape',
+  cardSlipped: 'calibration.refused.moved',
+  eyesWandered: 'calibration.refused.moved',
+};
+
+function IrisValue({method, outcome: {irisMm, scaleError}}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
-  const dispatch = useDispatch();
-  const [saving, setSaving] = useState(false);
-  const [saveProblem, setSaveProblem] = useState(null);
-  useTemporaryPhoto(capture.photo.uri);
+  const errorMm = expectedErrorMm({...TYPICAL_SCAN, scaleMethod: method, irisMm, scaleError});
+  return (
+    <Panel title={t('calibration.irisWidth')} style={styles.value}>
+      <Txt variant="display" center testID="review.iris">
+        {format.mm(irisMm)}
+      </Txt>
+      <Txt variant="small" color="secondary" center testID="review.error">
+        {t('calibration.expected', {error: format.mm(errorMm)})}
+      </Txt>
+    </Panel>
+  );
+}
 
-  const save = async () => {
-    setSaving(true);
-    try {
-      await dispatch(
-        setCalibration(profileId, {irisMm: outcome.irisMm, method, calibratedAt: new Date().toISOString()}),
-      );
-      showToast(t('calibration.saved'));
-      // Past the choice of method, to where Improve accuracy was tapped.
-      navigation.pop(2);
-    } catch (error) {
-      setSaveProblem(saveErrorText(error));
-      setSaving(false);
-    }
-  };
-  const refusal =
-    outcome.refused === 'gazeUnsure'
-      ? t('result.gazeQuestion')
-      : t(`calibration.refused.${method}`, {min: format.mm(IRIS_RANGE_MM.min), max: format.mm(IRIS_RANGE_MM.max)});
-  const problem = outcome.refused ? refusal : saveProblem;
+/**
+ * The iris width that a calibration gave, to save or retake. `outcome` is {irisMm, scaleError} or {refused}, and `scan`
+ * is as for useSaveCalibration. The value stands after the children if it can come and go while a marker is dragged.
+ */
+export function Review({method, outcome, scan, profile, who, isSample, valueLast, onRetake, children}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {save, saving, saveProblem} = useSaveCalibration(profile);
+  const {refused, irisMm, scaleError} = outcome;
 
+  const refusal = refused in REFUSALS ? REFUSALS[refused] : refused && `calibration.refused.${method}`;
+  const range = {min: format.mm(IRIS_RANGE_MM.min), max: format.mm(IRIS_RANGE_MM.max)};
   const footer = (
     <SaveOrRetake
-      problem={problem}
-      canSave={!outcome.refused}
+      problem={refusal ? t(refusal, range) : saveProblem}
+      canSave={!refused && !isSample}
       saving={saving}
-      onSave={save}
+      onSave={() => save({method, irisMm, scaleError}, scan)}
       onRetake={onRetake}
       testID="review"
     />
   );
+  const value = refused ? null : <IrisValue method={method} outcome={outcome} />;
   return (
     <Screen title={t('calibration.title')} footer={footer}>
-      <Panel title={t('calibration.irisWidth')} style={styles.value}>
-        <Txt variant="display" center testID="review.iris">
-          {outcome.refused ? '–' : format.mm(outcome.irisMm)}
-        </Txt>
-      </Panel>
-      <Panel quiet>{children}</Panel>
+      {isSample ? <Notice tone="warning" text={t('calibration.sample')} testID="review.sample" /> : who}
+      {valueLast ? null : value}
+      {children}
+      {valueLast ? value : null}
     </Screen>
   );
 }

@@ -9,8 +9,7 @@ import {getAnimatedStyle} from 'react-native-reanimated';
 import {describePhones} from '../../../../test/describePhones';
 import {fakeCamera} from '../../../../test/fakeCamera';
 import {disk, fileBytes, resetDisk} from '../../../../test/fakeDisk';
-import {WITH_CARD, alignFace, cameraStarted, captureFace, scanFace, scanStatus} from '../../../../test/scanFace';
-import {irisFromCard} from '../../../domain/optics/Calibration';
+import {alignFace, cameraStarted, captureFace, scanFace, scanStatus} from '../../../../test/scanFace';
 import {distanceBetween, farPdOf} from '../../../domain/optics/Pd';
 import {applyLanguage} from '../../../i18n';
 import {STALL_MS} from '../ScanRunner';
@@ -291,28 +290,4 @@ test('a phone with no front camera says so, and offers no sample', async () => {
   await open();
   expect(await screen.findByTestId('measure.trouble')).toHaveTextContent('No camera found');
   expect(screen.queryByTestId('measure.sample')).toBeNull();
-});
-
-describe('the card step', () => {
-  test("asks for arm's length and a card", async () => {
-    await open('card');
-    await cameraStarted();
-    await fakeCamera.play({gaze: 'phone', card: true, distanceMm: 300}, {frames: 4, gapMs: 400});
-    expect(scanStatus()).toHaveTextContent('Move back');
-    await fakeCamera.play({...WITH_CARD, gaze: 'phone', card: null}, {frames: 4, gapMs: 400});
-    expect(scanStatus()).toHaveTextContent('Show the card');
-  });
-
-  test("gives the person's iris width, and writes no picture to disk", async () => {
-    const {onCapture} = await open('card');
-    await scanFace({...WITH_CARD, irisMm: 11.1, gaze: 'phone'});
-    const [capture] = onCapture.mock.calls[0];
-    expect(Math.abs(irisFromCard(capture).irisMm - 11.1)).toBeLessThan(0.15);
-    expect(capture.photo.uri).toMatch(/^data:image\/jpeg/);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      expect.stringContaining('Look at the lens'),
-    );
-    expect(disk.files.size).toBe(0);
-    expect(fakeCamera.undisposed()).toEqual(NOTHING_HELD);
-  });
 });

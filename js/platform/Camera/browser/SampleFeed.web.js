@@ -1,8 +1,10 @@
+import {clamp} from '../../../domain/maths/Clamp';
 import {drawFace} from '../../../sample/DrawnFace';
+import {SWEEP_MM, WITH_CARD} from '../../../sample/Sweep';
 
 const FRAME_MS = 1000 / 15;
-/** A card is held at arm's length, where the iris needs more pixels. */
-const CARD_POSE = {card: true, distanceMm: 450, width: 1440, height: 1920};
+/** How far the phone moves between two frames of the card's sweep. */
+const STRIDE_MM = 20;
 
 /** Draws the face on the canvas, and resolves to the focal length that it was drawn with. */
 async function drawOn(canvas, options) {
@@ -17,18 +19,21 @@ async function drawOn(canvas, options) {
 
 /**
  * The drawn face as a feed (see ScanLoop): only its pixels and its focal length go on to the detector and the scan.
- * It watches the screen until `sample.lookFar`, as a person would, and holds up a card for `withCard`.
+ * It watches the screen until `sample.lookFar`, as a person would, and for `withCard` holds one up at the distance of
+ * `sample.step`.
  */
 export function openSampleFeed(currentProps) {
   const element = document.createElement('canvas');
   let shown = null;
+  let distanceMm = SWEEP_MM.near;
 
   return {
     element,
     async nextPicture() {
       await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
       const {sample, withCard} = currentProps();
-      const options = {gaze: sample?.lookFar ? 'far' : 'phone', ...(withCard && CARD_POSE)};
+      distanceMm += withCard && sample ? clamp(SWEEP_MM[sample.step] - distanceMm, -STRIDE_MM, STRIDE_MM) : 0;
+      const options = {gaze: sample?.lookFar ? 'far' : 'phone', ...(withCard && {...WITH_CARD, distanceMm})};
       const key = JSON.stringify(options);
       if (shown?.key !== key) {
         shown = {key, focalPx: await drawOn(element, options)};

@@ -28,19 +28,29 @@ const MIRROR_MODE = {ios: 'off', android: 'auto'};
 /** iOS resumes by itself on return. Android gives no reason: there, another app nearly always has the camera. */
 const HARMLESS_INTERRUPTION = 'video-device-not-available-in-background';
 
-function useDevice(facing, fail) {
+function useDevice(findCamera, facing, fail) {
   const [device, setDevice] = useState(null);
   useEffect(() => {
-    getDefaultCameraDevice(facing).then(
+    findCamera(facing).then(
       (found) => (found ? setDevice(found) : fail('noCamera')),
       (error) => fail('failed', error),
     );
-  }, [facing, fail]);
+  }, [findCamera, facing, fail]);
   return device;
 }
 
-/** A camera that runs for as long as it is mounted. See CameraView for its props. */
-export function OpenCamera({facing, withPhotos, byHand, withCard, noGlasses, onReading, onFailure}) {
+/** A camera that runs for as long as it is mounted. See CameraView for its props; `findCamera` and `extraOutput` serve DepthCamera. */
+export function OpenCamera({
+  facing,
+  findCamera = getDefaultCameraDevice,
+  extraOutput,
+  withPhotos,
+  byHand,
+  withCard,
+  noGlasses,
+  onReading,
+  onFailure,
+}) {
   const props = useLatest({withPhotos, onReading, onFailure});
   const overlay = useRef(null);
   // Null once the camera has closed. Frames and errors that were already on their way still arrive then.
@@ -90,12 +100,12 @@ export function OpenCamera({facing, withPhotos, byHand, withCard, noGlasses, onR
     [withPhotos, byHand, withCard, noGlasses, receive],
   );
   const frameOutput = useFrameOutput({...FRAME_OUTPUT, onFrame});
-  const outputs = useMemo(() => [frameOutput], [frameOutput]);
+  const outputs = useMemo(() => [frameOutput, extraOutput].filter(Boolean), [frameOutput, extraOutput]);
   // The camera would otherwise pick its format to suit the preview, which needs fewer pixels than an iris does.
   const constraints = useMemo(() => [{resolutionBias: frameOutput}], [frameOutput]);
   const onCameraError = useCallback((error) => fail('failed', error), [fail]);
   const onInterrupted = useCallback((reason) => reason !== HARMLESS_INTERRUPTION && fail('busy'), [fail]);
-  const device = useDevice(facing, fail);
+  const device = useDevice(findCamera, facing, fail);
   const mirrorMode = MIRROR_MODE[Platform.OS];
   const isFlipped = facing === 'front' && mirrorMode === 'off';
 

@@ -1,0 +1,57 @@
+import {CARD_MM, cardInSpace, cardPose} from '../optics/Card';
+
+const MOST_TILT_DEGREES = {yaw: 16, pitch: 42};
+/** A business card's shape is 9% off. An unknown focal length, or a corner placed by hand, moves it by half that. */
+const SHAPE_TOLERANCE = 0.05;
+const MOST_SKEW_DEGREES = 5;
+const DEGREES = 180 / Math.PI;
+
+const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
+const cross = ([ax, ay, az], [bx, by, bz]) => [ay * bz - az * by, az * bx - ax * bz, ax * by - ay * bx];
+const scaled = (vector, factor) => vector.map((value) => value * factor);
+const sum = (a, b, factor = 1) => a.map((value, axis) => value + b[axis] * factor);
+const unit = (vector) => scaled(vector, 1 / Math.hypot(...vector));
+
+/** Why four corners [tl, tr, br, bl] cannot be measured: 'cardWrongShape', 'cardTilted', or null. */
+export function outlineProblem(corners, frame) {
+  const {yaw, pitch, shape, skew} = cardPose(corners, frame);
+  const isUpright = corners[0].x < corners[1].x && corners[0].y < corners[3].y;
+  if (!(isUpright && Math.abs(shape - 1) <= SHAPE_TOLERANCE && Math.abs(skew) <= MOST_SKEW_DEGREES)) {
+    return 'cardWrongShape';
+  }
+  return Math.abs(yaw) > MOST_TILT_DEGREES.yaw || Math.abs(pitch) > MOST_TILT_DEGREES.pitch ? 'cardTilted' : null;
+}
+
+/**
+ * The pupils as measured on the card's plane, continued down past the eyes. At eye level a nod hardly changes how far
+ * that plane is ahead of the eyes, whereas it moves the card itself.
+ *
+ * - `spanMm`: the pupils' separation on the plane, square to the line of sight. It needs no focal length.
+ * - `distanceMm`: from the lens to the plane, between the eyes.
+ * - `asideMm`, `aboveMm`: from between the eyes to the middle of the card's bottom edge, along the plane.
+ * - `lean`, `roll`: degrees, against the line of sight and the line through the pupils.
+ */
+export function viewOfCard(corners, pupils, frame) {
+  const {origin, across, down} = cardInSpace(corners, frame);
+  const normal = cross(across, down);
+  const rays = pupils.map(({x, y}) => unit([x - frame.width / 2, y - frame.height / 2, frame.focalPx]));
+  const hits = rays.map((ray) => scaled(ray, dot(origin, normal) / dot(ray, normal)));
+  const [right, left] = hits.map((hit) => {
+    const fromCorner = sum(hit, origin, -1);
+    return {
+      x: (CARD_MM.width * dot(cross(fromCorner, down), normal)) / dot(normal, normal),
+      y: (CARD_MM.height * dot(cross(across, fromCorner), normal)) / dot(normal, normal),
+    };
+  });
+  const between = sum(hits[1], hits[0], -1);
+  const toMm = Math.hypot(left.x - right.x, left.y - right.y) / Math.hypot(...between);
+  const sight = unit(sum(...rays));
+  return {
+    spanMm: toMm * Math.hypot(...cross(between, sight)),
+    distanceMm: (toMm * dot(sum(...hits), sight)) / 2,
+    asideMm: (CARD_MM.width - right.x - left.x) / 2,
+    aboveMm: (right.y + left.y) / 2 - CARD_MM.height,
+    lean: Math.asin(-dot(unit(down), sight)) * DEGREES,
+    roll: Math.atan2(left.y - right.y, left.x - right.x) * DEGREES,
+  };
+}

@@ -1,0 +1,2 @@
+export {DepthCameraView} from './DepthCameraView';
+export {findDepthCamera} from './FindDepthCamera';

@@ -1,0 +1,21 @@
+import {act} from '@testing-library/react-native';
+import {SWEEP_MM, WITH_CARD} from '../js/sample/Sweep';
+import {fakeCamera} from './fakeCamera';
+import {cameraStarted} from './scanFace';
+
+/** Shows the drawn face with a card, at the distance of one `step` of the sweep, for some seconds or until it ends. */
+export async function holdCard(step, face = {}, seconds = 2) {
+  const options = {...WITH_CARD, distanceMm: SWEEP_MM[step], gaze: 'phone', ...face};
+  for (let count = 0; count < 10 * seconds && fakeCamera.isRunning(); count++) {
+    await fakeCamera.play(options, {gapMs: 100});
+    // Lets a finished sweep encode its photo.
+    await act(async () => {});
+  }
+}
+
+/** Takes an open Scanner through the whole sweep. `face` is drawFace's options. */
+export async function sweepCard(face, seconds) {
+  await cameraStarted();
+  await holdCard('near', face, seconds);
+  await holdCard('far', face, seconds);
+}
