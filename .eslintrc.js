@@ -3,6 +3,7 @@ const {readdirSync} = require('node:fs');
 const DEVICE_LIBRARIES = [
   '@dr.pogodin/*',
   '@mediapipe/*',
+  '@mhpdev/*',
   '@notifee/*',
   '@react-native-async-storage/*',
   '@react-native-community/datetimepicker',
