@@ -1,6 +1,25 @@
 import moment from 'moment';
 import {toAsciiDigits} from '../domain/text/Digits';
 
+/** How a language writes dates, for reading them in a search. English month names are understood in all. */
+function dateSpellingOf(locale) {
+  const data = moment.localeData(locale);
+  const days = Array.from({length: 12}, (_, month) => moment([2001, month, 23]).locale(locale));
+  const numeric = data.longDateFormat('L');
+  return {
+    dayFirst: numeric.indexOf('D') < numeric.indexOf('M'),
+    // Some languages decline a month's name after a day's number.
+    monthNames: days.map((day) => [
+      ...['MMMM', 'D MMMM'].flatMap((pattern) => [
+        data.months(day, pattern),
+        data.monthsShort(day, pattern.slice(0, -1)),
+      ]),
+      moment.localeData('en').months(day, 'MMMM'),
+    ]),
+    examples: ['ll', 'LL'].map((pattern) => days[2].format(pattern)),
+  };
+}
+
 /**
  * Formatters for one language. Month names and the decimal mark are local; digits stay 0-9, as on
  * prescriptions and order forms. Nothing made here is ever stored.
@@ -15,5 +34,6 @@ export function createFormat({tag, dates}, t) {
     mm: (value, decimals = 1) => t('common.mm', {value: number(value, decimals)}),
     date: dateText('ll'),
     dateTime: dateText('lll'),
+    dateSpelling: () => dateSpellingOf(dates),
   };
 }

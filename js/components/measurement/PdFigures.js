@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isTypedPd} from '../../domain/optics/CurrentPd';
+import {pdText, showsExactPd} from '../../domain/wording/PdText';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useFormat} from '../../i18n';
 import {border, colors, space} from '../../theme';
@@ -8,13 +8,6 @@ import {Direction} from '../ui/Direction';
 import {Icon} from '../ui/Icon';
 import {PillButton} from '../ui/PillButton';
 import {Txt} from '../ui/Txt';
-
-/** Whether this user sees a record's exact values. What they typed in themselves is never locked. */
-export const showsExactPd = (measurement, isPremium) => isPremium || isTypedPd(measurement);
-
-/** A PD as this user may see it: exact, or else to the whole millimetre. */
-export const pdText = (valueMm, isExact, format) =>
-  isExact ? format.mm(valueMm) : `≈ ${format.mm(Math.round(valueMm), 0)}`;
 
 /** A label with its value, which screen readers say together. */
 function Figure({label, text, variant = 'title', lockID, style, testID}) {

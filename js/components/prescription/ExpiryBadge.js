@@ -9,8 +9,8 @@ const LOOKS = {
   expired: {tone: 'danger', icon: 'close-circle-outline'},
 };
 
-/** A prescription's status, and the days that it has left. */
-export function ExpiryBadge({expiryDate, replaced, style, testID = 'expiry.badge'}) {
+/** A prescription's status, and unless it is `brief` the days that it has left. */
+export function ExpiryBadge({expiryDate, replaced, brief, style, testID = 'expiry.badge'}) {
   const {t} = useTranslation();
   const today = useToday();
   if (replaced) {
@@ -20,5 +20,7 @@ export function ExpiryBadge({expiryDate, replaced, style, testID = 'expiry.badge
   const status = expiryStatus(expiryDate, today);
   const word = t(`prescription.status.${status}`);
   const left = days === 0 ? t('prescription.lastDay') : t('prescription.daysLeft', {count: days});
-  return <Badge label={days < 0 ? word : `${word} · ${left}`} {...LOOKS[status]} style={style} testID={testID} />;
+  return (
+    <Badge label={brief || days < 0 ? word : `${word} · ${left}`} {...LOOKS[status]} style={style} testID={testID} />
+  );
 }

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {isPrescription} from '../../domain/history';
 import {isTypedPd} from '../../domain/optics/CurrentPd';
-import {deleteMeasurement, deletePrescription} from '../../state';
+import {deleteMeasurement, deletePrescription, undoDelete} from '../../state';
 import {ConfirmDialog} from '../ui/ConfirmDialog';
-import {showSaveError} from '../ui/Toasts';
+import {showSaveError, showToast} from '../ui/Toasts';
 
-/** Asks before deleting a measurement or a prescription, and deletes it. It is shown while there is a `record`. */
+/** Asks before deleting a measurement or a prescription, deletes it and offers Undo. It is shown while there is a `record`. */
 export function DeleteRecordDialog({record, onClose, onDeleted}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -18,9 +18,14 @@ export function DeleteRecordDialog({record, onClose, onDeleted}) {
   const [kind, remove] = isPrescription(record)
     ? ['prescription', deletePrescription]
     : ['measurement', deleteMeasurement];
+  const offerUndo = () => {
+    const undo = () => dispatch(undoDelete(record.id)).catch(showSaveError);
+    showToast(t('history.deleted'), {label: t('history.undo'), onPress: undo});
+    onDeleted?.();
+  };
   const confirm = async () => {
     setBusy(true);
-    await dispatch(remove(record.id)).then(onDeleted, showSaveError);
+    await dispatch(remove(record.id)).then(offerUndo, showSaveError);
     setBusy(false);
     onClose();
   };

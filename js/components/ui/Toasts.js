@@ -15,8 +15,14 @@ export function showToast(text, action) {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+const ERROR_KEYS = {
+  diskFull: 'common.diskFull',
+  changedElsewhere: 'common.changedElsewhere',
+  notFound: 'common.changedElsewhere',
+};
+
 /** What to tell the user when one of the state's thunks rejects. */
-export const saveErrorText = (error) => i18n.t(error.code === 'diskFull' ? 'common.diskFull' : 'common.saveFailed');
+export const saveErrorText = (error) => i18n.t(ERROR_KEYS[error.code] ?? 'common.saveFailed');
 
 export const showSaveError = (error) => showToast(saveErrorText(error));
 

@@ -3,18 +3,27 @@ import moment from 'moment';
 // A day is 'YYYY-MM-DD' on the user's own calendar, so days sort and compare as text. The locale is fixed because
 // moment's global one would write Arabic or Devanagari digits.
 const DAY_FORMAT = 'YYYY-MM-DD';
-const calendar = (day) => moment.utc(day, DAY_FORMAT, 'en', true);
+const DAY_MS = 24 * 60 * 60 * 1000;
+const calendar = (day) => moment.utc(Date.parse(day)).locale('en');
+const twoDigits = (number) => (number < 10 ? `0${number}` : number);
 
 /** The local day of a Date, a timestamp or an ISO time. A day stays as it is. */
-export const dayOf = (instant) => moment(instant).locale('en').format(DAY_FORMAT);
+export function dayOf(instant) {
+  if (instant.length === DAY_FORMAT.length) {
+    return instant;
+  }
+  // History asks this of every record, where moment would take a third of a second.
+  const date = new Date(instant);
+  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+}
 
-export const isDay = (text) => calendar(text).isValid();
+export const isDay = (text) => moment.utc(text, DAY_FORMAT, 'en', true).isValid();
 
 export const addDays = (day, days) => calendar(day).add(days, 'days').format(DAY_FORMAT);
 
 export const addYears = (day, years) => calendar(day).add(years, 'years').format(DAY_FORMAT);
 
-export const daysBetween = (from, to) => calendar(to).diff(calendar(from), 'days');
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** The Date at which local clocks show `hour` on that day. */
 export function atLocalHour(day, hour) {

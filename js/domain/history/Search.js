@@ -1,51 +1,63 @@
-import {dayOf} from '../calendar/Days';
-import {foldForSearch} from '../text/Text';
-import {timeOf} from './Timeline';
+import {foldForSearch, patternOf, searchable} from '../text/Loosely';
+import {createDateReader, daysPattern} from './DateQuery';
+import {dayShown} from './Timeline';
 
 /**
- * A search over notes, profile names and dates, both as `formatDate` shows them and in ISO form. It never reads a
- * record's values, so it cannot give away an exact PD. A record's text is prepared once and kept.
+ * A search over notes, profile names, dates and `shownText(record)`, the values that its row shows. It reads no others,
+ * so it cannot give away an exact PD. A record's text is prepared once and kept.
  */
-export function createSearch(formatDate) {
-  const textsByRecord = new WeakMap();
-  const textsByDay = new Map();
+export function createSearch(dateSpelling, shownText) {
+  const readDate = createDateReader(dateSpelling);
+  const prepared = new WeakMap();
 
-  function dayText(day) {
-    if (!textsByDay.has(day)) {
-      textsByDay.set(day, `\n${foldForSearch(formatDate(day))}\n${day}`);
+  function entryOf(record) {
+    let entry = prepared.get(record);
+    if (entry === undefined) {
+      const days = `${dayShown(record)} ${record.expiryDate ?? ''}`;
+      entry = {text: searchable(`${shownText(record)}\n${record.note}`), days};
+      prepared.set(record, entry);
     }
-    return textsByDay.get(day);
+    return entry;
   }
 
-  function textOf(record) {
-    let text = textsByRecord.get(record);
-    if (text === undefined) {
-      const days = [dayOf(new Date(timeOf(record))), record.issueDate, record.expiryDate].filter(Boolean);
-      text = foldForSearch(record.note) + days.map(dayText).join('');
-      textsByRecord.set(record, text);
-    }
-    return text;
+  /** A test for whether a record holds a term. */
+  function holds(term, profiles) {
+    const pattern = patternOf(term);
+    const year = /^\d{4}$/.test(term) ? `${term}-` : null;
+    const named = new Set(profiles.filter(({name}) => pattern.test(searchable(name))).map(({id}) => id));
+    return (record) => {
+      const {text, days} = entryOf(record);
+      return pattern.test(text) || named.has(record.profileId) || (year && days.includes(year));
+    };
   }
 
-  function holding(records, profiles, term) {
-    const named = new Set(profiles.filter(({name}) => foldForSearch(name).includes(term)).map(({id}) => id));
-    return records.filter((record) => named.has(record.profileId) || textOf(record).includes(term));
-  }
+  const holdingAll = (records, terms, profiles) =>
+    terms.reduce((left, term) => left.filter(holds(term, profiles)), records);
 
   return {
     /** Prepares some records ahead of the first search. */
-    prepare: (records) => records.forEach(textOf),
+    prepare: (records) => records.forEach(entryOf),
 
-    /** The records that hold the query as typed or, when none does, every one of its words. */
+    /** The records that hold the query as typed, or are of the date in it. Failing that, those with all its words. */
     find(records, profiles, query) {
       const words = foldForSearch(query).split(/\s+/).filter(Boolean);
       if (words.length === 0) {
         return records;
       }
-      const whole = holding(records, profiles, words.join(' '));
-      return whole.length > 0 || words.length === 1
-        ? whole
-        : words.reduce((left, word) => holding(left, profiles, word), records);
+      const phrase = words.join(' ');
+      const date = readDate(phrase);
+      const withWords = holdingAll(records, words, profiles);
+      const found = new Set(words.length > 1 ? holdingAll(withWords, [phrase], profiles) : withWords);
+      if (date) {
+        const days = daysPattern(date);
+        const onDate = records.filter((record) => days.test(entryOf(record).days));
+        holdingAll(onDate, date.rest, profiles).forEach((record) => found.add(record));
+        // Taken apart, "2 Mar 2026" would find any 2 in a note.
+        if (found.size > 0 || date.day) {
+          return records.filter((record) => found.has(record));
+        }
+      }
+      return found.size > 0 ? [...found] : withWords;
     },
   };
 }

@@ -1,16 +1,26 @@
+import {dayOfPd} from '../optics/CurrentPd';
+import {dayOfPrescription} from '../prescription/Current';
+import {compareText} from '../text/Compare';
+
 export const isPrescription = (record) => 'expiryDate' in record;
 
-export const timeOf = (record) => record.takenAt ?? record.createdAt;
+/** The day under which a record is listed. */
+export const dayShown = (record) => (isPrescription(record) ? dayOfPrescription(record) : dayOfPd(record));
 
-/** Two lists that are each newest first, as one. */
+const newestFirst = (a, b) => compareText(b.day, a.day) || compareText(b.time, a.time);
+
+/** Both kinds as one list, by the day shown and then by the time saved. `measurements` are newest first already. */
 export function mergeNewestFirst(measurements, prescriptions) {
+  const placed = (record) => ({record, day: dayShown(record), time: record.takenAt ?? record.createdAt});
+  const waiting = prescriptions.map(placed).sort(newestFirst);
   const merged = [];
   let next = 0;
   for (const measurement of measurements) {
-    while (next < prescriptions.length && prescriptions[next].createdAt > measurement.takenAt) {
-      merged.push(prescriptions[next++]);
+    const place = next < waiting.length && placed(measurement);
+    while (next < waiting.length && newestFirst(waiting[next], place) < 0) {
+      merged.push(waiting[next++].record);
     }
     merged.push(measurement);
   }
-  return merged.concat(prescriptions.slice(next));
+  return merged.concat(waiting.slice(next).map(({record}) => record));
 }

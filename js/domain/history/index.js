@@ -1,2 +1,3 @@
+export {createRowText} from './RowText';
 export {createSearch} from './Search';
-export {isPrescription, mergeNewestFirst, timeOf} from './Timeline';
+export {dayShown, isPrescription, mergeNewestFirst} from './Timeline';

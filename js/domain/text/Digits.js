@@ -7,12 +7,13 @@ const ASCII = new Map(
 );
 
 /** Those digits, as the inside of a character class. */
-export const OTHER_DIGITS = ZEROS.map((zero) => `${String.fromCharCode(zero)}-${String.fromCharCode(zero + 9)}`).join(
-  '',
-);
+const OTHER_DIGITS = ZEROS.map((zero) => `${String.fromCharCode(zero)}-${String.fromCharCode(zero + 9)}`).join('');
 const DIGITS = new RegExp(`[${OTHER_DIGITS}]`, 'g');
 
-export const asciiDigitOf = (character) => ASCII.get(character);
+const asciiDigitOf = (character) => ASCII.get(character);
+
+/** One digit in all those scripts. */
+export const otherFormsOf = (digit) => ZEROS.map((zero) => String.fromCharCode(zero + Number(digit))).join('');
 
 export const toAsciiDigits = (text) => text.replace(DIGITS, asciiDigitOf);
 

@@ -1,91 +1,89 @@
 import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge} from '../../components/ui/Badge';
 import {ExpiryBadge} from '../../components/prescription/ExpiryBadge';
-import {IconButton} from '../../components/ui/IconButton';
-import {pdText} from '../../components/measurement/PdFigures';
+import {PrescriptionSummary} from '../../components/prescription/PrescriptionSummary';
 import {StoredPhoto} from '../../components/record/StoredPhoto';
+import {Badge} from '../../components/ui/Badge';
+import {Icon} from '../../components/ui/Icon';
 import {Touch} from '../../components/ui/Touch';
 import {Txt} from '../../components/ui/Txt';
-import {isPrescription, timeOf} from '../../domain/history';
-import {formatPower} from '../../domain/prescription/Format';
+import {UserText} from '../../components/ui/UserText';
+import {dayShown, isPrescription} from '../../domain/history';
+import {titleOf} from '../../domain/prescription/Format';
 import {useFormat} from '../../i18n';
 import {border, colors, radius, size, space} from '../../theme';
 import {SwipeToDelete} from './SwipeToDelete';
 
-function MeasurementValues({record, isPremium}) {
-  const {t} = useTranslation();
-  const format = useFormat();
+function PdValues({record, linesOf}) {
+  const {title, near, badge} = linesOf(record);
   return (
     <>
-      <Txt variant="title">{pdText(record.farPdMm, isPremium, format)}</Txt>
-      <Txt variant="small">
-        {t('share.line', {label: t('pd.near'), value: pdText(record.nearPdMm, isPremium, format)})}
-      </Txt>
-      {record.sample ? <Badge tone="warning" label={t('pd.sampleBadge')} /> : null}
+      <Txt variant="title">{title}</Txt>
+      {near ? <Txt variant="small">{near}</Txt> : null}
+      {badge ? <Badge tone={record.sample ? 'warning' : 'info'} label={badge} /> : null}
     </>
   );
 }
 
 function PrescriptionValues({record, isPremium}) {
   const {t} = useTranslation();
-  const spheres = [
-    ['OD', record.rightEye],
-    ['OS', record.leftEye],
-  ].filter(([, eye]) => eye.sph !== null);
   return (
     <>
-      <Txt variant="title">{t(`prescription.kind.${record.kind}`)}</Txt>
-      {isPremium && spheres.length > 0 ? (
-        <Txt variant="small">{`\u2066${spheres.map(([side, eye]) => `${side}\u00a0${formatPower(eye.sph)}`).join('  ')}\u2069`}</Txt>
-      ) : null}
-      <ExpiryBadge expiryDate={record.expiryDate} />
+      <Txt variant="title">{titleOf(t, record)}</Txt>
+      {isPremium ? <PrescriptionSummary hideTitle prescription={record} testID="history.powers" /> : null}
+      <ExpiryBadge brief expiryDate={record.expiryDate} replaced={record.replaced} />
     </>
   );
 }
 
-export const HistoryRow = memo(({record, profileName, isPremium, onOpen, onDelete}) => {
+function Thumbnail({record}) {
+  const name = record.photoUri ?? record.frontPhotoUri;
+  return (
+    <View aria-hidden>
+      {name ? (
+        <StoredPhoto thumbnail name={name} style={styles.thumbnail} testID="history.thumbnail" />
+      ) : (
+        <View style={[styles.thumbnail, styles.noPhoto]}>
+          <Icon name="ruler" size={size.iconLarge} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export const HistoryRow = memo(({record, profileName, isPremium, linesOf, onOpen, onDelete}) => {
   const {t} = useTranslation();
   const format = useFormat();
   // A browser ends a swipe with a click, which must not open the record.
   const swiping = useRef(false);
-  const Values = isPrescription(record) ? PrescriptionValues : MeasurementValues;
-  const date = format.date(timeOf(record));
+  const Values = isPrescription(record) ? PrescriptionValues : PdValues;
+  const date = format.date(dayShown(record));
+  const remove = () => onDelete(record);
   return (
-    <SwipeToDelete
-      onDelete={() => onDelete(record)}
-      onSwiping={(now) => (swiping.current = now)}
-      testID="history.swipe">
+    <SwipeToDelete onDelete={remove} onSwiping={(now) => (swiping.current = now)} testID="history.swipe">
       <View style={styles.row}>
-        <Touch onPress={() => swiping.current || onOpen(record)} style={styles.record} testID="history.row">
-          <View aria-hidden>
-            <StoredPhoto
-              thumbnail
-              name={record.photoUri ?? record.frontPhotoUri}
-              style={styles.thumbnail}
-              testID="history.thumbnail"
-            />
-          </View>
+        <Touch
+          onPress={() => swiping.current || onOpen(record)}
+          accessibilityActions={[{name: 'delete', label: t('history.deleteRecord', {name: profileName, date})}]}
+          onAccessibilityAction={({nativeEvent}) => nativeEvent.actionName === 'delete' && remove()}
+          onKeyDown={({key}) => key === 'Delete' && remove()}
+          style={styles.record}
+          testID="history.row">
+          <Thumbnail record={record} />
           <View style={styles.text}>
-            <Values record={record} isPremium={isPremium} />
+            <Values record={record} isPremium={isPremium} linesOf={linesOf} />
             <Txt variant="small" color="secondary">
               {`\u2068${profileName}\u2069 · \u2068${date}\u2069`}
             </Txt>
             {record.note ? (
-              <Txt variant="small" color="secondary" numberOfLines={2}>
+              <UserText variant="small" color="secondary" numberOfLines={2}>
                 {record.note}
-              </Txt>
+              </UserText>
             ) : null}
           </View>
+          <Icon name="chevron-right" color="secondary" points />
         </Touch>
-        <IconButton
-          icon="delete-outline"
-          color="secondary"
-          label={t('history.deleteRecord', {name: profileName, date})}
-          onPress={() => onDelete(record)}
-          testID="history.delete"
-        />
       </View>
     </SwipeToDelete>
   );
@@ -93,15 +91,13 @@ export const HistoryRow = memo(({record, profileName, isPremium, onOpen, onDelet
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingStart: space.lg,
-    paddingEnd: space.xs,
+    paddingHorizontal: space.lg,
     borderBottomWidth: border.thin,
     borderColor: colors.hairline,
     backgroundColor: colors.page,
   },
-  record: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md},
+  record: {flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md},
   thumbnail: {width: size.thumbnail, aspectRatio: 3 / 4, borderRadius: radius.tile},
+  noPhoto: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.wash},
   text: {flex: 1, gap: space.xxs},
 });

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -9,7 +9,9 @@ import {Field} from '../../components/ui/Field';
 import {PillButton} from '../../components/ui/PillButton';
 import {Screen} from '../../components/ui/Screen';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
-import {isPrescription, mergeNewestFirst} from '../../domain/history';
+import {useToday} from '../../hooks/useToday';
+import {createRowText, isPrescription, mergeNewestFirst} from '../../domain/history';
+import {useFormat} from '../../i18n';
 import {selectMeasurements, selectPrescriptions, selectProfiles} from '../../state';
 import {border, colors, space} from '../../theme';
 import {HistoryRow} from './HistoryRow';
@@ -19,6 +21,8 @@ const idOf = (record) => record.id;
 
 export function HistoryScreen({navigation}) {
   const {t} = useTranslation();
+  const format = useFormat();
+  const today = useToday();
   const {isPremium} = usePremiumGate();
   const profiles = useSelector(selectProfiles);
   const measurements = useSelector(selectMeasurements);
@@ -32,7 +36,15 @@ export function HistoryScreen({navigation}) {
     () => (profileId ? all.filter((record) => record.profileId === profileId) : all),
     [all, profileId],
   );
-  const found = useSearch(ofProfile, profiles, typed);
+  const {linesOf, shownText} = useMemo(
+    () => createRowText({t, format, isPremium, today}),
+    [t, format, isPremium, today],
+  );
+  const {found, query} = useSearch({records: ofProfile, profiles, typed, shownText});
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query, profileId]);
   const open = useCallback(
     (record) => navigation.navigate(isPrescription(record) ? 'prescription' : 'measurement', {id: record.id}),
     [navigation],
@@ -43,11 +55,12 @@ export function HistoryScreen({navigation}) {
         record={item}
         profileName={profiles.find(({id}) => id === item.profileId)?.name}
         isPremium={isPremium}
+        linesOf={linesOf}
         onOpen={open}
         onDelete={setDoomed}
       />
     ),
-    [profiles, isPremium, open],
+    [profiles, isPremium, linesOf, open],
   );
 
   if (all.length === 0) {
@@ -100,6 +113,7 @@ export function HistoryScreen({navigation}) {
         </ScrollView>
       </View>
       <FlatList
+        ref={list}
         data={found}
         keyExtractor={idOf}
         renderItem={renderRow}

@@ -7,10 +7,10 @@ const THROTTLE_MS = 200;
 /** Few enough records to prepare between two frames on a phone. */
 const SLICE = 25;
 
-/** The records that match what has been typed. Their text is prepared a slice at a time while the user reads. */
-export function useSearch(records, profiles, typed) {
+/** The `query` that typing has reached, and the records `found` for it. Their text is prepared in slices meanwhile. */
+export function useSearch({records, profiles, typed, shownText}) {
   const format = useFormat();
-  const search = useMemo(() => createSearch(format.date), [format]);
+  const search = useMemo(() => createSearch(format.dateSpelling(), shownText), [format, shownText]);
   const [query, setQuery] = useState('');
   const setQuerySoon = useMemo(() => throttle(setQuery, THROTTLE_MS), []);
 
@@ -33,5 +33,6 @@ export function useSearch(records, profiles, typed) {
     return () => clearTimeout(timer);
   }, [records, search]);
 
-  return useMemo(() => search.find(records, profiles, query), [search, records, profiles, query]);
+  const found = useMemo(() => search.find(records, profiles, query), [search, records, profiles, query]);
+  return {found, query};
 }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {pdText} from '../../components/measurement/PdFigures';
+import {pdText} from '../../domain/wording/PdText';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {Notice} from '../../components/ui/Notice';
 import {PillButton} from '../../components/ui/PillButton';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {toAsciiNumberText} from '../Digits';
-import {countCharacters, fitsLimit, foldForSearch, initialsOf, limitCharacters} from '../Text';
+import {countCharacters, fitsLimit, initialsOf, limitCharacters} from '../Text';
+import {foldForSearch, patternOf, searchable} from '../Loosely';
 
 test('a limit keeps whole characters from the start, and no more than it allows', () => {
   const characters = fc.array(fc.constantFrom('a', 'é', 'e\u0301', '👓', '👩‍👩‍👧', '👍🏽', 'م', '語'));
@@ -25,7 +26,17 @@ test.each([
   ['ＶＲ', 'vr'],
   ['٢٠٢٦', '2026'],
 ])('search treats %s as %s', (written, typed) => {
-  expect(foldForSearch(written)).toBe(foldForSearch(typed));
+  expect(searchable(written)).toMatch(patternOf(foldForSearch(typed)));
+  expect(searchable(typed)).toMatch(patternOf(foldForSearch(written)));
+});
+
+test('any text finds itself', () => {
+  fc.assert(
+    fc.property(fc.string({unit: 'binary'}), (text) => {
+      const term = foldForSearch(text);
+      return term === '' || patternOf(term).test(searchable(text));
+    }),
+  );
 });
 
 test.each([

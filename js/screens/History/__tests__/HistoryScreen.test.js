@@ -1,11 +1,12 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {resetDisk} from '../../../../test/fakeDisk';
-import {makeMeasurement, makePrescription, makeProfile} from '../../../../test/records';
+import {makeMeasurement, makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
 import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
 import {seedPhone, storedPhotoFiles} from '../../../../test/seedPhone';
 import {selectPrescriptions} from '../../../state';
 
 const rows = () => screen.queryAllByTestId('history.row');
+const askToDelete = () => fireEvent(rows()[0], 'accessibilityAction', {nativeEvent: {actionName: 'delete'}});
 
 async function openHistory(records, options) {
   seedPhone(records);
@@ -24,7 +25,7 @@ test('lists both kinds newest first, filters by profile, and says when nothing m
   const jose = makeProfile({name: 'José'});
   const [first, second, third] = [
     makeMeasurement({note: 'first'}),
-    makePrescription({note: 'second', profileId: jose.id}),
+    makePrescription({note: 'second', issueDate: null, profileId: jose.id}),
     makeMeasurement({note: 'third'}),
   ];
   await openHistory({profiles: [makeProfile(), jose], measurements: [first, third], prescriptions: [second]});
@@ -57,7 +58,7 @@ test.each([
   await type('history.search', name);
   await waitFor(() => expect(rows()).toHaveLength(1));
   expect(rows()[0]).toHaveTextContent(name, {exact: false});
-  expect(screen.getByTestId('history.delete')).toHaveAccessibleName(`Delete the record for ${name} from Mar 14, 2026`);
+  expect(rows()[0].props.accessibilityActions[0].label).toBe(`Delete the record for ${name} from Mar 14, 2026`);
 });
 
 test('without Premium a prescription opens the Paywall, but can still be deleted with its photos', async () => {
@@ -67,10 +68,10 @@ test('without Premium a prescription opens the Paywall, but can still be deleted
   await find('paywall.buy');
   await press('bar.back');
 
-  await press('history.delete');
+  await askToDelete();
   await press('confirm.no');
   expect(rows()).toHaveLength(1);
-  await press('history.delete');
+  await askToDelete();
   await press('confirm.yes');
   await find('history.empty');
   expect(selectPrescriptions(await storedState())).toEqual([]);
@@ -81,4 +82,33 @@ test('a missing photo shows a placeholder', async () => {
   await openHistory({measurements: [makeMeasurement()], photos: false});
   await press('history.row');
   expect(await find('photo.missing')).toHaveAccessibleName('Photo missing');
+});
+
+test('Undo brings a deleted record back with its photos', async () => {
+  const prescription = makePrescription();
+  await openHistory({prescriptions: [prescription]});
+  await find('history.row');
+  const files = storedPhotoFiles();
+  await askToDelete();
+  await press('confirm.yes');
+  await find('history.empty');
+
+  await press('toast.action');
+  await find('history.row');
+  expect(selectPrescriptions(await storedState())).toEqual([prescription]);
+  expect(storedPhotoFiles()).toEqual(files);
+});
+
+test('a prescription shows its issue date, and each eye beside its own label', async () => {
+  const prescription = makePrescription({issueDate: '2019-05-06', rightEye: {sph: -6.5}, leftEye: {sph: 1.25}});
+  await openHistory({prescriptions: [prescription]}, {premium: true});
+  expect(await find('history.row')).toHaveTextContent(/May 6, 2019/);
+  expect(screen.getByTestId('history.powers.rightEye')).toHaveTextContent('Right (OD)−6.50');
+  expect(screen.getByTestId('history.powers.leftEye')).toHaveTextContent('Left (OS)+1.25');
+});
+
+test('a typed PD shows in full without Premium, with no missing photo', async () => {
+  await openHistory({measurements: [makeTypedPd({farPdMm: 61.5, rightPdMm: 30, measuredOn: '2026-03-14'})]});
+  expect(await find('history.row')).toHaveTextContent(/61\.5 mmFrom an optician/);
+  expect(screen.queryByTestId('photo.missing', {includeHiddenElements: true})).toBeNull();
 });

@@ -1,0 +1,43 @@
+import memoize from 'lodash.memoize';
+import {isTypedPd} from '../optics/CurrentPd';
+import {expiryStatus} from '../prescription/Expiry';
+import {EYES, summariseEye, titleOf} from '../prescription/Format';
+import {pdText, showsExactPd} from '../wording/PdText';
+import {isPrescription} from './Timeline';
+
+/**
+ * What History's rows say to this user today. `linesOf(record)` gives a PD's {title, near, badge}, and
+ * `shownText(record)` all that a row of either kind shows of its values, for search.
+ */
+export function createRowText({t, format, isPremium, today}) {
+  // Thousands of rows share a few hundred texts, and translating is slow.
+  const word = memoize((key) => t(key));
+  const [exactText, roundText] = [true, false].map((isExact) => memoize((mm) => pdText(mm, isExact, format)));
+  const nearLine = memoize((value) => t('share.line', {label: word('pd.near'), value}));
+  const statusText = memoize((expiryDate) => word(`prescription.status.${expiryStatus(expiryDate, today)}`));
+
+  function linesOf(pd) {
+    const textOf = showsExactPd(pd, isPremium) ? exactText : roundText;
+    const badge = isTypedPd(pd) ? 'history.optician' : pd.sample && 'pd.sampleBadge';
+    return {
+      title: textOf(pd.farPdMm),
+      near: pd.nearPdMm === null ? '' : nearLine(textOf(pd.nearPdMm)),
+      badge: badge ? word(badge) : '',
+    };
+  }
+
+  function shownText(record) {
+    if (!isPrescription(record)) {
+      const {title, near, badge} = linesOf(record);
+      return `${title}\n${near}\n${badge}`;
+    }
+    const eyes = EYES.map((eye) => [eye, isPremium && summariseEye(word, record[eye])]).filter(([, powers]) => powers);
+    return [
+      titleOf(word, record),
+      record.replaced ? word('prescription.status.replaced') : statusText(record.expiryDate),
+      ...eyes.map(([eye, powers]) => `${word(`prescription.eye.${eye}`)} ${powers}`),
+    ].join('\n');
+  }
+
+  return {linesOf, shownText};
+}
