@@ -4,13 +4,19 @@ import {EmptyState} from '../components/ui/EmptyState';
 import {PillButton} from '../components/ui/PillButton';
 import {size} from '../theme';
 
-/** A whole page for a failure outside the navigator, with one way on. */
-export function FailurePage({title, text, actionLabel, onAction, testID}) {
+/** A whole page for a failure outside the navigator, with a way on. Any children come first, as better ways. */
+export function FailurePage({title, text, actionLabel, onAction, children, testID}) {
   return (
     <SafeAreaView style={styles.fill}>
       <ScrollView contentContainerStyle={styles.page}>
         <EmptyState icon="alert-circle-outline" title={title} text={text} testID={`${testID}.title`}>
-          <PillButton label={actionLabel} onPress={onAction} testID={`${testID}.retry`} />
+          {children}
+          <PillButton
+            kind={children ? 'link' : 'primary'}
+            label={actionLabel}
+            onPress={onAction}
+            testID={`${testID}.retry`}
+          />
         </EmptyState>
       </ScrollView>
     </SafeAreaView>

@@ -2,40 +2,44 @@ import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {Provider} from 'react-redux';
-import {applyLanguage} from '../i18n';
-import {openStore, selectSettings} from '../state';
+import {applyLanguage, i18n} from '../i18n';
+import {openStore, restoreBackup, selectSettings} from '../state';
 import {loadEntitlement} from '../state/Purchases';
 import {colors} from '../theme';
-import {FailurePage} from './FailurePage';
+import {LoadFailure} from './LoadFailure';
 
-async function start() {
-  const store = await openStore();
+async function start({skipDamaged = false, restores = false} = {}) {
+  const standInName = i18n.t('startup.standInName');
+  const store = await openStore({skipDamaged, standInName});
   await store.dispatch(loadEntitlement());
   applyLanguage(selectSettings(store.getState()).language);
+  if (restores) {
+    // Home shows how it goes and how it ends.
+    store.dispatch(restoreBackup({standInName})).catch(() => {});
+  }
   return store;
 }
 
 /** Shows its children only once the stored records are loaded. */
 export function StoreGate({children}) {
   const {t} = useTranslation();
-  const [{store, failed}, setOutcome] = useState({});
-  const load = useCallback(() => {
+  const [{store, error}, setOutcome] = useState({});
+  const load = useCallback((options) => {
     setOutcome({});
-    start().then(
+    start(options).then(
       (opened) => setOutcome({store: opened}),
-      () => setOutcome({failed: true}),
+      (failure) => setOutcome({error: failure}),
     );
   }, []);
-  useEffect(load, [load]);
+  useEffect(() => load(), [load]);
 
-  if (failed) {
+  if (error) {
     return (
-      <FailurePage
-        title={t('app.loadFailedTitle')}
-        text={t('app.loadFailed')}
-        actionLabel={t('common.retry')}
-        onAction={load}
-        testID="startup"
+      <LoadFailure
+        error={error}
+        onRetry={() => load()}
+        onContinue={() => load({skipDamaged: true})}
+        onRestore={() => load({skipDamaged: true, restores: true})}
       />
     );
   }

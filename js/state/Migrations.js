@@ -4,11 +4,12 @@ import {toVersion2} from '../domain/records/Version2';
 
 /**
  * For each version after the first, a function from the records of the version before to the records of that one.
- * It must return new objects for whatever it changes. Stored records and backups both pass through here.
+ * It meets records before they are checked, and must leave alone any that are already in a later format.
+ * Stored records and backups both pass through here.
  */
-export const MIGRATIONS = {2: toVersion2};
+const MIGRATIONS = {2: toVersion2};
 
-/** Takes `{settings, profiles, measurements, prescriptions, _persist: {version}}`. */
-export function migrate(stored) {
-  return createMigrate(MIGRATIONS)(stored, FORMAT_VERSION);
+/** Brings `{settings, profiles, measurements, prescriptions}` of some version to today's. */
+export function migrate(records, version) {
+  return createMigrate(MIGRATIONS)({...records, _persist: {version}}, FORMAT_VERSION);
 }

@@ -1,15 +1,9 @@
 import {getStoredState} from 'redux-persist';
 import {RecordsError} from '../domain/records/Errors';
-import {NO_RECORDS} from '../domain/records/Records';
-import {
-  allPageKeys,
-  EMPTY_LAYOUT,
-  KEY_PREFIX,
-  parseRoot,
-  parsePages,
-  planWrite,
-  ROOT_KEY,
-} from '../domain/records/StoredFormat';
+import {byCollection, NO_RECORDS} from '../domain/records/Records';
+import {asideEntries, isKeptPhotosKey, recover, unusedFiles} from '../domain/records/Recovery';
+import {EMPTY_LAYOUT, KEY_PREFIX, planWrite, readStored, ROOT_KEY} from '../domain/records/StoredFormat';
+import {listPhotoFiles} from '../platform/Photos';
 import {database} from '../platform/Storage';
 import {migrate} from './Migrations';
 import {newId} from './NewId';
@@ -17,13 +11,8 @@ import {newId} from './NewId';
 // Older SQLite takes at most 999 values in a query.
 const KEYS_A_READ = 500;
 
-async function readRoot() {
-  const text = await database.getItem(ROOT_KEY);
-  return text === null ? null : parseRoot(text);
-}
-
-async function readPages(root) {
-  const keys = allPageKeys(root);
+async function readValues(isWanted) {
+  const keys = (await database.getAllKeys()).filter(isWanted);
   const texts = {};
   for (let at = 0; at < keys.length; at += KEYS_A_READ) {
     Object.assign(texts, await database.getMany(keys.slice(at, at + KEYS_A_READ)));
@@ -31,50 +20,67 @@ async function readPages(root) {
   return texts;
 }
 
-/** Resolves with null when nothing was ever saved. */
-async function readAll() {
-  const hasKeys = (await database.getAllKeys()).some((key) => key.startsWith(KEY_PREFIX));
-  const root = await readRoot();
-  if (!root) {
-    if (hasKeys) {
-      throw new RecordsError('unreadable');
+/** The storage engine that redux-persist reads from. It gives null when nothing was ever saved. */
+const engine = {
+  async getItem() {
+    const rootText = await database.getItem(ROOT_KEY);
+    const texts = await readValues((key) => key.startsWith(KEY_PREFIX));
+    if ((await database.getItem(ROOT_KEY)) !== rootText) {
+      // Another tab saved meanwhile.
+      return engine.getItem();
     }
-    return null;
-  }
-  const texts = await readPages(root);
-  const savedMeanwhile = (await readRoot())?.revision !== root.revision;
-  return savedMeanwhile ? readAll() : parsePages(root, texts);
+    return Object.keys(texts).length > 0 ? readStored(texts) : null;
+  },
+};
+
+function unreadable(records, damage) {
+  const parts = [...new Set(damage.map(({part}) => part))];
+  return Object.assign(new RecordsError('unreadable'), {parts, counts: byCollection((name) => records[name].length)});
+}
+
+/** The photo files that were set aside with damaged records, and are never swept. */
+export async function readKeptFiles() {
+  return new Set(Object.values(await readValues(isKeptPhotosKey)).flatMap((text) => text.split('\n')));
 }
 
 /** Keeps the records in pages, and writes only the pages that a change touches. */
 export function createPagedStorage() {
   let layout = EMPTY_LAYOUT;
+  let aside = null;
 
   return {
-    /** The records, in today's format. */
-    async load() {
-      let found = EMPTY_LAYOUT;
-      const getItem = async () => {
-        const stored = await readAll();
-        found = stored?.layout ?? found;
-        return stored && {...stored.records, _persist: {version: found.version}};
-      };
-      const stored = await getStoredState({key: 'records', storage: {getItem}, deserialize: false});
-      const {settings, profiles, measurements, prescriptions} = (await migrate(stored)) ?? NO_RECORDS;
-      layout = found;
-      return {settings, profiles, measurements, prescriptions};
+    /**
+     * The records, checked and in today's format. Damage rejects with 'unreadable', the damaged `parts` and the
+     * `counts` of what can be read. With `skipDamaged` it gives those, and the next write sets the rest aside.
+     */
+    async load({skipDamaged = false, standInName = '?'} = {}) {
+      const stored = await getStoredState({key: 'records', storage: engine, deserialize: false});
+      if (!stored) {
+        [layout, aside] = [EMPTY_LAYOUT, null];
+        return NO_RECORDS;
+      }
+      const migrated = await migrate(stored.records, stored.version);
+      const {records, damage} = recover(migrated, stored.torn, {standInName, newId});
+      const isDamaged = damage.length > 0;
+      if (isDamaged && !skipDamaged) {
+        throw unreadable(records, damage);
+      }
+      aside = isDamaged ? asideEntries(damage, unusedFiles(await listPhotoFiles(), records), newId()) : null;
+      layout = {...stored.layout, isTidy: stored.layout.isTidy && !isDamaged};
+      return records;
     },
 
     /** Writes a `change`, which led to `records`, in one transaction. */
     async write(records, change) {
       const plan = planWrite(layout, {records, change}, newId());
-      await database.setMany(plan.entries);
-      layout = plan.layout;
+      await database.setMany({...aside, ...plan.entries});
+      [layout, aside] = [plan.layout, null];
     },
 
+    /** Whether what was loaded was damaged or of an older format, and has not been written since. */
+    needsRewriting: () => !layout.isTidy && layout !== EMPTY_LAYOUT,
+
     /** Whether the disk still holds what was last loaded or written here. */
-    async isCurrent() {
-      return ((await readRoot())?.revision ?? null) === layout.revision;
-    },
+    isCurrent: async () => (await database.getItem(ROOT_KEY)) === layout.rootText,
   };
 }

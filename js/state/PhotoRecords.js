@@ -1,14 +1,15 @@
-import {filesOf} from '../domain/photos/PhotoFiles';
+import {filesOf, photoOf} from '../domain/photos/PhotoFiles';
 import {RecordsError} from '../domain/records/Errors';
 import {findById, photoNamesOf} from '../domain/records/Records';
-import {keepPhoto, readPhotoFile, writePhotoFile} from '../platform/Photos';
+import {keepPhoto, listPhotoFiles, readPhotoFile, removePhotoFiles, writePhotoFile} from '../platform/Photos';
 import {newPhotoName} from './NewId';
-import {dropPhotos, mustFind, transaction} from './Transaction';
+import {dropPhotos, mustFind, transaction, withCode} from './Transaction';
 
 // The order is the same throughout: new photos, then the record, and only then are old and temporary photos removed.
 // Wherever that stops, no record names a photo that is not whole.
 
 const LAST_DELETED = 'lastDeleted';
+const THUMBNAILS_FOR_ROOM = 50;
 
 export async function keepNewPhoto(temporaryUri, claim) {
   const name = newPhotoName();
@@ -29,6 +30,24 @@ async function readFiles(files) {
   return contents;
 }
 
+/**
+ * Commits a change that removes records. That too needs room on the disk, so on a full one it tries again without some
+ * thumbnails, which the next launch makes anew.
+ */
+export async function commitRemoval(commit, change) {
+  try {
+    await commit(change);
+  } catch (error) {
+    const coded = await withCode(error);
+    if (coded.code !== 'diskFull') {
+      throw coded;
+    }
+    const thumbnails = (await listPhotoFiles()).filter((file) => file !== photoOf(file));
+    await removePhotoFiles(thumbnails.slice(0, THUMBNAILS_FOR_ROOM));
+    await commit(change);
+  }
+}
+
 /** The photos leave the disk at once. For Undo they stay in memory, until the next delete or the app's end. */
 export const deleteFrom = (collection, id) =>
   transaction(async ({records, commit, session}) => {
@@ -36,7 +55,7 @@ export const deleteFrom = (collection, id) =>
     if (record) {
       const photos = photoNamesOf({[collection]: [record]});
       const files = await readFiles(photos.flatMap(filesOf));
-      await commit({[collection]: {remove: [record]}});
+      await commitRemoval(commit, {[collection]: {remove: [record]}});
       session.set(LAST_DELETED, {collection, record, photos, files});
       await dropPhotos(photos);
     }

@@ -4,6 +4,7 @@ import {RecordsError} from '../domain/records/Errors';
 import {photoNamesOf} from '../domain/records/Records';
 import {checkedBirthDate, checkedFullName, checkedName, checkedSettings, storedTime} from '../domain/records/Rules';
 import {newId} from './NewId';
+import {commitRemoval} from './PhotoRecords';
 import {checkedRecord, dropPhotos, mustFind, transaction} from './Transaction';
 
 /** Only the details that are given. */
@@ -102,7 +103,7 @@ export const deleteProfile = (id) =>
     }
     const measurements = records.measurements.filter((record) => record.profileId === id);
     const prescriptions = records.prescriptions.filter((record) => record.profileId === id);
-    await commit({
+    await commitRemoval(commit, {
       profiles: {remove: [{id}]},
       measurements: {remove: measurements},
       prescriptions: {remove: prescriptions},

@@ -1,12 +1,11 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {filesOf} from '../domain/photos/PhotoFiles';
 import {RecordsError} from '../domain/records/Errors';
-import {photoNamesOf} from '../domain/records/Records';
-import {listPhotoFiles, removePhotoFiles, sweepTemporaryFiles} from '../platform/Photos';
 import {onChangeElsewhere} from '../platform/Storage';
+import {backupJobSlice} from './BackupJob';
 import {createPagedStorage} from './PagedStorage';
 import {entitlementSlice, savedReducer} from './Reducers';
-import {transaction} from './Transaction';
+import {currentRecords} from './Transaction';
+import {tidyUp} from './Upkeep';
 
 const FIRST_PATIENCE_MS = 5000;
 
@@ -15,7 +14,7 @@ let patienceMs = FIRST_PATIENCE_MS;
 
 function createStore(storage, saved) {
   return configureStore({
-    reducer: {saved: savedReducer, entitlement: entitlementSlice.reducer},
+    reducer: {saved: savedReducer, entitlement: entitlementSlice.reducer, backupJob: backupJobSlice.reducer},
     preloadedState: {saved},
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -47,27 +46,18 @@ async function inTime(loading) {
   }
 }
 
-/** Removes the files that a kill left behind: photos that no record names, and temporary files. */
-function sweep(launchedAt) {
-  return transaction(async ({records}) => {
-    // With no profile nothing was ever saved here, or the database is lost. Either way it says nothing about photos.
-    if (records.profiles.length > 0) {
-      const inUse = new Set(photoNamesOf(records).flatMap(filesOf));
-      await removePhotoFiles((await listPhotoFiles()).filter((file) => !inUse.has(file)));
-    }
-    await sweepTemporaryFiles(launchedAt);
-  });
-}
-
-/** Loads the records. Rejects with the code 'storage', 'slow', 'unreadable' or 'newer', having changed nothing. */
-export async function openStore() {
+/**
+ * Loads the records. Rejects with the code 'storage', 'slow', 'unreadable' or 'newer', having changed nothing.
+ * With `skipDamaged` it opens whatever can be read. Records whose profile is lost get one called `standInName`.
+ */
+export async function openStore(options) {
   const launchedAt = new Date();
   const storage = createPagedStorage();
-  const store = createStore(storage, await inTime(storage.load()));
+  const store = createStore(storage, await inTime(storage.load(options)));
 
-  // Nobody waits for these. A failed sweep is made up for at the next launch, a failed catch-up at the next change.
+  // Nobody waits for these. A failed tidy-up is made up for at the next launch, a failed catch-up at the next change.
   const inBackground = (thunk) => store.dispatch(thunk).catch(() => {});
-  inBackground(sweep(launchedAt));
-  onChangeElsewhere(() => inBackground(transaction(() => {})));
+  inBackground(tidyUp(launchedAt));
+  onChangeElsewhere(() => inBackground(currentRecords()));
   return store;
 }

@@ -2,6 +2,7 @@ import {filesOf} from '../domain/photos/PhotoFiles';
 import {stamped} from '../domain/records/Edits';
 import {RecordsError} from '../domain/records/Errors';
 import {applyChange, findById} from '../domain/records/Records';
+import {SCHEMAS} from '../domain/records/schema';
 import {removePhotoFiles} from '../platform/Photos';
 import {announceChange, exclusively, isDiskFull, protectStorage} from '../platform/Storage';
 import {recordsSettled} from './Reducers';
@@ -23,8 +24,7 @@ export function mustFind(list, id) {
 
 /** A record as it will be stored. */
 export function checkedRecord(collection, draft) {
-  // Required here so that loading zod is no part of start-up.
-  const {success, data, error} = require('../domain/records/schema').SCHEMAS[collection].safeParse(draft);
+  const {success, data, error} = SCHEMAS[collection].safeParse(draft);
   if (!success) {
     throw new RecordsError('invalid', error);
   }
@@ -39,8 +39,8 @@ export function dropPhotos(names) {
 /**
  * A thunk that runs `work` alone, on the records as the disk has them. `work` is given:
  * - `records`;
- * - `commit(change)`, which writes a change (see `applyChange`) in one step and only then shows it. It stamps
- *   the time on what the change edits, unless it is also given `{isRestore: true}`;
+ * - `commit(change)`, which writes a change (see `applyChange`) in one step and only then shows it, and resolves
+ *   with the records after it. It stamps the time on what is edited, unless it is also given `{isRestore: true}`;
  * - `claim(name)`, to call before writing a new photo, which is removed again unless a commit follows;
  * - `session`, memory that lasts as long as the store.
  */
@@ -63,6 +63,7 @@ export function transaction(work) {
       claimed = [];
       dispatch(recordsSettled(records));
       announceChange();
+      return records;
     }
 
     return exclusively(async () => {
@@ -83,3 +84,6 @@ export function transaction(work) {
     });
   };
 }
+
+/** Resolves with the records as the disk has them, once the changes that are under way are done. */
+export const currentRecords = () => transaction(({records}) => records);

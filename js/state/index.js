@@ -1,4 +1,5 @@
-export {exportBackup, restoreBackup} from './Backup';
+export {cancelBackupJob, dismissBackupOutcome, selectBackupJob} from './BackupJob';
+export {exportBackup} from './ExportBackup';
 export {newId} from './NewId';
 export {deleteMeasurement, saveMeasurement, saveTypedPd, updateMeasurement} from './Measurements';
 export {deletePrescription, savePrescription, setReminderIds} from './Prescriptions';
@@ -14,6 +15,7 @@ export {
 export {undoDelete} from './PhotoRecords';
 export {rescaleLatestScan} from './Rescale';
 export {entitlementChanged} from './Reducers';
+export {restoreBackup} from './RestoreBackup';
 export {
   selectActiveProfile,
   selectEntitlement,

@@ -1,121 +1,141 @@
-import {strFromU8, strToU8, Zip, ZipPassThrough} from 'fflate';
+import {Zip} from 'fflate';
+import {dayOf} from '../calendar/Days';
 import {RecordsError} from '../records/Errors';
-import {FORMAT_VERSION} from '../records/StoredFormat';
+import {asBinary, checksumOf} from './FileData';
+import {FORMAT, manifestPieces, parseManifest} from './Manifest';
+import {createPacer} from './Pace';
 import {listEntries, readEntry} from './ZipReader';
 
 /** Android's file library cannot seek past 2 GiB. */
 export const MOST_BACKUP_BYTES = 2e9;
+export const MOST_PHOTO_BYTES = 20e6;
 const MOST_MANIFEST_BYTES = 64e6;
-const MOST_PHOTO_BYTES = 20e6;
 
-const FORMAT = 'pupil-gauge-backup';
+// Records, each with ids of its own, shrink far less than this. A file built to exhaust memory shrinks a thousandfold.
+const MOST_SHRINKING = 400;
+
+// An entry's header, its descriptor and its line in the directory. Two of them also hold its name.
+const ENTRY_OVERHEAD_BYTES = 92;
+
 const MANIFEST = 'pupil-gauge.json';
 const PHOTO_FOLDER = 'photos/';
 
-export function backupFileName(now) {
-  const day = [now.getFullYear(), now.getMonth() + 1, now.getDate()].map((part) => String(part).padStart(2, '0'));
-  return `${FORMAT}-${day.join('-')}.zip`;
-}
+export const backupFileName = (now) => `${FORMAT}-${dayOf(now)}.zip`;
 
-export function refuseOversized(bytes, limit = MOST_BACKUP_BYTES) {
+function refuseOversized(bytes, limit = MOST_BACKUP_BYTES) {
   if (bytes > limit) {
     throw new RecordsError('tooLarge');
   }
 }
 
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
 /**
- * Streams the records and the photo `files` into `write(bytes)`, holding one file at a time. Nothing is compressed:
- * JPEGs would not shrink, and it would be slow.
+ * Streams the records and the photo files in `sizes`, a Map of names to bytes, into `write(parts)`, holding one file
+ * at a time. A file for which `readFile` gives null is left out. Nothing is compressed: JPEGs would not shrink.
  */
-export async function writeBackup({records, files, readFile, write, onProgress}) {
-  const chunks = [];
+export async function writeBackup({records, sizes, readFile, write, onProgress}) {
+  const pieces = await manifestPieces(records);
+  const manifestBytes = sum(pieces.map((piece) => piece.length));
+  const packedSizeOf = (name, size) => size + ENTRY_OVERHEAD_BYTES + 2 * (PHOTO_FOLDER.length + name.length);
+  const total =
+    packedSizeOf(MANIFEST, manifestBytes) + sum(Array.from(sizes, ([name, size]) => packedSizeOf(name, size)));
+  // A backup that a restore would refuse is worse than none.
+  refuseOversized(manifestBytes, MOST_MANIFEST_BYTES);
+  refuseOversized(total);
+
+  const ready = [];
   let written = 0;
-  const zip = new Zip((error, chunk) => {
+  const zip = new Zip((error, part) => {
     if (error) {
       throw error;
     }
-    chunks.push(chunk);
+    ready.push(part);
   });
 
-  async function drain() {
-    for (const chunk of chunks.splice(0)) {
-      written += chunk.length;
-      refuseOversized(written);
-      await write(chunk);
+  // fflate lays out the zip, and passes on an entry's data without looking into it.
+  async function add(filename, parts) {
+    const entry = {filename, compression: 0, size: 0, crc: 0};
+    zip.add(entry);
+    for (const [index, part] of parts.entries()) {
+      entry.crc = await checksumOf(part, entry.crc);
+      entry.size += part.length;
+      entry.ondata(null, part, index === parts.length - 1);
+      written += sum(ready.map(({length}) => length));
+      await write(ready.splice(0));
+      onProgress(written / total);
     }
   }
 
-  function add(name, bytes, mostBytes) {
-    // A backup that a restore would refuse is worse than none.
-    refuseOversized(bytes.length, mostBytes);
-    const entry = new ZipPassThrough(name);
-    zip.add(entry);
-    entry.push(bytes, true);
-    return drain();
-  }
-
-  const {readingDistanceMm, remindersOn, activeProfileId} = records.settings;
-  const settings = {readingDistanceMm, remindersOn, activeProfileId};
-  const manifest = {format: FORMAT, version: FORMAT_VERSION, ...records, settings, files};
-  await add(MANIFEST, strToU8(JSON.stringify(manifest)), MOST_MANIFEST_BYTES);
-  for (const [index, file] of files.entries()) {
-    await add(PHOTO_FOLDER + file, await readFile(file), MOST_PHOTO_BYTES);
-    onProgress((index + 1) / files.length);
+  await add(MANIFEST, pieces);
+  for (const name of sizes.keys()) {
+    const data = await readFile(name);
+    if (data) {
+      await add(PHOTO_FOLDER + name, [data]);
+    }
   }
   zip.end();
-  await drain();
+  await write(ready);
 }
+
+const leavesFolder = (name) => /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i.test(name);
 
 /** The entries by name, counted from the manifest's folder, since desktop tools often zip the enclosing folder. */
-function indexEntries(entries) {
-  const named = entries.map((entry) => ({...entry, name: entry.name.replace(/\\/g, '/')}));
-  if (named.some(({name}) => /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i.test(name))) {
-    throw new RecordsError('unsafe');
-  }
-  const manifests = named.filter(({name}) => name === MANIFEST || name.endsWith(`/${MANIFEST}`));
+async function indexEntries(entries) {
+  const pace = createPacer();
+  const manifests = entries.filter(({name}) => name === MANIFEST || name.endsWith(`/${MANIFEST}`));
   if (manifests.length !== 1) {
-    throw new RecordsError('foreign');
+    const holdsZip = manifests.length === 0 && entries.some(({name}) => /\.zip$/i.test(name));
+    throw new RecordsError(holdsZip ? 'nested' : 'foreign');
   }
   const folder = manifests[0].name.slice(0, -MANIFEST.length);
-  const inside = named.filter(({name}) => name.startsWith(folder));
-  refuseOversized(inside.reduce((sum, {size}) => sum + size, 0));
-  return new Map(inside.map((entry) => [entry.name.slice(folder.length), entry]));
+  const index = new Map();
+  for (const entry of entries) {
+    if (leavesFolder(entry.name)) {
+      throw new RecordsError('unsafe');
+    }
+    if (entry.name.startsWith(folder)) {
+      index.set(entry.name.slice(folder.length), entry);
+    }
+    await pace();
+  }
+  // An entry of an impossible size is never read.
+  refuseOversized(sum(Array.from(index.values(), ({size}) => (size > MOST_PHOTO_BYTES ? 0 : size))));
+  return index;
 }
 
-function parseManifest(bytes) {
-  let manifest;
-  try {
-    manifest = JSON.parse(strFromU8(bytes));
-  } catch {
+function readManifest(file, entry) {
+  if (entry.hasPassword) {
+    throw new RecordsError('password');
+  }
+  if (entry.size > entry.packedSize * MOST_SHRINKING) {
     throw new RecordsError('damaged');
   }
-  if (manifest?.format !== FORMAT) {
-    throw new RecordsError('foreign');
-  }
-  if (!Number.isInteger(manifest.version) || manifest.version < 1) {
-    throw new RecordsError('damaged');
-  }
-  if (manifest.version > FORMAT_VERSION) {
-    throw new RecordsError('newer');
-  }
-  return manifest;
+  return readEntry(file, entry, MOST_MANIFEST_BYTES);
 }
 
 /**
  * Opens a `file`, which is `{size, read(position, length)}`. The manifest's records are not yet checked.
- * Rejects, as `readFile` does, with the code 'foreign', 'damaged', 'newer', 'tooLarge' or 'unsafe'.
+ * Rejects with the code 'foreign', 'nested', 'password', 'damaged', 'newer', 'tooLarge' or 'unsafe'.
  */
 export async function openBackup(file) {
   refuseOversized(file.size);
-  const entries = indexEntries(await listEntries(file));
+  const entries = await indexEntries(await listEntries(file));
   return {
-    manifest: parseManifest(await readEntry(file, entries.get(MANIFEST), MOST_MANIFEST_BYTES)),
+    manifest: await parseManifest(asBinary(await readManifest(file, entries.get(MANIFEST)))),
+    sizeOf: (name) => entries.get(PHOTO_FOLDER + name)?.size ?? 0,
+
+    /** A photo file's data, or null if it is missing or damaged. */
     async readFile(name) {
       const entry = entries.get(PHOTO_FOLDER + name);
-      if (!entry) {
-        throw new RecordsError('damaged');
+      try {
+        return entry?.size ? await readEntry(file, entry, MOST_PHOTO_BYTES) : null;
+      } catch (error) {
+        if (error instanceof RecordsError) {
+          return null;
+        }
+        throw error;
       }
-      return readEntry(file, entry, MOST_PHOTO_BYTES);
     },
   };
 }

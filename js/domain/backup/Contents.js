@@ -1,35 +1,66 @@
-import * as z from 'zod/mini';
-import {filesOf} from '../photos/PhotoFiles';
 import {RecordsError} from '../records/Errors';
-import {COLLECTIONS, photoNamesOf} from '../records/Records';
+import {byCollection, COLLECTIONS, PHOTO_FIELDS} from '../records/Records';
 import {SCHEMAS} from '../records/schema';
+import {lostOwnerIds, sortOut, standInProfiles} from '../records/Soundness';
+import {createPacer} from './Pace';
 
-const contents = z.object({
-  ...Object.fromEntries(COLLECTIONS.map((collection) => [collection, z.array(SCHEMAS[collection])])),
-  settings: SCHEMAS.backupSettings,
-  files: z.array(z.string()),
-});
+const RECORDS_A_STEP = 50;
 
-const areDistinct = (values) => new Set(values).size === values.length;
+// With more faults than this a file is no backup, and finding them all would take minutes.
+const MOST_DAMAGED = 1000;
 
-function hangsTogether(backup) {
-  const profileIds = new Set(backup.profiles.map((one) => one.id));
-  const photos = photoNamesOf(backup);
-  const photoFiles = new Set(photos.flatMap(filesOf));
-  return (
-    COLLECTIONS.every((collection) => areDistinct(backup[collection].map((record) => record.id))) &&
-    [...backup.measurements, ...backup.prescriptions].every((record) => profileIds.has(record.profileId)) &&
-    areDistinct(photos) &&
-    areDistinct(backup.files) &&
-    backup.files.every((file) => photoFiles.has(file))
-  );
-}
-
-/** A backup's records and list of files, without any field that the app does not know. */
-export function checkedContents(manifest) {
-  const {success, data} = contents.safeParse(manifest);
-  if (!success || !hangsTogether(data)) {
+/**
+ * A manifest's sound records, without any field that the app does not know, and the number of `lostRecords`.
+ * Records whose profile is lost get one called `standInName`. If none is sound, the file is refused.
+ */
+export async function checkedContents(manifest, standInName) {
+  const pace = createPacer();
+  const records = byCollection(() => []);
+  let lostRecords = 0;
+  for (const name of COLLECTIONS) {
+    const ids = new Set();
+    for (let at = 0; at < manifest[name].length && lostRecords <= MOST_DAMAGED; at += RECORDS_A_STEP) {
+      const {sound, damaged} = sortOut(name, manifest[name].slice(at, at + RECORDS_A_STEP), ids);
+      records[name].push(...sound);
+      lostRecords += damaged.length;
+      await pace();
+    }
+  }
+  const ownerIds = lostOwnerIds(records);
+  const isAllLost = lostRecords > 0 && COLLECTIONS.every((name) => records[name].length === 0);
+  if (isAllLost || lostRecords + ownerIds.length > MOST_DAMAGED) {
     throw new RecordsError('damaged');
   }
-  return data;
+  records.profiles.push(...standInProfiles(ownerIds, records.profiles, standInName));
+  return {...records, settings: SCHEMAS.backupSettings.safeParse(manifest.settings).data ?? {}, lostRecords};
+}
+
+/**
+ * The `backup` with a new name for each photo whose name belongs to another record, here or in the backup, so that no
+ * file is overwritten or shared. `sources` maps each of its photos' names to the one in the zip.
+ */
+export async function withOwnPhotoNames(backup, local, newPhotoName) {
+  const pace = createPacer();
+  const owners = new Map();
+  const sources = new Map();
+  const renamed = {...backup};
+  const collections = Object.entries(PHOTO_FIELDS);
+  for (const [collection, fields] of collections) {
+    local[collection].forEach((record) => fields.forEach((field) => owners.set(record[field], record.id)));
+  }
+  for (const [collection, fields] of collections) {
+    renamed[collection] = [];
+    for (const record of backup[collection]) {
+      let own = record;
+      for (const field of fields.filter((one) => record[one])) {
+        if (sources.has(record[field]) || (owners.get(record[field]) ?? record.id) !== record.id) {
+          own = {...own, [field]: newPhotoName()};
+        }
+        sources.set(own[field], record[field]);
+      }
+      renamed[collection].push(own);
+      await pace();
+    }
+  }
+  return {backup: renamed, sources};
 }

@@ -1,9 +1,11 @@
-import {filesOf} from '../photos/PhotoFiles';
-import {createNamer} from '../records/Names';
-import {PHOTO_FIELDS, photoNamesOf} from '../records/Records';
+import {differingFields} from '../records/Edits';
+import {createNamer, nameKey} from '../records/Names';
+import {COLLECTIONS, PHOTO_FIELDS} from '../records/Records';
+import {isStandIn, mergeRecord} from './MergeRecord';
+import {createPacer} from './Pace';
 
 const byId = (list) => new Map(list.map((record) => [record.id, record]));
-const ownedRecords = (records) => [...records.measurements, ...records.prescriptions];
+const ownedRecords = (records) => records.measurements.concat(records.prescriptions);
 
 /** The profile that onboarding made, if it is still as onboarding left it and the backup has others to offer. */
 function unusedStarter(local, backup, newProfiles) {
@@ -26,56 +28,62 @@ function settingsAfter(local, backup, starter) {
   return {
     ...(isFresh && backup.settings),
     ...(starter && {starterProfileId: null}),
+    onboarded: true,
     activeProfileId:
       (switches && (candidates.includes(preferred) ? preferred : candidates[0])) || local.settings.activeProfileId,
   };
 }
 
-/**
- * How a checked backup joins the local records. What is here already wins, except that a photo whose file is lost is
- * brought back. Returns the `change`, and `copies`: for each file to take from the backup, its name on this device.
- * A copy never takes a name that a local record uses, so nothing is overwritten.
- */
-export function planMerge({local, localFiles, backup, newPhotoName}) {
-  const usedNames = new Set(photoNamesOf(local));
-  const backupFiles = new Set(backup.files);
-  const copies = new Map();
-
-  function withPhotos(record, fields) {
-    const names = fields.map((field) => {
-      const name = usedNames.has(record[field]) ? newPhotoName() : record[field];
-      filesOf(record[field]).forEach((file, index) => copies.set(file, filesOf(name)[index]));
-      return [field, name];
-    });
-    return {...record, ...Object.fromEntries(names)};
+/** The backup's copy of a record that is here too, less a name that is taken and any photo that did not arrive. */
+function usableCopy(collection, here, theirs, {local, hasPhoto}) {
+  if (collection === 'profiles') {
+    const isTaken = local.profiles.some((other) => other !== here && nameKey(other.name) === nameKey(theirs.name));
+    return isTaken && !isStandIn(here) ? {...theirs, name: here.name} : theirs;
   }
+  const lost = PHOTO_FIELDS[collection].filter((field) => theirs[field] && !hasPhoto(theirs[field]));
+  return {...theirs, ...Object.fromEntries(lost.map((field) => [field, here[field]]))};
+}
 
+/** Two profiles called "Me" may be two people, so they stay apart, and the one that arrives is numbered. */
+function withDistinctNames({add, update, remove}, profiles) {
+  const here = byId(profiles);
+  const isRenamed = (profile) => profile.name !== here.get(profile.id)?.name;
+  const freed = byId([...remove, ...update.filter(isRenamed)]);
+  const distinct = createNamer(profiles.filter(({id}) => !freed.has(id)).map(({name}) => name));
+  const named = (profile) => (isRenamed(profile) ? {...profile, name: distinct(profile.name)} : profile);
+  return {update: update.map(named), add: add.map(named), remove};
+}
+
+/**
+ * How a checked backup joins the local records: nothing is deleted, and `mergeRecord` settles each record that both
+ * have. Gives the `change`, or null, and how many records differ from the backup's and are `kept` as they are.
+ */
+export async function planMerge({local, backup, hasPhoto}) {
+  const pace = createPacer();
   const change = {};
-  for (const [collection, fields] of Object.entries(PHOTO_FIELDS)) {
+  let kept = 0;
+  for (const collection of COLLECTIONS) {
     const localRecords = byId(local[collection]);
-    change[collection] = {add: [], update: []};
+    const {add, update} = (change[collection] = {add: [], update: []});
     for (const record of backup[collection]) {
       const here = localRecords.get(record.id);
-      const isLost = (field) =>
-        here[field] === record[field] && !localFiles.has(here[field]) && backupFiles.has(here[field]);
       if (!here) {
-        const present = fields.filter((field) => record[field]);
-        change[collection].add.push(withPhotos(record, present));
-      } else if (fields.some(isLost)) {
-        change[collection].update.push(withPhotos(here, fields.filter(isLost)));
+        add.push(record);
+      } else if (!isStandIn(record) && differingFields(here, record).length > 0) {
+        const theirs = usableCopy(collection, here, record, {local, hasPhoto});
+        const merged = mergeRecord(here, theirs);
+        if (differingFields(here, merged).length > 0) {
+          update.push(merged);
+        } else if (differingFields(here, theirs).length > 0) {
+          kept++;
+        }
       }
+      await pace();
     }
   }
 
-  const localProfiles = byId(local.profiles);
-  const newProfiles = backup.profiles.filter((profile) => !localProfiles.has(profile.id));
-  const starter = unusedStarter(local, backup, newProfiles);
-  const distinct = createNamer(local.profiles.filter((profile) => profile !== starter).map(({name}) => name));
-  change.profiles = {
-    add: newProfiles.map((profile) => ({...profile, name: distinct(profile.name)})),
-    remove: starter ? [starter] : [],
-  };
-
-  const isChanged = Object.values(change).some(({add, update = []}) => add.length + update.length > 0);
-  return {change: isChanged ? {...change, settings: settingsAfter(local, backup, starter)} : null, copies};
+  const starter = unusedStarter(local, backup, change.profiles.add);
+  change.profiles = withDistinctNames({...change.profiles, remove: starter ? [starter] : []}, local.profiles);
+  const isChanged = Object.values(change).some(({add, update}) => add.length + update.length > 0);
+  return {change: isChanged ? {...change, settings: settingsAfter(local, backup, starter)} : null, kept};
 }

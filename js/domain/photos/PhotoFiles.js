@@ -12,9 +12,22 @@ export function thumbnailOf(name) {
   return name.replace(/\.jpg$/, '.thumb.jpg');
 }
 
+/** The name of the photo that a file belongs to. */
+export function photoOf(file) {
+  return file.replace('.thumb.jpg', '.jpg');
+}
+
 /** The two files that make up a stored photo. */
 export function filesOf(name) {
   return [name, thumbnailOf(name)];
+}
+
+/** The files that could show a photo, best first. */
+export function filesToShow(name, isSmall) {
+  if (!name) {
+    return [];
+  }
+  return isSmall ? [thumbnailOf(name), name] : [name];
 }
 
 /** The size of a picture shrunk, never enlarged, until its long side fits. */

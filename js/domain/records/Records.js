@@ -2,9 +2,12 @@ import {compareText} from '../text/Compare';
 
 export const COLLECTIONS = ['profiles', 'measurements', 'prescriptions'];
 
+export const byCollection = (make) => Object.fromEntries(COLLECTIONS.map((name) => [name, make(name)]));
+
 export const DEFAULT_SETTINGS = {
   readingDistanceMm: 400,
   remindersOn: true,
+  voiceOn: true,
   analyticsOn: false,
   language: null,
   onboarded: false,

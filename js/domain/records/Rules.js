@@ -2,6 +2,7 @@ import {READING_DISTANCE_MM} from '../optics/Pd';
 import {fitsLimit, FULL_NAME_LIMIT, NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
 import {RecordsError} from './Errors';
 import {nameKey} from './Names';
+import {DEFAULT_SETTINGS} from './Records';
 
 export function isReadingDistance(value) {
   return Number.isInteger(value) && value >= READING_DISTANCE_MM.min && value <= READING_DISTANCE_MM.max;
@@ -54,6 +55,7 @@ const isText = (value) => typeof value === 'string';
 const SETTING_RULES = {
   readingDistanceMm: isReadingDistance,
   remindersOn: isFlag,
+  voiceOn: isFlag,
   analyticsOn: isFlag,
   onboarded: isFlag,
   activeProfileId: isText,
@@ -65,6 +67,12 @@ export function checkedSettings(changes) {
     throw new RecordsError('invalid');
   }
   return changes;
+}
+
+/** Stored settings, with the default in place of any that is missing or makes no sense. */
+export function soundSettings(stored) {
+  const isSound = ([key, value]) => SETTING_RULES[key]?.(value) ?? true;
+  return {...DEFAULT_SETTINGS, ...Object.fromEntries(Object.entries(stored).filter(isSound))};
 }
 
 /** A Date, a number or any ISO text, as the UTC text that is stored. */

@@ -1,5 +1,6 @@
 import {RecordsError} from './Errors';
-import {COLLECTIONS, DEFAULT_SETTINGS, orderOf, TIME_FIELD} from './Records';
+import {byCollection, COLLECTIONS} from './Records';
+import {isObject, parseJson, salvageRecords} from './Salvage';
 
 export const FORMAT_VERSION = 2;
 export const DATABASE_NAME = 'pupil-gauge';
@@ -10,54 +11,66 @@ export const ROOT_KEY = `${KEY_PREFIX}root`;
 const RECORDS_A_PAGE = 20;
 
 const pageKey = (collection, number) => `${KEY_PREFIX}${collection}/${number}`;
-const byCollection = (make) => Object.fromEntries(COLLECTIONS.map((name) => [name, make(name)]));
 
-/** A layout mirrors the disk: its version and revision, and the records as they lie in their pages. */
-export const EMPTY_LAYOUT = {version: null, revision: null, pages: byCollection(() => [])};
+/**
+ * A layout mirrors the disk: the root's text, and the records as they lie in their pages. Unless `isTidy`, the pages
+ * are absent, damaged or of an older format, and the next write replaces them all.
+ */
+export const EMPTY_LAYOUT = {isTidy: false, rootText: null, pages: byCollection(() => [])};
 
-function parse(text, isValid) {
-  let value;
-  try {
-    value = JSON.parse(text);
-  } catch {
-    // The parser's own error quotes the text, which is the user's.
-    throw new RecordsError('unreadable');
-  }
-  if (!value || !isValid(value)) {
-    throw new RecordsError('unreadable');
-  }
-  return value;
-}
-
-export function parseRoot(text) {
-  if (parse(text, ({version}) => Number.isInteger(version)).version > FORMAT_VERSION) {
+/** Null for one that is lost or damaged. */
+function parseRoot(text) {
+  const root = parseJson(text);
+  if (root?.version > FORMAT_VERSION) {
     throw new RecordsError('newer');
   }
-  return parse(
-    text,
-    ({settings, pages}) => settings instanceof Object && COLLECTIONS.every((name) => Number.isInteger(pages?.[name])),
+  const isWhole =
+    Number.isInteger(root?.version) &&
+    root.version >= 1 &&
+    isObject(root.settings) &&
+    COLLECTIONS.every((name) => Number.isInteger(root.pages?.[name]));
+  return isWhole ? root : null;
+}
+
+/** The keys say which pages there are, and the root only how many there should be. */
+function pageCountOf(keys, collection) {
+  const prefix = pageKey(collection, '');
+  return keys.reduce(
+    (count, key) => Math.max(count, (key.startsWith(prefix) && Number(key.slice(prefix.length)) + 1) || 0),
+    0,
   );
 }
 
-function pageKeysOf(root, collection) {
-  return Array.from({length: root.pages[collection]}, (_, number) => pageKey(collection, number));
-}
-
-export function allPageKeys(root) {
-  return COLLECTIONS.flatMap((collection) => pageKeysOf(root, collection));
-}
-
-export function parsePages(root, texts) {
-  const pages = byCollection((collection) => {
-    const isRecord = (record) => typeof record?.id === 'string' && typeof record[TIME_FIELD[collection]] === 'string';
-    return pageKeysOf(root, collection).map((key) =>
-      parse(texts[key], (page) => Array.isArray(page) && page.every(isRecord)),
-    );
+/**
+ * Reads all that can be read from `texts`, the database's keys and values. Gives the `layout`, the `version`, the
+ * `records`, unchecked and in no order, and `torn`: a `{part, text}` for each value that is damaged or lost.
+ */
+export function readStored(texts) {
+  const rootText = texts[ROOT_KEY] ?? null;
+  const root = parseRoot(rootText);
+  const torn = root ? [] : [{part: 'settings', text: rootText}];
+  const pages = byCollection((part) => {
+    const length = pageCountOf(Object.keys(texts), part);
+    if (root?.pages[part] > length) {
+      torn.push({part, text: null});
+    }
+    return Array.from({length}, (_, number) => {
+      const text = texts[pageKey(part, number)] ?? null;
+      const page = parseJson(text);
+      if (Array.isArray(page) && page.every(isObject)) {
+        return page;
+      }
+      torn.push({part, text});
+      return salvageRecords(text);
+    });
   });
-  const lists = byCollection((collection) => pages[collection].flat().sort(orderOf(collection)));
+  // Migrations leave alone what is already in a later format, so an unknown version can count as the first.
+  const version = root?.version ?? 1;
   return {
-    layout: {version: root.version, revision: root.revision, pages},
-    records: {settings: {...DEFAULT_SETTINGS, ...root.settings}, ...lists},
+    layout: {isTidy: version === FORMAT_VERSION && torn.length === 0, rootText, pages},
+    version,
+    records: {settings: root?.settings ?? {}, ...byCollection((name) => pages[name].flat())},
+    torn,
   };
 }
 
@@ -77,16 +90,18 @@ function changePages(pages, {add = [], update = [], remove = []}) {
 
 /**
  * The keys to write, in one transaction, for a `change` (see `applyChange`) that led to `records`; and the layout
- * after it. Records that were migrated, or never stored, are written whole.
+ * after it.
  */
 export function planWrite(layout, {records, change}, revision) {
   const entries = {};
   const pages = byCollection((collection) => {
     const before = layout.pages[collection];
-    const after =
-      layout.version === FORMAT_VERSION
-        ? change[collection] && changePages(before, change[collection])
-        : changePages(before, {remove: before.flat(), add: records[collection]});
+    const after = layout.isTidy
+      ? change[collection] && changePages(before, change[collection])
+      : changePages(
+          before.map(() => []),
+          {add: records[collection]},
+        );
     after?.forEach((page, number) => {
       if (page !== before[number]) {
         entries[pageKey(collection, number)] = JSON.stringify(page);
@@ -100,5 +115,5 @@ export function planWrite(layout, {records, change}, revision) {
     settings: records.settings,
     pages: byCollection((collection) => pages[collection].length),
   });
-  return {entries, layout: {version: FORMAT_VERSION, revision, pages}};
+  return {entries, layout: {isTidy: true, rootText: entries[ROOT_KEY], pages}};
 }

@@ -10,7 +10,7 @@ export async function createBackupFile(name) {
   await removeIfPresent(folder);
   await mkdir(folder);
   return {
-    write: (bytes) => appendFile(path, encode(bytes), 'base64'),
+    write: (parts) => appendFile(path, encode(...parts), 'base64'),
     finish: () => path,
     discard: () => unlink(folder),
   };

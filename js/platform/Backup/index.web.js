@@ -7,7 +7,7 @@ export async function createBackupFile() {
   URL.revokeObjectURL(lastUrl);
   const parts = [];
   return {
-    write: async (bytes) => parts.push(new Blob([bytes])),
+    write: async (more) => parts.push(new Blob(more)),
     finish() {
       lastUrl = URL.createObjectURL(new Blob(parts, {type: 'application/zip'}));
       return lastUrl;

@@ -1,19 +1,11 @@
 import {exists, unlink} from '@dr.pogodin/react-native-fs';
-import {fromByteArray, toByteArray} from 'base64-js';
+import {asBinary} from '../../domain/backup/FileData';
 
-// Files cross the bridge as base64, and converting is slow on Hermes. A backup writes out the very bytes that it
-// read, so remembering their text spares the way back.
-const textOf = new WeakMap();
+/* global atob, btoa */
 
-export function decode(base64) {
-  const bytes = toByteArray(base64);
-  textOf.set(bytes, base64);
-  return bytes;
-}
-
-export function encode(bytes) {
-  return textOf.get(bytes) ?? fromByteArray(bytes);
-}
+// Files cross the bridge as base64. Hermes converts that natively, to and from a binary string.
+export const decode = (base64) => atob(base64);
+export const encode = (...parts) => btoa(parts.map(asBinary).join(''));
 
 /** The file library only cuts the scheme off a URI, and leaves its escapes. */
 export function pathOf(uri) {

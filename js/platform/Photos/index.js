@@ -1,9 +1,18 @@
-import {DocumentDirectoryPath, exists, mkdir, read, readdir, readFile, writeFile} from '@dr.pogodin/react-native-fs';
-import {fromByteArray} from 'base64-js';
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  read,
+  readDir,
+  readdir,
+  readFile,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import {Images} from 'react-native-nitro-image';
+import {asBytes} from '../../domain/backup/FileData';
 import {EXIF_HEAD_BYTES, uprightCorrection} from '../../domain/photos/Exif';
-import {cropInPixels, fitWithin, PHOTO, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
+import {cropInPixels, filesToShow, fitWithin, PHOTO, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
 import {decode, encode, pathOf, removeIfPresent} from '../Files';
 
 export {sweepTemporaryFiles} from './TemporaryFiles';
@@ -35,11 +44,16 @@ function shrink(image, maxSide) {
 async function loadUpright(path, hold) {
   let image = await hold(shrink(await hold(Images.loadFromFileAsync(path)), PHOTO.maxSide));
   if (Platform.OS === 'android') {
-    const {mirror, degrees} = uprightCorrection(decode(await read(path, EXIF_HEAD_BYTES, 0, 'base64')));
+    const {mirror, degrees} = uprightCorrection(asBytes(decode(await read(path, EXIF_HEAD_BYTES, 0, 'base64'))));
     image = mirror ? await hold(image.mirrorHorizontallyAsync()) : image;
     image = degrees ? await hold(image.rotateAsync(degrees)) : image;
   }
   return image;
+}
+
+async function saveThumbnail(photo, name, hold) {
+  const thumbnail = await hold(shrink(photo, THUMBNAIL.maxSide));
+  await thumbnail.saveToFileAsync(pathTo(thumbnailOf(name)), 'jpg', THUMBNAIL.quality);
 }
 
 /** Stores a picture and its thumbnail under a name. Both are encoded anew from pixels, so no metadata survives. */
@@ -48,25 +62,33 @@ export function keepPhoto(temporaryUri, name) {
     await makeFolder();
     const photo = await loadUpright(pathOf(temporaryUri), hold);
     await photo.saveToFileAsync(pathTo(name), 'jpg', PHOTO.quality);
-    const thumbnail = await hold(shrink(photo, THUMBNAIL.maxSide));
-    await thumbnail.saveToFileAsync(pathTo(thumbnailOf(name)), 'jpg', THUMBNAIL.quality);
+    await saveThumbnail(photo, name, hold);
   });
 }
 
-/** A URI to show a stored photo with, or null when it is missing. */
+/** Makes a stored photo's thumbnail again. */
+export function makeThumbnail(name) {
+  return withImages(async (hold) => saveThumbnail(await hold(Images.loadFromFileAsync(pathTo(name))), name, hold));
+}
+
+/** Whether a stored file is there and can be decoded. */
+export function isReadablePicture(file) {
+  return withImages((hold) => hold(Images.loadFromFileAsync(pathTo(file)))).then(Boolean, () => false);
+}
+
+/** A URI to show a stored photo with, or null when it is missing or unreadable. */
 export async function photoSource(name, {thumbnail = false} = {}) {
-  if (!name) {
-    return null;
+  for (const file of filesToShow(name, thumbnail)) {
+    if (await isReadablePicture(file)) {
+      return `file://${pathTo(file)}`;
+    }
   }
-  if (thumbnail && (await hasPhotoFile(thumbnailOf(name)))) {
-    return `file://${pathTo(thumbnailOf(name))}`;
-  }
-  return (await hasPhotoFile(name)) ? `file://${pathTo(name)}` : null;
+  return null;
 }
 
 /** A stored photo as a JPEG to embed, or null when it is missing. `crop` is in fractions of the photo. */
 export async function readPhotoDataUri(name, {maxSide = PHOTO.maxSide, crop} = {}) {
-  if (!name || !(await hasPhotoFile(name))) {
+  if (!name || !(await exists(pathTo(name)))) {
     return null;
   }
   return withImages(async (hold) => {
@@ -74,7 +96,7 @@ export async function readPhotoDataUri(name, {maxSide = PHOTO.maxSide, crop} = {
     const {x, y, width, height} = cropInPixels(photo, crop);
     const part = await hold(shrink(await hold(photo.cropAsync(x, y, x + width, y + height)), maxSide));
     const {buffer} = await part.toEncodedImageDataAsync('jpg', PHOTO.quality);
-    const uri = `data:image/jpeg;base64,${fromByteArray(new Uint8Array(buffer))}`;
+    const uri = `data:image/jpeg;base64,${encode(new Uint8Array(buffer))}`;
     return {uri, width: part.width, height: part.height};
   });
 }
@@ -86,21 +108,23 @@ export async function discardTemporaryPhoto(uri) {
   }
 }
 
-export function hasPhotoFile(file) {
-  return exists(pathTo(file));
-}
-
 export async function listPhotoFiles() {
   return (await exists(folder())) ? readdir(folder()) : [];
+}
+
+/** A Map of each file's name to its size in bytes. */
+export async function listPhotoSizes() {
+  const items = (await exists(folder())) ? await readDir(folder()) : [];
+  return new Map(items.map(({name, size}) => [name, Number(size)]));
 }
 
 export async function readPhotoFile(file) {
   return decode(await readFile(pathTo(file), 'base64'));
 }
 
-export async function writePhotoFile(file, bytes) {
+export async function writePhotoFile(file, data) {
   await makeFolder();
-  await writeFile(pathTo(file), encode(bytes), 'base64');
+  await writeFile(pathTo(file), encode(data), 'base64');
 }
 
 export async function removePhotoFiles(files) {

@@ -1,5 +1,13 @@
-import {createStore, delMany, get, keys, set, setMany} from 'idb-keyval';
-import {cropInPixels, fitWithin, PHOTO, PHOTO_DATABASE, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
+import {createStore, delMany, entries, get, keys, set, setMany} from 'idb-keyval';
+import {
+  cropInPixels,
+  filesToShow,
+  fitWithin,
+  PHOTO,
+  PHOTO_DATABASE,
+  THUMBNAIL,
+  thumbnailOf,
+} from '../../domain/photos/PhotoFiles';
 import {drawJpeg, toDataUri} from './CanvasJpeg.web';
 
 const JPEG = 'image/jpeg';
@@ -39,10 +47,32 @@ export async function keepPhoto(temporaryUri, name) {
   );
 }
 
-/** A URI to show a stored photo with, or null when it is missing. Unlike a blob URL, a data URI needs no release. */
+/** Makes a stored photo's thumbnail again. */
+export async function makeThumbnail(name) {
+  const {blob} = await withBitmap(await get(name, photos), (bitmap) => toJpeg(bitmap, THUMBNAIL));
+  await set(thumbnailOf(name), blob, photos);
+}
+
+async function readablePicture(file) {
+  const blob = await get(file, photos);
+  return blob && withBitmap(blob, () => blob).catch(() => null);
+}
+
+/** Whether a stored file is there and can be decoded. */
+export const isReadablePicture = (file) => readablePicture(file).then(Boolean, () => false);
+
+/**
+ * A URI to show a stored photo with, or null when it is missing or unreadable. Unlike a blob URL, a data URI needs no
+ * release.
+ */
 export async function photoSource(name, {thumbnail = false} = {}) {
-  const blob = name && ((thumbnail && (await get(thumbnailOf(name), photos))) || (await get(name, photos)));
-  return blob ? toDataUri(blob) : null;
+  for (const file of filesToShow(name, thumbnail)) {
+    const blob = await readablePicture(file);
+    if (blob) {
+      return toDataUri(blob);
+    }
+  }
+  return null;
 }
 
 /** A stored photo as a JPEG to embed, or null when it is missing. `crop` is in fractions of the photo. */
@@ -62,12 +92,13 @@ export async function discardTemporaryPhoto(uri) {
 /** Temporary photos are blob URLs, which end with their page. */
 export async function sweepTemporaryFiles() {}
 
-export async function hasPhotoFile(file) {
-  return Boolean(await get(file, photos));
-}
-
 export function listPhotoFiles() {
   return keys(photos);
+}
+
+/** A Map of each file's name to its size in bytes. A stored blob is only a handle until it is read. */
+export async function listPhotoSizes() {
+  return new Map((await entries(photos)).map(([name, blob]) => [name, blob.size]));
 }
 
 export async function readPhotoFile(file) {

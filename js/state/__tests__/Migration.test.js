@@ -36,7 +36,7 @@ test.each([
   ['store', {settings: {}, ...recordsIn(version1)}],
   ['backup', backedUp],
 ])('each record of the version 1 %s migrates to just what its schema gives', async (_, old) => {
-  const migrated = await migrate({...old, _persist: {version: 1}});
+  const migrated = await migrate(old, 1);
   for (const name of COLLECTIONS) {
     expect(migrated[name]).toStrictEqual(old[name].map((record) => SCHEMAS[name].parse(record)));
     expect(migrated[name]).toMatchObject(old[name]);

@@ -1,13 +1,15 @@
+import {chooseDocument} from '@react-native-documents/picker';
+import {fakeShare} from 'react-native-share';
 import {DATABASE_NAME} from '../../domain/records/StoredFormat';
 import {exclusively} from '../../platform/Storage';
-import {databaseValues, disk} from '../../../test/fakeDisk';
-import {openStore} from '..';
+import {databaseValues, disk, fileBytes} from '../../../test/fakeDisk';
+import {exportBackup, openStore, restoreBackup} from '..';
 
 export const idle = () => exclusively(() => {});
 
 /** Starts the app and waits for its clean-up. */
-export async function launch() {
-  const store = await openStore();
+export async function launch(options) {
+  const store = await openStore(options);
   await idle();
   return store;
 }
@@ -29,4 +31,25 @@ export function failCalls(failing) {
       throw new Error('Input/output error');
     }
   };
+}
+
+/** Holds up one native call of this name, after `skip` others. `reached` resolves when it comes. */
+export function holdCall(held, {skip = 0} = {}) {
+  const hold = {};
+  let count = 0;
+  const released = new Promise((resolve) => (hold.release = resolve));
+  hold.reached = new Promise((resolve) => {
+    disk.intercept = ({name}) => name === held && count++ === skip && (resolve(), released);
+  });
+  return hold;
+}
+
+export async function exportBytes(store) {
+  await store.dispatch(exportBackup());
+  return Uint8Array.from(fileBytes(fakeShare.sheets.at(-1).path));
+}
+
+export function restoreBytes(store, bytes, options) {
+  chooseDocument(bytes);
+  return store.dispatch(restoreBackup(options));
 }

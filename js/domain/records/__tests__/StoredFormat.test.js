@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {applyChange, findById, NO_RECORDS} from '../Records';
-import {EMPTY_LAYOUT, parsePages, parseRoot, planWrite, ROOT_KEY} from '../StoredFormat';
+import {applyChange, findById, NO_RECORDS, orderOf} from '../Records';
+import {EMPTY_LAYOUT, planWrite, readStored} from '../StoredFormat';
 
 const record = fc.record({
   id: fc.nat(80).map(String),
@@ -26,7 +26,9 @@ test('after any run of changes the written keys read back as the records', () =>
         Object.assign(keys, plan.entries);
         layout = plan.layout;
       }
-      expect(parsePages(parseRoot(keys[ROOT_KEY]), keys)).toEqual({layout, records});
+      const read = readStored(keys);
+      read.records.measurements.sort(orderOf('measurements'));
+      expect(read).toEqual({layout, records, version: expect.any(Number), torn: []});
     }),
   );
 });
