@@ -46,7 +46,7 @@ const shownPage = (page, number) =>
 test('acceptance 11: the previewed and exported PDF includes both photos', async ({page}) => {
   await startWith(page);
   const {name, pages} = await exportReport(page);
-  expect(name).toMatch(/^Optician report Alex Sample \d{4}-\d\d-\d\d\.pdf$/);
+  expect(name).toMatch(/^Report for an optician Alex Sample \d{4}-\d\d-\d\d\.pdf$/);
   expect(pages).toMatchObject([
     {width: 612, height: 792},
     {width: 612, height: 792},

@@ -6,11 +6,12 @@ import {A4, FOOTER_HEIGHT, LETTER, MARGIN} from '../js/domain/report/Paper';
 import {buildReportHtml} from '../js/domain/report/ReportHtml';
 import {LANGUAGES} from '../js/i18n/Languages';
 import {LETTERHEADS} from '../tools/report/drawPrescription';
-import {AWKWARD_TEXT, HARD_CASES, lengthen, withCase} from '../tools/report/hardCases';
+import {AWKWARD_TEXT, HARD_CASES, lengthen, LONG_NOTES, withCase} from '../tools/report/hardCases';
 import {reportLanguage} from '../tools/report/language';
 import {printPdf} from '../tools/report/print';
 import {readPdf, shareOfColour} from '../tools/report/readPdf';
 import {sampleRecords, toReport} from '../tools/report/sampleReport';
+import {MIXED_NOTES, seenLeftToRight} from './support/readingOrder';
 
 const ENGLISH = reportLanguage('en');
 const DISCLAIMER = 'not a medical device';
@@ -32,9 +33,12 @@ const layoutFaults = (page) =>
             left < edge.left + side - 1 || right > edge.right - side + 1 || part.scrollWidth > part.clientWidth + 1
           );
         };
+        const isWrapped = (part) =>
+          part.offsetHeight > 2 * parseFloat(getComputedStyle(part.querySelector('b') ?? part).fontSize) + 4;
         return [
           edge.height > parseFloat(getComputedStyle(sheet).minHeight) && 'too tall',
           footer.offsetHeight > foot && 'the footer is too tall',
+          ...[...sheet.querySelectorAll('.whole')].filter(isWrapped).map((part) => `wraps: ${part.innerText}`),
           ...[...sheet.querySelectorAll('div:not(.mark), p, h1, h2, th, td')]
             .filter(isOut)
             .map((part) => part.innerText),
@@ -56,7 +60,14 @@ test('report:sample writes a small PDF with the values as text and three photos'
 
   expect(file.length).toBeLessThan(1.5e6);
   expect(pages.map(({images}) => images.length)).toEqual([1, 2]);
-  for (const words of ['Alex Sample', '62.8 mm 58.8 mm', 'Right (OD) −2.25 −0.50 90° +1.50', 'Do not order']) {
+  for (const words of [
+    'Name Alex Sample Date of birth May 23, 1974',
+    'Both eyes (OU) 62.8 mm 58.8 mm Right (OD) 30.8 mm 28.8 mm Left (OS) 32.0 mm 30.0 mm',
+    'Progressive glasses Prescriber Example Eye Care Vertex distance 12.0 mm',
+    'Right (OD) −2.25 −0.50 90° +1.50 +0.75 1.50Δ base in',
+    'fitting height',
+    'Do not order',
+  ]) {
     expect(pages[0].text).toContain(words);
   }
   const [front, back] = pages[1].images;
@@ -94,22 +105,15 @@ test('the fullest first page fits in every language', async ({page}) => {
   }
 });
 
-test('notes of any length end above the footer', async ({page}) => {
-  const report = await reportOf(HARD_CASES['a long name and two long notes'], LETTER);
-  const wordy = reportLanguage('en', lengthen);
-  for (const word of ['line\n', 'Wide words ', '眼鏡', 'கண்ணாடி ']) {
-    for (const length of [0, 10, 30, 60, 100, 200, 350, 500]) {
-      const note = word.repeat(length).slice(0, length);
-      for (const sample of [true, false]) {
-        const measurement = {...report.measurement, note, sample, rightPdMm: sample ? 31.2 : null};
-        await page.setContent(
-          buildReportHtml({...report, measurement, prescription: {...report.prescription, note}}, wordy),
-        );
-        expect(await layoutFaults(page), `${length} of ${word}`).toEqual([]);
-      }
-    }
-  }
-});
+for (const [title, changes] of Object.entries(LONG_NOTES)) {
+  test(`long notes get one page of their own, at a readable size: ${title}`, async ({page}) => {
+    const pages = await print(page, await reportOf(changes, LETTER), reportLanguage('en', lengthen));
+    expect(await layoutFaults(page)).toEqual([]);
+    expect(pages).toHaveLength(3);
+    expect(pages[2].text.replace(/ /g, '').split('END')).toHaveLength(3);
+    await expect(page.locator('.note').last()).toHaveCSS('font-size', '13px');
+  });
+}
 
 test('text that looks like code is printed as typed, and nothing is fetched', async ({page}) => {
   const requests = [];
@@ -121,9 +125,19 @@ test('text that looks like code is printed as typed, and nothing is fetched', as
 
 test('right to left, signs stay ahead of their numbers and the right eye stays on the left', async ({page}) => {
   const [{items}] = await print(page, await reportOf({}), {...ENGLISH, direction: 'rtl'});
-  const xOf = (text) => items.find(({str}) => str === text).transform[4];
+  const xOf = (text) => items.find(({str}) => str.trim() === text).transform[4];
   const row = ['−2.25', '−0.50', '90°', '+1.50'].map(xOf);
   expect(row).toEqual([...row].sort((a, b) => a - b));
   expect(xOf('Right (OD)')).toBeLessThan(xOf('Left (OS)'));
   expect(xOf('Name')).toBeGreaterThan(xOf('Report date'));
+});
+
+test('a note reads as typed, whichever way it and the page run', async ({page}) => {
+  for (const [note, leftToRight] of Object.entries(MIXED_NOTES)) {
+    const report = await reportOf({measurement: {note}});
+    for (const direction of ['ltr', 'rtl']) {
+      await page.setContent(buildReportHtml(report, {...ENGLISH, direction}));
+      expect(await seenLeftToRight(page.locator('.note').first())).toBe(leftToRight);
+    }
+  }
 });

@@ -24,6 +24,7 @@ const PREMIUM = {
   prescription: () => require('../screens/Prescription/PrescriptionScreen').PrescriptionScreen,
   prescriptionEditor: () => require('../screens/PrescriptionEditor/PrescriptionEditorScreen').PrescriptionEditorScreen,
   report: () => require('../screens/Report/ReportScreen').ReportScreen,
+  order: () => require('../screens/Order/OrderScreen').OrderScreen,
 };
 const onboarding = () => require('../screens/Onboarding/OnboardingScreen').OnboardingScreen;
 

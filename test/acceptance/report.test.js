@@ -24,7 +24,7 @@ async function expectSharedReport() {
   await press('home.report');
   const {path, type, text, photos} = await shareReport();
   expect(type).toBe('application/pdf');
-  expect(path).toMatch(/\/Optician report Me \d{4}-\d\d-\d\d\.pdf$/);
+  expect(path).toMatch(/\/Report for an optician Me \d{4}-\d\d-\d\d\.pdf$/);
   expect(text).toContain('62.8 mm 58.8 mm');
   expect(text).toContain('Right (OD) −1.25 −0.50 90° — Left (OS) −1.50');
   expect(photos.slice(1)).toMatchObject([FRONT, BACK]);

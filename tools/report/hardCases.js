@@ -1,39 +1,59 @@
+import {makeEye} from '../../test/records';
+import {CONTACTS} from './sampleReport';
+
 const fill = (text, length) => Array.from(text.repeat(length)).slice(0, length).join('');
-const note = (text) => `${fill(text, 497)}END`;
 
 const PROSE = 'Measured in the morning, with my glasses off, for the lenses that I wear at work. ';
 const ARABIC = 'تم القياس في الصباح من دون نظارة، والعدسات -1.25 مطلوبة للقراءة والعمل على الحاسوب. ';
 const JAPANESE = '朝、眼鏡を外して測定しました。仕事用の遠近両用レンズを注文する予定です。';
 export const AWKWARD_TEXT = `<img src=x onerror=alert(1)> O'Neil & "Sons" ../../x {{count}} $t(home.title) .*`;
 
-/** Everything that can lengthen the first page, at once. */
-const fullest = (name, text) => ({
-  profile: {name: fill(name, 40)},
-  measurement: {
-    note: note(text),
-    sample: true,
-    gaze: 'phone',
-    manuallyAdjusted: true,
-    rightPdMm: 31.2,
-    leftPdMm: 31.6,
-    noseBridge: {x: 480, y: 587},
-  },
-  prescription: {note: note(text), kind: 'contacts', issueDate: '2020-09-28', expiryDate: '2021-09-28'},
+const STRONGEST_EYE = makeEye({
+  sph: -19.75,
+  cyl: -10,
+  axis: 180,
+  add: 4,
+  intermediateAdd: 2.25,
+  horizontalPrism: 10,
+  horizontalBase: 'out',
+  verticalPrism: 10,
+  verticalBase: 'down',
 });
 
-const BLANK_EYE = {sph: null, cyl: null, axis: null, add: null};
+/** Everything that can lengthen the first page, at once. The longest notes that stay there have 120 characters. */
+function fullest(name, text, noteLength = 120) {
+  const note = `${fill(text, noteLength - 3)}END`;
+  return {
+    profile: {fullName: fill(name, 80)},
+    measurement: {note, sample: true, gaze: 'phone', manuallyAdjusted: true},
+    prescription: {
+      note,
+      prescriber: fill(name, 80),
+      issueDate: '2020-09-28',
+      expiryDate: '2021-09-28',
+      rightEye: STRONGEST_EYE,
+      leftEye: STRONGEST_EYE,
+    },
+  };
+}
+
+const LONG_BRAND = {...CONTACTS.rightEye, brand: fill('Example Oxygen Daily ', 80)};
+const BLANK_EYE = makeEye();
 const TWELVE_MEGAPIXELS = 4120;
 
 /** Changes to the sample records that strain the layout. `sheets` shapes the photos; `missing` names lost files. */
 export const HARD_CASES = {
-  'a long name and two long notes': fullest('Maximiliana Wolfeschlegel-', PROSE),
+  'long names and two notes': fullest('Maximiliana Wolfeschlegel-', PROSE),
   'Arabic text': fullest('مريم عبد الرحمن ', ARABIC),
   'Japanese text': fullest('東京都千代田区', JAPANESE),
   'one long word': fullest('W', 'W'),
-  'many line breaks': fullest('Mo ', 'a\n\nb\n'),
   emoji: fullest('👓', '👓'),
+  'contact lenses with a long brand': {
+    ...fullest('Maximiliana ', PROSE),
+    prescription: {...CONTACTS, rightEye: LONG_BRAND, leftEye: LONG_BRAND},
+  },
   'text that looks like code': {
-    profile: {name: '<b>$t(home.title)</b> {{count}} & "مريم"'},
+    profile: {fullName: '<b>$t(home.title)</b> {{count}} & "مريم"'},
     measurement: {note: AWKWARD_TEXT},
   },
   'upright 12-megapixel photos': {
@@ -45,7 +65,7 @@ export const HARD_CASES = {
   'a cylinder alone and no back photo': {
     sheets: {front: {portrait: true}},
     prescription: {
-      rightEye: {...BLANK_EYE, cyl: -0.75, axis: 180},
+      rightEye: makeEye({cyl: -0.75, axis: 180}),
       leftEye: BLANK_EYE,
       issueDate: null,
       backPhotoUri: null,
@@ -55,6 +75,15 @@ export const HARD_CASES = {
     missing: ['face.jpg', 'back.jpg'],
     prescription: {rightEye: BLANK_EYE, leftEye: BLANK_EYE},
   },
+};
+
+/** Notes that get a page of their own. */
+export const LONG_NOTES = {
+  prose: fullest('Mo ', PROSE, 500),
+  Arabic: fullest('Mo ', ARABIC, 500),
+  emoji: fullest('Mo ', '👓', 500),
+  'a line for each letter': fullest('Mo ', 'a\n\nb\n', 500),
+  'twelve wide lines': fullest('Mo ', `${'W\n'.repeat(11)}${'👓'.repeat(480)}`, 500),
 };
 
 /** Applies a case to the sample records, as a real measurement unless it says otherwise. */

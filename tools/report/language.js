@@ -5,6 +5,9 @@ import {LANGUAGES} from '../../js/i18n/Languages';
 /** The `language` of buildReportHtml, without React Native. `edit` may change the strings first. */
 export function reportLanguage(tag, edit = (strings) => strings) {
   const language = LANGUAGES.find((candidate) => candidate.tag === tag);
+  if (!language) {
+    throw new Error(`There is no language ${tag}`);
+  }
   language.loadDates?.();
   const i18n = createInstance();
   i18n.init({

@@ -2,12 +2,11 @@ import {isTypedPd} from '../optics/CurrentPd';
 import {expectedErrorMm} from '../optics/ExpectedError';
 import {lacksOwnScale, usesScaleOf} from '../optics/ScaleMethods';
 import {isProgressive, singleVision} from './Lenses';
+import {hasEyePds} from './PdValues';
 import {PROGRESSIVE_EYE_MM, singleVisionToleranceMm} from './Tolerance';
 
 /** How well a scan's split between the eyes repeats, on top of the error in the whole PD. */
 const SPLIT_ERROR_MM = 0.5;
-
-export const hasEyePds = ({rightPdMm, leftPdMm}) => Number.isFinite(rightPdMm) && Number.isFinite(leftPdMm);
 
 function forProgressives(measurement, errorMm) {
   const eyeErrorMm = Math.hypot(errorMm / 2, isTypedPd(measurement) ? 0 : SPLIT_ERROR_MM);
@@ -25,6 +24,9 @@ function forSingleVision(prescription, errorMm) {
 }
 
 function remedyFor(measurement, profile) {
+  if (measurement.sample) {
+    return 'measure';
+  }
   // An optician's PD stays the current one whatever is scanned, so what it lacks has to be typed in.
   if (isTypedPd(measurement)) {
     return 'typedPd';
@@ -37,19 +39,23 @@ function remedyFor(measurement, profile) {
 
 /**
  * Sets a PD's error against the making tolerance of a prescription's lenses. `profile` is the PD's owner.
- * Gives {kind, closeEnough, errorMm, toleranceMm, remedy}, or null when there is nothing to judge: no PD, the sample
- * face, contact lenses or no stored powers. `remedy` is null, or the way to a better PD: 'calibration', 'measure'
+ * Gives {kind, closeEnough, errorMm, toleranceMm, remedy}, or null when there is nothing to judge: no PD, contact
+ * lenses or no stored powers. The sample face never passes, and is null where it would.
+ * `remedy` is null, or the way to a better PD: 'calibration', 'measure'
  * with the scale that the person has by now, or else 'typedPd' from an optician.
  */
 export function pdVerdict({measurement, prescription, profile}) {
-  if (!measurement || measurement.sample || prescription?.kind !== 'glasses') {
+  if (!measurement || prescription?.kind !== 'glasses') {
     return null;
   }
   const errorMm = expectedErrorMm(measurement, profile);
   const verdict = isProgressive(prescription)
     ? forProgressives(measurement, errorMm)
     : forSingleVision(prescription, errorMm);
-  return verdict && {...verdict, errorMm, remedy: verdict.closeEnough ? null : remedyFor(measurement, profile)};
+  if (!verdict || (measurement.sample && verdict.closeEnough)) {
+    return null;
+  }
+  return {...verdict, errorMm, remedy: verdict.closeEnough ? null : remedyFor(measurement, profile)};
 }
 
 /** A verdict as one plain sentence. `mm` formats a length with its unit. */

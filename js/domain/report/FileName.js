@@ -17,7 +17,7 @@ function clean(text) {
   );
 }
 
-/** "Optician report José 2027-01-06.pdf": readable in any script, and safe on every file system. `date` is YYYY-MM-DD. */
+/** "Report for an optician José 2027-01-06.pdf": readable in any script, and safe on every file system. `date` is YYYY-MM-DD. */
 export function safeFileName({title, name = '', date, extension}) {
   const words = clean(`${title} ${name}`).slice(0, MAX_CODE_POINTS).join('');
   const stem = `${words} ${date}`.replace(/\s+/g, ' ').replace(/^[ .]+/, '');

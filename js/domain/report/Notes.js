@@ -1,49 +1,43 @@
-import {LINE_HEIGHT} from './Style';
-import {countLines, textWidth} from './TextWidth';
+import {linesOf} from '../text/Bidi';
+import {countCharacters} from '../text/Text';
+import {markup} from './Html';
+import {band, fact, nameOf, typedLine} from './Parts';
 
-const LINE_MARK = '•';
+/** A note within these limits stands beside its record, where it takes at most three lines in any script. */
+const SHORT = {characters: 120, lines: 2};
+/** With more lines than this between them, notes run on, with a dot where each line ended, so as to fit their page. */
+const MOST_LINES = 24;
 
-/** Ways to set the notes, best first. A `joined` note runs on, with a dot where each of its lines ended. */
-const SETTINGS = [
-  {spacing: 'roomy', fontSize: 13},
-  {spacing: 'roomy', fontSize: 12},
-  {spacing: 'tight', fontSize: 12},
-  {spacing: 'tight', fontSize: 11},
-  {spacing: 'tight', fontSize: 11, joined: true},
-  {spacing: 'tight', fontSize: 10, joined: true},
-  {spacing: 'tight', fontSize: 9, joined: true},
-];
-const ON_THEIR_OWN_PAGE = {spacing: 'roomy', fontSize: 12, joined: true, ownPage: true};
-
-function read(note) {
-  const lines = note
-    .split(/[\n\v\f\r\u0085\u2028\u2029]/)
+const linesIn = (record) =>
+  linesOf(record?.note ?? '')
     .map((line) => line.trim())
     .filter(Boolean);
-  return {lines, widths: lines.map((line) => line.split(/[ \t]+/).map(textWidth))};
+
+const isLong = (lines) => lines.length > SHORT.lines || countCharacters(lines.join('')) > SHORT.characters;
+
+const set = (lines) => markup`<div class="note">${lines.map(typedLine)}</div>`;
+
+/** A record's note for the first page: the note itself if it is short, or else where to find it. */
+export function noteBeside(record, notesPageNumber, t) {
+  const lines = linesIn(record);
+  const content = isLong(lines)
+    ? markup`<div>${t('report.sheet.seeNotes', {page: notesPageNumber})}</div>`
+    : set(lines);
+  return lines.length > 0 && fact(t('common.note'), content);
 }
 
-function heightOf({lines, widths}, {fontSize, joined}, width) {
-  const paragraphs =
-    joined && lines.length > 0 ? [widths.flatMap((words) => [...words, textWidth(LINE_MARK)])] : widths;
-  return paragraphs.reduce((sum, words) => sum + countLines(words, width / fontSize), 0) * fontSize * LINE_HEIGHT;
-}
-
-/**
- * Picks the most readable setting in which every word of the notes fits the first page.
- * `room` is their `width`, and the height left for them with `roomy` and with `tight` spacing.
- * Returns the spacing, whether they need a page of their own, and each note as {text, fontSize}, or null if empty.
- */
-export function fitNotes(texts, room) {
-  const notes = texts.map(read);
-  const fits = (setting) =>
-    notes.reduce((sum, note) => sum + heightOf(note, setting, room.width), 0) <= room[setting.spacing];
-  const {spacing, fontSize, joined, ownPage = false} = SETTINGS.find(fits) ?? ON_THEIR_OWN_PAGE;
-  return {
-    spacing,
-    ownPage,
-    notes: notes.map(({lines}) =>
-      lines.length ? {text: lines.join(joined ? ` ${LINE_MARK} ` : '\n'), fontSize} : null,
-    ),
-  };
+/** The page that holds long notes, or false when there are none. */
+export function notesPage({profile, measurement, prescription}, t) {
+  const notes = [
+    [t('pd.title'), linesIn(measurement)],
+    [t('prescription.title'), linesIn(prescription)],
+  ].filter(([, lines]) => isLong(lines));
+  const runOn = notes.flatMap(([, lines]) => lines).length > MOST_LINES;
+  return (
+    notes.length > 0 &&
+    notes.map(([title, lines]) => [
+      band(`${title} · ${t('common.note')}`, nameOf(profile)),
+      set(runOn ? [lines.join(' • ')] : lines),
+    ])
+  );
 }

@@ -1,28 +1,50 @@
+import {directionRuns} from '../text/Bidi';
+import {printedName} from '../wording/PrintedName';
 import {markup} from './Html';
 
 export const band = (title, aside) =>
   markup`<div class="band split"><h2>${title}</h2>${aside && markup`<div class="aside">${aside}</div>`}</div>`;
 
-export const detail = (label, value) => markup`<div class="label">${label}</div><div class="value">${value}</div>`;
+export const detail = (label, value) =>
+  markup`<div><div class="label">${label}</div><div class="value">${value}</div></div>`;
 
 export const fact = (label, content) => markup`<div class="fact"><div class="label">${label}</div>${content}</div>`;
 
+/** Space that opens up on a page with room to spare. */
+export const GAP = markup`<div class="gap"></div>`;
+
 export const BLANK_CELL = markup`<td class="blank">—</td>`;
 
-const SIGNED_NUMBER =
-  /(^|[\s(:])([+\u2212-][\d\u0660-\u0669\u06f0-\u06f9]+(?:[.,\u066b][\d\u0660-\u0669\u06f0-\u06f9]+)?)/;
+// Elements rather than invisible marks, since the browser's converter draws each word in its element's direction.
+const inOrder = (run) => (run.parts ? markup`<span dir="${run.direction}">${run.parts.map(inOrder)}</span>` : run);
 
-// Inside right-to-left text, "-1.25" would otherwise print as "1.25-".
-const withSignsAhead = (text) =>
-  text.split(SIGNED_NUMBER).map((part, index) => (index % 3 === 2 ? markup`<span dir="ltr">${part}</span>` : part));
+/** A few words that a user typed, such as a name, reading as typed and aligned with the page. */
+export const typedWords = (text) => inOrder(directionRuns(text));
 
-/** A note as fitted by `fitNotes`, in the direction of its own text. */
-export const noteFact = (label, note) =>
-  note &&
-  fact(
-    label,
-    markup`<div class="note" dir="auto" style="font-size:${note.fontSize}px">${withSignsAhead(note.text)}</div>`,
-  );
+export const nameOf = (profile) => typedWords(printedName(profile));
+
+/** A line that a user typed, starting on the side where its own script starts. */
+export function typedLine(line) {
+  const {direction, parts} = directionRuns(line);
+  return markup`<p dir="${direction}">${parts.map(inOrder)}</p>`;
+}
+
+// Unicode sets this character aside for a program's own use, so no translation holds it.
+const FENCE = '\ufdd2';
+
+/** A formatter of lengths for sentences that go through `sentence`. */
+export const fencedMm = (format) => (value, decimals) => `${FENCE}${format.mm(value, decimals)}${FENCE}`;
+
+/** Text in which each length from `fencedMm` stays on one line with its unit. */
+export const sentence = (text) =>
+  text.split(FENCE).map((part, index) => (index % 2 ? markup`<span class="whole">${part}</span>` : part));
+
+/** A length for a table, with the number larger than its unit, which is a word or two in some languages. */
+export function length(value, format) {
+  const number = format.number(value);
+  const [before, after] = format.mm(value).split(number);
+  return markup`<span class="whole unit">${before}<b>${number}</b>${after}</span>`;
+}
 
 export const box = ({width, height}) => `width:${width}px;height:${height}px`;
 

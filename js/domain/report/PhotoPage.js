@@ -1,9 +1,9 @@
 import {markup} from './Html';
-import {band, box, picture} from './Parts';
+import {band, box, nameOf, picture} from './Parts';
 import {layOutPhotos} from './PhotoLayout';
 
-/** The band, with a name on two lines, and the line under a lone photo. */
-const HEADING_HEIGHT = 56;
+/** The band, with a name on three lines, and the line under a lone photo. */
+const HEADING_HEIGHT = 68;
 const REMARK_HEIGHT = 30;
 const PLACEHOLDER = {width: 4, height: 1};
 
@@ -19,7 +19,7 @@ export function photoPage({profile, prescription, photos}, content, {t}) {
     return markup`<div class="photo"><div class="caption">${caption}</div>
 <div style="${box(sizes[index])}">${picture(photos[side], caption, t)}</div></div>`;
   });
-  return markup`${band(t('report.sheet.photos'), markup`<div dir="auto">${profile.name}</div>`)}
+  return markup`${band(t('report.sheet.photos'), nameOf(profile))}
 <div class="photos ${sideBySide && 'beside'}">${figures}</div>
 ${alone && markup`<p class="fact">${t('report.sheet.noBack')}</p>`}`;
 }

@@ -1,39 +1,63 @@
-import {expiryStatus} from '../prescription/Expiry';
-import {COLUMNS, EYES, formatValue, hasEyeValues} from '../prescription/Format';
+import {faultOf} from '../order/Order';
+import {
+  BASE_OF,
+  columnName,
+  COLUMNS,
+  EYES,
+  filledFields,
+  formatEyeValue,
+  formatValue,
+  hasEyeValues,
+  titleOf,
+} from '../prescription/Format';
 import {markup} from './Html';
-import {band, BLANK_CELL, detail, fact, noteFact} from './Parts';
+import {band, BLANK_CELL, detail, fact, GAP, typedWords} from './Parts';
+
+/** A figure, above any word that goes with it. */
+function cell(eye, field, t) {
+  const text = formatEyeValue(t, eye, field);
+  if (!text) {
+    return BLANK_CELL;
+  }
+  if (field === 'brand' || (field === 'sph' && eye.balance)) {
+    return markup`<td class="words ${field}"><b>${typedWords(text)}</b></td>`;
+  }
+  const base = eye[BASE_OF[field]];
+  return markup`<td><b class="whole">${base ? formatValue(field, eye[field]) : text}</b>
+${base && markup`<p>${typedWords(t(`prescription.base.${base}`))}</p>`}</td>`;
+}
 
 // Left to right in every language, so that a sign stays ahead of its number and sphere ahead of cylinder.
 function powerTable(prescription, t) {
-  const cell = (text) => (text ? markup`<td>${text}</td>` : BLANK_CELL);
-  const headings = COLUMNS.map((column) => markup`<th dir="auto">${t(`prescription.column.${column}`)}</th>`);
+  const fields = [...new Set([...COLUMNS, ...filledFields(prescription)])];
+  const headings = fields.map((field) => markup`<th>${typedWords(columnName(t, prescription.kind, field))}</th>`);
   const rows = EYES.map(
-    (eye) => markup`<tr><th dir="auto">${t(`prescription.eye.${eye}`)}</th>
-${COLUMNS.map((column) => cell(formatValue(column, prescription[eye][column])))}</tr>`,
+    (eye) => markup`<tr><th>${typedWords(t(`prescription.eye.${eye}`))}</th>
+${fields.map((field) => cell(prescription[eye], field, t))}</tr>`,
   );
   return markup`<table class="block powers" dir="ltr"><thead><tr><th></th>${headings}</tr></thead><tbody>${rows}</tbody></table>`;
 }
 
-export function prescriptionSection({prescription, now}, note, {t, format}) {
+/** Every stored value of a prescription for glasses or contact lenses. */
+export function prescriptionSection({prescription, today}, {t, format}) {
   if (!prescription) {
     return markup`${band(t('prescription.title'))}<p class="fact">${t('report.noPrescription')}</p>`;
   }
-  const {kind, issueDate, expiryDate} = prescription;
-  const expired =
-    expiryStatus(expiryDate, now) === 'expired' &&
-    markup` <span class="stamp">${t('prescription.status.expired')}</span>`;
+  const {kind, prescriber, vertexMm, issueDate, expiryDate} = prescription;
+  const fault = faultOf(prescription, today);
+  const stamp = fault && markup` <span class="stamp">${t(`prescription.status.${fault}`)}</span>`;
   const typed = hasEyeValues(prescription);
-  return markup`${band(t('prescription.title'))}
-<div class="details block">
-<div>${detail(t('prescription.type'), t(`prescription.kind.${kind}`))}</div>
-<div>${detail(t('prescription.issueDate'), issueDate ? format.date(issueDate) : '—')}</div>
-<div>${detail(t('prescription.expiryDate'), [format.date(expiryDate), expired])}</div>
+  return markup`${band(t('prescription.title'), markup`<div class="value">${titleOf(t, prescription)}${stamp}</div>`)}
+${GAP}<div class="details">
+${detail(t('prescription.prescriber'), prescriber ? typedWords(prescriber) : '—')}
+${vertexMm && detail(t('prescription.columnName.vertexMm'), markup`<span class="whole">${format.mm(vertexMm)}</span>`)}
+${detail(t('prescription.issueDate'), issueDate ? format.date(issueDate) : '—')}
+${detail(t('prescription.expiryDate'), format.date(expiryDate))}
 </div>
-${typed && powerTable(prescription, t)}
+${typed && [GAP, powerTable(prescription, t)]}${GAP}
 ${fact(
   t('report.sheet.source'),
   markup`<div>${kind === 'contacts' && markup`<p><b>${t('report.sheet.contacts')}</b></p>`}
 <p>${typed ? t('report.sheet.typed') : t('report.sheet.notTyped')}</p></div>`,
-)}
-${noteFact(t('common.note'), note)}`;
+)}`;
 }

@@ -1,70 +1,45 @@
+import {countCharacters, NAME_LIMIT} from '../text/Text';
+import {printedName} from '../wording/PrintedName';
 import {markup} from './Html';
-import {fitNotes} from './Notes';
+import {noteBeside, notesPage} from './Notes';
 import {pageBox} from './Paper';
-import {band, detail, noteFact} from './Parts';
-import {hasEyePds, pdSection} from './PdSection';
+import {detail, GAP, nameOf} from './Parts';
+import {pdSection} from './PdSection';
 import {photoPage} from './PhotoPage';
 import {prescriptionSection} from './PrescriptionSection';
-import {LABEL_WIDTH, reportStyle} from './Style';
-import {textWidth} from './TextWidth';
+import {reportStyle} from './Style';
 
-/** The widest name, in ems, that fits one line in large type. */
-const LARGE_NAME_WIDTH = 23;
-
-// What each part of the first page takes, in pixels, when its labels are 40% longer than in English.
-const HEIGHTS = {
-  roomy: {always: 550, sample: 56, eyePds: 80, prescription: 250, contacts: 18},
-  tight: {always: 413, sample: 36, eyePds: 20, prescription: 155, contacts: 15},
-};
-const NOTE_INDENT = LABEL_WIDTH + 20;
-
-function roomForNotes({measurement, prescription}, content) {
-  const present = {
-    always: true,
-    sample: measurement.sample,
-    eyePds: hasEyePds(measurement),
-    prescription,
-    contacts: prescription?.kind === 'contacts',
-  };
-  const left = (heights) =>
-    Object.keys(heights).reduce((room, part) => room - (present[part] ? heights[part] : 0), content.height);
-  return {width: content.width - NOTE_INDENT, roomy: left(HEIGHTS.roomy), tight: left(HEIGHTS.tight)};
-}
-
-function heading({profile, now}, {t, format}) {
-  const long = textWidth(profile.name) > LARGE_NAME_WIDTH;
-  return markup`<h1>${t('report.title')}</h1>
-<div class="person split">
-<div><div class="label">${t('report.sheet.name')}</div><div class="name ${long && 'long'}" dir="auto">${profile.name}</div></div>
-<div class="aside">${detail(t('report.sheet.date'), format.date(now))}</div>
+function heading({profile, today}, {t, format}) {
+  const long = countCharacters(printedName(profile)) > NAME_LIMIT;
+  return markup`<div class="title"><h1>${t('report.title')}</h1>
+<p>${t('report.sheet.byline', {app: t('common.appName')})}</p></div>${GAP}
+<div class="details">
+${detail(t('report.sheet.name'), markup`<div class="name ${long && 'long'}">${nameOf(profile)}</div>`)}
+${detail(t('profiles.birthDate'), profile.birthDate ? format.date(profile.birthDate) : '—')}
+${detail(t('report.sheet.date'), format.date(today))}
 </div>`;
 }
 
 function pagesOf(report, content, language) {
   const {t} = language;
   const {measurement, prescription} = report;
-  const {spacing, ownPage, notes} = fitNotes(
-    [measurement.note, prescription?.note ?? ''],
-    roomForNotes(report, content),
-  );
-  const [pdNote, prescriptionNote] = ownPage ? [] : notes;
-  return [
-    markup`<div class="${spacing}">${heading(report, language)}
-${pdSection(report, pdNote, language)}
-${prescriptionSection(report, prescriptionNote, language)}</div>`,
-    prescription && photoPage(report, content, language),
-    ownPage && [
-      band(t('common.note')),
-      noteFact(t('report.measurement'), notes[0]),
-      noteFact(t('prescription.title'), notes[1]),
-    ],
-  ].filter(Boolean);
+  const photos = prescription && photoPage(report, content, language);
+  const notesPageNumber = photos ? 3 : 2;
+  const first = [
+    heading(report, language),
+    measurement && [GAP, GAP, pdSection(report, language)],
+    noteBeside(measurement, notesPageNumber, t),
+    [GAP, GAP, prescriptionSection(report, language)],
+    noteBeside(prescription, notesPageNumber, t),
+  ];
+  return [first, photos, notesPage(report, t)].filter(Boolean);
 }
 
 /**
  * The whole report as one HTML document that loads nothing and runs nothing.
- * `report` is {profile, measurement, prescription or null, photos: {eyes, front, back}, paper, now}, where a photo is
- * {uri: a data URI, width, height}, or null when missing. `language` is {t, format, direction}.
+ * `report` is {profile, measurement, prescription, photos: {eyes, front, back}, paper, today, readingDistanceMm}.
+ * Either record may be null. A photo is {uri: a data URI, width, height}, or null when missing. `language` is
+ * {t, format, direction}.
  */
 export function buildReportHtml(report, language) {
   const {t, format, direction} = language;

@@ -16,7 +16,7 @@ function eyeStripCrop(measurement) {
  */
 export async function readReportPhotos({measurement, prescription}, read) {
   const wanted = [
-    ['eyes', measurement.photoUri, {maxSide: EYE_STRIP_SIDE, crop: eyeStripCrop(measurement)}],
+    measurement?.photoUri && ['eyes', measurement.photoUri, {maxSide: EYE_STRIP_SIDE, crop: eyeStripCrop(measurement)}],
     prescription && ['front', prescription.frontPhotoUri, {maxSide: PRESCRIPTION_SIDE}],
     prescription?.backPhotoUri && ['back', prescription.backPhotoUri, {maxSide: PRESCRIPTION_SIDE}],
   ].filter(Boolean);

@@ -7,9 +7,7 @@ const GREY = '#5d6975';
 const RULE = '#c1ced9';
 const BAND = '#f5f5f5';
 
-export const LABEL_WIDTH = 104;
-export const LINE_HEIGHT = 1.35;
-export const STRIP_WIDTH = 270;
+export const STRIP_WIDTH = 250;
 
 /**
  * Pages have a fixed width in pixels, which Chromium prints at 96 an inch and WebKit shrinks to the same size.
@@ -20,49 +18,54 @@ export function reportStyle(page, direction) {
   const [start, end] = direction === 'rtl' ? ['right', 'left'] : ['left', 'right'];
   return markup`
 @page { margin: 0; }
-.report { width: ${page.width}px; color: ${INK}; font: 12px/${LINE_HEIGHT} Arial, Helvetica, sans-serif; text-align: ${start};
+.report { width: ${page.width}px; color: ${INK}; font: 12px/1.35 Arial, Helvetica, sans-serif; text-align: ${start};
   overflow-wrap: break-word; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; }
 .report * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0; }
-.report .page { position: relative; min-height: ${page.height}px;
+.report .page { position: relative; display: flex; flex-direction: column; min-height: ${page.height}px;
   padding: ${MARGIN.top}px ${MARGIN.side}px ${MARGIN.bottom + FOOTER_HEIGHT}px; }
+.report .gap { flex: 1; max-height: 9px; }
 .report .page + .page { page-break-before: always; }
 .report .footer { position: absolute; left: ${MARGIN.side}px; right: ${MARGIN.side}px; bottom: ${MARGIN.bottom}px;
   padding-top: 6px; border-top: 1px solid ${RULE}; color: ${GREY}; font-size: 10.5px; text-align: center; }
 .report .footer b { color: ${INK}; font-weight: normal; }
 
-.report h1 { padding: 7px 0; border: solid ${GREY}; border-width: 1px 0; color: ${GREY}; font-size: 29px;
-  font-weight: normal; text-align: center; }
+.report .title { padding: 5px 0; border: solid ${GREY}; border-width: 1px 0; color: ${GREY}; text-align: center; }
+.report h1 { font-size: 24px; font-weight: normal; }
 .report h2 { font-size: 16px; }
+.report span[dir] { unicode-bidi: -webkit-isolate; unicode-bidi: isolate; }
+.report .whole { white-space: nowrap; }
 .report .split { display: flex; justify-content: space-between; align-items: center; }
-.report .aside { flex: none; max-width: 50%; margin-${start}: 20px; text-align: ${end}; }
-.report .band { margin-top: 30px; padding: 5px 10px; border: solid ${RULE}; border-width: 1px 0; background: ${BAND}; }
+.report .aside { flex: none; max-width: 55%; margin-${start}: 20px; text-align: ${end}; }
+.report .band { margin-top: 18px; padding: 3px 10px; border: solid ${RULE}; border-width: 1px 0; background: ${BAND}; }
 .report .band:first-child { margin-top: 0; }
 .report .label { color: ${GREY}; font-size: 10.5px; }
-.report .value { font-size: 14px; font-weight: bold; }
-.report .person { margin-top: 20px; padding: 0 10px; align-items: flex-start; }
-.report .name { font-size: 22px; font-weight: bold; text-align: ${start}; }
-.report .name.long { font-size: 14px; }
-.report .warning { margin-top: 12px; padding: 6px 10px; border: 3px solid ${INK}; font-size: 15px; font-weight: bold;
+.report .value { font-size: 13px; font-weight: bold; }
+.report .details { display: flex; margin-top: 8px; padding: 0 10px; }
+.report .details > div { flex: none; max-width: 24%; margin-${start}: 24px; }
+.report .details > div:first-child { flex: 1; max-width: none; margin: 0; }
+.report .name { font-size: 20px; line-height: 1.2; }
+.report .name.long { font-size: 13px; }
+.report .warning { margin-top: 8px; padding: 3px 10px; border: 3px solid ${INK}; font-size: 13px; font-weight: bold;
   text-align: center; }
-.report .stamp { display: inline-block; padding: 0 7px; border: 2px solid ${INK}; font-size: 13px; font-weight: bold;
-  text-transform: uppercase; }
+.report .stamp { display: inline-block; margin-${start}: 10px; padding: 0 7px; border: 2px solid ${INK};
+  font-size: 13px; text-transform: uppercase; }
 
-.report table { width: 100%; border-spacing: 0; table-layout: fixed; }
-.report th, .report td { padding: 11px 6px; border-bottom: 1px solid ${RULE}; text-align: center; }
-.report thead th { padding: 4px 6px; border-color: ${GREY}; color: ${GREY}; vertical-align: bottom; }
+.report table { width: 100%; border-spacing: 0; }
+.report th, .report td { padding: 5px; border-bottom: 1px solid ${RULE}; text-align: center; }
+.report thead th { padding: 3px 5px; border-color: ${GREY}; color: ${GREY}; font-size: 11px; vertical-align: bottom; }
 .report tbody th { padding-${start}: 10px; font-size: 13px; text-align: ${start}; }
-.report td { font-size: 19px; font-weight: bold; }
-.report td.figure { font-size: 26px; }
-.report td.blank { color: ${GREY}; font-weight: normal; }
+.report td b { font-size: 18px; }
+.report .both b { font-size: 24px; }
+.report td.blank { color: ${GREY}; font-size: 18px; }
 .report .powers tbody th { padding-left: 10px; text-align: left; }
-.report .block { margin-top: 16px; }
-.report .details { display: flex; padding: 0 10px; }
-.report .details > div { flex: 1; padding-${end}: 10px; }
-.report .details > div:last-child { flex: 1.5; padding: 0; }
-.report .fact { display: flex; margin-top: 14px; padding: 0 10px; font-size: 13px; }
-.report .fact > .label { flex: none; width: ${LABEL_WIDTH}px; padding-top: 2px; padding-${end}: 10px; }
+.report .powers .words b { font-size: 12px; }
+.report .brand { max-width: 190px; }
+.report .block { margin-top: 8px; }
+.report .fact { display: flex; margin-top: 7px; padding: 0 10px; }
+.report .fact > .label { flex: none; width: 104px; padding-top: 1px; padding-${end}: 10px; }
 .report .fact > div:last-child { flex: 1; }
-.report .note { white-space: pre-line; text-align: start; }
+.report .note { text-align: start; }
+.report .page > .note { margin: 10px 10px 0; font-size: 13px; }
 
 .report img { display: block; width: 100%; height: 100%; }
 .report .strip { flex: none; width: ${STRIP_WIDTH}px; margin-${start}: 20px; }
@@ -81,13 +84,5 @@ export function reportStyle(page, direction) {
 .report .beside .photo + .photo { margin-top: 0; margin-${start}: ${PHOTO_GAP}px; }
 .report .photo img { padding: 1px; border: 1px solid ${RULE}; }
 .report .caption { height: ${CAPTION_HEIGHT}px; padding-top: 4px; font-size: 13px; font-weight: bold; white-space: nowrap; }
-
-.report .tight h1 { padding: 3px 0; font-size: 22px; }
-.report .tight .band { margin-top: 14px; padding: 2px 10px; }
-.report .tight .person, .report .tight .warning, .report .tight .block, .report .tight .fact { margin-top: 6px; }
-.report .tight .warning { padding: 3px 10px; font-size: 13px; }
-.report .tight th, .report .tight td { padding-top: 2px; padding-bottom: 2px; }
-.report .tight .fact { font-size: 11px; }
-.report .tight .fact > .label { padding-top: 0; }
 `;
 }

@@ -1,27 +1,57 @@
-import {describeMeasurement} from './DescribeMeasurement';
+import {dayOfPd, isTypedPd} from '../optics/CurrentPd';
+import {expectedErrorMm} from '../optics/ExpectedError';
+import {eyeEntries, pdEntries, withPlainMinus} from '../order/Entries';
+import {describeVerdict} from '../order/Verdict';
+import {titleOf} from '../prescription/Format';
+import {asTyped} from '../text/Bidi';
+import {printedName} from './PrintedName';
 
-const toHalf = (mm) => Math.round(mm * 2) / 2;
+/** Why an order's prescription should not be used, as a sentence, or null. */
+export const describeFault = ({fault, lenses}, {t, format}) =>
+  fault && t(`order.fault.${fault}`, {date: format.date(lenses.expiryDate)});
 
-/** A measurement as text that names every number, since stores read a bare "62/59" and "32/32" in different ways. */
-export function shareTextOf(measurement, profileName, {t, format}) {
-  const {farPdMm, nearPdMm, readingDistanceMm, rightPdMm, leftPdMm, takenAt} = measurement;
-  const {sample, error, method, gaze, adjusted} = describeMeasurement(measurement, {t, mm: format.mm});
-  const line = (label, value) => t('share.line', {label, value});
-  const eyes = (round) =>
-    rightPdMm === null
-      ? []
-      : [line(t('pd.right'), format.mm(round(rightPdMm))), line(t('pd.left'), format.mm(round(leftPdMm)))];
-  const paragraphs = [
-    [t('pd.title'), profileName, format.date(takenAt), sample],
-    [
-      line(t('pd.far'), format.mm(farPdMm)),
-      line(t('pd.nearAt', {distance: format.mm(readingDistanceMm, 0)}), format.mm(nearPdMm)),
-      ...eyes((mm) => mm),
-    ],
-    [t('share.rounded'), line(t('pd.far'), format.mm(Math.round(farPdMm), 0)), ...eyes(toHalf)],
-    [t('share.headset')],
-    [error, method, gaze, adjusted],
-    [t('common.disclaimer')],
+/** The exact PD behind an order's rounded ones, with its date and its error. */
+export const describeOrigin = ({measurement, profile}, {t, format}) =>
+  t('order.origin', {
+    pd: format.mm(measurement.farPdMm),
+    error: format.mm(expectedErrorMm(measurement, profile)),
+    date: format.date(dayOfPd(measurement)),
+  });
+
+function lensLines({lenses, changes}, {t, format}, line) {
+  const eyeLines = eyeEntries(lenses, t).map(({name, entries}) => {
+    const values = entries.filter(({text}) => text).map(({label, text}) => `${label} ${withPlainMinus(text)}`);
+    return values.length > 0 && line(name, values.join(', '));
+  });
+  return [
+    titleOf(t, lenses),
+    ...eyeLines,
+    lenses.vertexMm && line(t('prescription.columnName.vertexMm'), format.mm(lenses.vertexMm)),
+    ...changes.map((change) => t(`order.changed.${change}`)),
+    line(t('prescription.expiryDate'), format.date(lenses.expiryDate)),
   ];
-  return paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');
+}
+
+function pdLines(order, {t, format}, line) {
+  const {measurement, verdict} = order;
+  return [
+    ...pdEntries(order, {t, mm: format.mm}).map(({label, text}) => line(label, text)),
+    describeOrigin(order, {t, format}),
+    verdict && verdict.kind !== 'closeEnough' && describeVerdict(verdict, {t, mm: format.mm}),
+    isTypedPd(measurement) ? t('pd.method.optician') : t('common.disclaimer'),
+  ];
+}
+
+/** An order as short text that names every number, since shops read a bare "62/59" and "32/32" in different ways. */
+export function shareTextOf(order, language) {
+  const {t, direction} = language;
+  const {profile, measurement} = order;
+  const line = (label, value) => t('share.line', {label, value});
+  const paragraphs = [
+    [printedName(profile), measurement?.sample && t('pd.sample'), describeFault(order, language)],
+    order.hasPowers && lensLines(order, language, line),
+    measurement && pdLines(order, language, line),
+  ];
+  const text = paragraphs.filter(Boolean).map((lines) => lines.filter(Boolean).join('\n'));
+  return asTyped(text.join('\n\n'), direction);
 }

@@ -1,3 +1,5 @@
+import {copyText} from '../Clipboard/index.web';
+
 /** Resolves to null where the browser refuses, as it does for some file types and once the tap is a few seconds old. */
 async function openSheet(data) {
   if (!navigator.canShare?.(data)) {
@@ -23,7 +25,7 @@ function download(uri, name) {
 }
 
 async function copy(text) {
-  await navigator.clipboard.writeText(text);
+  await copyText(text);
   return 'copied';
 }
 

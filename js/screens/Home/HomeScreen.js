@@ -24,6 +24,7 @@ const LARGE_TEXT = 1.3;
 const TILES = [
   {route: 'history', icon: 'history'},
   {route: 'vault', icon: 'safe-square-outline', premium: true},
+  {route: 'order', icon: 'cart-outline', premium: true},
   {route: 'report', icon: 'file-document-outline', premium: true},
   {route: 'settings', icon: 'cog-outline'},
 ];

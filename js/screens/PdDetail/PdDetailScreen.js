@@ -145,9 +145,7 @@ export function PdDetailScreen({navigation, route}) {
         onPress={() => setAsked('delete')}
         testID="measurement.delete"
       />
-      {asked === 'share' ? (
-        <ShareSheet measurement={measurement} profileName={profile.name} onClose={() => setAsked(null)} />
-      ) : null}
+      {asked === 'share' ? <ShareSheet measurement={measurement} onClose={() => setAsked(null)} /> : null}
       {movingTo ? (
         <MoveSheet
           measurement={measurement}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useLanguage} from '../../components/order/useLanguage';
+import {usePersonRecords} from '../../components/order/usePersonRecords';
 import {Notice} from '../../components/ui/Notice';
 import {PillButton} from '../../components/ui/PillButton';
 import {Sheet} from '../../components/ui/Sheet';
@@ -7,18 +8,26 @@ import {usePhotoUri} from '../../components/record/StoredPhoto';
 import {showToast} from '../../components/ui/Toasts';
 import {ToggleRow} from '../../components/ui/ToggleRow';
 import {Txt} from '../../components/ui/Txt';
+import {buildOrder} from '../../domain/order/Order';
+import {hasEyeValues} from '../../domain/prescription/Format';
 import {shareTextOf} from '../../domain/wording/ShareText';
-import {useFormat} from '../../i18n';
+import {useProfile} from '../../hooks/useProfile';
 import {shareFile, shareText} from '../../platform/Share';
 
-/** Shows the text that will be shared. The photo goes only if the user adds it. */
-export function ShareSheet({measurement, profileName, onClose}) {
-  const {t} = useTranslation();
-  const format = useFormat();
+/** Shows the text that will be shared: this PD, with the person's current glasses. The photo goes only if added. */
+export function ShareSheet({measurement, onClose}) {
+  const language = useLanguage();
+  const {t} = language;
+  const profile = useProfile(measurement.profileId);
+  const {prescriptions, readingDistanceMm, today} = usePersonRecords(profile);
   const uri = usePhotoUri(measurement.photoUri);
   const [withPhoto, setWithPhoto] = useState(false);
+  const [withGlasses, setWithGlasses] = useState(true);
   const [failed, setFailed] = useState(false);
-  const message = shareTextOf(measurement, profileName, {t, format});
+  const glasses = prescriptions.find(({kind}) => kind === 'glasses');
+  const hasPowers = glasses && hasEyeValues(glasses);
+  const prescription = hasPowers && withGlasses ? glasses : null;
+  const message = shareTextOf(buildOrder({profile, measurement, prescription, readingDistanceMm, today}), language);
 
   const send = async () => {
     setFailed(false);
@@ -39,6 +48,15 @@ export function ShareSheet({measurement, profileName, onClose}) {
   };
   const footer = (
     <>
+      {hasPowers ? (
+        <ToggleRow
+          icon="glasses"
+          label={t('prescription.title')}
+          value={withGlasses}
+          onChange={setWithGlasses}
+          testID="share.prescription"
+        />
+      ) : null}
       {uri ? (
         <ToggleRow
           icon="image-outline"

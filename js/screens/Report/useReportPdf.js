@@ -1,27 +1,24 @@
 import {useEffect, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useDirection, useFormat} from '../../i18n';
+import {useLanguage} from '../../components/order/useLanguage';
 import {reportError} from '../../platform/CrashReports';
 import {discardPdf} from '../../platform/Pdf';
 import {makeReport} from './MakeReport';
 
 /**
- * Keeps a PDF of the chosen records, and removes each one that is no longer shown.
+ * Keeps a PDF of the chosen records with today's date, and removes each one that is no longer shown.
  * `pdf` is null while it is being made, so an earlier choice's PDF can never be shared.
  */
-export function useReportPdf({profile, measurement, prescription}, paper) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const direction = useDirection();
+export function useReportPdf({profile, measurement, prescription, readingDistanceMm, today, isWhole}, paper) {
+  const language = useLanguage();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState({});
   const job = useMemo(
-    () => ({records: {profile, measurement, prescription}, paper, language: {t, format, direction}, attempt}),
-    [profile, measurement, prescription, paper, t, format, direction, attempt],
+    () => isWhole && {report: {profile, measurement, prescription, readingDistanceMm, today, paper}, language, attempt},
+    [isWhole, profile, measurement, prescription, readingDistanceMm, today, paper, language, attempt],
   );
 
   useEffect(() => {
-    if (!job.records.measurement) {
+    if (!job) {
       return undefined;
     }
     const controller = new AbortController();

@@ -52,7 +52,8 @@ test.each([{purpose: 'progressive'}, {purpose: null}])('progressives need each e
   expect(judge(makeTypedPd(), prescription)).toMatchObject({kind: 'progressive', closeEnough: true});
 });
 
-test('there is no verdict on the sample face, on contacts or without powers', () => {
+test('the sample face never passes, and contacts and blank powers get no verdict', () => {
+  expect(judge(makeMeasurement({sample: true}), glasses({sph: -7}))).toMatchObject({remedy: 'measure'});
   expect(judge(makeMeasurement({sample: true}), glasses({sph: -1}))).toBeNull();
   expect(judge(makeMeasurement(), glasses({sph: -1}, {kind: 'contacts'}))).toBeNull();
   expect(judge(makeMeasurement(), glasses({}))).toBeNull();

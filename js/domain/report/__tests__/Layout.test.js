@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {fitNotes} from '../Notes';
 import {CAPTION_HEIGHT, layOutPhotos, PHOTO_GAP} from '../PhotoLayout';
 
 describe('photos', () => {
@@ -35,37 +34,5 @@ describe('photos', () => {
       sizes: [{width: 342}, {width: 342}],
     });
     expect(layOutPhotos([wide, wide], BOX)).toMatchObject({sideBySide: false, sizes: [{height: 416}, {height: 416}]});
-  });
-});
-
-describe('notes', () => {
-  const ROOM = {width: 580, roomy: 100, tight: 280};
-
-  test('keep their lines while there is room, and blank ones are left out', () => {
-    expect(fitNotes(['one\r\n\r\n two ', ' \n '], ROOM)).toEqual({
-      spacing: 'roomy',
-      ownPage: false,
-      notes: [{text: 'one\ntwo', fontSize: 13}, null],
-    });
-  });
-
-  test('run on when they have too many lines', () => {
-    const {ownPage, notes} = fitNotes(['a\n'.repeat(250), ''], ROOM);
-    expect(ownPage).toBe(false);
-    expect(notes[0].text).toBe(Array(250).fill('a').join(' • '));
-  });
-
-  test('get their own page when no size fits', () => {
-    expect(fitNotes(['\u2e3b'.repeat(100), ''], {...ROOM, tight: 100}).ownPage).toBe(true);
-  });
-
-  test('never lose a word', () => {
-    const words = (text) => text.split(/[\s•\u0085]+/).filter(Boolean);
-    const unit = fc.oneof(fc.string({unit: 'grapheme', maxLength: 1}), fc.constantFrom('\n', ' '));
-    fc.assert(
-      fc.property(fc.string({unit, maxLength: 500, size: 'max'}), (note) => {
-        expect(words(fitNotes([note], ROOM).notes[0]?.text ?? '')).toEqual(words(note));
-      }),
-    );
   });
 });

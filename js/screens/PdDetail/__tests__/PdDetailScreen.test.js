@@ -93,10 +93,9 @@ describePhones('sharing', () => {
     const [{message, path}] = fakeShare.sheets;
     expect(path).toBeUndefined();
     expect(message).toContain(
-      'Far PD: 62.8 mm\nNear PD at 400 mm: 58.8 mm\nRight eye PD (OD): 30.7 mm\nLeft eye PD (OS): 32.1 mm',
+      'Far PD: 63.0 mm\nRight eye PD (OD): 31.0 mm\nLeft eye PD (OS): 32.0 mm\nNear PD: 59.0 mm',
     );
-    expect(message).toContain('Far PD: 63 mm\nRight eye PD (OD): 30.5 mm\nLeft eye PD (OS): 32.0 mm');
-    expect(message).toMatch(/within 4\.5 mm.*average iris.*not a medical device/s);
+    expect(message).toMatch(/far PD of 62\.8 mm \(±4\.5 mm\).*not a medical device/s);
 
     await press('measurement.share');
     await press('share.photo');

@@ -18,8 +18,9 @@ describePhones('makeReport', () => {
       const prescription = makePrescription({backPhotoUri: null});
       await keepPhoto(temporaryPhoto(photo), prescription.frontPhotoUri);
       const records = {profile: makeProfile(), measurement: makeMeasurement(), prescription};
+      const report = {...records, paper: A4, today: '2027-01-06'};
 
-      const {uri} = await makeReport({records, paper: A4, language: reportLanguage('en')});
+      const {uri} = await makeReport({report, language: reportLanguage('en')});
       const size = orientation > 4 ? {width: 1350, height: 1800} : {width: 1800, height: 1350};
       expect(readReport(uri).photos).toEqual([{...size, grid: asSeen(photo).grid, orientation: 1}]);
     },

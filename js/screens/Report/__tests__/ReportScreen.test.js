@@ -4,10 +4,11 @@ import {fakeLocalize} from 'react-native-localize';
 import {fakeShare} from 'react-native-share';
 import {describePhones} from '../../../../test/describePhones';
 import {disk, putFile} from '../../../../test/fakeDisk';
-import {makeMeasurement, makePrescription, makeProfile} from '../../../../test/records';
-import {find, press, renderApp} from '../../../../test/renderApp';
+import {makeMeasurement, makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
+import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
 import {photoPath, seedPhone} from '../../../../test/seedPhone';
 import {A4, LETTER} from '../../../domain/report/Paper';
+import {selectActiveProfile} from '../../../state';
 import {newPhone, shareReport} from './support';
 
 async function openReport(records, prepare) {
@@ -54,7 +55,7 @@ describePhones('The Report screen', () => {
     await choose('report.profile', /Anna/);
     const {path, text, photos} = await shareReport();
     expect(text).toMatch(/\.\.\/Anna #1.*55\.5 mm.*No prescription.*Page 1 of 1/);
-    expect(path).toMatch(/shared\/Optician report Anna 1 [\d-]+\.pdf$/);
+    expect(path).toMatch(/shared\/Report for an optician Anna 1 [\d-]+\.pdf$/);
     expect(photos).toHaveLength(1);
   });
 
@@ -113,14 +114,84 @@ describePhones('The Report screen', () => {
   });
 });
 
-test('a profile with no measurement is sent to measure, as that profile', async () => {
+test('a profile with no measurement is sent to measure as that profile, and the active one stays', async () => {
   await openReport(family());
   await choose('report.profile', /Ben/);
   expect(await find('report.empty')).toHaveTextContent('No measurement for Ben yet');
   expect(screen.queryByTestId('report.share')).toBeNull();
   await press('report.measure');
   await find('measure.status');
-  expect(screen.getByLabelText('Switch profile. Now: Ben', {includeHiddenElements: true})).toBeTruthy();
+  expect(screen.getByLabelText('Switch profile. Now: Ben')).toBeOnTheScreen();
+  expect(selectActiveProfile(await storedState()).name).toBe('Me');
+});
+
+test('starts on the current records, and not on the last ones added', async () => {
+  await openReport({
+    measurements: [
+      makeMeasurement({farPdMm: 61.1}),
+      makeMeasurement({farPdMm: 62.2, sample: true}),
+      makeMeasurement({farPdMm: 63.3, takenAt: '2999-01-01T12:00:00.000Z'}),
+    ],
+    prescriptions: [
+      makePrescription({note: 'In use', expiryDate: '2998-01-01'}),
+      makePrescription({note: 'Old pair', issueDate: null, expiryDate: '2021-01-01'}),
+    ],
+  });
+  expect((await shareReport()).text).toMatch(/Both eyes \(OU\) 61\.1 mm.*Note In use/);
+});
+
+test("an optician's PD and contact lenses need no scan", async () => {
+  const kim = makeProfile({name: 'Kim'});
+  await openReport({
+    profiles: [makeProfile(), kim],
+    measurements: [makeTypedPd()],
+    prescriptions: [makePrescription({kind: 'contacts', profileId: kim.id})],
+  });
+  expect((await shareReport()).text).toContain('Right (OD) 30.5 mm 28.6 mm Left (OS) 31.5 mm 29.5 mm');
+  expect(screen.queryByTestId('report.missingPhoto')).toBeNull();
+  await choose('report.profile', /Kim/);
+  expect((await shareReport()).text).toMatch(/Name Kim.*Contacts.*Power Cyl Axis Add Right \(OD\) −1\.25/);
+});
+
+test('the first export asks for a real name, prints it and keeps it', async () => {
+  await openReport(family());
+  const {path, text} = await shareReport(async () => {
+    await press('details.save');
+    expect(await find('details.fullName.error')).toBeVisible();
+    await type('details.fullName', ' Maria del Sol ');
+    await press('details.save');
+  });
+  expect(text).toContain('Name Maria del Sol Date of birth —');
+  expect(path).toContain('Maria del Sol');
+  expect(selectActiveProfile(await storedState())).toMatchObject({name: 'Me', fullName: 'Maria del Sol'});
+
+  const asked = jest.fn();
+  await shareReport(asked);
+  expect(asked).not.toHaveBeenCalled();
+});
+
+test('closing the question about the name shares nothing', async () => {
+  await openReport(family());
+  await find('report.preview');
+  await press('report.share');
+  await press('details.close');
+  expect(fakeShare.sheets).toEqual([]);
+  expect(screen.getByTestId('report.share')).toBeEnabled();
+});
+
+test('a report left open overnight is exported with the new date and the stamp', async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date(2030, 4, 9, 22).getTime());
+  await openReport({measurements: [makeMeasurement()], prescriptions: [makePrescription({expiryDate: '2030-05-09'})]});
+  const evening = await shareReport();
+  expect(evening.text).toContain('Report date May 9, 2030');
+  expect(evening.text).not.toContain('Expired');
+
+  clock.mockReturnValue(new Date(2030, 4, 10, 8).getTime());
+  const morning = await shareReport();
+  expect(morning.text).toMatch(/Report date May 10, 2030.*Glasses Expired/);
+  expect(morning.path).toContain('2030-05-10');
+  expect(screen.getByTestId('report.fault')).toHaveTextContent(/expired on May 9, 2030/);
+  clock.mockRestore();
 });
 
 test.each([

@@ -1,9 +1,18 @@
 import {useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {Row} from '../../components/ui/Row';
-import {Sheet} from '../../components/ui/Sheet';
+import {Row} from '../ui/Row';
+import {Sheet} from '../ui/Sheet';
+import {findById} from '../../domain/records/Records';
+import {asTyped} from '../../domain/text/Bidi';
 import {limitCharacters} from '../../domain/text/Text';
+import {useDirection} from '../../i18n';
 import {space} from '../../theme';
+
+/** The item that stands for no record. */
+export const NONE = {id: 'none'};
+
+/** The record that `id` names, null for NONE's, and otherwise `usual`. */
+export const chosenOf = (records, id, usual) => (id === NONE.id ? null : (findById(records, id) ?? usual ?? null));
 
 const NOTE_START = 40;
 
@@ -14,7 +23,8 @@ function startOf(note = '') {
 }
 
 function Option({label, detail, note, ...props}) {
-  return <Row label={label} detail={[detail, startOf(note)].filter(Boolean).join('\n')} {...props} />;
+  const start = asTyped(startOf(note), useDirection());
+  return <Row label={label} detail={[detail, start].filter(Boolean).join('\n')} {...props} />;
 }
 
 /**

@@ -1,0 +1,2 @@
+/** The name that goes to a shop or an optician. */
+export const printedName = ({fullName, name}) => fullName ?? name;

@@ -1,0 +1,2 @@
+/** Rejects where the browser withholds the clipboard. */
+export const copyText = async (text) => navigator.clipboard.writeText(text);
