@@ -129,7 +129,7 @@ test.each([
 
 test.each([
   [{measurement: {manuallyAdjusted: true}}, 'adjusted by hand'],
-  [{measurement: {gaze: 'phone'}}, 'eyes were on the phone'],
+  [{measurement: {gaze: 'phone'}}, 'Eyes on the phone'],
   [{measurement: {sample: true}}, 'Do not order lenses'],
   [{prescription: {kind: 'contacts'}}, 'contact lens prescription'],
   [{prescription: {backPhotoUri: null}}, 'The back was not photographed'],
