@@ -88,7 +88,7 @@ export async function photoSource(name, {thumbnail = false} = {}) {
 
 /** A stored photo as a JPEG to embed, or null when it is missing. `crop` is in fractions of the photo. */
 export async function readPhotoDataUri(name, {maxSide = PHOTO.maxSide, crop} = {}) {
-  if (!name || !(await exists(pathTo(name)))) {
+  if (!name || !(await hasPhotoFile(name))) {
     return null;
   }
   return withImages(async (hold) => {
@@ -106,6 +106,10 @@ export async function discardTemporaryPhoto(uri) {
   if (uri && !uri.startsWith('data:')) {
     await removeIfPresent(pathOf(uri)).catch(() => {});
   }
+}
+
+export function hasPhotoFile(file) {
+  return exists(pathTo(file));
 }
 
 export async function listPhotoFiles() {

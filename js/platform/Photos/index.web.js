@@ -92,6 +92,10 @@ export async function discardTemporaryPhoto(uri) {
 /** Temporary photos are blob URLs, which end with their page. */
 export async function sweepTemporaryFiles() {}
 
+export async function hasPhotoFile(file) {
+  return Boolean(await get(file, photos));
+}
+
 export function listPhotoFiles() {
   return keys(photos);
 }
