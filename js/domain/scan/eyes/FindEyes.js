@@ -16,9 +16,8 @@ export const FRAMES_BETWEEN_SEARCHES = 15;
 /** A frame whose PD differs by this share from the last one's is searched afresh too. */
 const MOST_CHANGE = 0.008;
 
-/** A circle round the strongest one is taken for the limbus at this confidence. */
-const CONVINCING = 0.8;
-const SAME_CIRCLE = 0.02;
+/** A fit this many times as wide as another has found another edge. */
+const ANOTHER_CIRCLE = 1.08;
 
 /** Buffers that every frame reuses, and the last fit. */
 export function createEyeTracker() {
@@ -69,26 +68,29 @@ function measureFrom(starts, tracker, image, lids, light) {
   if (refused) {
     return {refused, light};
   }
+  const widthFactor = irisPx / (irises[0].circle.radius + irises[1].circle.radius);
   return {
     pupils: irises.map((iris) => findPupil(tracker.pupil, image, lids, iris)),
-    irises: irises.map(({circle}) => ({x: circle.x, y: circle.y, radius: circle.radius * LIMBUS_FACTOR})),
+    irises: irises.map(({circle}) => ({x: circle.x, y: circle.y, radius: circle.radius * widthFactor})),
     irisPx,
     confidence,
     light,
   };
 }
 
+/** The edge of a pupil or a reflection can pass for a limbus, but nothing round the limbus can: so a wider circle wins. */
 function measureAfresh(tracker, image, lids, whites, light) {
   'worklet';
-  const {best, outer} = searchIrises(tracker.search, image, lids, whites);
-  const poor = {refused: causeOfPoorEdges(lids, light), light};
-  const wider = outer ? measureFrom(outer, tracker, image, lids, light) : poor;
-  if (wider.confidence >= CONVINCING) {
-    return wider;
+  const {best, wider, narrower} = searchIrises(tracker.search, image, lids, whites);
+  const measure = (starts) =>
+    starts ? measureFrom(starts, tracker, image, lids, light) : {refused: causeOfPoorEdges(lids, light), light};
+  const result = measure(best);
+  const outer = measure(wider);
+  if (outer.irises && !(outer.irisPx < ANOTHER_CIRCLE * result.irisPx)) {
+    return outer;
   }
-  const result = best ? measureFrom(best, tracker, image, lids, light) : poor;
-  // Two different circles that both pass: either could be the limbus.
-  return Math.abs(wider.irisPx / result.irisPx - 1) > SAME_CIRCLE ? poor : result;
+  const inner = result.irises ? result : measure(narrower);
+  return inner.irises ? inner : result;
 }
 
 function followOrSearch(tracker, last, image, lids, whites, light) {

@@ -6,11 +6,8 @@ const WASHED_OUT = 228;
 /** An iris that is darker and an edge that is sharper than this leave little to eat. */
 const CRISP = {iris: 75, softness: 0.125};
 
-/** Glints cover less of an iris than this. */
-const MOST_COVERED = 0.25;
-const MOST_DAZZLED = 0.15;
-const MOST_VEIL = 0.14;
-const MOST_LIFT = 0.35;
+/** The share of an arc that may border on pure white, in both eyes and in either. */
+const MOST_DAZZLED = {both: 0.15, either: 0.3};
 
 function isOverexposed(irises, light) {
   'worklet';
@@ -18,30 +15,22 @@ function isOverexposed(irises, light) {
   return !isCrisp && light.level > CLIPPED && meanOfSides(irises, 'sclera') > WASHED_OUT;
 }
 
-/** A lamp shows at the same side of both lenses of a pair of glasses, where a face's own light is mirrored. */
-function isDazzledAt(side, otherSide, irises) {
+/** A lamp burns out one side of the irises, and leaves the white on their other side as it was. */
+function isLampAt(side, otherSide, irises) {
   'worklet';
-  return irises.every((iris) => iris[side].dazzled > MOST_DAZZLED && iris[otherSide].sclera < WASHED_OUT);
+  const shares = irises.map((iris) => (iris[otherSide].sclera < WASHED_OUT ? iris[side].dazzled : 0));
+  return Math.min(shares[0], shares[1]) > MOST_DAZZLED.both || Math.max(shares[0], shares[1]) > MOST_DAZZLED.either;
 }
 
-/** Whether bright light hides part of the irises. */
-export function showsGlare(irises, light) {
+/** Whether light too bright for the camera hides where the limbus is. */
+export function isDazzled(irises, light) {
   'worklet';
-  return (
-    isOverexposed(irises, light) ||
-    isDazzledAt('left', 'right', irises) ||
-    isDazzledAt('right', 'left', irises) ||
-    irises.some((iris) => iris.covered > MOST_COVERED)
-  );
+  return isOverexposed(irises, light) || isLampAt('left', 'right', irises) || isLampAt('right', 'left', irises);
 }
 
-/** A faint reflection lifts and washes out one side of an iris, and not its mirror image in the other eye. */
-export function isVeiled(irises) {
+/** How much brighter one side of both irises is than the other, as a share of the step up to the white. */
+export function liftOf(irises) {
   'worklet';
   const lift = (irises[0].left.iris + irises[1].left.iris - irises[0].right.iris - irises[1].right.iris) / 2;
-  return (
-    Math.abs(lift) > MOST_LIFT * (meanOfSides(irises, 'sclera') - meanOfSides(irises, 'iris')) ||
-    Math.abs(irises[0].left.contrast - irises[1].right.contrast) > MOST_VEIL ||
-    Math.abs(irises[0].right.contrast - irises[1].left.contrast) > MOST_VEIL
-  );
+  return Math.abs(lift / (meanOfSides(irises, 'sclera') - meanOfSides(irises, 'iris')));
 }

@@ -19,9 +19,16 @@ const DOWNWARD = 3;
 /** Heights of the points tried on each side of a circle, in radii below its centre. Lids hide the rest. */
 const ARC = [-0.15, 0, 0.15, 0.3, 0.45, 0.58];
 
-/** A circle surrounds another when it is this much wider, and is worth a try with this share of its score. */
-const RING_GAP = 0.24;
-const FAIR_SCORE = 0.01;
+/** A step of this share of the white counts half as much as any step can. */
+const HALF_STEP = 0.12;
+/** A circle this many cells beside the eye's middle scores half. */
+const OFF_CENTRE = 6;
+/** An iris's width as a share of its eye's, at any age, and the spread of that share's log. */
+const USUAL_SHARE_OF_EYE = 0.44;
+const SHARE_SPREAD = 0.15;
+/** A rival is this many radii from the strongest pair, and is worth a try with this share of its score. */
+const RIVAL_GAP = 3;
+const FAIR_SCORE = 0.05;
 
 /** Whether the whole grid round an eye lies in the image. */
 export function canSearch(image, lids, eye) {
@@ -46,8 +53,8 @@ export function createSearchBuffers() {
 }
 
 /**
- * Fills `steps` with the rise in squared brightness from left to right, at every half cell. Squaring, capped at the
- * white of the eye, keeps a light eye's pupil and any glint from outscoring the limbus.
+ * Fills `steps` with the rise in brightness from left to right, at every half cell. Large steps count little more than
+ * modest ones, so a faint limbus that runs all along an arc outscores a pupil or a reflection that fits part of it.
  */
 function fillSteps(buffers, image, lids, eye, white) {
   'worklet';
@@ -60,13 +67,14 @@ function fillSteps(buffers, image, lids, eye, white) {
     sampleLine(image, x, y, (cell * cos) / 2, (cell * sin) / 2, 2 * COLUMNS, lines, 0);
     for (let column = 0; column < COLUMNS; column++) {
       const tone = (lines[2 * column] + lines[2 * column + 1]) / (2 * white);
-      tones[column] = tone < 1 ? tone * tone : 1;
+      tones[column] = tone < 1 ? tone : 1;
     }
     for (let column = 1; column < COLUMNS - 2; column++) {
       const at = 2 * (row * COLUMNS + column);
       const wide = tones[column + 1] - tones[column - 1];
-      steps[at] = wide;
-      steps[at + 1] = (wide + tones[column + 2] - tones[column]) / 2;
+      const next = (wide + tones[column + 2] - tones[column]) / 2;
+      steps[at] = wide / (HALF_STEP + (wide < 0 ? -wide : wide));
+      steps[at + 1] = next / (HALF_STEP + (next < 0 ? -next : next));
     }
   }
 }
@@ -93,8 +101,9 @@ function bestCircle(buffers, radius) {
           left -= steps[centre + leftArc[i]];
           right += steps[centre + rightArc[i]];
         }
-        if (left > 0 && left * right > best.score) {
-          best.score = left * right;
+        const score = (left * right) / (1 + (column * column) / OFF_CENTRE ** 2);
+        if (left > 0 && score > best.score) {
+          best.score = score;
           best.column = column;
           best.row = row;
         }
@@ -113,25 +122,25 @@ function toCircles(pair, lids) {
   });
 }
 
-function scoreOf(pair) {
+/** How likely a radius in cells is for eyes of this width, from 0 to 1. */
+function likelihoodOf(radius, lids) {
   'worklet';
-  return pair ? pair[0].score * pair[1].score : 0;
+  const usual = (USUAL_SHARE_OF_EYE * CELLS_PER_SPAN * (lids.eyes[0].width + lids.eyes[1].width)) / (4 * lids.span);
+  return Math.exp(-((Math.log(radius / usual) / SHARE_SPREAD) ** 2) / 2);
 }
 
-function surrounds(outer, inner) {
+function strongestOf(scores, first, end) {
   'worklet';
-  const gap = outer.radius - inner.radius;
-  return gap >= RING_GAP * inner.radius && Math.abs(outer.column - inner.column) <= gap;
-}
-
-function strongest(pairs) {
-  'worklet';
-  return pairs.reduce((best, pair) => (scoreOf(pair) > scoreOf(best) ? pair : best), null);
+  let best = -1;
+  for (let i = first; i < end; i++) {
+    best = best < 0 || scores[i] > scores[best] ? i : best;
+  }
+  return best;
 }
 
 /**
- * Roughly where the two irises are, as the `best` pair of circles of one size. A wide pupil in a pale iris can
- * outscore the limbus, so `outer` is the best fair pair round that one. Either may be null.
+ * Roughly where the two irises may be, as pairs of circles of one size: the `best` pair, and the best `wider` and
+ * `narrower` ones if they come near it. Each may be null.
  */
 export function searchIrises(buffers, image, lids, whites) {
   'worklet';
@@ -143,11 +152,12 @@ export function searchIrises(buffers, image, lids, whites) {
       pairs[i].push(bestCircle(buffers, SMALLEST_RADIUS + i * RADIUS_STEP));
     }
   }
-  const best = strongest(pairs);
-  if (!best) {
-    return {best: null, outer: null};
-  }
-  const outer = strongest(pairs.filter((pair) => surrounds(pair[0], best[0]) && surrounds(pair[1], best[1])));
-  const isFair = scoreOf(outer) > FAIR_SCORE * scoreOf(best);
-  return {best: toCircles(best, lids), outer: isFair ? toCircles(outer, lids) : null};
+  const scores = pairs.map((pair) => pair[0].score * pair[1].score * likelihoodOf(pair[0].radius, lids));
+  const best = strongestOf(scores, 0, RADII);
+  const ifFair = (i) => (scores[i] > FAIR_SCORE * scores[best] ? toCircles(pairs[i], lids) : null);
+  return {
+    best: ifFair(best),
+    wider: ifFair(strongestOf(scores, best + RIVAL_GAP, RADII)),
+    narrower: ifFair(strongestOf(scores, 0, best - RIVAL_GAP + 1)),
+  };
 }

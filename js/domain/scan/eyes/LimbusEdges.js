@@ -2,16 +2,21 @@ import {createEdge} from './CircleFit';
 import {createBuffer, sampleLine} from '../Sampling';
 
 // The limbus is crossed on its two side arcs, in degrees below the line between the eyes. Lids hide the rest.
-const FIRST_ANGLE = -20;
-const LAST_ANGLE = 50;
-const CROSSINGS_PER_SIDE = 20;
+const FIRST_ANGLE = -18;
+const LAST_ANGLE = 45;
+const CROSSINGS_PER_SIDE = 18;
 
 // On a crossing, three windows of three samples read the iris, the edge and the sclera. The middle one is tried up to
 // SLACK samples from the circle.
-export const SAMPLES_PER_RADIUS = 18;
+export const SAMPLES_PER_RADIUS = 21;
 const SLACK = 3;
 export const PROFILE_MIDDLE = SLACK + 4;
 export const PROFILE_LENGTH = 2 * PROFILE_MIDDLE + 1;
+
+/** A sample of a profile that lies in the iris. */
+const INSIDE = PROFILE_MIDDLE - 4;
+/** A crossing counts half when that sample is brighter than its neighbours' by this many of the edge's slopes. */
+const REFLECTION_LIFT = 0.7;
 
 export function createLimbusBuffers() {
   'worklet';
@@ -69,18 +74,42 @@ function findHalfway(edge, profiles, offset) {
 }
 
 /**
+ * Turns the slopes of one side's crossings into trust, so that each side has an equal say however it is lit. A shallow
+ * edge is uncertain. One much steeper than its neighbours, or that starts brighter than they do, is a reflection's.
+ */
+function weighSide({edges, priors, profiles}, first, end) {
+  'worklet';
+  let total = 0;
+  let slopes = 0;
+  let irisLevels = 0;
+  for (let i = first; i < end; i++) {
+    const weight = priors[i] * edges[i].trust;
+    total += weight;
+    slopes += weight * edges[i].trust;
+    irisLevels += weight * profiles[i * PROFILE_LENGTH + INSIDE];
+  }
+  const usualSlope = slopes / total;
+  const usualLevel = irisLevels / total;
+  for (let i = first; i < end && total > 0; i++) {
+    const steepness = edges[i].trust / usualSlope;
+    const lift = (profiles[i * PROFILE_LENGTH + INSIDE] - usualLevel) / (REFLECTION_LIFT * usualSlope);
+    const trust = steepness < 1 ? steepness * steepness : 1 / steepness;
+    edges[i].trust = (priors[i] * trust) / (lift > 0 ? 1 + lift * lift : 1);
+  }
+}
+
+/**
  * Finds the limbus near each point of a circle's side arcs. Crossings run level with the eyes, not out from the centre:
  * iris and sclera are then read under the same shadow of the upper lid, and the lower lid is not run into.
  */
 export function findLimbusEdges(buffers, image, lids, circle) {
   'worklet';
-  const {edges, priors, profiles} = buffers;
+  const {edges, profiles} = buffers;
   const {cos, sin} = lids;
   const {radius} = circle;
   const sample = radius / SAMPLES_PER_RADIUS;
   for (let first = 0; first < edges.length; first += CROSSINGS_PER_SIDE) {
     const end = first + CROSSINGS_PER_SIDE;
-    let steepest = 0;
     for (let i = first; i < end; i++) {
       const edge = edges[i];
       const step = sample / edge.along;
@@ -91,13 +120,7 @@ export function findLimbusEdges(buffers, image, lids, circle) {
       sampleLine(image, x, y, step * cos, step * sin, PROFILE_LENGTH, profiles, i * PROFILE_LENGTH);
       findHalfway(edge, profiles, i * PROFILE_LENGTH);
       edge.distance = radius + edge.distance * sample;
-      // An edge's position is as uncertain as it is shallow.
-      edge.trust *= edge.trust * priors[i];
-      steepest = edge.trust > steepest ? edge.trust : steepest;
     }
-    // Each side has an equal say, however it is lit.
-    for (let i = first; i < end && steepest > 0; i++) {
-      edges[i].trust /= steepest;
-    }
+    weighSide(buffers, first, end);
   }
 }

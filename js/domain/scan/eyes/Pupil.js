@@ -19,7 +19,7 @@ const GLINT = 0.45;
 const FAINT = 0.05;
 const CLEAR = 0.2;
 /** How far pupils lie from the centre of their iris, in iris radii: usually, and at most. */
-const USUAL_OFFSET = 0.02;
+const USUAL_OFFSET = 0.007;
 const LARGEST_OFFSET = 0.15;
 
 export function createPupilBuffers() {

@@ -1,0 +1,75 @@
+import {liftOf} from './Glare';
+import {leastOfSides, meanOfSides} from './IrisQuality';
+
+// Shares of the iris's radius.
+const MOST_SOFTNESS = 0.27;
+const MOST_SOFTNESS_BELOW = 0.36;
+const MOST_SKEW = 0.19;
+const MOST_SCATTER = 0.028;
+const MOST_ERROR = 0.008;
+const MOST_MISMATCH = 0.055;
+
+const MOST_OF_BOTH = 1.31;
+const LEAST_CONTRAST = 0.13;
+const LEAST_SUPPORT = 0.24;
+const MOST_COVERED = 0.55;
+const MOST_LIFT = 1;
+
+/** The faults' fourth powers may add up to this, so several that are each near their limit refuse a frame together. */
+const MOST_IN_ALL = 1.8;
+
+/**
+ * An iris is usually this share of its eye's width. A circle through one side of the limbus and the far side of the
+ * pupil is smaller, and ragged too, so the further a size is from the usual, the cleaner its edge must be.
+ */
+const USUAL_SHARE = {min: 0.405, max: 0.5};
+const FURTHEST_BELOW = 0.17;
+const FURTHEST_ABOVE = 0.22;
+
+/** How soft the edges are, where 1 is the limit across, up and down, or both together. */
+function blurOf(irises) {
+  'worklet';
+  const across = meanOfSides(irises, 'softness') / MOST_SOFTNESS;
+  const below = (irises[0].softnessBelow + irises[1].softnessBelow) / 2 / MOST_SOFTNESS_BELOW;
+  return Math.max(across, below, Math.hypot(across, below) / MOST_OF_BOTH);
+}
+
+/** Motion on a slant softens the same side of both irises, where a face's own differences are mirrored. */
+function skewOf(irises) {
+  'worklet';
+  const left = (irises[0].left.softness + irises[1].left.softness) / 2;
+  const right = (irises[0].right.softness + irises[1].right.softness) / 2;
+  return Math.sqrt(Math.abs(left * left - right * right));
+}
+
+/** Everything that may be wrong with two fitted irises, each as `[cause, size]` with 1 for its limit. */
+export function faultsOf(irises) {
+  'worklet';
+  const [first, second] = irises;
+  return [
+    ['glare', Math.max(first.covered, second.covered) / MOST_COVERED],
+    ['blur', blurOf(irises)],
+    ['edges', Math.max(first.scatter, second.scatter) / MOST_SCATTER],
+    ['edges', Math.hypot(first.error, second.error) / 2 / MOST_ERROR],
+    ['edges', LEAST_SUPPORT / leastOfSides(irises, 'support')],
+    ['edges', LEAST_CONTRAST / Math.max(0, leastOfSides(irises, 'contrast'))],
+    ['glare', liftOf(irises) / MOST_LIFT],
+    ['blur', skewOf(irises) / MOST_SKEW],
+    ['irisMismatch', Math.abs(Math.log(first.circle.radius / second.circle.radius)) / MOST_MISMATCH],
+  ];
+}
+
+/** All the faults and an unusual size together, with 1 for the limit. */
+export function doubtOf(faults, shareOfEye) {
+  'worklet';
+  let total = 0;
+  for (let i = 0; i < faults.length; i++) {
+    total += faults[i][1] ** 4;
+  }
+  const oddness = Math.max(
+    0,
+    Math.log(USUAL_SHARE.min / shareOfEye) / FURTHEST_BELOW,
+    Math.log(shareOfEye / USUAL_SHARE.max) / FURTHEST_ABOVE,
+  );
+  return Math.sqrt(Math.sqrt(total / MOST_IN_ALL) + oddness * oddness);
+}
