@@ -13,7 +13,7 @@ const LIDS = [
 ];
 const COLUMNS = [-4, -3, -2, -1, 0, 1, 2, 3, 4];
 /** Readings further apart than this are of hair, a frame or a hand, and not of two lids or two eyes. */
-const MOST_DIFFERENCE_MM = {lids: 12, eyes: 15};
+const MOST_DIFFERENCE_MM = {lids: 16, eyes: 15};
 
 function irisDepthMm(map, frame, pupil, step) {
   const depths = LIDS.map(({rows}) => {

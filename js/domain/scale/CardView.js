@@ -23,8 +23,7 @@ export function outlineProblem(corners, frame) {
 }
 
 /**
- * The pupils as measured on the card's plane, continued down past the eyes. At eye level a nod hardly changes how far
- * that plane is ahead of the eyes, whereas it moves the card itself.
+ * The pupils as measured on the card's plane, continued down past the eyes.
  *
  * - `spanMm`: the pupils' separation on the plane, square to the line of sight. It needs no focal length.
  * - `distanceMm`: from the lens to the plane, between the eyes.

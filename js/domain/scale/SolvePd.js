@@ -4,40 +4,49 @@ const RADIANS = Math.PI / 180;
 
 /** How far a card's bottom edge lies ahead of the eyes' centres of rotation, on a model of scanned adult heads. */
 const BOTTOM_AHEAD_MM = {mean: 27, sd: 3.8};
-/** A depth this many standard deviations from the usual one means that the card moved between the views. */
-const MOST_SURPRISE = 3.2;
+/**
+ * A card that lifts off the forehead between the views shows only as an unusual depth. So each standard deviation
+ * beyond `usual` adds a share to the error, and beyond `most` the sweep is refused.
+ */
+const SURPRISE = {usual: 1.3, errorEach: 0.015, most: 3};
 
 /** How far the card's plane moves toward or from the eyes between two views: unseen, and for each sign of a slip. */
-const DRIFT_MM = {unseen: 0.7, perMmMoved: 0.12, perDegreeLeaned: 0.07, perDegreeRolled: 0.15};
-const MOST_DRIFT_MM = 2;
+const DRIFT_MM = {unseen: 0.6, perMmSlid: 0.25, perDegreeLeaned: 0.04, perDegreeRolled: 0.15};
+const MOST_DRIFT_MM = 2.5;
 
-function driftMm(views) {
-  const change = (name) => views.at(-1)[name] - views[0][name];
+const sinOf = ({lean}) => Math.sin(lean * RADIANS);
+const cosOf = ({lean}) => Math.cos(lean * RADIANS);
+
+function driftMm(views, depthMm) {
+  const change = (valueOf) => valueOf(views.at(-1)) - valueOf(views[0]);
+  // Measured from the point of the plane that is nearest the eyes, which a nod does not move.
+  const risenMm = change((view) => view.aboveMm - (depthMm * sinOf(view)) / cosOf(view));
   return Math.hypot(
     DRIFT_MM.unseen,
-    DRIFT_MM.perMmMoved * Math.hypot(change('asideMm'), change('aboveMm')),
-    DRIFT_MM.perDegreeLeaned * change('lean'),
-    DRIFT_MM.perDegreeRolled * change('roll'),
+    DRIFT_MM.perMmSlid * Math.hypot(change((view) => view.asideMm) / 2, risenMm),
+    DRIFT_MM.perDegreeLeaned * change((view) => view.lean),
+    DRIFT_MM.perDegreeRolled * change((view) => view.roll),
   );
 }
 
 /**
  * The far PD from one or two views of a card (see viewOfCard), each with the `error` of its `spanMm` as a share.
- * Eyes that hold the lens point from their centres of rotation, which lie `depthMm` behind the card's plane:
+ * Eyes that hold the lens point from their centres of rotation. Those lie `depthMm` behind the card's plane, measured
+ * square to it, which stays the same however the head nods:
  *
- *     farPd = spanMm × (1 + depthMm / distanceMm)
+ *     farPd = spanMm × (1 + depthMm / cos(lean) / distanceMm)
  *
  * This is a weighted fit of both unknowns, with the usual depth as one more observation. So views at much the same
- * distance still give an answer, with a wider error. Gives {farPdMm, depthMm, error} or {refused: 'cardSlipped'}.
+ * distance still give an answer, with a wider error. Gives {farPdMm, error} or {refused: 'cardSlipped'}.
  */
 export function solvePd(views) {
-  const drift = driftMm(views);
-  const usualMm = BOTTOM_AHEAD_MM.mean + mean(views.map(({aboveMm, lean}) => aboveMm * Math.sin(lean * RADIANS)));
-  const rows = views.map(({spanMm, distanceMm, error}) => ({
-    pdAtUsual: spanMm * (1 + usualMm / distanceMm),
-    slope: spanMm / distanceMm,
-    weight: 1 / (spanMm * Math.hypot(error, drift / Math.SQRT2 / distanceMm)) ** 2,
-  }));
+  const usualMm = mean(views.map((view) => (BOTTOM_AHEAD_MM.mean + view.aboveMm * sinOf(view)) * cosOf(view)));
+  const drift = driftMm(views, usualMm);
+  const rows = views.map((view) => {
+    const slope = view.spanMm / cosOf(view) / view.distanceMm;
+    const errorMm = Math.hypot(view.spanMm * view.error, (slope * drift) / Math.SQRT2);
+    return {pdAtUsual: view.spanMm + slope * usualMm, slope, weight: 1 / errorMm ** 2};
+  });
   const total = (valueOf) => rows.reduce((sum, row) => sum + row.weight * valueOf(row), 0);
   const weight = total(() => 1);
   const [pdAtUsual, slope] = [total((row) => row.pdAtUsual) / weight, total((row) => row.slope) / weight];
@@ -47,8 +56,9 @@ export function solvePd(views) {
   const farPdMm = pdAtUsual + slope * deeperMm;
   const misfit = total((row) => (row.pdAtUsual + row.slope * deeperMm - farPdMm) ** 2);
   const surprise = Math.hypot(Math.sqrt(misfit), deeperMm / BOTTOM_AHEAD_MM.sd);
-  if (!(drift <= MOST_DRIFT_MM && surprise <= MOST_SURPRISE)) {
+  if (!(drift <= MOST_DRIFT_MM && surprise <= SURPRISE.most)) {
     return {refused: 'cardSlipped'};
   }
-  return {farPdMm, depthMm: usualMm + deeperMm, error: Math.sqrt(1 / weight + slope ** 2 / depthWeight) / farPdMm};
+  const fitError = Math.sqrt(1 / weight + slope ** 2 / depthWeight) / farPdMm;
+  return {farPdMm, error: Math.hypot(fitError, SURPRISE.errorEach * Math.max(0, surprise - SURPRISE.usual))};
 }

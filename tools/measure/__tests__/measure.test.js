@@ -6,6 +6,7 @@ import sharp from 'sharp';
 
 import {drawFace} from '../../../js/sample/DrawnFace';
 import {renderJpeg} from '../../face/render';
+import {renderDepth} from '../../face/renderDepth';
 
 const ROOT = path.join(__dirname, '../../..');
 let folder;
@@ -75,6 +76,25 @@ it('prints one line for each record, in order, whatever is wrong with the others
   expect(Object.keys(lines[0])).toEqual(['file', 'pupils', 'irisPx', 'farPdMm']);
   expect(lines[1]).toEqual({file: 'photos/missing.jpg', refused: 'unreadable'});
   expect(lines.at(-1)).toEqual(lines[0]);
+});
+
+it('takes the scale from a depth map of any size, and refuses a map that is of no use', async () => {
+  const view = {width: 600, height: 400, focalPx: 920, distanceMm: 260, offset: {x: 0, y: 0}};
+  const photo = await savePhoto('photos/deep.jpg', {...view, pdMm: 60, irisMm: 10.9});
+  const withDepth = async (depth, heightAt) => {
+    const {values, width, height} = renderDepth({heightAt}, view, {width: 300, height: 200});
+    const picture = sharp(values, {raw: {width, height, channels: 1}}).toColourspace('grey16');
+    await picture.png().toFile(path.join(folder, 'set', depth));
+    return {...photo, depth, focalPx: 920};
+  };
+  const good = await withDepth('lids.png', (x, y) => (y < 0 ? 0.3 : -1.6));
+  const records = [good, await withDepth('holes.png', () => NaN), {...good, focalPx: null}, {...good, depth: photo.file}];
+  writeFileSync(path.join(folder, 'set/depth.json'), JSON.stringify(records));
+
+  const [first, ...others] = measure('set/depth.json').stdout.trimEnd().split('\n').map(JSON.parse);
+
+  expect(first).toMatchObject({irisMm: expect.closeTo(10.9, 1), farPdMm: expect.closeTo(60, 1)});
+  expect(others.map(({refused}) => refused)).toEqual(['noDepth', 'badDepth', 'badDepth']);
 });
 
 it('names a faces file that it cannot read, and prints no result', () => {
