@@ -56,7 +56,7 @@ export function scaleFromSweep(sweep, handCorners = null) {
   if (difference > IRIS_DIFFERENCE.most) {
     return {refused: 'eyesWandered'};
   }
-  const irisMm = (nearMm * near.irisPx + farMm * far.irisPx) / (near.irisPx + far.irisPx);
+  const irisMm = (nearMm + farMm) / 2;
   const doubt = Math.max(0, difference - IRIS_DIFFERENCE.usual);
   return calibrationOf(irisMm, Math.hypot(error, IRIS_ERROR, ALLOWANCE, doubt));
 }

@@ -8,22 +8,29 @@ const BOTTOM_AHEAD_MM = {mean: 27, sd: 3.8};
  * A card that lifts off the forehead between the views shows only as an unusual depth. So each standard deviation
  * beyond `usual` adds a share to the error, and beyond `most` the sweep is refused.
  */
-const SURPRISE = {usual: 1.3, errorEach: 0.015, most: 3};
+const SURPRISE = {usual: 1.2, errorEach: 0.015, most: 3};
 
 /** How far the card's plane moves toward or from the eyes between two views: unseen, and for each sign of a slip. */
-const DRIFT_MM = {unseen: 0.6, perMmSlid: 0.25, perDegreeLeaned: 0.04, perDegreeRolled: 0.15};
-const MOST_DRIFT_MM = 2.5;
+const DRIFT_MM = {unseen: 0.6, perMmRisen: 0.4, perMmAside: 0.12, perDegreeLeaned: 0.04, perDegreeRolled: 0.15};
+const MOST_DRIFT_MM = 3;
+/**
+ * A card that seems to rise has either slid, which leaves its plane where it was, or rocked forward, which brings the
+ * plane about as much nearer the eyes. Either is as likely.
+ */
+const NEARER_PER_MM_RISEN = 0.5;
 
 const sinOf = ({lean}) => Math.sin(lean * RADIANS);
 const cosOf = ({lean}) => Math.cos(lean * RADIANS);
 
+/** The card's height over the point of its plane that is nearest the eyes. A nod does not change it. */
+const heightMm = (view, depthMm) => view.aboveMm - (depthMm * sinOf(view)) / cosOf(view);
+
 function driftMm(views, depthMm) {
   const change = (valueOf) => valueOf(views.at(-1)) - valueOf(views[0]);
-  // Measured from the point of the plane that is nearest the eyes, which a nod does not move.
-  const risenMm = change((view) => view.aboveMm - (depthMm * sinOf(view)) / cosOf(view));
   return Math.hypot(
     DRIFT_MM.unseen,
-    DRIFT_MM.perMmSlid * Math.hypot(change((view) => view.asideMm) / 2, risenMm),
+    DRIFT_MM.perMmRisen * change((view) => heightMm(view, depthMm)),
+    DRIFT_MM.perMmAside * change((view) => view.asideMm),
     DRIFT_MM.perDegreeLeaned * change((view) => view.lean),
     DRIFT_MM.perDegreeRolled * change((view) => view.roll),
   );
@@ -42,10 +49,12 @@ function driftMm(views, depthMm) {
 export function solvePd(views) {
   const usualMm = mean(views.map((view) => (BOTTOM_AHEAD_MM.mean + view.aboveMm * sinOf(view)) * cosOf(view)));
   const drift = driftMm(views, usualMm);
+  const meanHeightMm = mean(views.map((view) => heightMm(view, usualMm)));
   const rows = views.map((view) => {
     const slope = view.spanMm / cosOf(view) / view.distanceMm;
     const errorMm = Math.hypot(view.spanMm * view.error, (slope * drift) / Math.SQRT2);
-    return {pdAtUsual: view.spanMm + slope * usualMm, slope, weight: 1 / errorMm ** 2};
+    const rockedMm = NEARER_PER_MM_RISEN * (heightMm(view, usualMm) - meanHeightMm);
+    return {pdAtUsual: view.spanMm + slope * (usualMm - rockedMm), slope, weight: 1 / errorMm ** 2};
   });
   const total = (valueOf) => rows.reduce((sum, row) => sum + row.weight * valueOf(row), 0);
   const weight = total(() => 1);
