@@ -108,7 +108,9 @@ test.describe('in Arabic', () => {
     await page.getByTestId('measure.capture').click({timeout: 90000});
     await page.getByTestId('result.adjust').click({timeout: 90000});
     for (const name of ['rightPupil', 'leftPupil']) {
-      const [eye, chip] = await Promise.all(['grip', 'tool'].map((part) => centreOf(page.getByTestId(`result.${part}.${name}`))));
+      const [eye, chip] = await Promise.all(
+        ['grip', 'tool'].map((part) => centreOf(page.getByTestId(`result.${part}.${name}`))),
+      );
       expect(Math.abs(eye.x - chip.x)).toBeLessThan(40);
     }
   });
@@ -131,6 +133,8 @@ for (const [way, calibrate] of [
     async ({page}) => {
       await page.getByTestId('calibration.knownPd').fill('62,8 / 59');
       await tap(page, 'calibration.scanKnown');
+      await scan(page, 'review.save');
+      await tap(page, 'review.gaze.phone');
     },
   ],
   [
@@ -138,6 +142,7 @@ for (const [way, calibrate] of [
     async ({page, camera}) => {
       await camera.play(await cardClip(PERSON));
       await tap(page, 'calibration.scanCard');
+      await page.getByTestId('review.iris').waitFor({timeout: 90000});
     },
   ],
 ]) {
@@ -147,7 +152,6 @@ for (const [way, calibrate] of [
 
     await tap(page, 'result.improve');
     await calibrate({page, camera});
-    await scan(page, 'review.save');
     await tap(page, 'review.save');
 
     await expect(page.getByTestId('result.method')).toContainText(way);

@@ -3,6 +3,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import sharp from 'sharp';
 import {drawFace} from '../../js/sample/DrawnFace';
+import {SWEEP_MM, WITH_CARD} from '../../js/sample/Sweep';
 import {renderRgb} from '../../tools/face/render';
 import {chromiumOptions} from '../../tools/findChromium';
 import {test as base, expect, tap} from './app';
@@ -41,9 +42,8 @@ export async function drawnClip(options = {}) {
   return clipOf(await Promise.all([1, 2, 3].map((seed) => renderRgb(drawing, {blur: 0.6, noise: 1.5, seed}))));
 }
 
-/** The drawn face at arm's length, with a card on its forehead. */
-export const cardClip = (options = {}) =>
-  drawnClip({card: true, distanceMm: 480, width: 1440, height: 1920, ...options});
+/** The drawn face at arm's length, with a card on its forehead. It never comes near, so both holds are taken there. */
+export const cardClip = (options = {}) => drawnClip({...WITH_CARD, distanceMm: SWEEP_MM.far, ...options});
 
 /** A still clip of photos side by side, each {file, crop: {left, top, width, height}}. */
 export async function photoClip(...photos) {

@@ -88,7 +88,12 @@ it('takes the scale from a depth map of any size, and refuses a map that is of n
     return {...photo, depth, focalPx: 920};
   };
   const good = await withDepth('lids.png', (x, y) => (y < 0 ? 0.3 : -1.6));
-  const records = [good, await withDepth('holes.png', () => NaN), {...good, focalPx: null}, {...good, depth: photo.file}];
+  const records = [
+    good,
+    await withDepth('holes.png', () => NaN),
+    {...good, focalPx: null},
+    {...good, depth: photo.file},
+  ];
   writeFileSync(path.join(folder, 'set/depth.json'), JSON.stringify(records));
 
   const [first, ...others] = measure('set/depth.json').stdout.trimEnd().split('\n').map(JSON.parse);

@@ -20,7 +20,12 @@ function readingOf({card, refusal, ...face}) {
     height,
     focalPx,
     faceCount: 1,
-    face: {...detection.face, widthShare: detection.face.bounds.width / width, eyesOpen: 1, centre: {x: width / 2, y: height / 2}},
+    face: {
+      ...detection.face,
+      widthShare: detection.face.bounds.width / width,
+      eyesOpen: 1,
+      centre: {x: width / 2, y: height / 2},
+    },
     eyes: {pupils, irises: pupils, irisPx, light: {acceptable: true}},
     card: refusal ? {refused: refusal} : truth.card,
     trueCorners: truth.card.corners,
@@ -76,7 +81,9 @@ test('the shorter the arm, the wider the error', () => {
 });
 
 test('a card that slips widens the error, and one that slides far is refused', () => {
-  const [still, slipped, slid] = [{}, {y: -49, pitch: 24}, {y: -60, x: 14}].map((card) => scaleFromSweep(sweep({}, {card})));
+  const [still, slipped, slid] = [{}, {y: -49, pitch: 24}, {y: -60, x: 14}].map((card) =>
+    scaleFromSweep(sweep({}, {card})),
+  );
   expect(slipped.scaleError).toBeGreaterThan(1.1 * still.scaleError);
   expect(isHonest(slipped)).toBe(true);
   expect(slid).toEqual({refused: 'cardSlipped'});
@@ -94,7 +101,7 @@ test.each([
   expect(isHonest(scaleFromSweep(sweep(near, far)))).toBe(true);
 });
 
-test("the user is told why a card is not found, and after a few seconds the sweep goes on without it", () => {
+test('the user is told why a card is not found, and after a few seconds the sweep goes on without it', () => {
   const covered = {distanceMm: 240, refusal: 'cardCovered'};
   expect(statusOf(play(startSession(cardSweep), covered, 2))).toBe('cardCovered');
   expect(statusOf(play(startSession(cardSweep), covered, 6))).toBe('stretchArm');
@@ -104,7 +111,8 @@ describe('corners placed by hand', () => {
   const byHand = (card) => {
     const capture = sweep({}, {}, {card, refusal: 'noCard'});
     expect(scaleFromSweep(capture)).toEqual({refused: 'noCard'});
-    return (reorder = (corners) => corners) => scaleFromSweep(capture, reorder(readingOf({distanceMm: 440, card}).trueCorners));
+    return (reorder = (corners) => corners) =>
+      scaleFromSweep(capture, reorder(readingOf({distanceMm: 440, card}).trueCorners));
   };
 
   test('give the iris, with a wider error', () => {
