@@ -3,6 +3,7 @@ import validateAndroidChannel from '@notifee/react-native/dist/validators/valida
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
 import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import {AuthorizationStatus, EventType} from '@notifee/react-native/dist/types/Notification';
+import {readFileSync} from 'node:fs';
 import {Platform} from 'react-native';
 
 export * from '@notifee/react-native/dist/types/Notification';
@@ -10,6 +11,16 @@ export * from '@notifee/react-native/dist/types/NotificationAndroid';
 export * from '@notifee/react-native/dist/types/Trigger';
 
 const IOS_PENDING_LIMIT = 64;
+
+const installed = (file) => readFileSync(`${__dirname}/../../node_modules/${file}`, 'utf8');
+
+/** On Android notifee asks React Native by reflection whether it is bridgeless, and reaches no script if that fails. */
+function reachesAndroidScript() {
+  const task = installed('@notifee/react-native/android/src/main/java/io/invertase/notifee/HeadlessTask.java');
+  const entryPoint =
+    'react-native/ReactAndroid/src/main/java/com/facebook/react/defaults/DefaultNewArchitectureEntryPoint.kt';
+  return !task.includes('"getBridgelessEnabled"') || /val bridgelessEnabled/.test(installed(entryPoint));
+}
 
 const foregroundObservers = new Set();
 let backgroundObserver = null;
@@ -43,8 +54,11 @@ export const fakeNotifications = {
     if (appIs === 'closed') {
       initialNotification = detail;
     }
+    if (Platform.OS === 'android' && !reachesAndroidScript()) {
+      return;
+    }
     if (appIs !== 'foreground' && Platform.OS === 'android') {
-      await backgroundObserver(event);
+      await backgroundObserver?.(event);
     } else {
       foregroundObservers.forEach((observer) => observer(event));
     }

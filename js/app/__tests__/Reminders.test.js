@@ -1,6 +1,7 @@
 import notifee, {AlarmType, fakeNotifications} from '@notifee/react-native';
 import {act, render, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
+import '../../../index';
 import {describePhones} from '../../../test/describePhones';
 import {makePrescription, makeProfile} from '../../../test/records';
 import {find} from '../../../test/renderApp';

@@ -1,14 +1,10 @@
-import notifee, {
-  AlarmType,
-  AndroidImportance,
-  AuthorizationStatus,
-  EventType,
-  TriggerType,
-} from '@notifee/react-native';
+import notifee, {AlarmType, AndroidImportance, AuthorizationStatus, TriggerType} from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import {useEffect, useState} from 'react';
 import {Linking, Platform} from 'react-native';
 import {onReturnToApp} from '../AppState';
+
+export {listenForReminderTaps, onReminderTapped} from './Taps';
 
 const CHANNEL_ID = 'expiry-reminders';
 
@@ -82,45 +78,4 @@ export async function scheduleReminder({id, prescriptionId, timestamp, title, bo
     // An inexact alarm needs no special permission.
     {type: TriggerType.TIMESTAMP, timestamp, alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE}},
   );
-}
-
-let tapListener = null;
-let waitingTap = null;
-let lastTappedId = null;
-
-/** A tap that starts the app arrives before any screen does, and both as an event and as the initial notification. */
-function deliverTap(notification) {
-  const prescriptionId = notification?.data?.prescriptionId;
-  if (!prescriptionId || notification.id === lastTappedId) {
-    return;
-  }
-  lastTappedId = notification.id;
-  if (tapListener) {
-    tapListener(prescriptionId);
-  } else {
-    waitingTap = prescriptionId;
-  }
-}
-
-async function handleEvent({type, detail}) {
-  if (type === EventType.PRESS) {
-    deliverTap(detail.notification);
-  }
-}
-
-// At module level, because Android delivers background events to a headless task in which nothing is mounted.
-notifee.onBackgroundEvent(handleEvent);
-notifee.onForegroundEvent(handleEvent);
-
-/** Calls `listener(prescriptionId)` once for each tapped reminder, the one that started the app included. */
-export function onReminderTapped(listener) {
-  tapListener = listener;
-  if (waitingTap) {
-    listener(waitingTap);
-    waitingTap = null;
-  }
-  notifee.getInitialNotification().then((initial) => deliverTap(initial?.notification));
-  return () => {
-    tapListener = null;
-  };
 }

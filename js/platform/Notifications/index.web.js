@@ -13,4 +13,6 @@ export const cancelReminders = async () => {};
 
 export const scheduleReminder = async () => {};
 
+export const listenForReminderTaps = () => {};
+
 export const onReminderTapped = () => () => {};
