@@ -7,7 +7,7 @@
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <uses-permission android:name="android.permission.WAKE_LOCK" />
-    <!-- Crash reports. WorkManager, which runs under the reminders, needs the second. -->
+    <!-- Crash reports; src/offline takes the first away again. WorkManager, which runs under the reminders, needs the second. -->
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
     <!-- The cropper asks for this on Android 10 and older. Two other libraries declare it with no cap. -->
@@ -57,5 +57,7 @@
       <!-- Its authority is the cropper's too. The PDF viewer, which is why blob-util is here, never uses it. -->
       <provider android:name="com.ReactNativeBlobUtil.Utils.FileProvider" android:authorities="${applicationId}.provider" tools:node="remove" />
       <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
+      <!-- ML Kit's usage metrics go out through the backend that this service names. Without it they are dropped unsent. -->
+      <service android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery" tools:node="remove" />
     </application>
 </manifest>

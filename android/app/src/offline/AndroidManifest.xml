@@ -1,0 +1,6 @@
+<!-- Merged into a release that has no address for crash reports, and so no use for the network. -->
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+
+    <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
