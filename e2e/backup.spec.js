@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {unzipSync} from 'fflate';
-import {makeMeasurement, makePrescription, makeProfile} from '../test/records';
+import {makeMeasurement, makePrescription, makeProfile, makeTypedPd} from '../test/records';
 import {expect, finishOnboarding, tap, test} from './support/app';
 import {seedApp} from './support/seed';
 
@@ -53,4 +53,26 @@ test('backup, wipe and restore gives back the same records and photo bytes', asy
 
   await openSettings(page);
   expect(unzipSync(await saveBackup(page))).toEqual(unzipSync(backup));
+});
+
+test('a restore works after the storage is cleared under the open tab', async ({page, context, baseURL}) => {
+  await seedApp(page, {measurements: [makeMeasurement(), makeTypedPd()]});
+  await openSettings(page);
+  const backup = await saveBackup(page);
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', {origin: new URL(baseURL).origin, storageTypes: 'all'});
+  await restore(page, backup);
+  await expect(page.getByText('Profiles: 1. Measurements: 2.')).toBeVisible();
+  await page.reload();
+  await tap(page, 'home.history');
+  await expect(page.getByTestId('history.row')).toHaveCount(2);
+});
+
+test('Home says that the browser may clear records that no backup holds, until one is saved', async ({page}) => {
+  await seedApp(page, {measurements: [makeMeasurement()], settings: {notBackedUpSince: new Date().toISOString()}});
+  await page.goto('./');
+  await expect(page.getByTestId('nudge.due')).toContainText('This browser may clear');
+  await tap(page, 'nudge.export');
+  await tap(page, 'nudge.close');
+  await expect(page.getByTestId('nudge.due')).toHaveCount(0);
 });

@@ -1,6 +1,6 @@
 import {buildSync} from 'esbuild';
 import sharp from 'sharp';
-import {makeMeasurement} from '../test/records';
+import {makeMeasurement, makePrescription} from '../test/records';
 import {expect, tap, test} from './support/app';
 import {seedApp} from './support/seed';
 
@@ -123,16 +123,58 @@ test('a full disk is named, and the save works once there is room', async ({page
   expect(await save()).toEqual([undefined, 1, 2]);
 });
 
-test('unreadable records show Retry and are kept', async ({page}) => {
-  const key = 'records/measurements/0';
-  await seedApp(page, {measurements: [makeMeasurement()], values: {[key]: '[{"id":'}});
+test('a torn page is kept with its photos, and the rest opens', async ({page}) => {
+  const values = {'records/prescriptions/0': '[{"id":'};
+  await seedApp(page, {measurements: [makeMeasurement()], prescriptions: [makePrescription()], values});
   await page.goto('./');
   await tap(page, 'startup.retry');
-  await expect(page.getByTestId('startup.retry')).toBeVisible();
+  await tap(page, 'startup.continue');
+  await expect(page.getByTestId('home.farPd')).toBeVisible();
   await loadModules(page);
-  const kept = await page.evaluate(
-    async (pageKey) => [await window.app.keyValue.getItem(pageKey), (await window.app.listPhotoFiles()).length],
-    key,
-  );
-  expect(kept).toEqual(['[{"id":', 2]);
+  const kept = await page.evaluate(async () => {
+    const {database, exclusively, listPhotoFiles, openStore} = window.app;
+    await openStore();
+    await exclusively(() => {});
+    return [Object.values(await database.getMany(await database.getAllKeys())), (await listPhotoFiles()).length];
+  });
+  expect(kept).toEqual([expect.arrayContaining(['[{"id":']), 6]);
+});
+
+test('a delete on a full disk works, or says that the disk is full and changes nothing', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  const record = makeMeasurement();
+  await seedApp(page, {measurements: [record]});
+  await loadModules(page);
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', {origin: new URL(baseURL).origin, quotaSize: 1});
+  const outcome = await page.evaluate(async ({id, photoUri}) => {
+    const {deleteMeasurement, openStore, photoSource, selectMeasurements} = window.app;
+    // Chromium remembers the room that it last saw, until a write asks for more.
+    await window.app.keyValue.setItem('large', 'x'.repeat(5e7)).catch(() => {});
+    const store = await openStore();
+    const error = await store.dispatch(deleteMeasurement(id)).catch((thrown) => thrown);
+    return [
+      error?.code,
+      selectMeasurements((await openStore()).getState()).length,
+      Boolean(await photoSource(photoUri)),
+    ];
+  }, record);
+  console.log(outcome);
+  expect([
+    [undefined, 0, false],
+    ['diskFull', 1, true],
+  ]).toContainEqual(outcome);
+});
+
+test('a photo that cannot be read shows the placeholder', async ({page}) => {
+  const record = makeMeasurement();
+  await seedApp(page, {measurements: [record]});
+  await loadModules(page);
+  await page.evaluate((name) => window.app.writePhotoFile(name, new Uint8Array(0)), record.photoUri);
+  await page.goto('./');
+  await tap(page, 'home.latest');
+  await expect(page.getByTestId('photo.missing')).toBeVisible();
 });

@@ -11,7 +11,15 @@ const RECORDS_A_PIECE = 50;
 const MARKS_A_STEP = 4096;
 
 // Each is above what the largest manifest of real records holds. JSON of 2 KB zipped can otherwise parse to gigabytes.
-const MOST = {depth: 8, marks: 12e6, containers: 5e5, records: 15e4, partLength: 1e5};
+const MOST = {
+  depth: 8,
+  marks: 12e6,
+  marksARecord: 1000,
+  otherMarks: 1e6,
+  containers: 5e5,
+  records: 15e4,
+  partLength: 1e5,
+};
 
 const damaged = () => new RecordsError('damaged');
 
@@ -68,7 +76,7 @@ function closingQuote(binary, start) {
 async function parseInParts(binary) {
   const pace = createPacer();
   const marks = /["{}[\],]/g;
-  const count = {depth: 0, marks: 0, containers: 0, records: 0};
+  const count = {depth: 0, marks: 0, marksARecord: 0, otherMarks: 0, containers: 0, records: 0};
   const lists = [];
   let outline = '';
   let [list, partStart] = [null, binary.indexOf('{')];
@@ -92,7 +100,7 @@ async function parseInParts(binary) {
         outline += `${partUpTo(at)}[${lists.length}`;
         lists.push((list = []));
       } else if (count.depth === 3 && list) {
-        partStart = at;
+        [partStart, count.marksARecord] = [at, 0];
       }
     } else if (mark !== ',') {
       if (count.depth === 3 && list) {
@@ -102,6 +110,9 @@ async function parseInParts(binary) {
         [list, partStart] = [null, at];
       }
       count.depth--;
+    }
+    if (list && count.depth > 2 ? ++count.marksARecord > MOST.marksARecord : ++count.otherMarks > MOST.otherMarks) {
+      throw damaged();
     }
     if (++count.marks % MARKS_A_STEP === 0) {
       if (count.marks > MOST.marks || count.records > MOST.records) {

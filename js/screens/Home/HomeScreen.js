@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {BackupNudge} from '../../components/record/BackupNudge';
 import {Badge} from '../../components/ui/Badge';
 import {ExpiryBadge} from '../../components/prescription/ExpiryBadge';
 import {FaceDiagram} from '../../components/measurement/FaceDiagram';
@@ -78,6 +79,7 @@ export function HomeScreen({navigation}) {
           </>
         )}
       </Panel>
+      <BackupNudge />
       {expiring ? (
         <Touch
           onPress={() => navigation.navigate('prescription', {id: expiring.id})}
