@@ -26,7 +26,7 @@ export const CARD_DEFAULTS = {
   roll: 0,
   colour: '#1f5fa8',
   ink: '#f2f2f2',
-  /** How far the shadow falls beside and below the card, and how dark it is. */
+  /** How far the shadow falls beside and below the card, and how dark it is. `layers: 1` makes it crisp. */
   shadow: {x: 0.6, y: 1.6, opacity: 0.25},
   /** Any of CARD_PATTERNS. */
   patterns: ['chip', 'logo'],
@@ -35,6 +35,8 @@ export const CARD_DEFAULTS = {
   cornerMm: CORNER_RADIUS,
   /** [width, height] of a card that is not bank-sized. */
   sizeMm: null,
+  /** How far the card's middle bows out toward the lens. */
+  bowMm: 0,
   /** A second colour that the card fades to, from left to right. */
   fadeTo: null,
   /** More print, as [{points: [[x, y]], colour, opacity}], in millimetres from the centre. */
@@ -66,6 +68,14 @@ const roundedBox = (insetMm, radius) =>
   CORNERS.flatMap(([x, y], index) =>
     arc(x * (HALF_WIDTH - insetMm - radius), y * (HALF_HEIGHT - insetMm - radius), radius, 0.5 + index / 4, 0.25, 6),
   );
+
+/** The same polygon with more points on its long sides, so that they can bend. */
+const subdivided = (points) =>
+  points.flatMap(([x, y], index) => {
+    const [nextX, nextY] = points[(index + 1) % points.length];
+    const count = Math.ceil(Math.abs(nextX - x) / 8) || 1;
+    return times(count, (step) => [x + ((nextX - x) * step) / count, y + ((nextY - y) * step) / count]);
+  });
 
 /** Printed shapes, as polygons on the card. */
 const PATTERNS = {
@@ -128,17 +138,20 @@ export function drawCard(options, {pose, pinhole, pxPerMm}, skin) {
   const card = {...CARD_DEFAULTS, ...options};
   const onHead = createPose({...card, origin: [card.x, card.y, -card.aheadMm]});
   const [wide, tall] = card.sizeMm ? [card.sizeMm[0] / 2 / HALF_WIDTH, card.sizeMm[1] / 2 / HALF_HEIGHT] : [1, 1];
-  const project = (shape) => shape.map(([x, y, z = 0]) => pinhole(pose(onHead([x * wide, y * tall, z]))));
-  const edge = roundedBox(0, card.cornerMm);
+  const bowAt = (x) => card.bowMm * Math.max(0, 1 - (x / HALF_WIDTH) ** 2);
+  const project = (shape) => shape.map(([x, y, z = 0]) => pinhole(pose(onHead([x * wide, y * tall, z - bowAt(x)]))));
+  const edge = subdivided(roundedBox(0, card.cornerMm));
   const outline = polygon(project(edge));
   // Layers that reach less and less far make a soft shadow, darkest against the card.
-  const shadow = times(SHADOW_LAYERS, (layer) => {
-    const reach = (2 * (layer + 1)) / SHADOW_LAYERS;
+  const {layers = SHADOW_LAYERS} = card.shadow;
+  const shadow = times(layers, (layer) => {
+    const reach = layers === 1 ? 1 : (2 * (layer + 1)) / layers;
+    const spread = layers === 1 ? 0 : reach;
     const cast = edge.map(([x, y]) => [
-      x * (1 + reach / 50) + card.shadow.x * reach,
-      y * (1 + reach / 32) + card.shadow.y * reach,
+      x * (1 + spread / 50) + card.shadow.x * reach,
+      y * (1 + spread / 32) + card.shadow.y * reach,
     ]);
-    return filled(polygon(project(cast)), '#000000', card.shadow.opacity / SHADOW_LAYERS);
+    return filled(polygon(project(cast)), '#000000', card.shadow.opacity / layers);
   });
   const svg = [
     ...shadow,

@@ -1,69 +1,94 @@
+// Tells a bank card's round corners from the square ones of a business card, or of anything printed on a card.
 import {CARD_MM} from '../../optics/Card';
-import {distanceBetween} from '../../optics/Pd';
-import {isInside, sampleLine} from '../Sampling';
+import {onCard} from './Perspective';
+import {edgesAlong, likeness, sampleMm} from './Profile';
 
-// A square patch is read at each corner, in millimetres along the two edges from where they would meet.
-const SIDE = 7;
-const START_MM = -0.5;
-const PITCH_MM = 0.45;
-/** How far blur spreads an edge to either side. */
-const SOFT_MM = 0.5;
-/** No corner's fit counts as better than one with a level of noise. */
-const NOISE_VARIANCE = 1;
+/** Distances from the centre of the corner's curve. The standard allows radii of 2.88 to 3.48 mm, and corners wear. */
+const RAY_MM = {from: 0.9, to: 6.2};
+const ON_CURVE_MM = {min: 2.5, max: 3.72};
+/** A square corner's tip is at 4.5 mm, and blur draws it in. */
+const AT_TIP_MM = {min: 3.8, max: 4.9};
+const ON_SIDE_MM = 0.4;
+/** Places beyond a corner at which a side should have ended. */
+const PAST_MM = [0.5, 2, 3.5];
 
-const covered = (insideMm) => Math.max(0, Math.min(1, 0.5 + insideMm / (2 * SOFT_MM)));
-
-/** The patch that an outline would give, with mean 0 and length 1. */
-function templateOf(coverAt) {
-  const place = (index) => START_MM + index * PITCH_MM;
-  const cover = Array.from({length: SIDE * SIDE}, (_, i) => coverAt(place(i % SIDE), place(Math.floor(i / SIDE))));
-  const mean = cover.reduce((sum, share) => sum + share) / cover.length;
-  const centred = cover.map((share) => share - mean);
-  const length = Math.hypot(...centred);
-  return centred.map((share) => share / length);
+/** The edges on a line between two points of the card, each with `mm`, its distance from the first. */
+function edgesBetween(view, x0, y0, x1, y1) {
+  'worklet';
+  const {profile, image, perspective, flipX, flipY, stepMm} = view;
+  const at = (x, y) => onCard(perspective, flipX ? CARD_MM.width - x : x, flipY ? CARD_MM.height - y : y);
+  const start = at(x0, y0);
+  const end = at(x1, y1);
+  const steps = Math.hypot(x1 - x0, y1 - y0) / stepMm;
+  const stepX = (end.x - start.x) / steps;
+  const stepY = (end.y - start.y) / steps;
+  const edges = edgesAlong(profile, image, start.x, start.y, stepX, stepY, Math.ceil(steps) + 1);
+  return edges.map((edge) => ({mm: edge.at * stepMm, edge}));
 }
 
-const {cornerRadius} = CARD_MM;
-const ROUND = templateOf((a, b) => covered(cornerRadius - Math.hypot(cornerRadius - a, cornerRadius - b)));
-const SQUARE = templateOf((a, b) => covered(a) * covered(b));
-
-function millimetreToward(from, to, mm) {
+function strongestWithin(found, min, max) {
   'worklet';
-  const scale = mm / distanceBetween(from, to);
-  return {x: (to.x - from.x) * scale, y: (to.y - from.y) * scale};
+  return found.reduce(
+    (best, {mm, edge}) => (mm >= min && mm <= max && edge.strength > (best?.strength ?? 0) ? edge : best),
+    null,
+  );
+}
+
+function edgesOnRay(view, degrees) {
+  'worklet';
+  const radius = CARD_MM.cornerRadius;
+  const x = Math.cos((degrees * Math.PI) / 180);
+  const y = Math.sin((degrees * Math.PI) / 180);
+  const {from, to} = RAY_MM;
+  const found = edgesBetween(view, radius - from * x, radius - from * y, radius - to * x, radius - to * y);
+  return found.map(({mm, edge}) => ({mm: mm + from, edge}));
+}
+
+/** The edge on the level or upright side, `mm` from the corner, or null. */
+function edgeOnSide(view, isLevel, mm) {
+  'worklet';
+  const reach = 2;
+  const found = isLevel ? edgesBetween(view, mm, reach, mm, -reach) : edgesBetween(view, reach, mm, -reach, mm);
+  return strongestWithin(found, reach - ON_SIDE_MM, reach + ON_SIDE_MM);
+}
+
+/** Whether two edges are between much the same two colours. */
+function matches(a, b) {
+  'worklet';
+  if (!a || !b) {
+    return false;
+  }
+  const ratio = a.strength / b.strength;
+  return likeness(a, b) > 0.7 && ratio > 0.3 && ratio < 3.3;
 }
 
 /**
- * How much better one of four corners fits a card's rounding than a right angle, from 1 to -1. Print has square corners,
- * and lines that only happen to cross, or a corner that cannot be seen, give about 0.
+ * What lies at corner `index` of [tl, tr, br, bl]: 'round', 'square', 'crossed' where a side carries on past it, or
+ * 'hidden' where it cannot be made out.
  */
-export function roundnessAt(image, corners, index, mm) {
+export function cornerKind(profile, image, perspective, index, pxPerMm) {
   'worklet';
-  const corner = corners[index];
-  if (!isInside(image, corner.x, corner.y, 4 * mm, 4 * mm)) {
-    return 0;
+  const flipX = index === 1 || index === 2;
+  const view = {profile, image, perspective, flipX, flipY: index >= 2, stepMm: sampleMm(pxPerMm)};
+  const level = edgeOnSide(view, true, 3.5);
+  const upright = edgeOnSide(view, false, 3.5);
+  const diagonal = edgesOnRay(view, 45);
+  const curve = strongestWithin(diagonal, ON_CURVE_MM.min, ON_CURVE_MM.max);
+  const tip = strongestWithin(diagonal, AT_TIP_MM.min, AT_TIP_MM.max);
+  const isOurs = (edge) => matches(edge, level) || matches(edge, upright);
+  const isTip = level && upright && isOurs(tip);
+  if (isOurs(curve) && !(isTip && tip.strength > curve.strength)) {
+    const flanks = [22, 68].map((angle) => strongestWithin(edgesOnRay(view, angle), ON_CURVE_MM.min, ON_CURVE_MM.max));
+    if (flanks.every((flank) => matches(flank, curve))) {
+      return 'round';
+    }
   }
-  const along = millimetreToward(corner, corners[(index + 1) % 4], mm);
-  const across = millimetreToward(corner, corners[(index + 3) % 4], mm);
-  const patch = [];
-  for (let row = 0; row < SIDE; row++) {
-    const acrossMm = START_MM + row * PITCH_MM;
-    const x = corner.x + START_MM * along.x + acrossMm * across.x;
-    const y = corner.y + START_MM * along.y + acrossMm * across.y;
-    sampleLine(image, x, y, PITCH_MM * along.x, PITCH_MM * along.y, SIDE, patch, row * SIDE);
+  const runsOn = (isLevel) => {
+    const edges = PAST_MM.map((mm) => edgeOnSide(view, isLevel, -mm));
+    return edges.every((edge) => matches(edge, edges[1]));
+  };
+  if ((level && runsOn(true)) || (upright && runsOn(false))) {
+    return 'crossed';
   }
-  let sum = 0;
-  let squares = 0;
-  let round = 0;
-  let square = 0;
-  for (let i = 0; i < patch.length; i++) {
-    sum += patch[i];
-    squares += patch[i] * patch[i] + NOISE_VARIANCE;
-    round += patch[i] * ROUND[i];
-    square += patch[i] * SQUARE[i];
-  }
-  const spread = squares - (sum * sum) / patch.length;
-  const roundMisfit = spread - round * round;
-  const squareMisfit = spread - square * square;
-  return (squareMisfit - roundMisfit) / (squareMisfit + roundMisfit);
+  return isTip && edgeOnSide(view, true, 1) && edgeOnSide(view, false, 1) ? 'square' : 'hidden';
 }

@@ -1,7 +1,68 @@
-import {findCard} from './FindCard';
+import {distanceBetween} from '../../optics/Pd';
+import {toCells, toPixels} from './FaceGrid';
+import {NARROW_MM, WIDE_MM, fitCard} from './FitCard';
+import {createProfile} from './Profile';
+import {cardReading} from './Reading';
+import {SEARCH_STEPS, advanceSearch, createSearch} from './Search';
+import {createView} from './View';
 
-/** The card in one frame of a video. */
-export function trackCard(tracker, image, eyes) {
+/** A card that is there from the start is found within this many frames. */
+export const SEARCH_FRAMES = SEARCH_STEPS + 1;
+/** Blinks and shakes are over in a few frames, so the card's place is kept through this many misses. */
+const MOST_MISSES = 4;
+/** Now and then the fit looks further out, in case it has been following print. */
+export const FRAMES_BETWEEN_CHECKS = 15;
+/** The detector's eyes wobble, so the card's place beside them moves only this far toward each new fit. */
+const FOLLOW_SHARE = 0.4;
+/** A guess that was further out than this many cells gave a rough fit, so the fit is made again from its result. */
+const ROUGH_CELLS = 1.8;
+
+function follow(state, view) {
   'worklet';
-  return findCard(image, eyes);
+  const guess = state.cells.map((corner) => toPixels(view.place, corner));
+  const reachMm = state.frames % FRAMES_BETWEEN_CHECKS === 0 ? WIDE_MM : NARROW_MM;
+  let fit = fitCard(view, guess, reachMm);
+  if (fit.corners?.some((corner, index) => distanceBetween(corner, guess[index]) > ROUGH_CELLS * view.place.cellPx)) {
+    fit = fitCard(view, fit.corners, reachMm);
+  }
+  if (fit.refused) {
+    state.cells = ++state.misses > MOST_MISSES ? null : state.cells;
+    return fit;
+  }
+  state.cells = state.cells.map(({x, y}, index) => {
+    const seen = toCells(view.place, fit.corners[index]);
+    return {x: x + FOLLOW_SHARE * (seen.x - x), y: y + FOLLOW_SHARE * (seen.y - y)};
+  });
+  state.misses = 0;
+  state.frames++;
+  return fit;
+}
+
+/**
+ * As findCard, for one frame of a video. Its state is kept as `tracker.card`. A card that was found is traced from
+ * where it last lay beside the eyes. A search takes several frames, which repeat the last refusal.
+ */
+export function trackCard(tracker, image, eyes, focalPx) {
+  'worklet';
+  if (!tracker.card) {
+    tracker.card = {profile: createProfile(), search: createSearch(), cells: null, refused: 'noCard'};
+  }
+  const state = tracker.card;
+  const view = createView(state.profile, image, eyes, focalPx);
+  if (!view) {
+    return {refused: 'noCard'};
+  }
+  if (state.cells) {
+    const reading = cardReading(view, follow(state, view));
+    state.refused = reading.refused ?? 'noCard';
+    return reading;
+  }
+  const found = advanceSearch(state.search, view);
+  if (found?.refused === 'noCard') {
+    state.refused = cardReading(view, found).refused;
+  } else if (found) {
+    // A doubtful card is followed too, but for fewer frames: the next may be clearer, and will say what is wrong.
+    Object.assign(state, {cells: found.cells, frames: 0, misses: found.refused ? MOST_MISSES - 1 : 0});
+  }
+  return {refused: state.refused};
 }

@@ -1,2 +1,2 @@
 export {findCard} from './FindCard';
-export {trackCard} from './TrackCard';
+export {SEARCH_FRAMES, trackCard} from './TrackCard';

@@ -1,0 +1,56 @@
+import {CARD_MM} from '../../optics/Card';
+import {widthOf} from './Perspective';
+import {isStroke, lacksBorder, outerLines} from './Print';
+import {traceSide} from './TraceSide';
+import {judgeOutline} from './Verdict';
+
+/** How far to each side of a guess a fit reads: enough to follow a card, or enough to see a printed border too. */
+export const NARROW_MM = 3;
+export const WIDE_MM = 7;
+const RAYS = {level: 24, upright: 32, dense: 64};
+/** Fingers hide the upright sides most. One that is seen along less than this share is traced again, more densely. */
+const PARTLY_SEEN = 0.4;
+/** Top, right, bottom and left. */
+const LEAST_SEEN = [0.25, 0.11, 0.25, 0.11];
+
+function traceCard({profile, image}, guess, reachMm) {
+  'worklet';
+  const pxPerMm = widthOf(guess) / CARD_MM.width;
+  return guess.map((corner, index) => {
+    const trace = (lengthMm, rays) =>
+      traceSide(profile, image, corner, guess[(index + 1) % 4], {lengthMm, rays, reachMm, pxPerMm});
+    if (index % 2 === 0) {
+      return trace(CARD_MM.width, RAYS.level);
+    }
+    const sparse = trace(CARD_MM.height, RAYS.upright);
+    return sparse.line?.seen > PARTLY_SEEN ? sparse : trace(CARD_MM.height, RAYS.dense);
+  });
+}
+
+/** Traces a card near guessed corners and judges it, as judgeOutline does. */
+export function fitCard(view, guess, reachMm) {
+  'worklet';
+  const traces = traceCard(view, guess, reachMm);
+  const lines = traces.map(({line}, index) => (line?.seen >= LEAST_SEEN[index] ? line : null));
+  if (lines.filter((line) => line).length < 3) {
+    return {refused: 'noCard', score: 0};
+  }
+  const judge = (chosen) => {
+    const fit = judgeOutline(view, guess, chosen);
+    const isPrint = !fit.refused && (isStroke(traces, chosen) || (reachMm === WIDE_MM && lacksBorder(traces, chosen)));
+    return isPrint ? {...fit, refused: 'cardUnclear'} : fit;
+  };
+  const inner = judge(lines);
+  const outers = outerLines(traces);
+  const doubled = [0, 1, 2, 3].filter((index) => outers[index]);
+  if (doubled.length === 0) {
+    return inner;
+  }
+  const outer = judge(lines.map((line, index) => outers[index] ?? line));
+  if (!outer.refused && (inner.refused || doubled.length > 1 || outer.round >= inner.round)) {
+    return outer;
+  }
+  // One line beside a side that ends in a round corner is a finger or the head's outline. More may be the true card.
+  const isStray = doubled.length === 1 && [0, 1].some((end) => inner.kinds[(doubled[0] + end) % 4] === 'round');
+  return inner.refused || isStray ? inner : {...inner, refused: 'cardUnclear'};
+}

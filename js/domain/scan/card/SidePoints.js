@@ -1,0 +1,57 @@
+// The edges that short rays meet as they cross a guess at one side of the card. Places are in millimetres: `along`
+// the guess from its middle, and `out` from it, away from the card.
+import {CARD_MM} from '../../optics/Card';
+import {edgesAlong, likeness, sampleMm} from './Profile';
+
+/** The rays stop this far from the corners, a little way into their curves. */
+export const END_MM = 2;
+/** The strength at which an edge gets half a vote. */
+const HALF_VOTE = 12;
+/** Edges on neighbouring rays are one run when they are this near, allowing for a slope, and this alike. */
+const JOIN = {mm: 0.17, slope: 0.08, likeness: 0.7};
+/** A run must reach this far. Hair, noise and the curve of a finger give shorter ones. */
+const SHORTEST_RUN_MM = 1.5;
+
+/** How far inside the straight side the card's edge is, at a distance from the corner. */
+function curveAt(mm) {
+  'worklet';
+  const radius = CARD_MM.cornerRadius;
+  return mm < radius ? radius - Math.sqrt(radius * radius - (radius - mm) ** 2) : 0;
+}
+
+/**
+ * Gives points {along, out, weight, edge}. `side` has the guess's `middle`, a millimetre `along` and `out` as steps
+ * in the frame, `halfMm` to its last ray, and the number of `rays`.
+ */
+export function readSidePoints(profile, image, side, reachMm) {
+  'worklet';
+  const {middle, along, out, halfMm, rays} = side;
+  const stepMm = sampleMm(Math.hypot(out.x, out.y));
+  const startMm = -reachMm - 2 * stepMm;
+  const count = Math.ceil((-2 * startMm) / stepMm) + 1;
+  const spacingMm = (2 * halfMm) / (rays - 1);
+  const joinMm = JOIN.mm + JOIN.slope * spacingMm;
+  const points = [];
+  for (let ray = 0, lastFirst = 0; ray < rays; ray++) {
+    const mm = ray * spacingMm - halfMm;
+    const x = middle.x + along.x * mm + out.x * startMm;
+    const y = middle.y + along.y * mm + out.y * startMm;
+    const edges = edgesAlong(profile, image, x, y, out.x * stepMm, out.y * stepMm, count);
+    const baseMm = startMm + curveAt(halfMm + END_MM - Math.abs(mm));
+    const first = points.length;
+    for (let i = 0; i < edges.length; i++) {
+      const edge = edges[i];
+      const place = baseMm + edge.at * stepMm;
+      let run = null;
+      for (let j = lastFirst; j < first && !run; j++) {
+        const gap = points[j].out - place;
+        run = gap < joinMm && gap > -joinMm && likeness(points[j].edge, edge) > JOIN.likeness ? points[j].run : null;
+      }
+      run = run ?? {from: mm, to: mm};
+      run.to = mm;
+      points.push({along: mm, out: place, weight: edge.strength / (edge.strength + HALF_VOTE), edge, run});
+    }
+    lastFirst = first;
+  }
+  return points.filter(({run}) => run.to - run.from >= SHORTEST_RUN_MM);
+}

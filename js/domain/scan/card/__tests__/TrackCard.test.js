@@ -1,0 +1,48 @@
+import {createRandom} from '../../../../../tools/face/Random';
+import {SEARCH_FRAMES, trackCard} from '../index';
+import {cornerError, photograph} from './photograph';
+
+const FOCAL_PX = 1380;
+
+/** The last reading of several frames of one picture. */
+function watch(tracker, {image, pupils}, frames, focalPx = FOCAL_PX) {
+  return Array.from({length: frames}, () => trackCard(tracker, image, pupils, focalPx)).pop();
+}
+
+test('follows a card in every frame from near to far, though the eyes wobble', async () => {
+  const random = createRandom(1);
+  const tracker = {};
+  const at = (distanceMm) => photograph({focalPx: 900, distanceMm, card: {pitch: 18, aheadMm: 10}});
+  expect(watch(tracker, await at(230), SEARCH_FRAMES, 900).refused).toBeUndefined();
+  for (let distanceMm = 240; distanceMm <= 450; distanceMm += 14) {
+    const {image, pupils, card} = await at(distanceMm);
+    const eyes = pupils.map(({x, y}) => ({x: random.normal(x, 1), y: random.normal(y, 1)}));
+    const found = trackCard(tracker, image, eyes, 900);
+    expect(found.refused).toBeUndefined();
+    expect(cornerError(found.corners, card)).toBeLessThan(0.005);
+  }
+});
+
+test('drops a card at once when it goes, and finds it again in its new place', async () => {
+  const tracker = {};
+  const [first, bare, moved] = await Promise.all([true, null, {x: 14, y: -40}].map((card) => photograph({card})));
+  expect(watch(tracker, first, SEARCH_FRAMES).refused).toBeUndefined();
+  expect(watch(tracker, bare, 1)).toEqual({refused: 'noCard'});
+  expect(watch(tracker, first, 1).refused).toBeUndefined();
+  expect(cornerError(watch(tracker, moved, 2 * SEARCH_FRAMES).corners, moved.card)).toBeLessThan(0.005);
+});
+
+test('keeps saying what is wrong while it searches again', async () => {
+  const tracker = {};
+  const fingers = [-1.1, -0.37, 0.37, 1.1].map((along) => ({edge: 'left', along, overMm: 18}));
+  const covered = await photograph({card: {fingers}});
+  watch(tracker, covered, SEARCH_FRAMES);
+  for (let frame = 0; frame < 2 * SEARCH_FRAMES; frame++) {
+    expect(watch(tracker, covered, 1)).toEqual({refused: 'cardCovered'});
+  }
+});
+
+test('uses the focal length to refuse a round-cornered business card that leans', async () => {
+  const picture = await photograph({focalPx: 800, distanceMm: 260, card: {sizeMm: [88.9, 50.8], pitch: 12}});
+  expect(watch({}, picture, SEARCH_FRAMES, 800).refused).toBeDefined();
+});
