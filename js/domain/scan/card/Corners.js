@@ -5,9 +5,10 @@ import {edgesAlong, likeness, sampleMm} from './Profile';
 
 /** Distances from the centre of the corner's curve. The standard allows radii of 2.88 to 3.48 mm, and corners wear. */
 const RAY_MM = {from: 0.9, to: 6.2};
-const ON_CURVE_MM = {min: 2.5, max: 3.72};
-/** A square corner's tip is at 4.5 mm, and blur draws it in. */
-const AT_TIP_MM = {min: 3.8, max: 4.9};
+const CURVE_FROM_MM = 2.4;
+/** A square corner's tip is at 4.5 mm. Blur draws it in, and so the divide between round and square. */
+const TIP_TO_MM = 4.9;
+const DIVIDE_MM = {sharp: 3.92, perBlurMm: 0.19};
 const ON_SIDE_MM = 0.4;
 /** Places beyond a corner at which a side should have ended. */
 const PAST_MM = [0.5, 2, 3.5];
@@ -73,12 +74,14 @@ export function cornerKind(profile, image, perspective, index, pxPerMm) {
   const level = edgeOnSide(view, true, 3.5);
   const upright = edgeOnSide(view, false, 3.5);
   const diagonal = edgesOnRay(view, 45);
-  const curve = strongestWithin(diagonal, ON_CURVE_MM.min, ON_CURVE_MM.max);
-  const tip = strongestWithin(diagonal, AT_TIP_MM.min, AT_TIP_MM.max);
+  const blurMm = Math.max(level?.width ?? 0, upright?.width ?? 0) * view.stepMm;
+  const divideMm = DIVIDE_MM.sharp - DIVIDE_MM.perBlurMm * blurMm;
+  const curve = strongestWithin(diagonal, CURVE_FROM_MM, divideMm);
+  const tip = strongestWithin(diagonal, divideMm, TIP_TO_MM);
   const isOurs = (edge) => matches(edge, level) || matches(edge, upright);
   const isTip = level && upright && isOurs(tip);
   if (isOurs(curve) && !(isTip && tip.strength > curve.strength)) {
-    const flanks = [22, 68].map((angle) => strongestWithin(edgesOnRay(view, angle), ON_CURVE_MM.min, ON_CURVE_MM.max));
+    const flanks = [22, 68].map((angle) => strongestWithin(edgesOnRay(view, angle), CURVE_FROM_MM, DIVIDE_MM.sharp));
     if (flanks.every((flank) => matches(flank, curve))) {
       return 'round';
     }

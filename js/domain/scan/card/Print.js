@@ -18,7 +18,7 @@ export function outerLines(traces) {
   const outside = traces.map(({line, beside}) =>
     beside.filter((each) => each.offset > line.offset && each.seen >= LEAST_SEEN),
   );
-  const isCrisp = (each, index) => each.blur < SOFTER * traces[index].line.blur;
+  const isCrisp = (each, index) => each.blurMm < SOFTER * traces[index].line.blurMm;
   const hasCrisp = outside.map((lines, index) => lines.some((each) => isCrisp(each, index)));
   const isRinged = (hasCrisp[0] && hasCrisp[2]) || (hasCrisp[1] && hasCrisp[3]);
   return outside.map((lines, index) =>

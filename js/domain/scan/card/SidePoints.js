@@ -1,7 +1,7 @@
 // The edges that short rays meet as they cross a guess at one side of the card. Places are in millimetres: `along`
 // the guess from its middle, and `out` from it, away from the card.
 import {CARD_MM} from '../../optics/Card';
-import {edgesAlong, likeness, sampleMm} from './Profile';
+import {edgesAlong, likeness} from './Profile';
 
 /** The rays stop this far from the corners, a little way into their curves. */
 export const END_MM = 2;
@@ -21,12 +21,11 @@ function curveAt(mm) {
 
 /**
  * Gives points {along, out, weight, edge}. `side` has the guess's `middle`, a millimetre `along` and `out` as steps
- * in the frame, `halfMm` to its last ray, and the number of `rays`.
+ * in the frame, `halfMm` to its last ray, the number of `rays` and the `stepMm` between a ray's samples.
  */
 export function readSidePoints(profile, image, side, reachMm) {
   'worklet';
-  const {middle, along, out, halfMm, rays} = side;
-  const stepMm = sampleMm(Math.hypot(out.x, out.y));
+  const {middle, along, out, halfMm, rays, stepMm} = side;
   const startMm = -reachMm - 2 * stepMm;
   const count = Math.ceil((-2 * startMm) / stepMm) + 1;
   const spacingMm = (2 * halfMm) / (rays - 1);

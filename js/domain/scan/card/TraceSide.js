@@ -1,6 +1,7 @@
 // Finds one side of the card exactly, near a guess at it. A line lies `offset` + `slope` × along millimetres outside
 // the guess.
 import {createBuffer} from '../Sampling';
+import {sampleMm} from './Profile';
 import {END_MM, readSidePoints} from './SidePoints';
 
 /** How far the guess may be from the side. */
@@ -118,7 +119,7 @@ function describe(line, side) {
     seen: count / side.rays,
     weight: weight / side.rays,
     isShadow: shadows > count / 2,
-    blur: widths / count,
+    blurMm: (widths / count) * side.stepMm,
     /** The standard error of the line's place at its worse corner. */
     doubtMm: scatterMm * Math.sqrt((1 + lever) / points.length),
   };
@@ -161,7 +162,14 @@ export function traceSide(profile, image, from, to, {lengthMm, rays, reachMm, px
   const along = {x: (to.x - from.x) / lengthMm, y: (to.y - from.y) / lengthMm};
   const scale = pxPerMm / Math.hypot(along.x, along.y);
   const middle = {x: (from.x + to.x) / 2, y: (from.y + to.y) / 2};
-  const side = {middle, along, out: {x: along.y * scale, y: -along.x * scale}, halfMm: lengthMm / 2 - END_MM, rays};
+  const side = {
+    middle,
+    along,
+    out: {x: along.y * scale, y: -along.x * scale},
+    halfMm: lengthMm / 2 - END_MM,
+    rays,
+    stepMm: sampleMm(pxPerMm),
+  };
   const points = readSidePoints(profile, image, side, reachMm);
   const settled = settle(points, voteForLine(points, side.halfMm));
   if (!settled) {

@@ -10,6 +10,8 @@ const LEAST_SIDE_WEIGHT = [0.36, 0.14, 0];
 const SHAPE = {most: 0.03, perDoubtMm: 0.15, wrong: 0.06};
 /** The least sum of the four sides' weights, by the number of round corners. A perfect outline has nearly 4. */
 const LEAST_WEIGHT = [Infinity, 1.9, 1.4, 1.1, 1];
+/** With edges any wider, a square corner looks round. */
+const MOST_BLUR_MM = 2.2;
 const SCORE_PER = {corner: 0.4, shapeError: 10};
 
 function crossing(a, b) {
@@ -61,6 +63,7 @@ export function judgeOutline({profile, image, lens}, guess, lines) {
   }
   const isShaped = misshape <= SHAPE.most + SHAPE.perDoubtMm * Math.max(...lines.map((line) => line.doubtMm));
   // With three round corners, a fourth that looks odd is a finger or a hair.
-  const isCard = isShaped && odd <= (round === 3 ? 1 : 0) && weight >= LEAST_WEIGHT[round];
+  const isSharp = lines.filter((line) => line.blurMm > MOST_BLUR_MM).length < 2;
+  const isCard = isShaped && isSharp && odd <= (round === 3 ? 1 : 0) && weight >= LEAST_WEIGHT[round];
   return isCard ? fit : {...fit, refused: 'cardUnclear'};
 }

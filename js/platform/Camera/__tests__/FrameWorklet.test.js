@@ -3,6 +3,7 @@ import {Frame} from '../../../../test/camera/Frame';
 import {createWorkletThread, isWorklet} from '../../../../test/camera/WorkletThread';
 import {describePhones} from '../../../../test/describePhones';
 import {fakeCamera} from '../../../../test/fakeCamera';
+import {SEARCH_FRAMES} from '../../../domain/scan/card';
 import {createEyeTracker} from '../../../domain/scan/eyes';
 import {readFrame} from '../../../domain/scan/ReadFrame';
 import {createFrameWorklet} from '../phone/FrameWorklet';
@@ -49,7 +50,7 @@ describePhones('the frame worklet', () => {
     });
     const onCameraThread = createWorkletThread().receive(worklet);
     const tracker = createEyeTracker();
-    for (const index of [0, 1]) {
+    for (let index = 0; index <= SEARCH_FRAMES; index++) {
       onCameraThread(new Frame(scene, OUTPUT));
       await Promise.resolve();
       const inPlace = readFrame(tracker, scene.image, scene.detection, {timeMs: expect.any(Number), withCard: true});

@@ -3,6 +3,7 @@ import {exists} from '@dr.pogodin/react-native-fs';
 import {Images} from 'react-native-nitro-image';
 import {describePhones} from '../../../../test/describePhones';
 import {fakeCamera} from '../../../../test/fakeCamera';
+import {SEARCH_FRAMES} from '../../../domain/scan/card';
 import {distanceBetween, seenPdMm} from '../../../domain/optics/Pd';
 import {CameraView} from '..';
 
@@ -107,11 +108,19 @@ describePhones('reading frames', (os) => {
     const {readings, update} = await openCamera();
     const {truth} = await fakeCamera.play({card: true, distanceMm: 450, width: 1440, height: 1920});
     await update({withCard: true});
-    await fakeCamera.play({card: true, distanceMm: 450, width: 1440, height: 1920});
+    await fakeCamera.play({card: true, distanceMm: 450, width: 1440, height: 1920}, {frames: SEARCH_FRAMES});
     expect(readings[0].card).toBeNull();
-    expect(readings[1].card.widthPx / truth.card.widthPx).toBeCloseTo(1, 2);
+    expect(readings.at(-1).card.widthPx / truth.card.widthPx).toBeCloseTo(1, 2);
     expect(readings[0].noseBridge).not.toBeNull();
     expect(readings[1].noseBridge).toBeNull();
+  });
+
+  it.each([1, 2])('sees a card as bright as the skin, with chroma samples %i bytes apart', async (chromaStep) => {
+    const {readings} = await openCamera({withCard: true});
+    const card = {colour: '#58d060', patterns: [], shadow: {x: 0, y: 0, opacity: 0}};
+    const scene = await fakeCamera.drawScene({card, skin: '#c99572', distanceMm: 300});
+    await fakeCamera.play({...scene, chromaStep}, {frames: SEARCH_FRAMES});
+    expect(readings.at(-1).card.widthPx / scene.truth.card.widthPx).toBeCloseTo(1, 2);
   });
 
   it.each([
