@@ -1,15 +1,14 @@
 import {liftOf} from './Glare';
-import {leastOfSides, meanOfSides} from './IrisQuality';
+import {leastOfSides, meanOfSides, softnessBelowOf} from './IrisQuality';
 
 // Shares of the iris's radius.
-const MOST_SOFTNESS = 0.27;
-const MOST_SOFTNESS_BELOW = 0.36;
+const MOST_SOFTNESS = 0.45;
+const MOST_MOTION = {across: 0.165, upward: 0.29};
 const MOST_SKEW = 0.19;
 const MOST_SCATTER = 0.028;
 const MOST_ERROR = 0.008;
 const MOST_MISMATCH = 0.055;
 
-const MOST_OF_BOTH = 1.31;
 const LEAST_CONTRAST = 0.13;
 const LEAST_SUPPORT = 0.24;
 const MOST_COVERED = 0.55;
@@ -26,12 +25,16 @@ const USUAL_SHARE = {min: 0.405, max: 0.5};
 const FURTHEST_BELOW = 0.17;
 const FURTHEST_ABOVE = 0.22;
 
-/** How soft the edges are, where 1 is the limit across, up and down, or both together. */
+/** How soft the edges are, where 1 is the limit. Motion softens them one way only, and gets less room than a soft lens. */
 function blurOf(irises) {
   'worklet';
-  const across = meanOfSides(irises, 'softness') / MOST_SOFTNESS;
-  const below = (irises[0].softnessBelow + irises[1].softnessBelow) / 2 / MOST_SOFTNESS_BELOW;
-  return Math.max(across, below, Math.hypot(across, below) / MOST_OF_BOTH);
+  const across = meanOfSides(irises, 'softness');
+  const below = softnessBelowOf(irises);
+  return Math.max(
+    Math.hypot(across, below) / MOST_SOFTNESS,
+    (across - below / 2) / MOST_MOTION.across,
+    (below - across / 2) / MOST_MOTION.upward,
+  );
 }
 
 /** Motion on a slant softens the same side of both irises, where a face's own differences are mirrored. */

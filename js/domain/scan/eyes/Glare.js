@@ -6,8 +6,9 @@ const WASHED_OUT = 228;
 /** An iris that is darker and an edge that is sharper than this leave little to eat. */
 const CRISP = {iris: 75, softness: 0.125};
 
-/** The share of an arc that may border on pure white, in both eyes and in either. */
-const MOST_DAZZLED = {both: 0.15, either: 0.3};
+/** The shares of two arcs that may border on pure white, together, while the opposite whites are under `UNLIT`. */
+const MOST_DAZZLED = 0.3;
+const UNLIT = 220;
 
 function isOverexposed(irises, light) {
   'worklet';
@@ -18,8 +19,11 @@ function isOverexposed(irises, light) {
 /** A lamp burns out one side of the irises, and leaves the white on their other side as it was. */
 function isLampAt(side, otherSide, irises) {
   'worklet';
-  const shares = irises.map((iris) => (iris[otherSide].sclera < WASHED_OUT ? iris[side].dazzled : 0));
-  return Math.min(shares[0], shares[1]) > MOST_DAZZLED.both || Math.max(shares[0], shares[1]) > MOST_DAZZLED.either;
+  const [first, second] = irises;
+  return (
+    first[side].dazzled + second[side].dazzled > MOST_DAZZLED &&
+    Math.max(first[otherSide].sclera, second[otherSide].sclera) < UNLIT
+  );
 }
 
 /** Whether light too bright for the camera hides where the limbus is. */

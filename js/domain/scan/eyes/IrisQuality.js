@@ -125,3 +125,8 @@ export function leastOfSides(irises, key) {
   'worklet';
   return Math.min(irises[0].left[key], irises[0].right[key], irises[1].left[key], irises[1].right[key]);
 }
+
+export function softnessBelowOf(irises) {
+  'worklet';
+  return (irises[0].softnessBelow + irises[1].softnessBelow) / 2;
+}

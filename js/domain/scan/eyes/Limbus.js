@@ -1,4 +1,4 @@
-import {meanOfSides} from './IrisQuality';
+import {meanOfSides, softnessBelowOf} from './IrisQuality';
 
 /**
  * The limbus is a soft band, not a line. The scan finds where brightness is halfway from iris to sclera. People
@@ -10,7 +10,7 @@ export const LIMBUS_FACTOR = 0.984;
 
 /** A limbus that a sharp camera sees is at most this soft, in radii. */
 const OWN_SOFTNESS = 0.18;
-const REGAINED = 0.3;
+const REGAINED = 0.26;
 
 /**
  * What turns the halfway width of two fitted irises into their width. A lens blurs light before the camera's tone curve
@@ -20,7 +20,6 @@ export function widthFactorOf(irises) {
   'worklet';
   const contrast = meanOfSides(irises, 'contrast');
   // A lens softens every edge, where a pale or old iris has a soft rim of its own.
-  const below = (irises[0].softnessBelow + irises[1].softnessBelow) / 2;
-  const lensSoftness = Math.max(0, Math.min(meanOfSides(irises, 'softness'), below) - OWN_SOFTNESS);
+  const lensSoftness = Math.max(0, Math.min(meanOfSides(irises, 'softness'), softnessBelowOf(irises)) - OWN_SOFTNESS);
   return LIMBUS_FACTOR * (1 + (REGAINED * lensSoftness * contrast) / (2 - contrast));
 }
