@@ -15,16 +15,20 @@ const COLUMNS = [-4, -3, -2, -1, 0, 1, 2, 3, 4];
 /** Readings further apart than this are of hair, a frame or a hand, and not of two lids or two eyes. */
 const MOST_DIFFERENCE_MM = {lids: 16, eyes: 15};
 
-function irisDepthMm(map, frame, pupil, step) {
-  const depths = LIDS.map(({rows}) => {
-    const points = rows.flatMap((down) =>
-      COLUMNS.map((along) => ({
-        x: pupil.x + along * step.x - down * step.y,
-        y: pupil.y + along * step.y + down * step.x,
-      })),
-    );
-    return depthAtMm(map, frame, points);
-  });
+function lidDepthMm(map, frame, {pupil, along}, {rows}, pxPerMm) {
+  const points = rows.flatMap((down) =>
+    COLUMNS.map((aside) => ({
+      x: pupil.x + pxPerMm * (aside * along.x - down * along.y),
+      y: pupil.y + pxPerMm * (aside * along.y + down * along.x),
+    })),
+  );
+  return depthAtMm(map, frame, points);
+}
+
+function irisDepthMm(map, frame, eye, irisPx) {
+  // An average iris finds the lower lid well enough to give the true scale, which keeps the rows off the cornea.
+  const roughMm = lidDepthMm(map, frame, eye, LIDS[0], irisPx / AVERAGE_IRIS_MM);
+  const depths = LIDS.map((lid) => roughMm && lidDepthMm(map, frame, eye, lid, frame.focalPx / roughMm));
   if (depths.includes(null) || Math.abs(depths[0] - depths[1]) > MOST_DIFFERENCE_MM.lids) {
     return null;
   }
@@ -37,9 +41,9 @@ function irisDepthMm(map, frame, pupil, step) {
  */
 export function irisFromDepth(map, frame, {pupils, irisPx}, gaze) {
   const [right, left] = pupils;
-  const perSpan = irisPx / AVERAGE_IRIS_MM / distanceBetween(right, left);
-  const step = {x: (left.x - right.x) * perSpan, y: (left.y - right.y) * perSpan};
-  const depths = pupils.map((pupil) => irisDepthMm(map, frame, pupil, step));
+  const spanPx = distanceBetween(right, left);
+  const along = {x: (left.x - right.x) / spanPx, y: (left.y - right.y) / spanPx};
+  const depths = pupils.map((pupil) => irisDepthMm(map, frame, {pupil, along}, irisPx));
   if (!isSameShape(map, frame) || depths.includes(null) || Math.abs(depths[0] - depths[1]) > MOST_DIFFERENCE_MM.eyes) {
     return null;
   }
