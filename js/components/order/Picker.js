@@ -17,7 +17,7 @@ export const chosenOf = (records, id, usual) => (id === NONE.id ? null : (findBy
 const NOTE_START = 40;
 
 function startOf(note = '') {
-  const text = note.trim().replace(/\s+/g, ' ');
+  const text = note.trim().replace(/\s*\n\s*/g, ' • ');
   const start = limitCharacters(text, NOTE_START);
   return start === text ? text : `${start}…`;
 }

@@ -9,6 +9,11 @@ const withEyes = (prescription, change) => ({
 });
 
 export const hasAdd = (prescription) => EYES.some((eye) => prescription[eye].add !== null);
+
+/** Papers often write one add for both eyes, and it may then have been typed for only one. */
+export const lacksAnAdd = (prescription) =>
+  hasAdd(prescription) && EYES.some((eye) => prescription[eye].add === null && !prescription[eye].balance);
+
 export const hasCylinder = (prescription) => EYES.some((eye) => prescription[eye].cyl);
 
 /** An add with no stated purpose counts too, since progressives are the usual lens for one and ask the most. */

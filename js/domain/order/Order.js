@@ -1,6 +1,6 @@
 import {expiryStatus} from '../prescription/Expiry';
 import {hasEyeValues} from '../prescription/Format';
-import {hasAdd, singleVision, transposed} from './Lenses';
+import {hasAdd, lacksAnAdd, singleVision, transposed} from './Lenses';
 import {orderPds} from './PdValues';
 import {pdVerdict} from './Verdict';
 
@@ -31,13 +31,15 @@ export function buildOrder({profile, measurement, prescription, readingDistanceM
   const lenses = otherSign ? transposed(chosen) : chosen;
   const pd = prescription?.kind === 'contacts' ? null : measurement;
   const verdict = pdVerdict({measurement: pd, prescription: lenses, profile});
+  const oneAdd = choice === 'reading' && lacksAnAdd(prescription);
+  const changes = [choice !== 'written' && choice, oneAdd && 'oneAdd', otherSign && 'otherSign'];
   const lacksPd = prescription?.kind !== 'contacts' && (!pd || pd.sample);
   return {
     profile,
     measurement: pd,
     lenses,
     hasPowers: Boolean(lenses && hasEyeValues(lenses)),
-    changes: [choice !== 'written' && choice, otherSign && 'otherSign'].filter(Boolean),
+    changes: changes.filter(Boolean),
     fault: prescription && faultOf(prescription, today),
     pds: pd && orderPds(pd, readingDistanceMm),
     verdict,

@@ -12,7 +12,7 @@ import {showToast} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
 import {describeFault, shareTextOf} from '../../domain/wording/ShareText';
 import {shareText} from '../../platform/Share';
-import {LensOptions} from './LensOptions';
+import {LensChoice} from './LensChoice';
 import {LensPanel} from './LensPanel';
 import {OrderVerdict} from './OrderVerdict';
 import {PdPanel} from './PdPanel';
@@ -89,6 +89,11 @@ export function OrderScreen({navigation, route}) {
           {editor}
         </Notice>
       ) : null}
+      <LensChoice
+        prescription={prescription}
+        value={options.lensChoice}
+        onChange={(lensChoice) => changeOptions({lensChoice})}
+      />
       <OrderVerdict order={order} />
       {hasPowers || fault ? null : editor}
       {hasValues(order) ? (
@@ -96,12 +101,7 @@ export function OrderScreen({navigation, route}) {
           {t('order.hint')}
         </Txt>
       ) : null}
-      {hasPowers ? (
-        <>
-          <LensPanel order={order} />
-          <LensOptions prescription={prescription} options={options} onChange={changeOptions} />
-        </>
-      ) : null}
+      {hasPowers ? <LensPanel order={order} onOtherSign={(otherSign) => changeOptions({otherSign})} /> : null}
       {order.pds ? <PdPanel order={order} /> : null}
       <Txt variant="small" color="secondary" center>
         {t('common.disclaimer')}

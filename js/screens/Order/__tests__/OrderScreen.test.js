@@ -111,6 +111,13 @@ test('reading glasses take sphere plus add and only the near PD, in either cylin
   expect(await sharedText()).toMatch(/Reading glasses.*Sph -1.25.*already in the sphere.*other cylinder sign/s);
 });
 
+test('a prescription for reading opens on its reading power, and an add for one eye alone is pointed out', async () => {
+  const prescription = glasses({purpose: 'reading', rightEye: {sph: 0.5, add: 2}, leftEye: {sph: 0.5}});
+  await openOrder({measurements: [makeMeasurement()], prescriptions: [prescription]});
+  expect(boxes()).toEqual(['Right (OD), Sph: +2.50', 'Left (OS), Sph: +0.50', 'Near PD: 59.0 mm']);
+  expect(await find('order.changed.oneAdd')).toBeVisible();
+});
+
 test('a scan will do for −1.00', async () => {
   const eye = {sph: -1};
   await openOrder({measurements: [scan()], prescriptions: [glasses({rightEye: eye, leftEye: eye})]});
