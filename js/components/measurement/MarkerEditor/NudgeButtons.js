@@ -26,6 +26,7 @@ export function NudgeButtons({motion, onNudge, testID}) {
         <IconButton
           key={name}
           outlined
+          repeats
           icon={icon}
           label={t(`markers.nudge.${name}`)}
           onPress={() => onNudge({x, y})}

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {TYPICAL_EYE} from '../../../sample/Anatomy';
 import {drawFace} from '../../../sample/DrawnFace';
 import {irisFromKnownPd} from '../Calibration';
 import {measurementValues} from '../Measurement';
@@ -8,9 +9,12 @@ const between = (min, max) => fc.integer({min: min * 10, max: max * 10}).map((te
 const gazes = fc.constantFrom('far', 'phone');
 const valuesOf = (capture, calibration = null) => measurementValues(capture, {calibration, readingDistanceMm: 400});
 
+/** The eye for which the formulas are written: its pupil lies 10.5 mm ahead of its centre of rotation. */
+const EYE = {...TYPICAL_EYE, rotationDepthMm: 13.5, pupilDepthMm: 3};
+
 /** What a perfect scan would capture. */
 function captureOf(options = {}) {
-  const {pupils, irisPx, focalPx, detection} = drawFace(options).truth;
+  const {pupils, irisPx, focalPx, detection} = drawFace({eye: EYE, ...options}).truth;
   const {yaw, noseBridge} = detection.face;
   const gaze = options.gaze ?? 'far';
   return {
