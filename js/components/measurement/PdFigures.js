@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   figures: {gap: space.sm},
   figure: {flexShrink: 1, alignItems: 'center'},
   value: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  unlock: {flexGrow: 1, flexBasis: '40%', minWidth: 'auto', paddingVertical: 0},
+  unlock: {flexGrow: 1, flexBasis: '25%', minWidth: 'auto', paddingVertical: 0},
   others: {
     flexDirection: 'row',
     flexWrap: 'wrap',

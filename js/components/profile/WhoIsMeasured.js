@@ -5,7 +5,7 @@ import {useProfile} from '../../hooks/useProfile';
 import {space} from '../../theme';
 import {Icon} from '../ui/Icon';
 import {Touch} from '../ui/Touch';
-import {Txt} from '../ui/Txt';
+import {UserText} from '../ui/UserText';
 import {ProfileSheet} from './ProfileSheet';
 
 /**
@@ -25,9 +25,9 @@ export function WhoIsMeasured({profileId, onChange, disabled, color = 'primary',
         style={styles.line}
         testID={testID}>
         <Icon name="account-circle-outline" color={color} />
-        <Txt variant="title" color={color} center testID={`${testID}.name`}>
+        <UserText variant="title" color={color} center testID={`${testID}.name`}>
           {name}
-        </Txt>
+        </UserText>
         <Icon name="chevron-down" color={color} />
       </Touch>
       <ProfileSheet

@@ -4,7 +4,6 @@ import {useDispatch, useSelector} from 'react-redux';
 import {AccuracyPanel} from '../../components/measurement/AccuracyPanel';
 import {GazeChoice} from '../../components/measurement/GazeChoice';
 import {HeadsetCard} from '../../components/measurement/HeadsetCard';
-import {ImproveButton} from '../../components/measurement/ImproveButton';
 import {RemedyButton} from '../../components/order/RemedyButton';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {DeleteRecordDialog} from '../../components/record/DeleteRecordDialog';
@@ -135,7 +134,13 @@ export function PdDetailScreen({navigation, route}) {
           <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="measurement.typePd" />
         )}
         {isTypedPd(measurement) && lacksOwnScale(profile) ? (
-          <ImproveButton profile={profile} testID="measurement" />
+          <PillButton
+            kind="secondary"
+            icon="target"
+            label={t('typedPd.calibrate')}
+            onPress={() => navigation.navigate('calibration', {profileId: profile.id})}
+            testID="measurement.calibrate"
+          />
         ) : null}
       </AccuracyPanel>
       <PillButton

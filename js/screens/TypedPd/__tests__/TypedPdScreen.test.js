@@ -102,3 +102,9 @@ test('a typed PD moves to another profile as it is', async () => {
   await find('toast.text');
   expect(await typedRecords()).toMatchObject([{profileId: kim.id, farPdMm: 62}]);
 });
+
+test('a typed PD leads to a calibration that needs no retyping', async () => {
+  await openDetail(makeTypedPd({measuredOn: dayOf(Date.now())}));
+  await press('measurement.calibrate');
+  expect(await find('calibration.knownPd')).toHaveDisplayValue(/^62/);
+});
