@@ -1,11 +1,13 @@
 const {readdirSync} = require('node:fs');
 
 const DEVICE_LIBRARIES = [
+  '@dariyd/*',
   '@dr.pogodin/*',
   '@mediapipe/*',
   '@mhpdev/*',
   '@notifee/*',
   '@react-native-async-storage/*',
+  '@react-native-clipboard/*',
   '@react-native-community/datetimepicker',
   '@react-native-documents/*',
   '@sayem314/*',

@@ -1,7 +1,6 @@
 import notifee, {AlarmType, fakeNotifications} from '@notifee/react-native';
 import {act, render, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
-import '../../../index';
 import {describePhones} from '../../../test/describePhones';
 import {makePrescription, makeProfile} from '../../../test/records';
 import {find} from '../../../test/renderApp';
@@ -27,6 +26,8 @@ import {
   updateSettings,
 } from '../../state';
 import {useReminders} from '../useReminders';
+// The entry file is what listens for taps.
+import '../../../index';
 
 const shown = () => fakeNotifications.pending().map(({notification}) => notification);
 
