@@ -23,6 +23,7 @@ const PREMIUM = {
   vault: () => require('../screens/Vault/VaultScreen').VaultScreen,
   prescription: () => require('../screens/Prescription/PrescriptionScreen').PrescriptionScreen,
   prescriptionEditor: () => require('../screens/PrescriptionEditor/PrescriptionEditorScreen').PrescriptionEditorScreen,
+  trends: () => require('../screens/Trends/TrendsScreen').TrendsScreen,
   report: () => require('../screens/Report/ReportScreen').ReportScreen,
   order: () => require('../screens/Order/OrderScreen').OrderScreen,
 };
