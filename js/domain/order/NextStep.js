@@ -1,0 +1,28 @@
+import {isTypedPd} from '../optics/CurrentPd';
+import {lacksOwnScale, usesScaleOf} from '../optics/ScaleMethods';
+
+function betterPd(pd, profile, verdict) {
+  if (verdict) {
+    return verdict.remedy;
+  }
+  if (isTypedPd(pd)) {
+    return null;
+  }
+  return lacksOwnScale(profile) ? 'calibration' : !usesScaleOf(pd, profile) && 'measure';
+}
+
+/**
+ * The one thing that brings a person nearer to an order: 'measure', 'calibration', 'typedPd', 'addPrescription' or
+ * 'order'. `pd` and `prescription` are their current ones or null, and `verdict` is on the two together.
+ */
+export function nextStep({pd, prescription, verdict, profile, today}) {
+  const isUsable = prescription && !prescription.replaced && prescription.expiryDate >= today;
+  // Contact lenses need no PD.
+  if (isUsable && prescription.kind === 'contacts') {
+    return 'order';
+  }
+  if (!pd || pd.sample) {
+    return 'measure';
+  }
+  return betterPd(pd, profile, verdict) || (isUsable ? 'order' : 'addPrescription');
+}

@@ -1,0 +1,100 @@
+import {act, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {resetDisk} from '../../../../test/fakeDisk';
+import {makeMeasurement, makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
+import {find, press, renderApp} from '../../../../test/renderApp';
+import {seedPhone} from '../../../../test/seedPhone';
+
+const calibration = {irisMm: 11.7, method: 'card', scaleError: 0.005, calibratedAt: '2026-01-01T00:00:00.000Z'};
+const calibrated = {
+  profiles: [makeProfile({calibration})],
+  measurements: [makeMeasurement({scaleMethod: 'card', scaleError: 0.005})],
+};
+const strong = {rightEye: {sph: -7}, leftEye: {sph: -6.5}};
+
+async function openHome(records, premium = true) {
+  seedPhone(records);
+  await renderApp({premium});
+}
+
+beforeEach(() => {
+  resetDisk();
+  AppState.addEventListener.mockClear();
+  jest.useFakeTimers({now: new Date(2027, 0, 10, 12), advanceTimers: true});
+});
+afterEach(() => jest.useRealTimers());
+
+test('shows the PD with its error, and each eye’s powers under its own label', async () => {
+  await openHome({measurements: [makeMeasurement()], prescriptions: [makePrescription(strong)]});
+  expect(await find('home.farPd')).toHaveTextContent('62.8 mm');
+  expect(screen.getByTestId('home.error')).toHaveTextContent(/within 4\.5 mm/);
+  expect(screen.getByTestId('home.powers.rightEye')).toHaveTextContent('Right (OD)−7.00');
+  expect(screen.getByTestId('home.powers.leftEye')).toHaveTextContent('Left (OS)−6.50');
+});
+
+test('keeps the powers from a free user', async () => {
+  await openHome({prescriptions: [makePrescription(strong)]}, false);
+  expect(await find('home.expiry')).not.toHaveTextContent(/7\.00/);
+});
+
+test('a later sample, a scan dated 2099 and an old prescription added last are not the current ones', async () => {
+  await openHome({
+    measurements: [
+      makeMeasurement({farPdMm: 60.1}),
+      makeMeasurement({sample: true}),
+      makeMeasurement({farPdMm: 70, takenAt: '2099-01-01T12:00:00.000Z'}),
+    ],
+    prescriptions: [makePrescription(strong), makePrescription({issueDate: '2019-01-01', expiryDate: '2021-01-01'})],
+  });
+  expect(await find('home.farPd')).toHaveTextContent('60.1 mm');
+  expect(screen.getByTestId('home.powers.rightEye')).toHaveTextContent(/7\.00/);
+});
+
+test.each([
+  ['an average iris', {measurements: [makeMeasurement()]}, 'Improve accuracy'],
+  [
+    'strong lenses on an average iris',
+    {measurements: [makeMeasurement()], prescriptions: [makePrescription(strong)]},
+    'Improve accuracy',
+  ],
+  [
+    'weak lenses on an average iris',
+    {measurements: [makeMeasurement()], prescriptions: [makePrescription({rightEye: {sph: -1}, leftEye: {sph: -1}})]},
+    'Order lenses',
+  ],
+  ['an own scale', calibrated, 'Add prescription'],
+  [
+    'an expired prescription',
+    {measurements: [makeTypedPd()], prescriptions: [makePrescription({expiryDate: '2026-12-01'})]},
+    'Add prescription',
+  ],
+  ['contacts and no PD', {prescriptions: [makePrescription({kind: 'contacts'})]}, 'Order lenses'],
+])('with %s the next step is right', async (_, records, label) => {
+  await openHome(records);
+  expect(await find('home.next')).toHaveAccessibleName(label);
+});
+
+test('with only a sample, the one step is to measure', async () => {
+  await openHome({measurements: [makeMeasurement({sample: true})]});
+  expect(screen.queryByTestId('home.next')).toBeNull();
+  expect(screen.getByTestId('home.measure')).toBeEnabled();
+});
+
+test('after a night in the background it shows the next expiry, and not the one that passed', async () => {
+  await openHome({prescriptions: ['2027-01-10', '2027-02-10'].map((expiryDate) => makePrescription({expiryDate}))});
+  expect(await find('home.expiry')).toHaveTextContent(/Last day/);
+  jest.setSystemTime(new Date(2027, 0, 11, 8));
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(screen.getByTestId('home.expiry')).toHaveTextContent(/Expiring soon · 30 days left/);
+});
+
+test('names another person whose prescription is about to expire, and opens it', async () => {
+  const kim = makeProfile({name: 'Kim'});
+  await openHome({
+    profiles: [makeProfile(), kim],
+    prescriptions: [makePrescription({profileId: kim.id, expiryDate: '2027-01-20', note: 'For school'})],
+  });
+  expect(await find('home.otherExpiry')).toHaveTextContent(/Kim.*10 days left/);
+  await press('home.otherExpiry');
+  expect(await find('prescription.note')).toHaveTextContent('For school');
+});

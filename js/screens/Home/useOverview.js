@@ -1,0 +1,27 @@
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {usePdVerdict} from '../../components/order/usePdVerdict';
+import {currentPd} from '../../domain/optics/CurrentPd';
+import {nextStep} from '../../domain/order/NextStep';
+import {currentPrescription} from '../../domain/prescription/Current';
+import {expiriesToShow} from '../../domain/prescription/Expiry';
+import {useToday} from '../../hooks/useToday';
+import {selectActiveProfile, selectMeasurements, selectPrescriptions} from '../../state';
+
+/** Where the active person stands today. */
+export function useOverview() {
+  const today = useToday();
+  const profile = useSelector(selectActiveProfile);
+  const measurements = useSelector(selectMeasurements);
+  const prescriptions = useSelector(selectPrescriptions);
+  const pd = useMemo(() => currentPd(measurements, profile, today), [measurements, profile, today]);
+  const {prescription, expiries} = useMemo(
+    () => ({
+      prescription: currentPrescription(prescriptions, {profileId: profile.id}, today),
+      expiries: expiriesToShow(prescriptions, profile.id, today),
+    }),
+    [prescriptions, profile.id, today],
+  );
+  const verdict = usePdVerdict(pd, profile);
+  return {profile, pd, prescription, expiries, step: nextStep({pd, prescription, verdict, profile, today})};
+}
