@@ -5,12 +5,15 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ConfirmDialog} from '../../components/ui/ConfirmDialog';
 import {IconButton} from '../../components/ui/IconButton';
 import {Initials} from '../../components/profile/Initials';
+import {ProfileDetailsSheet} from '../../components/profile/ProfileDetailsSheet';
 import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {Row} from '../../components/ui/Row';
 import {Screen} from '../../components/ui/Screen';
 import {showSaveError} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
+import {lacksOwnScale} from '../../domain/optics/ScaleMethods';
+import {useFormat} from '../../i18n';
 import {
   addProfile,
   deleteProfile,
@@ -23,6 +26,7 @@ import {NameSheet} from './NameSheet';
 
 export function ProfilesScreen({navigation}) {
   const {t} = useTranslation();
+  const format = useFormat();
   const dispatch = useDispatch();
   const profiles = useSelector(selectProfiles);
   const active = useSelector(selectActiveProfile);
@@ -43,11 +47,18 @@ export function ProfilesScreen({navigation}) {
         <Panel key={each.id} quiet={each.id !== active.id} testID="profiles.panel">
           <Row
             label={each.name}
-            detail={each.calibration ? t('profiles.calibrated') : null}
+            detail={lacksOwnScale(each) ? null : t('profiles.calibrated')}
             leading={<Initials name={each.name} />}
             selected={each.id === active.id}
             onPress={() => dispatch(updateSettings({activeProfileId: each.id})).catch(showSaveError)}
             testID="profiles.row"
+          />
+          <Row
+            icon="card-account-details-outline"
+            label={each.fullName ?? t('profiles.details')}
+            detail={each.birthDate && format.date(each.birthDate)}
+            onPress={() => setAsked({task: 'details', profile: each})}
+            testID="profiles.details"
           />
           <View style={styles.actions}>
             <PillButton
@@ -90,6 +101,9 @@ export function ProfilesScreen({navigation}) {
           onSave={(name) => dispatch(renameProfile(profile.id, name))}
           onClose={close}
         />
+      ) : null}
+      {task === 'details' ? (
+        <ProfileDetailsSheet profile={profile} title={t('profiles.details')} onSaved={close} onClose={close} />
       ) : null}
       {task === 'delete' ? (
         <ConfirmDialog

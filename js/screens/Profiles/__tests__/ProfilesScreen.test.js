@@ -59,3 +59,14 @@ test('deleting a profile takes its records and photos, and the last one stays', 
   expect(selectMeasurements(state)).toEqual([]);
   expect(storedPhotoFiles()).toEqual([]);
 });
+
+test('a profile takes a full name for the report, and keeps it after a restart', async () => {
+  await renderApp();
+  await press('home.switcher');
+  await press('switcher.manage');
+  await press('profiles.details');
+  await type('details.fullName', ' Alex Example ');
+  await press('details.save');
+  expect(await screen.findByText('Alex Example')).toBeVisible();
+  expect(selectProfiles(await storedState())[0]).toMatchObject({name: 'Me', fullName: 'Alex Example'});
+});
