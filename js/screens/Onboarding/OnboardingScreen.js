@@ -1,10 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {EmptyState} from '../../components/ui/EmptyState';
 import {FaceDiagram} from '../../components/measurement/FaceDiagram';
 import {IconLine} from '../../components/ui/IconLine';
-import {Notice} from '../../components/ui/Notice';
 import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {Screen} from '../../components/ui/Screen';
@@ -12,21 +10,53 @@ import {showSaveError} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
 import {canNotify, requestNotificationPermission} from '../../platform/Notifications';
 import {finishOnboarding} from '../../state';
+import {EyeTestPicture, ReminderPicture} from './Pictures';
 
-const STEPS = {glasses: 'glasses', oval: 'face-recognition', far: 'eye-outline', private: 'shield-lock-outline'};
-const PAGE_COUNT = 3;
+/** Each page's picture and title, and its points as a string's key with an icon. */
+const PAGES = [
+  {
+    name: 'how',
+    Picture: FaceDiagram,
+    title: 'onboarding.howTitle',
+    points: {
+      'onboarding.step.glasses': 'glasses',
+      'onboarding.step.oval': 'face-recognition',
+      'onboarding.step.far': 'eye-outline',
+    },
+  },
+  {
+    name: 'notice',
+    Picture: EyeTestPicture,
+    title: 'onboarding.noticeTitle',
+    points: {
+      'common.disclaimer': 'stethoscope',
+      'onboarding.step.error': 'plus-minus-variant',
+      'onboarding.step.private': 'shield-lock-outline',
+    },
+  },
+  {
+    name: 'reminders',
+    Picture: ReminderPicture,
+    title: 'onboarding.remindersTitle',
+    points: {
+      'onboarding.step.family': 'account-multiple-outline',
+      'onboarding.reminders': 'bell-ring-outline',
+      ...(canNotify ? {} : {'settings.remindersNeedPhone': 'cellphone'}),
+    },
+  },
+];
 
-function HowPage() {
+function Page({name, Picture, title, points}) {
   const {t} = useTranslation();
   return (
     <>
-      <FaceDiagram />
-      <Txt role="heading" aria-level={2} variant="heading" center testID="onboarding.how">
-        {t('onboarding.howTitle')}
+      <Picture />
+      <Txt role="heading" aria-level={2} variant="heading" center testID={`onboarding.${name}`}>
+        {t(title)}
       </Txt>
       <Panel>
-        {Object.entries(STEPS).map(([name, icon]) => (
-          <IconLine key={name} icon={icon} text={t(`onboarding.step.${name}`)} />
+        {Object.entries(points).map(([key, icon]) => (
+          <IconLine key={key} icon={icon} text={t(key)} />
         ))}
       </Panel>
     </>
@@ -48,7 +78,7 @@ export function OnboardingScreen() {
     await dispatch(finishOnboarding(t('onboarding.firstProfile'))).catch(showSaveError);
     setBusy(false);
   };
-  const isLast = page === PAGE_COUNT - 1;
+  const isLast = page === PAGES.length - 1;
   const canAsk = isLast && canNotify;
   const nextLabel = [
     t('onboarding.next'),
@@ -59,7 +89,7 @@ export function OnboardingScreen() {
   const footer = (
     <>
       <Txt variant="small" color="secondary" center>
-        {t('onboarding.page', {page: page + 1, pages: PAGE_COUNT})}
+        {t('onboarding.page', {page: page + 1, pages: PAGES.length})}
       </Txt>
       {canAsk ? (
         <PillButton
@@ -80,24 +110,7 @@ export function OnboardingScreen() {
   );
   return (
     <Screen root title={t('common.appName')} footer={footer}>
-      {page === 0 ? <HowPage /> : null}
-      {page === 1 ? (
-        <EmptyState
-          icon="stethoscope"
-          title={t('onboarding.noticeTitle')}
-          text={t('common.disclaimer')}
-          testID="onboarding.notice"
-        />
-      ) : null}
-      {isLast ? (
-        <EmptyState
-          icon="bell-ring-outline"
-          title={t('onboarding.remindersTitle')}
-          text={t('onboarding.reminders')}
-          testID="onboarding.reminders">
-          {canNotify ? null : <Notice text={t('settings.remindersNeedPhone')} />}
-        </EmptyState>
-      ) : null}
+      <Page {...PAGES[page]} />
     </Screen>
   );
 }
