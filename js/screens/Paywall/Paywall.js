@@ -13,18 +13,19 @@ import {Billing} from '../../platform/Billing';
 import {useStoreCall} from '../../hooks/useStoreCall';
 
 const BENEFITS = {
-  exact: 'ruler',
+  order: 'cart-outline',
   vault: 'safe-square-outline',
   report: 'file-document-outline',
+  exact: 'ruler',
   family: 'account-multiple-outline',
 };
 
-/** The offer. Whoever shows it takes it away once Premium is granted. */
-export function Paywall() {
+/** The offer, which whoever shows it takes away once it is bought. An `upgrade` offers a subscriber Lifetime alone. */
+export function Paywall({upgrade}) {
   const {t} = useTranslation();
   const {waiting, problem, buy, restore} = useStoreCall();
   const [products, setProducts] = useState([]);
-  const [chosen, setChosen] = useState('yearly');
+  const [chosen, setChosen] = useState(upgrade ? 'lifetime' : 'yearly');
   const loadProducts = useCallback(() => {
     Billing.getProducts().then(setProducts, () => setProducts(null));
   }, []);
@@ -62,17 +63,19 @@ export function Paywall() {
       {products ? (
         <Panel quiet>
           <View role="radiogroup" aria-label={t('paywall.plans')}>
-            {products.map(({id, price}) => (
-              <Row
-                key={id}
-                label={t(`paywall.product.${id}`)}
-                detail={t(`paywall.price.${id}`, {price})}
-                selected={id === chosen}
-                disabled={Boolean(waiting)}
-                onPress={() => setChosen(id)}
-                testID={`paywall.${id}`}
-              />
-            ))}
+            {products
+              .filter(({id}) => !upgrade || id === 'lifetime')
+              .map(({id, price}) => (
+                <Row
+                  key={id}
+                  label={t(`paywall.product.${id}`)}
+                  detail={t(`paywall.price.${id}`, {price})}
+                  selected={id === chosen}
+                  disabled={Boolean(waiting)}
+                  onPress={() => setChosen(id)}
+                  testID={`paywall.${id}`}
+                />
+              ))}
           </View>
         </Panel>
       ) : (
@@ -80,6 +83,10 @@ export function Paywall() {
           <PillButton kind="secondary" label={t('common.retry')} onPress={loadProducts} testID="paywall.retry" />
         </Notice>
       )}
+      {upgrade ? <Notice text={t('paywall.cancelSubscription')} testID="paywall.upgradeNote" /> : null}
+      <Txt variant="small" testID="paywall.free">
+        {t('paywall.sameAccuracy')}
+      </Txt>
       {Billing.chargesNothing ? <Notice text={t('paywall.localStore')} /> : null}
       <Txt variant="small" color="secondary">
         {t('paywall.terms')}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Notice} from '../../components/ui/Notice';
@@ -11,6 +12,7 @@ import {useStoreCall} from '../../hooks/useStoreCall';
 
 export function PlanPanel() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const {source, expiresAt} = useSelector(selectEntitlement);
   const {isPremium, openPaywall} = usePremiumGate();
@@ -23,6 +25,13 @@ export function PlanPanel() {
       {isPremium ? null : (
         <PillButton label={t('settings.getPremium')} onPress={openPaywall} testID="settings.premium" />
       )}
+      {source === 'subscription' ? (
+        <PillButton
+          label={t('settings.getLifetime')}
+          onPress={() => navigation.navigate('paywall', {upgrade: true})}
+          testID="settings.lifetime"
+        />
+      ) : null}
       <PillButton
         kind="secondary"
         label={t('settings.restore')}
