@@ -38,7 +38,7 @@ function drawSheet(side, tint) {
 /** Each photo's name, with the picture for it: an SVG text or the bytes of an image. */
 function picturesFor({measurements = [], prescriptions = []}, photos) {
   const drawn = [
-    ...measurements.map((record) => [record.photoUri, drawFace(record)]),
+    ...measurements.map((record) => [record.photoUri, record.photoUri && drawFace(record)]),
     ...prescriptions.map((record) => [record.frontPhotoUri, drawSheet('front', '#fdfbf3')]),
     ...prescriptions.map((record) => [record.backPhotoUri, drawSheet('back', '#eef4fb')]),
   ];

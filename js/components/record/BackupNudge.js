@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {backupNudgeOf} from '../../domain/backup/Nudge';
 import {useToday} from '../../hooks/useToday';
@@ -8,6 +9,8 @@ import {mayBeEvicted} from '../../platform/Storage';
 import {dismissBackupOutcome, selectMeasurements, selectPrescriptions, selectSettings} from '../../state';
 import {Notice} from '../ui/Notice';
 import {PillButton} from '../ui/PillButton';
+import {Touch} from '../ui/Touch';
+import {Txt} from '../ui/Txt';
 import {BackupProgress} from './BackupProgress';
 import {useBackup} from './useBackup';
 
@@ -51,14 +54,15 @@ export function BackupNudge() {
     );
   }
   return nudge ? (
-    <Notice text={t(`backup.due.${nudge}`)} testID="nudge.due">
-      <PillButton
-        kind="link"
-        label={t('backup.export')}
-        disabled={Boolean(running)}
-        onPress={save}
-        testID="nudge.export"
-      />
-    </Notice>
+    <Touch disabled={Boolean(running)} onPress={save} style={styles.quiet} testID="nudge.export">
+      <Txt variant="small" color="secondary" center testID="nudge.due">
+        {t(`backup.due.${nudge}`)}
+      </Txt>
+      <Txt variant="small" color="primary" bold center>
+        {t('backup.export')}
+      </Txt>
+    </Touch>
   ) : null;
 }
+
+const styles = StyleSheet.create({quiet: {justifyContent: 'center'}});

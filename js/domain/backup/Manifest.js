@@ -1,6 +1,6 @@
 import {strToU8} from 'fflate';
 import {RecordsError} from '../records/Errors';
-import {COLLECTIONS} from '../records/Records';
+import {byCollection, COLLECTIONS} from '../records/Records';
 import {FORMAT_VERSION} from '../records/StoredFormat';
 import {decodeUtf8} from './FileData';
 import {createPacer} from './Pace';
@@ -137,5 +137,5 @@ export async function parseManifest(binary) {
   if (!Number.isInteger(version) || version < 1 || !COLLECTIONS.every((name) => Array.isArray(outline[name]))) {
     throw damaged();
   }
-  return {version, settings, ...Object.fromEntries(COLLECTIONS.map((name) => [name, lists[outline[name][0]]]))};
+  return {version, settings, ...byCollection((name) => lists[outline[name][0]])};
 }

@@ -12,7 +12,7 @@ export const STAND_IN_TIME = new Date(0).toISOString();
 const hasKeyBeyond = (one, other) =>
   isObject(one) &&
   isObject(other) &&
-  Object.keys(one).some((key) => !(key in other) || hasKeyBeyond(one[key], other[key]));
+  Object.keys(one).some((key) => other[key] === undefined || hasKeyBeyond(one[key], other[key]));
 
 /** The record as its schema gives it, or null if it is damaged. */
 export function soundRecord(collection, record) {

@@ -1,11 +1,10 @@
-import {COLLECTIONS} from '../records/Records';
+import {byCollection, COLLECTIONS} from '../records/Records';
 
 const REFUSALS = ['foreign', 'nested', 'password', 'damaged', 'newer', 'tooLarge', 'unsafe'];
 const DIFFERENCES = ['updated', 'kept', 'repairedPhotos', 'lostRecords', 'lostPhotos'];
 
 /** The numbers of profiles, measurements and prescriptions, as a sentence takes them. */
-export const shownCounts = (counts, format) =>
-  Object.fromEntries(COLLECTIONS.map((name) => [name, format.number(counts[name], 0)]));
+export const shownCounts = (counts, format) => byCollection((name) => format.number(counts[name], 0));
 
 function failureText(code, t) {
   if (REFUSALS.includes(code)) {

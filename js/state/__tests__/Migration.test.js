@@ -6,13 +6,14 @@ import {disk, fileBytes, putFile, resetDisk} from '../../../test/fakeDisk';
 import {makeJpeg} from '../../../test/fakeJpeg';
 import {photoPath, storedPhotoFiles} from '../../../test/seedPhone';
 import {filesOf} from '../../domain/photos/PhotoFiles';
-import {COLLECTIONS, findById, photoNamesOf} from '../../domain/records/Records';
+import {byCollection, COLLECTIONS, findById, photoNamesOf} from '../../domain/records/Records';
 import {SCHEMAS} from '../../domain/records/schema';
 import {ROOT_KEY} from '../../domain/records/StoredFormat';
 import * as state from '..';
 import {migrate} from '../Migrations';
 import {idle, launch, saved, storedValues} from './support';
 import version1 from './version1.json';
+import version2 from './version2.json';
 
 // Saved by the app's version 1.0.0. It holds what that allowed: a cylinder of 0 with an axis, two profiles whose names
 // differ only in case, and a name that is invisible.
@@ -20,7 +21,6 @@ const VERSION_1_BACKUP = readFileSync(`${__dirname}/version1.zip`);
 const backupEntries = unzipSync(VERSION_1_BACKUP);
 const backedUp = JSON.parse(strFromU8(backupEntries['pupil-gauge.json']));
 
-const byCollection = (make) => Object.fromEntries(COLLECTIONS.map((name) => [name, make(name)]));
 const recordsIn = (sample) => byCollection((name) => sample[`records/${name}/0`]);
 const storedVersion = () => JSON.parse(storedValues().get(ROOT_KEY)).version;
 
@@ -41,6 +41,17 @@ test.each([
     expect(migrated[name]).toStrictEqual(old[name].map((record) => SCHEMAS[name].parse(record)));
     expect(migrated[name]).toMatchObject(old[name]);
   }
+});
+
+test('the version 2 sample opens whole, and is not written again', async () => {
+  putSample(version2);
+  const records = saved(await launch());
+  expect(records.settings).toMatchObject(version2[ROOT_KEY].settings);
+  for (const name of COLLECTIONS) {
+    const stored = recordsIn(version2)[name];
+    expect(stored.map(({id}) => findById(records[name], id))).toMatchObject(stored);
+  }
+  expect(disk.calls).not.toContain('setMany');
 });
 
 describePhones('version 1', () => {
