@@ -83,7 +83,7 @@ export const LONG_NOTES = {
   Arabic: fullest('Mo ', ARABIC, 500),
   emoji: fullest('Mo ', '👓', 500),
   'a line for each letter': fullest('Mo ', 'a\n\nb\n', 500),
-  'twelve wide lines': fullest('Mo ', `${'W\n'.repeat(11)}${'👓'.repeat(480)}`, 500),
+  'nine wide lines': fullest('Mo ', `${'W\n'.repeat(8)}${'👓'.repeat(480)}`, 500),
 };
 
 /** Applies a case to the sample records, as a real measurement unless it says otherwise. */

@@ -6,7 +6,7 @@ import {band, fact, nameOf, typedLine} from './Parts';
 /** A note within these limits stands beside its record, where it takes at most three lines in any script. */
 const SHORT = {characters: 120, lines: 2};
 /** With more lines than this between them, notes run on, with a dot where each line ended, so as to fit their page. */
-const MOST_LINES = 24;
+const MOST_LINES = 18;
 
 const linesIn = (record) =>
   linesOf(record?.note ?? '')

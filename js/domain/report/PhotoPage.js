@@ -2,8 +2,8 @@ import {markup} from './Html';
 import {band, box, nameOf, picture} from './Parts';
 import {layOutPhotos} from './PhotoLayout';
 
-/** The band, with a name on three lines, and the line under a lone photo. */
-const HEADING_HEIGHT = 68;
+/** The band, with a name on four lines, and the line under a lone photo. */
+const HEADING_HEIGHT = 84;
 const REMARK_HEIGHT = 30;
 const PLACEHOLDER = {width: 4, height: 1};
 

@@ -5,8 +5,11 @@ import {oneAtATime} from './Queue';
 export {closeDocument as discardPdf} from './Documents';
 export {PdfPage} from './PdfPage';
 
-/** Pages are pictures here, at 240 dots an inch. */
-const SCALE = 2.5;
+/**
+ * Pages are pictures here, all drawn on one canvas. Two get 240 dots an inch. Three get 192, which takes as long and
+ * keeps the canvas well within the 16 megapixels that Safari allows.
+ */
+const scaleFor = (html) => (html.match(/class="page"/g).length > 2 ? 2 : 2.5);
 
 /** Turns HTML into a PDF in memory. `paper` is in points. Resolves to {uri, pageCount}. */
 export const createPdf = oneAtATime(async ({html, paper}) => {
@@ -17,7 +20,7 @@ export const createPdf = oneAtATime(async ({html, paper}) => {
       image: {type: 'jpeg', quality: 0.85},
       jsPDF: {unit: 'pt', format: [paper.width, paper.height]},
       html2canvas: {
-        scale: SCALE,
+        scale: scaleFor(html),
         logging: false,
         // It would otherwise copy the whole app along with the report.
         ignoreElements: (element) => element.parentNode === document.body && !element.matches('.html2pdf__overlay'),
