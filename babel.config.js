@@ -1,5 +1,11 @@
+const hermesc = require('./tools/native/hermesc');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the preset leaves alone. The worklets plugin must come last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    // zod uses `export * as`, which the preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    // This must come last. Without bytecode, a release build's worklets go through `eval`, which Hermes does not optimise.
+    ['react-native-worklets/plugin', {hermesBytecode: true, getHBCBinary: () => hermesc}],
+  ],
 };

@@ -2,15 +2,11 @@
 import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
-import {bundleProblems, linkingProblems, nativeLibraries, PLATFORMS} from './native/checks';
+import {bundleProblems, linkingProblems, nativeLibraries, PLATFORMS, workletProblems} from './native/checks';
+import hermesc from './native/hermesc';
 
 const ROOT = path.resolve(__dirname, '..');
 const BUNDLE_NAMES = {ios: 'main.jsbundle', android: 'index.android.bundle'};
-const HERMESC = path.join(
-  ROOT,
-  'node_modules/hermes-compiler/hermesc',
-  {darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe'}[process.platform] ?? 'linux64-bin/hermesc',
-);
 
 const run = (file, args) =>
   execFileSync(file, args, {cwd: ROOT, encoding: 'utf8', maxBuffer: 2 ** 26, stdio: ['ignore', 'pipe', 'inherit']});
@@ -48,8 +44,9 @@ function bundle(platform) {
   // A source map lists no assets, so fonts are looked for among the files that Metro copied.
   const fonts = assets.filter((file) => file.endsWith('.ttf'));
   check(platform, bundleProblems([...sources, ...fonts].map(fromRoot)));
+  check(platform, workletProblems(fs.readFileSync(source, 'utf8')));
 
-  run(HERMESC, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, source]);
+  run(hermesc, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, source]);
   const megabytes = (fs.statSync(bytecode).size / 1e6).toFixed(1);
   console.log(`${platform}: ${sources.length} modules, ${megabytes} MB of bytecode in ${fromRoot(bytecode)}`);
 }

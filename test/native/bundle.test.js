@@ -1,4 +1,5 @@
-import {bundleProblems, linkingProblems, nativeLibraries} from '../../tools/native/checks';
+import {transformSync} from '@babel/core';
+import {bundleProblems, linkingProblems, nativeLibraries, workletProblems} from '../../tools/native/checks';
 import {ROOT} from './project';
 
 test.each([
@@ -12,6 +13,14 @@ test.each([
 ])('a phone bundle that holds %s is refused', (file) => {
   const allowed = ['index.js', 'js/platform/Camera/index.js', 'node_modules/@sentry/react-native/dist/js/tools/a.js'];
   expect(bundleProblems([...allowed, file])).toEqual([expect.stringContaining(file)]);
+});
+
+test('release worklets are compiled to bytecode, and a bundle with one that is not is refused', () => {
+  const source = "export function twice(x) { 'worklet'; return 2 * x; }";
+  const compile = (envName) => transformSync(source, {cwd: ROOT, filename: __filename, envName}).code;
+  expect(compile('production')).toContain('bytecode: new Uint8Array');
+  expect(workletProblems(compile('production'))).toEqual([]);
+  expect(workletProblems(compile('development'))).toEqual([expect.stringContaining('twice')]);
 });
 
 test('a native library that is not linked on both platforms is refused', () => {

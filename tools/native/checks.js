@@ -21,6 +21,12 @@ export function bundleProblems(modules) {
   );
 }
 
+/** When the worklets plugin cannot compile a worklet it only warns, and ships the source for a slow `eval`. */
+export function workletProblems(bundle) {
+  const uncompiled = [...bundle.matchAll(/_init_data = \{\s*code: "\(function (\w+)/g)];
+  return uncompiled.map(([, name]) => `holds a worklet that is not bytecode: ${name}`);
+}
+
 /** The dependencies that have a pod or a Gradle project of their own. */
 export function nativeLibraries(root) {
   const {dependencies} = JSON.parse(fs.readFileSync(path.join(root, 'package.json'), 'utf8'));

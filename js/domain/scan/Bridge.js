@@ -1,4 +1,5 @@
 import {bridgePoint} from '../optics/Monocular';
+import {distanceBetween} from '../optics/Pd';
 import {createBuffer, isInside, peakOffset, sampleLine} from './Sampling';
 
 // Detectors place the bridge mostly where it lies on an average face, midway between the eyes. So the upper nose is read
@@ -22,6 +23,9 @@ const LEAST_LIKENESS = 0.5;
 /** Light from one side carries the bright ridge toward it, and shows as flanks whose brightness differs by more. */
 const MOST_IMBALANCE = 0.15;
 
+/** The nose hardly moves between the pupils from one frame to the next, so it is read once in this many. */
+const FRAMES_PER_READ = 3;
+
 export function createBridgeBuffers() {
   'worklet';
   return {
@@ -30,6 +34,7 @@ export function createBridgeBuffers() {
     total: createBuffer(COLUMNS),
     detail: createBuffer(BANDS * COLUMNS),
     likeness: createBuffer(4 * REACH + 1),
+    share: null,
   };
 }
 
@@ -120,4 +125,16 @@ export function findBridge(buffers, image, pupils, noseBridge) {
   readNose(buffers, image, origin, cell);
   const cells = findAxis(buffers);
   return {x: origin.x + cells * cell.x, y: origin.y + cells * cell.y};
+}
+
+/** As `findBridge`, for a video in which the eyes have been followed for `framesTracked` frames. */
+export function trackBridge(buffers, image, pupils, noseBridge, framesTracked) {
+  'worklet';
+  const [first, second] = pupils;
+  if (buffers.share !== null && framesTracked % FRAMES_PER_READ !== 0) {
+    return {x: first.x + buffers.share * (second.x - first.x), y: first.y + buffers.share * (second.y - first.y)};
+  }
+  const point = findBridge(buffers, image, pupils, noseBridge);
+  buffers.share = point && distanceBetween(first, point) / distanceBetween(first, second);
+  return point;
 }

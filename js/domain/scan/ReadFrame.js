@@ -1,4 +1,4 @@
-import {findBridge} from './Bridge';
+import {trackBridge} from './Bridge';
 import {trackCard} from './card';
 import {isDarkFrame} from './DarkFrame';
 import {findEyes} from './eyes';
@@ -58,7 +58,9 @@ export function readFrame(tracker, image, detection, options) {
       ? trackCard(tracker, image, [centreOf(contours[0]), centreOf(contours[1])], focalPx)
       : null;
   const noseBridge =
-    eyes?.pupils && !options.withCard ? findBridge(tracker.bridge, image, eyes.pupils, face.noseBridge) : null;
+    eyes?.pupils && !options.withCard
+      ? trackBridge(tracker.bridge, image, eyes.pupils, face.noseBridge, tracker.framesTracked)
+      : null;
   return {
     timeMs: options.timeMs,
     width: image.width,

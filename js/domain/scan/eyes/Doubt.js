@@ -3,7 +3,7 @@ import {leastOfSides, meanOfSides, softnessBelowOf} from './IrisQuality';
 
 // Shares of the iris's radius.
 const MOST_SOFTNESS = 0.45;
-const MOST_MOTION = {across: 0.165, upward: 0.29};
+const MOST_MOTION = {across: 0.157, upward: 0.29};
 const MOST_SKEW = 0.19;
 const MOST_SCATTER = 0.028;
 const MOST_ERROR = 0.008;

@@ -1,18 +1,20 @@
 import {distanceBetween} from '../../optics/Pd';
 import {createBridgeBuffers} from '../Bridge';
 import {createGlassesWatch, watchForGlasses} from './Glasses';
-import {fitIris} from './IrisFit';
+import {fitIris, recentre} from './IrisFit';
 import {createQualityBuffers, describeIris} from './IrisQuality';
 import {canSearch, createSearchBuffers, searchIrises} from './IrisSearch';
 import {describeLids, offsetFrom, offsetOf} from './Lids';
 import {createLightBuffers, judgeLight, whiteLevel} from './Light';
-import {LIMBUS_FACTOR} from './Limbus';
 import {createLimbusBuffers} from './LimbusEdges';
 import {createPupilBuffers, findPupil} from './Pupil';
 import {causeOfPoorEdges, judgeIrises, refusalBeforeSearch} from './Verdict';
 
 /** After this many frames that start from the last fit, one searches afresh, so a wrong fit cannot last. */
-export const FRAMES_BETWEEN_SEARCHES = 15;
+export const FRAMES_BETWEEN_SEARCHES = 29;
+/** A pupil hardly moves within its iris, so it is looked for once in this many tracked frames. */
+const FRAMES_PER_PUPIL = 3;
+const CROSSINGS_PER_SIDE = {fit: 18, rough: 5};
 /** A frame whose PD differs by this share from the last one's is searched afresh too. */
 const MOST_CHANGE = 0.008;
 
@@ -25,7 +27,8 @@ export function createEyeTracker() {
   return {
     light: createLightBuffers(),
     search: createSearchBuffers(),
-    limbus: createLimbusBuffers(),
+    limbus: createLimbusBuffers(CROSSINGS_PER_SIDE.fit),
+    roughLimbus: createLimbusBuffers(CROSSINGS_PER_SIDE.rough),
     quality: createQualityBuffers(),
     pupil: createPupilBuffers(),
     bridge: createBridgeBuffers(),
@@ -39,7 +42,7 @@ export function createEyeTracker() {
 function remember(iris, eye, lids) {
   'worklet';
   const {along, down} = offsetOf(iris, eye, lids);
-  return {along: along / lids.span, down: down / lids.span, radius: iris.radius / LIMBUS_FACTOR / lids.span};
+  return {along: along / lids.span, down: down / lids.span, radius: iris.radius / lids.span};
 }
 
 function recall(place, eye, lids) {
@@ -60,21 +63,20 @@ function measureFrom(starts, tracker, image, lids, light) {
   for (let side = 0; side < 2; side++) {
     const fit = fitIris(tracker.limbus, image, lids, starts[side]);
     if (!fit) {
-      return {refused: causeOfPoorEdges(lids, light), light};
+      return {refused: causeOfPoorEdges(lids, light)};
     }
     irises.push(describeIris(tracker.quality, tracker.limbus, image, lids, fit));
   }
   const {refused, irisPx, confidence} = judgeIrises(irises, lids, light);
   if (refused) {
-    return {refused, light};
+    return {refused};
   }
   const widthFactor = irisPx / (irises[0].circle.radius + irises[1].circle.radius);
   return {
-    pupils: irises.map((iris) => findPupil(tracker.pupil, image, lids, iris)),
+    described: irises,
     irises: irises.map(({circle}) => ({x: circle.x, y: circle.y, radius: circle.radius * widthFactor})),
     irisPx,
     confidence,
-    light,
   };
 }
 
@@ -83,7 +85,7 @@ function measureAfresh(tracker, image, lids, whites, light) {
   'worklet';
   const {best, wider, narrower} = searchIrises(tracker.search, image, lids, whites);
   const measure = (starts) =>
-    starts ? measureFrom(starts, tracker, image, lids, light) : {refused: causeOfPoorEdges(lids, light), light};
+    starts ? measureFrom(starts, tracker, image, lids, light) : {refused: causeOfPoorEdges(lids, light)};
   const result = measure(best);
   const outer = measure(wider);
   if (outer.irises && !(outer.irisPx < ANOTHER_CIRCLE * result.irisPx)) {
@@ -96,7 +98,9 @@ function measureAfresh(tracker, image, lids, whites, light) {
 function followOrSearch(tracker, last, image, lids, whites, light) {
   'worklet';
   if (last && tracker.framesTracked < FRAMES_BETWEEN_SEARCHES) {
-    const starts = lids.eyes.map((eye, side) => recall(last.places[side], eye, lids));
+    const starts = lids.eyes.map((eye, side) =>
+      recentre(tracker.roughLimbus, image, lids, recall(last.places[side], eye, lids)),
+    );
     const tracked = measureFrom(starts, tracker, image, lids, light);
     if (tracked.irises && Math.abs(proportionOf(tracked) / last.proportion - 1) < MOST_CHANGE) {
       tracker.framesTracked++;
@@ -131,9 +135,19 @@ export function findEyes(tracker, image, contours, options = {}) {
     return {refused, light};
   }
   const result = followOrSearch(tracker, last, image, lids, whites, light);
-  if (result.irises) {
-    const places = result.irises.map((iris, side) => remember(iris, lids.eyes[side], lids));
-    tracker.last = {places, proportion: proportionOf(result)};
+  if (result.refused) {
+    return {refused: result.refused, light};
   }
-  return result;
+  const {described, irises, irisPx, confidence} = result;
+  const pupilOffsets =
+    tracker.framesTracked % FRAMES_PER_PUPIL === 0
+      ? described.map((iris) => findPupil(tracker.pupil, image, lids, iris))
+      : last.pupilOffsets;
+  const places = described.map(({circle}, side) => remember(circle, lids.eyes[side], lids));
+  tracker.last = {places, pupilOffsets, proportion: proportionOf(result)};
+  const pupils = described.map(({circle}, side) => {
+    const {along, down} = pupilOffsets[side];
+    return offsetFrom(circle, lids, along * circle.radius, down * circle.radius);
+  });
+  return {pupils, irises, irisPx, confidence, light};
 }

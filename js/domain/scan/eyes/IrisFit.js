@@ -5,14 +5,27 @@ import {isInside} from '../Sampling';
 
 const MOST_PASSES = 6;
 /** A pass that moves the circle less than this share of its radius is the last. */
-const SETTLED = 0.02;
+const SETTLED = 0.025;
 const TOLERANCES = [0.18, 0.12, 0.12];
+const ROUGH_TOLERANCES = [0.2];
 /** Everything that is read about an iris lies within this many radii of its centre. */
 const REACH = 1.6;
 
 function isReadable(image, circle) {
   'worklet';
   return circle.radius > 0 && isInside(image, circle.x, circle.y, REACH * circle.radius, REACH * circle.radius);
+}
+
+/** A quick step toward the limbus, with `buffers` of few crossings. It usually saves `fitIris` a pass. */
+export function recentre(buffers, image, lids, circle) {
+  'worklet';
+  if (!isReadable(image, circle)) {
+    return circle;
+  }
+  findLimbusEdges(buffers, image, lids, circle);
+  const fit = fitCircle(buffers.edges, circle.radius, ROUGH_TOLERANCES);
+  const {x, y} = fit ? offsetFrom(circle, lids, fit.along, fit.down) : circle;
+  return {x, y, radius: circle.radius};
 }
 
 /**

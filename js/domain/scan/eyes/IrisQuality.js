@@ -15,7 +15,7 @@ const DAZZLING = 240;
 
 export function createQualityBuffers() {
   'worklet';
-  return {mean: createBuffer(PROFILE_LENGTH), column: createBuffer(COLUMN_LENGTH)};
+  return {mean: createBuffer(PROFILE_LENGTH), weights: [], column: createBuffer(COLUMN_LENGTH)};
 }
 
 /**
@@ -23,22 +23,26 @@ export function createQualityBuffers() {
  * (`support`) and that border on pure white (`dazzled`), the levels on either side of the edge, and the edge's
  * width in radii (`softness`).
  */
-function describeSide(limbus, first, end, mean) {
+function describeSide(limbus, first, end, {mean, weights}) {
   'worklet';
   const {edges, priors, profiles} = limbus;
   let total = 0;
   let possible = 0;
   let dazzled = 0;
-  mean.fill(0);
   for (let i = first; i < end; i++) {
     const {weight} = edges[i];
     const offset = i * PROFILE_LENGTH;
     total += weight;
     possible += priors[i];
     dazzled += profiles[offset + PROFILE_MIDDLE + 3] > DAZZLING ? priors[i] : 0;
-    for (let j = 0; j < PROFILE_LENGTH; j++) {
-      mean[j] += weight * profiles[offset + j];
+    weights[i] = weight;
+  }
+  for (let j = 0; j < PROFILE_LENGTH; j++) {
+    let sum = 0;
+    for (let i = first, at = first * PROFILE_LENGTH + j; i < end; i++, at += PROFILE_LENGTH) {
+      sum += weights[i] * profiles[at];
     }
+    mean[j] = sum;
   }
   let iris = Infinity;
   let sclera = 0;
@@ -104,8 +108,8 @@ export function describeIris(buffers, limbus, image, lids, fit) {
   'worklet';
   const {circle, scatter, error} = fit;
   const count = limbus.edges.length;
-  const left = describeSide(limbus, 0, count / 2, buffers.mean);
-  const right = describeSide(limbus, count / 2, count, buffers.mean);
+  const left = describeSide(limbus, 0, count / 2, buffers);
+  const right = describeSide(limbus, count / 2, count, buffers);
   const {softnessBelow, covered} = describeColumns(
     buffers.column,
     image,

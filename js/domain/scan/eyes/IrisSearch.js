@@ -101,7 +101,7 @@ function bestCircle(buffers, radius) {
           left -= steps[centre + leftArc[i]];
           right += steps[centre + rightArc[i]];
         }
-        const score = (left * right) / (1 + (column * column) / OFF_CENTRE ** 2);
+        const score = (left * right) / (1 + (column * column) / (OFF_CENTRE * OFF_CENTRE));
         if (left > 0 && score > best.score) {
           best.score = score;
           best.column = column;

@@ -4,7 +4,6 @@ import {createBuffer, sampleLine} from '../Sampling';
 // The limbus is crossed on its two side arcs, in degrees below the line between the eyes. Lids hide the rest.
 const FIRST_ANGLE = -18;
 const LAST_ANGLE = 45;
-const CROSSINGS_PER_SIDE = 18;
 
 // On a crossing, three windows of three samples read the iris, the edge and the sclera. The middle one is tried up to
 // SLACK samples from the circle.
@@ -18,13 +17,13 @@ const INSIDE = PROFILE_MIDDLE - 4;
 /** A crossing counts half when that sample is brighter than its neighbours' by this many of the edge's slopes. */
 const REFLECTION_LIFT = 0.7;
 
-export function createLimbusBuffers() {
+export function createLimbusBuffers(crossingsPerSide) {
   'worklet';
   const edges = [];
   const priors = [];
   for (let side = 0; side < 2; side++) {
-    for (let i = 0; i < CROSSINGS_PER_SIDE; i++) {
-      const share = i / (CROSSINGS_PER_SIDE - 1);
+    for (let i = 0; i < crossingsPerSide; i++) {
+      const share = i / (crossingsPerSide - 1);
       const angle = ((FIRST_ANGLE + share * (LAST_ANGLE - FIRST_ANGLE)) * Math.PI) / 180;
       edges.push(createEdge(side === 0 ? Math.PI - angle : angle));
       // The ends of an arc, nearest the lids, count least.
@@ -108,8 +107,8 @@ export function findLimbusEdges(buffers, image, lids, circle) {
   const {cos, sin} = lids;
   const {radius} = circle;
   const sample = radius / SAMPLES_PER_RADIUS;
-  for (let first = 0; first < edges.length; first += CROSSINGS_PER_SIDE) {
-    const end = first + CROSSINGS_PER_SIDE;
+  for (let first = 0; first < edges.length; first += edges.length / 2) {
+    const end = first + edges.length / 2;
     for (let i = first; i < end; i++) {
       const edge = edges[i];
       const step = sample / edge.along;

@@ -1,5 +1,4 @@
 import {createEdge, fitCircle} from './CircleFit';
-import {offsetFrom} from './Lids';
 import {createBuffer, peakOffset, sampleLine} from '../Sampling';
 
 // Rays leave the iris's centre everywhere but upward, where lashes and their shadow are as dark as the pupil.
@@ -18,8 +17,8 @@ const GLINT = 0.45;
 /** The pupil begins to count when its edge rises by the first share of the sclera's brightness, and fully at the second. */
 const FAINT = 0.05;
 const CLEAR = 0.2;
-/** How far pupils lie from the centre of their iris, in iris radii: usually, and at most. */
-const USUAL_OFFSET = 0.007;
+/** In iris radii: the standard error at which a pupil's place counts half, and how far off centre a pupil can be. */
+const HALF_BELIEVED = 0.007;
 const LARGEST_OFFSET = 0.15;
 
 export function createPupilBuffers() {
@@ -93,8 +92,8 @@ function placeEdges(buffers, radius) {
 }
 
 /**
- * The centre of the darkest blob near the middle of an iris, found from its rim because glints sit on it. The fainter
- * or more ragged the blob, the nearer the answer stays to the iris's centre, so it never jumps between the two.
+ * How far, in iris radii, the darkest blob lies from the middle of an iris. It is found from its rim, because glints sit
+ * on it. The fainter or more ragged the blob, the nearer the answer stays to the middle, so it never jumps between the two.
  */
 export function findPupil(buffers, image, lids, described) {
   'worklet';
@@ -105,13 +104,13 @@ export function findPupil(buffers, image, lids, described) {
   const contrast = placeEdges(buffers, radius) / white;
   const fit = contrast > FAINT ? fitCircle(buffers.edges, radius, TOLERANCES) : null;
   if (!fit) {
-    return {x: iris.x, y: iris.y};
+    return {along: 0, down: 0};
   }
   const error = (fit.scatter * fit.alongGain) / SAMPLES_PER_RADIUS;
   const offset = Math.hypot(fit.along, fit.down / 2) / SAMPLES_PER_RADIUS;
   const belief =
     (Math.min(1, (contrast - FAINT) / (CLEAR - FAINT)) * Math.min(1, Math.max(0, 3 - (3 * offset) / LARGEST_OFFSET))) /
-    (1 + (error / USUAL_OFFSET) ** 2);
-  const scale = (belief * iris.radius) / SAMPLES_PER_RADIUS;
-  return offsetFrom(iris, lids, fit.along * scale, fit.down * scale);
+    (1 + (error / HALF_BELIEVED) ** 2);
+  const scale = belief / SAMPLES_PER_RADIUS;
+  return {along: fit.along * scale, down: fit.down * scale};
 }
