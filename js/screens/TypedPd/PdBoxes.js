@@ -5,8 +5,11 @@ import {Field} from '../../components/ui/Field';
 import {Txt} from '../../components/ui/Txt';
 import {space} from '../../theme';
 
-/** The boxes for a paper's PD values. `problem` is `readTypedPd`'s {error, field}, shown beside its box. */
-export function PdBoxes({boxes, onChange, problem}) {
+/**
+ * The boxes for a paper's PD values. `problem` is `readTypedPd`'s {error, field}, shown beside its box.
+ * Children take the place of the hint under the first box.
+ */
+export function PdBoxes({boxes, onChange, problem, children}) {
   const {t} = useTranslation();
   const box = (field, label, keyboardType = 'decimal-pad') => (
     <Field
@@ -23,9 +26,11 @@ export function PdBoxes({boxes, onChange, problem}) {
     <>
       <View style={styles.first}>
         {box('farPdMm', t('calibration.knownLabel'), 'numbers-and-punctuation')}
-        <Txt variant="small" color="secondary">
-          {t('calibration.knownHint')}
-        </Txt>
+        {children ?? (
+          <Txt variant="small" color="secondary">
+            {t('calibration.knownHint')}
+          </Txt>
+        )}
       </View>
       <Txt color="secondary">{t('typedPd.optional')}</Txt>
       <Direction style={styles.eyes}>

@@ -29,7 +29,7 @@ function ReadBack({values}) {
     .filter(([field]) => values[field] !== null)
     .map(([field, label]) => t('share.line', {label: t(label), value: format.mm(values[field])}));
   return (
-    <Txt aria-live="polite" variant="small" bold center testID="typedPd.readBack">
+    <Txt aria-live="polite" variant="small" bold color="primary" testID="typedPd.readBack">
       {lines.join(' · ')}
     </Txt>
   );
@@ -82,14 +82,15 @@ export function TypedPdScreen({navigation, route}) {
   const footer = (
     <>
       {problem ? <Notice tone="danger" text={problem} testID="typedPd.problem" /> : null}
-      {problem || values.error ? null : <ReadBack values={values} />}
       <PillButton icon="check" label={t('common.save')} busy={saving} onPress={save} testID="typedPd.save" />
     </>
   );
   return (
     <Screen title={t('typedPd.title')} footer={footer}>
       <WhoIsMeasured profileId={profile.id} onChange={(profileId) => change({profileId})} testID="typedPd.profile" />
-      <PdBoxes boxes={form} onChange={change} problem={tried ? values : null} />
+      <PdBoxes boxes={form} onChange={change} problem={tried ? values : null}>
+        {values.error ? null : <ReadBack values={values} />}
+      </PdBoxes>
       <DayField
         label={t('typedPd.date')}
         value={form.measuredOn}
