@@ -18,7 +18,7 @@ test.each([
 test('release worklets are compiled to bytecode, and a bundle with one that is not is refused', () => {
   const source = "export function twice(x) { 'worklet'; return 2 * x; }";
   const compile = (envName) => transformSync(source, {cwd: ROOT, filename: __filename, envName}).code;
-  expect(compile('production')).toContain('bytecode: new Uint8Array');
+  expect(compile('production')).toMatch(/bytecode:\s*new Uint8Array/);
   expect(workletProblems(compile('production'))).toEqual([]);
   expect(workletProblems(compile('development'))).toEqual([expect.stringContaining('twice')]);
 });

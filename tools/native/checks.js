@@ -23,7 +23,7 @@ export function bundleProblems(modules) {
 
 /** When the worklets plugin cannot compile a worklet it only warns, and ships the source for a slow `eval`. */
 export function workletProblems(bundle) {
-  const uncompiled = [...bundle.matchAll(/_init_data = \{\s*code: "\(function (\w+)/g)];
+  const uncompiled = [...bundle.matchAll(/_init_data\s*=\s*\{\s*code:\s*"\(function (\w+)/g)];
   return uncompiled.map(([, name]) => `holds a worklet that is not bytecode: ${name}`);
 }
 
