@@ -13,6 +13,8 @@ module.exports = {
     locale: 'en-US',
     testIdAttribute: 'data-testid',
     actionTimeout: 30000,
+    // offline.spec.js allows it. Elsewhere it would copy the whole build for every test.
+    serviceWorkers: 'block',
     launchOptions: chromiumOptions(),
   },
 };

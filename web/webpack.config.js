@@ -2,11 +2,30 @@ const path = require('node:path');
 const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
 const MinimizerPlugin = require('minimizer-webpack-plugin');
+const sharp = require('sharp');
 const webpack = require('webpack');
+const {GenerateSW} = require('workbox-webpack-plugin');
 const rules = require('./webpack.rules');
 
 const root = path.join(__dirname, '..');
 const dist = path.resolve(root, process.env.DIST ?? 'dist');
+
+const iconOf = (side) => ({
+  from: 'assets/icon.svg',
+  to: `icon-${side}.png`,
+  transform: (svg) => sharp(svg).resize(side).png().toBuffer(),
+});
+
+// Every file is kept for use offline, the face detector's too.
+const OFFLINE = {
+  maximumFileSizeToCacheInBytes: 20e6,
+  exclude: [],
+  ignoreURLParametersMatching: [/./],
+  clientsClaim: true,
+  cleanupOutdatedCaches: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+};
 
 module.exports = (_env, {mode}) => ({
   context: root,
@@ -43,6 +62,8 @@ module.exports = (_env, {mode}) => ({
     new CopyPlugin({
       patterns: [
         {from: 'assets/icon.svg'},
+        {from: 'web/manifest.webmanifest'},
+        ...[192, 512].map(iconOf),
         {
           from: '*.{js,wasm,data,binarypb}',
           context: 'node_modules/@mediapipe/face_mesh',
@@ -51,6 +72,7 @@ module.exports = (_env, {mode}) => ({
         },
       ],
     }),
+    mode === 'production' && new GenerateSW(OFFLINE),
   ],
   // Sentry probes for Expo's packages, PDF.js can import its worker by address, and html2canvas repeats a case.
   ignoreWarnings: [

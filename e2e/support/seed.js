@@ -87,13 +87,13 @@ async function writeInBrowser({entries, files, recordsDatabase, photoDatabase}) 
  * Writes `{profiles, measurements, prescriptions, settings}` (see test/records.js) into the browser's IndexedDB. Call
  * it before opening the app. By default onboarding is over, there is one profile and every photo is drawn.
  * `photos` is false for none, or maps a photo's name to the bytes of an image, or to null for a missing file.
- * `values` adds plain keys and values to the same database.
+ * `values` adds plain keys and values to the same database. `url` is the app's address, if not the usual one.
  */
-export async function seedApp(page, {photos, values, ...records} = {}) {
+export async function seedApp(page, {photos, values, url = '', ...records} = {}) {
   const files = photos === false ? [] : await encode(picturesFor(records, photos));
   const blankPage = '**/seed.html';
   await page.route(blankPage, (route) => route.fulfill({contentType: 'text/html', body: '<title>Seeding</title>'}));
-  await page.goto('seed.html');
+  await page.goto(`${url}seed.html`);
   await page.evaluate(writeInBrowser, {
     entries: {...storedEntries(records), ...values},
     files,
