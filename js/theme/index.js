@@ -45,7 +45,8 @@ export const size = {
   thumbnail: 64,
   note: 104,
   loupe: 132,
-  diagram: 190,
+  diagram: 156,
+  chart: 190,
   /** The widest that a page grows in a desktop browser. */
   page: 560,
 };

@@ -1,7 +1,7 @@
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {colors, size} from '../../theme';
 
-const EYES_X = [100, 140];
+const EYES_X = [99, 141];
 
 /** A line drawing of a person: with the PD marked between their pupils, or `withCard` held on their forehead. */
 export function FaceDiagram({withCard}) {
@@ -31,12 +31,14 @@ export function FaceDiagram({withCard}) {
           <Path d="M114 -4v36a6 6 0 0 0 12 0v-36" fill={colors.page} />
         </G>
       ) : (
-        <G fill="none" stroke={colors.accent} strokeWidth={3} strokeLinecap="round">
-          <Path d="M110 86h20" />
-          {EYES_X.map((x) => (
-            <Circle key={x} cx={x} cy={86} r={9.5} />
-          ))}
-        </G>
+        <Path
+          d="M108 86h24M113 81l-5 5l5 5M127 81l5 5l-5 5"
+          fill="none"
+          stroke={colors.brand}
+          strokeWidth={3}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       )}
     </Svg>
   );

@@ -47,8 +47,9 @@ export function HomeScreen({navigation}) {
             corner={premium && !isPremium ? 'lock' : null}
             onPress={() => navigation.navigate(route)}
             style={[styles.tile, fontScale > LARGE_TEXT && styles.wholeLine]}
-            testID={`home.${route}`}
-          />
+            testID={`home.${route}`}>
+            <View style={styles.strut} />
+          </Tile>
         ))}
       </View>
       <PillButton
@@ -64,6 +65,8 @@ export function HomeScreen({navigation}) {
 
 const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
-  tile: {flexGrow: 1, minWidth: size.note, maxWidth: '100%'},
+  tile: {flexGrow: 1, maxWidth: '100%'},
+  // Short labels get tiles of one width, and a long word gets the room that it needs.
+  strut: {width: size.illustration + space.md},
   wholeLine: {flexBasis: '100%'},
 });

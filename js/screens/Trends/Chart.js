@@ -25,7 +25,7 @@ export function Chart({lines, unit, formatTick, testID}) {
   const yOf = scaleBetween([ticks[0], ticks.at(-1)], [BOX.height - BOX.inset, BOX.inset]);
   return (
     <Direction aria-hidden testID={testID}>
-      <Svg width="100%" height={size.diagram} viewBox={`0 0 ${BOX.width} ${BOX.height}`}>
+      <Svg width="100%" height={size.chart} viewBox={`0 0 ${BOX.width} ${BOX.height}`}>
         {ticks.map((tick) => (
           <G key={tick}>
             <Line x1={BOX.left} x2={BOX.width} y1={yOf(tick)} y2={yOf(tick)} stroke={colors.hairline} />
