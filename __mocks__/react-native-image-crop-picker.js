@@ -1,14 +1,16 @@
-// Stands in for the cropper, with the sizes and folders of each platform. The user keeps the whole picture.
+// Stands in for the cropper, with the sizes and folders of each platform. The user keeps the frame that it opens with.
 import {Platform} from 'react-native';
 import {appFolders, fileBytes, nativeError, putFile} from '../test/fakeDisk';
-import {asSeen, makeJpeg, readJpeg} from '../test/fakeJpeg';
+import {asSeen, CLEAR, makeJpeg, readJpeg} from '../test/fakeJpeg';
 
 let count = 0;
 
 export const fakeCropper = {
   reset() {
-    /** A code to reject with. Cancelling is 'E_PICKER_CANCELLED'. */
+    /** A code to reject with. Cancelling is 'E_PICKER_CANCELLED', and refusing storage 'E_NO_LIBRARY_PERMISSION'. */
     this.rejection = null;
+    /** A promise that the result waits for. */
+    this.delay = null;
   },
 };
 fakeCropper.reset();
@@ -25,6 +27,7 @@ function fit(picture, width, height) {
 }
 
 export async function openCropper({path, width, height, ...options}) {
+  await fakeCropper.delay;
   if (fakeCropper.rejection) {
     throw nativeError(fakeCropper.rejection, 'The cropper did not finish');
   }
@@ -32,8 +35,11 @@ export async function openCropper({path, width, height, ...options}) {
   const {temporary, external} = appFolders();
   const ownFolder = `${temporary}/react-native-image-crop-picker`;
   if (Platform.OS === 'ios') {
-    return write(ownFolder, fit(picture, width ?? 200, height ?? 200));
+    // The frame opens in the shape of width x height, and the result is scaled to that size.
+    return write(ownFolder, {...picture, width: width ?? 200, height: height ?? 200});
   }
+  // Android writes a JPEG, which has black where the picture was transparent.
+  picture.grid = picture.grid.map((level) => (level === CLEAR ? 0 : level));
   // Android may carry the location over, and any resizing leaves the first file behind.
   const cropped = write(ownFolder, picture, true);
   const {compressImageMaxWidth = picture.width, compressImageMaxHeight = picture.height} = options;

@@ -8,7 +8,7 @@ let count = 0;
 
 export const fakePicker = {
   reset() {
-    /** What the user brings: `{bytes, fileSize?}`, 'cancel', or `{errorCode}`. By default an A5 sheet with a location. */
+    /** What the user brings: `{bytes, fileSize?, type?}`, 'cancel', or `{errorCode}`. By default an A5 sheet with a location. */
     this.next = {bytes: makeJpeg({width: 2840, height: 4032, withLocation: true})};
     /** 'camera' or 'library', for each launch */
     this.launches = [];
@@ -37,7 +37,17 @@ async function launch(source) {
   const picture = readJpeg(next.bytes);
   const unknown = Platform.OS === 'android' ? -1 : 0;
   const {width, height} = picture ? asSeen(picture) : {width: unknown, height: unknown};
-  return {assets: [{uri: copy(next.bytes), fileSize: next.fileSize ?? next.bytes.length, width, height}]};
+  return {
+    assets: [
+      {
+        uri: copy(next.bytes),
+        fileSize: next.fileSize ?? next.bytes.length,
+        type: next.type ?? 'image/jpeg',
+        width,
+        height,
+      },
+    ],
+  };
 }
 
 export const launchImageLibrary = () => launch('library');

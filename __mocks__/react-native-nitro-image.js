@@ -2,7 +2,7 @@
 // redrawing honour and a crop does not. On Android it is a Bitmap, decoded with no regard for orientation.
 import {Platform} from 'react-native';
 import {appFolders, fileBytes, firstHalf, nativeCall, putFile} from '../test/fakeDisk';
-import {asSeen, drawGrid, GRID, makeJpeg, readJpeg, UPRIGHT_GRID} from '../test/fakeJpeg';
+import {asSeen, CLEAR, drawGrid, GRID, makeJpeg, readJpeg, UPRIGHT_GRID} from '../test/fakeJpeg';
 
 const isIos = () => Platform.OS === 'ios';
 const ORIENTATION_FOR_DEGREES = {0: 1, 90: 6, 180: 3, 270: 8};
@@ -64,6 +64,12 @@ class FakeImage {
     return new FakeImage({width: Math.trunc(endX - startX), height: Math.trunc(endY - startY), grid: part});
   }
 
+  /** Only over the whole of this image. */
+  renderInto(image) {
+    const grid = asSeen(image.stored).grid.map((level, at) => (level === CLEAR ? this.stored.grid[at] : level));
+    return new FakeImage({...this.stored, grid});
+  }
+
   toEncodedImageData(imageFormat, quality = 100) {
     if (quality < 0 || quality > 100) {
       throw new Error(`Image quality has to be between 0 and 100! (Received: ${quality})`);
@@ -97,7 +103,8 @@ function decode(bytes, source) {
 }
 
 export const Images = {
-  createBlankImage: (width, height) => new FakeImage({width, height}),
+  createBlankImage: (width, height, _enableAlpha, fill) =>
+    new FakeImage({width, height, grid: fill && drawGrid(() => 255 * fill.r)}),
   loadFromRawPixelData: ({width, height}) => new FakeImage({width, height}),
   loadFromEncodedImageData: ({buffer}) => decode(new Uint8Array(buffer), 'data'),
   loadFromFile: (path) => decode(fileBytes(path), path),
@@ -112,5 +119,12 @@ function addAsyncTwins(owner, names) {
   }
 }
 
-addAsyncTwins(FakeImage.prototype, ['resize', 'rotate', 'mirrorHorizontally', 'crop', 'toEncodedImageData']);
+addAsyncTwins(FakeImage.prototype, [
+  'resize',
+  'rotate',
+  'mirrorHorizontally',
+  'crop',
+  'renderInto',
+  'toEncodedImageData',
+]);
 addAsyncTwins(Images, ['createBlankImage', 'loadFromRawPixelData', 'loadFromEncodedImageData']);

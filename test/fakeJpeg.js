@@ -4,6 +4,8 @@ import {Buffer} from 'buffer';
 
 export const GRID = 8;
 export const LOCATION = 'GPS 52.5200N 13.4050E';
+/** The level of a transparent cell, for a file that stands in for a PNG. */
+export const CLEAR = 222;
 const GRID_MARK = 'grid';
 
 export const drawGrid = (levelAt) =>

@@ -7,6 +7,8 @@ const CONTENT_URI = 'content://com.android.providers.downloads.documents/documen
 
 export const errorCodes = {OPERATION_CANCELED: 'OPERATION_CANCELED'};
 
+export const types = {pdf: 'application/pdf'};
+
 let next = null;
 let provided = null;
 let copyCount = 0;

@@ -1,3 +1,4 @@
+import {withEdits} from '../domain/records/Edits';
 import {RecordsError} from '../domain/records/Errors';
 import {findById, photoNamesOf} from '../domain/records/Records';
 import {checkedNote, storedTime} from '../domain/records/Rules';
@@ -5,11 +6,15 @@ import {discardTemporaryPhoto} from '../platform/Photos';
 import {deleteFrom, keepNewPhoto} from './PhotoRecords';
 import {checkedRecord, dropPhotos, mustFind, transaction} from './Transaction';
 
-/** Adds or edits. A side left out keeps its photo, and a `back` of null removes it. */
-export const savePrescription = (draft, {front, back} = {}) =>
+/**
+ * Adds or edits; `base` is the record as the editor opened it. A side left out keeps its photo, and a `back` of null
+ * removes it.
+ */
+export const savePrescription = (draft, {front, back} = {}, base) =>
   transaction(async ({records, commit, claim, session}) => {
-    const before = findById(records.prescriptions, draft.id);
-    mustFind(records.profiles, draft.profileId);
+    const before = (base ? mustFind : findById)(records.prescriptions, draft.id);
+    const edited = before ? withEdits(before, draft, base) : draft;
+    mustFind(records.profiles, edited.profileId);
     if (!front && !before) {
       throw new RecordsError('photoRequired');
     }
@@ -24,10 +29,10 @@ export const savePrescription = (draft, {front, back} = {}) =>
       return name;
     };
     const record = checkedRecord('prescriptions', {
-      ...draft,
+      ...edited,
       createdAt: before?.createdAt ?? storedTime(draft.createdAt ?? Date.now()),
       reminderIds: before?.reminderIds ?? [],
-      note: checkedNote(draft.note),
+      note: checkedNote(edited.note),
       frontPhotoUri: await photoFor(front, before?.frontPhotoUri),
       backPhotoUri: back === null ? null : await photoFor(back, before?.backPhotoUri ?? null),
     });
@@ -40,6 +45,12 @@ export const savePrescription = (draft, {front, back} = {}) =>
     }
     return record;
   });
+
+/** A replaced prescription stays in the Vault, with no reminders and no warning. */
+export const setReplaced = (id, replaced) =>
+  transaction(({records, commit}) =>
+    commit({prescriptions: {update: [{...mustFind(records.prescriptions, id), replaced}]}}),
+  );
 
 export const deletePrescription = (id) => deleteFrom('prescriptions', id);
 

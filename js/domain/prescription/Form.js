@@ -1,16 +1,14 @@
 import {isDay} from '../calendar/Days';
-import {COLUMNS, EYES, formatValue} from './Format';
+import {EYES, formatValue} from './Format';
+import {eyeFromText, eyeToText, fieldsOf} from './FormText';
 import {parseValue} from './Parse';
 
 export const KINDS = ['glasses', 'contacts'];
 
-const byColumn = (valueOf) => Object.fromEntries(COLUMNS.map((column) => [column, valueOf(column)]));
-
-const eyeToText = (eye) => byColumn((column) => formatValue(column, eye?.[column]));
-
-const eyeFromText = (eye) => byColumn((column) => parseValue(column, eye[column]).value);
-
 const savedPhoto = (name) => (name ? {name} : null);
+
+/** How the form's `confirmed` list records that an unusual value is meant. */
+export const confirmation = (path, value) => `${path} ${value}`;
 
 /**
  * What the editor shows for a saved prescription, or for `{profileId}` alone. Values and dates are text. A photo is
@@ -19,6 +17,9 @@ const savedPhoto = (name) => (name ? {name} : null);
 export const toForm = (prescription) => ({
   profileId: prescription.profileId,
   kind: prescription.kind ?? KINDS[0],
+  purpose: prescription.purpose ?? '',
+  prescriber: prescription.prescriber ?? '',
+  vertexMm: formatValue('vertexMm', prescription.vertexMm),
   issueDate: prescription.issueDate ?? '',
   expiryDate: prescription.expiryDate ?? '',
   front: savedPhoto(prescription.frontPhotoUri),
@@ -26,10 +27,34 @@ export const toForm = (prescription) => ({
   rightEye: eyeToText(prescription.rightEye),
   leftEye: eyeToText(prescription.leftEye),
   note: prescription.note ?? '',
+  // What was saved is not questioned again.
+  confirmed: [
+    confirmation('issueDate', prescription.issueDate),
+    ...EYES.flatMap((eye) =>
+      Object.entries(prescription[eye] ?? {}).map(([field, value]) => confirmation(`${eye}.${field}`, value)),
+    ),
+  ],
 });
+
+/** The eyes that pasted text has values for. */
+export const eyesIn = (pasted) => EYES.filter((eye) => Object.values(eyeToText(pasted[eye])).some(Boolean));
+
+/** The fields of the form that `readPrescription` has found. The rest, and an eye that it lacks, stay as they are. */
+export function pastedFields(pasted) {
+  const form = toForm(pasted);
+  const found = ['kind', 'purpose', 'prescriber', 'vertexMm', 'issueDate', 'expiryDate'].filter((name) => form[name]);
+  return [...found, ...eyesIn(pasted)].map((name) => [name, form[name]]);
+}
 
 /** A year typed as "27" reaches us as the year 0027. */
 export const isPlausibleDay = (text) => isDay(text) && text >= '1900' && text < '2200';
+
+function issueProblem({issueDate, confirmed}, today) {
+  if (issueDate && !isPlausibleDay(issueDate)) {
+    return 'date';
+  }
+  return issueDate > today && !confirmed.includes(confirmation('issueDate', issueDate)) && 'future';
+}
 
 function expiryProblem({issueDate, expiryDate}) {
   if (!expiryDate) {
@@ -38,36 +63,50 @@ function expiryProblem({issueDate, expiryDate}) {
   if (!isPlausibleDay(expiryDate)) {
     return 'date';
   }
-  return isPlausibleDay(issueDate) && expiryDate <= issueDate ? 'expiryOrder' : undefined;
+  return isPlausibleDay(issueDate) && expiryDate <= issueDate && 'expiryOrder';
 }
 
-function valueProblem(eye, column) {
-  const {value, error} = parseValue(column, eye[column]);
-  const needsAxis = column === 'axis' && value === null && parseValue('cyl', eye.cyl).value;
-  return needsAxis ? 'axisRequired' : error;
+function valueProblem(form, eye, field) {
+  const {value, error, unusual} = parseValue(field, form[eye][field], form.kind);
+  if (unusual && !form.confirmed.includes(confirmation(`${eye}.${field}`, value))) {
+    return 'meant';
+  }
+  if (field !== 'axis' || error) {
+    return error;
+  }
+  if (value === null) {
+    return parseValue('cyl', form[eye].cyl).value && 'axisRequired';
+  }
+  // A cylinder of "0.00" or "DS" says that there is none. An empty one may have been forgotten.
+  return !/[\p{L}\p{N}]/u.test(form[eye].cyl) && 'cylRequired';
 }
 
 /** @returns {Object<string, string>} the problem of each field that has one, by its path, such as 'rightEye.axis' */
-export function problemsOf(form) {
+export function problemsOf(form, today) {
+  const valueFields = fieldsOf(form.kind).filter((field) => field !== 'brand');
   const problems = [
     ['front', !form.front && 'frontRequired'],
-    ['issueDate', form.issueDate && !isPlausibleDay(form.issueDate) && 'date'],
+    ['issueDate', issueProblem(form, today)],
     ['expiryDate', expiryProblem(form)],
-    ...EYES.flatMap((eye) => COLUMNS.map((column) => [`${eye}.${column}`, valueProblem(form[eye], column)])),
+    ['vertexMm', form.kind === 'glasses' && parseValue('vertexMm', form.vertexMm).error],
+    ...EYES.flatMap((eye) => valueFields.map((field) => [`${eye}.${field}`, valueProblem(form, eye, field)])),
   ];
   return Object.fromEntries(problems.filter(([, problem]) => problem));
 }
 
-/** The record's fields, and its changed photos, of a form that has no problems. */
-export const fromForm = (form) => ({
+/** The record's fields, and its changed photos, of a form that has no problems. `base` is the record it opened on. */
+export const fromForm = (form, base) => ({
   fields: {
     profileId: form.profileId,
     kind: form.kind,
+    purpose: (form.kind === 'glasses' && form.purpose) || null,
+    prescriber: form.prescriber.trim() || null,
+    vertexMm: form.kind === 'glasses' ? parseValue('vertexMm', form.vertexMm).value : null,
     issueDate: form.issueDate || null,
     expiryDate: form.expiryDate,
-    rightEye: eyeFromText(form.rightEye),
-    leftEye: eyeFromText(form.leftEye),
+    rightEye: eyeFromText(form.rightEye, form.kind),
+    leftEye: eyeFromText(form.leftEye, form.kind),
     note: form.note.trim(),
   },
-  photos: {front: form.front.uri, back: form.back && form.back.uri},
+  photos: {front: form.front.uri, back: base?.backPhotoUri && !form.back ? null : form.back?.uri},
 });

@@ -12,3 +12,6 @@ export const LIMITS = {
 };
 
 export const PURPOSES = ['distance', 'reading', 'computer', 'progressive'];
+
+export const ADD_LEVELS = ['LOW', 'MID', 'HIGH'];
+export const ADD_DESIGNS = ['D', 'N'];

@@ -1,20 +1,28 @@
-import {toAsciiNumberText} from '../text/Digits';
 import {LIMITS} from './Limits';
+import {plainText, VOCABULARY} from './paste/Vocabulary';
 
 const LONGEST_VALUE = 40;
 
-const BLANK = /^(-{2,})?$/;
-const PLANO = /^(pl|pln|plan|plano|∞)\.?(d\.?s\.?|sph\.?)?$/;
-const NO_CYLINDER = /^(d\.?s|sph|sphere|spherical)\.?$/;
-const POWER = /^([+-]?)(\d*)(?:\.(\d*))?([+-]?)(?:(?:d|d\.?[sc]|dpt|dsph|dcyl|sph|cyl|diopt(?:er|re)s?)\.?)?$/;
-const AXIS = /^(?:[x×х*@]|ax(?:is|e)?[.:]?)?([+-]?\d+(?:\.\d*)?)(?:[°º˚]|deg(?:rees)?\.?)?$/;
+const BLANK = /^(-*|\/|n\/a)$/;
+const NO_CYLINDER = /^(d\.?s|sph|sphere|spherical|esf)\.?$/;
+const POWER = /^([+±-]?)(\d*)(?:\.(\d*))?([+-]?)(度|(?:d|d\.?[sc]|dpt|dsph|dcyl|sph|cyl|diopt(?:er|re)s?)\.?)?$/;
+const AXIS = /^х?([+-]?\d+(?:\.\d*)?)(?:[°度]|deg(?:rees)?\.?)?$/;
+const LENGTH = /^(\d*\.?\d+)(?:mm)?$/;
+const PRISM = /^(\d*\.?\d+)(?:[δ∆△^]|pd|pdpt|cm\/m)?(?:base|basis|基底)?(.*)$/;
+const BASES = {horizontalPrism: ['in', 'out'], verticalPrism: ['up', 'down']};
 
-/** Spaces go, except between digits: "1 5" must not become fifteen. */
-const tidy = (text) =>
-  toAsciiNumberText(text)
-    .toLowerCase()
-    .replace(/(\d) (?=\d)/g, '$1_')
-    .replace(/ /g, '');
+const meaning = (type, word) => (VOCABULARY.get(word)?.type === type ? VOCABULARY.get(word).value : undefined);
+
+/** Brackets, a label such as "SPH" and a closing "OU" go. So do spaces, but "1 5" must not become fifteen. */
+function tidy(typed) {
+  const text = plainText(typed)
+    .replace(/^\((.*)\)$/, '$1')
+    .replace(/ o\.?u\.?$/, '');
+  const [, label, rest] = /^([^\d\s.:=+±-]+)(?:\.(?!\d))? ?[:=]?(.+)$/.exec(text) ?? [];
+  return (meaning('label', label) && /[\d ]/.test(text) ? rest : text).replace(/(\d) (?=\d)/g, '$1_').replace(/ /g, '');
+}
+
+const isWithin = (field, value) => value >= LIMITS[field].min && value <= LIMITS[field].max;
 
 /** In hundredths of a dioptre, or null when the digits can be read in two ways or are finer than any lens. */
 function hundredthsOf(whole, fraction) {
@@ -25,31 +33,50 @@ function hundredthsOf(whole, fraction) {
     return null;
   }
   // Opticians leave the point out: 150 is 1.50.
-  return whole.length >= 3 ? Number(whole) : Number(whole) * 100;
+  return whole.length >= 3 || /^(25|50|75)$/.test(whole) ? Number(whole) : Number(whole) * 100;
 }
 
-function parsePower(column, text) {
-  if (column === 'cyl' && NO_CYLINDER.test(text)) {
+function parsePower(field, text) {
+  if (field === 'cyl' && NO_CYLINDER.test(text)) {
     return {value: null};
   }
-  const [, signBefore, whole = '', fraction, signAfter] = POWER.exec(PLANO.test(text) ? '0' : text) ?? [];
+  if (field === 'sph' && meaning('balance', text.replace(/\.$/, ''))) {
+    return {value: null, balance: true};
+  }
+  const isPlano = meaning('zero', text.replace(/\.?(d\.?s\.?|sph\.?)?$/, ''));
+  const [, signBefore, whole = '', fraction, signAfter, unit] = POWER.exec(isPlano ? '0' : text) ?? [];
   const hundredths = whole || fraction ? hundredthsOf(whole, fraction) : null;
   if (hundredths === null || (signBefore && signAfter)) {
     return {error: 'notNumber'};
   }
-  if (hundredths === 0 && column !== 'add') {
-    return {value: column === 'sph' ? 0 : null};
+  if (hundredths === 0) {
+    return {value: field === 'sph' ? 0 : null};
   }
   const sign = signBefore || signAfter;
   const value = (sign === '-' ? -hundredths : hundredths) / 100;
-  const {min, max, step} = LIMITS[column];
-  if (value < min || value > max) {
+  if (!isWithin(field, value)) {
     return {error: 'range'};
   }
-  if (step && hundredths % (step * 100) !== 0) {
+  if (LIMITS[field].step && hundredths % (LIMITS[field].step * 100) !== 0) {
     return {error: 'step'};
   }
-  return sign || column === 'add' ? {value} : {error: 'sign', choices: [-value, value]};
+  if (LIMITS[field].min < 0 && sign !== '+' && sign !== '-') {
+    return {error: 'sign', choices: [-value, value]};
+  }
+  // Chinese papers count in hundredths and say so with 度. Without it, "-75" may be a slip of the finger.
+  if (fraction === undefined && whole.length === 2 && hundredths < 100 && unit !== '度') {
+    return {error: 'meant', choices: [value]};
+  }
+  // Lenses come in quarters of a dioptre, and now and then in eighths.
+  return [0, 12, 13].includes(hundredths % 25) ? {value} : {value, unusual: true};
+}
+
+/** On a contact lens, D and N name the lens's design, and the add can be a level in place of a number. */
+function parseContactAdd(text) {
+  const [, amount, letter] = meaning('level', text) ? [text, text] : /^(.*?)\(?([dn])?\)?$/.exec(text);
+  const addLevel = meaning('level', amount);
+  const read = addLevel ? {value: null, addLevel} : parsePower('add', amount);
+  return letter && (addLevel || read.value) ? {...read, addDesign: letter.toUpperCase()} : read;
 }
 
 function parseAxis(text) {
@@ -61,18 +88,48 @@ function parseAxis(text) {
   return {value: degrees || LIMITS.axis.max};
 }
 
+function parseAmount(field, digits) {
+  if (digits === undefined || /\.\d\d0*[1-9]/.test(digits)) {
+    return {error: 'notNumber'};
+  }
+  return isWithin(field, Number(digits)) ? {value: Number(digits)} : {error: 'range'};
+}
+
+function parsePrism(field, text) {
+  const [, digits, word] = PRISM.exec(text) ?? [];
+  if (Number(digits) === 0) {
+    return {value: null};
+  }
+  const read = parseAmount(field, digits);
+  const base = meaning('base', word);
+  if (read.error) {
+    return read;
+  }
+  return BASES[field].includes(base) ? {...read, base} : {error: 'base', amount: read.value, choices: BASES[field]};
+}
+
 /**
  * Reads one cell of a prescription as people write it.
- * @param {'sph'|'cyl'|'axis'|'add'} column
- * @returns {{value: number|null} | {error: 'notNumber'|'range'|'step'|'sign'|'axis', choices?: number[]}}
+ * @param {string} field a key of LIMITS
+ * @returns `{value}`, which is null for a blank, with any of `balance`, `base`, `addLevel`, `addDesign` and `unusual`
+ *   (allowed, but worth a question); or `{error}`, with `choices` when the user can settle it with a tap
  */
-export function parseValue(column, typed) {
+export function parseValue(field, typed, kind = 'glasses') {
   if (typed.length > LONGEST_VALUE) {
-    return {error: column === 'axis' ? 'axis' : 'notNumber'};
+    return {error: field === 'axis' ? 'axis' : 'notNumber'};
   }
   const text = tidy(typed);
   if (BLANK.test(text)) {
     return {value: null};
   }
-  return column === 'axis' ? parseAxis(text) : parsePower(column, text);
+  if (field === 'axis') {
+    return parseAxis(text);
+  }
+  if (field in BASES) {
+    return parsePrism(field, text);
+  }
+  if (['baseCurve', 'diameter', 'vertexMm'].includes(field)) {
+    return parseAmount(field, LENGTH.exec(text)?.[1]);
+  }
+  return field === 'add' && kind === 'contacts' ? parseContactAdd(text) : parsePower(field, text);
 }

@@ -1,8 +1,15 @@
 export const PHOTO_LIMIT_MB = 50;
 
+export const MOST_PHOTO_BYTES = PHOTO_LIMIT_MB * 1024 * 1024;
+
+export const isTooLarge = (bytes) => bytes > MOST_PHOTO_BYTES;
+
+/** The pages of a PDF that become a prescription's front and back. */
+export const PDF_PAGES = 2;
+
 /** Why a chosen file cannot be a prescription's photo: 'tooLarge', 'notImage', or null when it can. */
 export function photoRefusal({bytes, width, height}) {
-  if (bytes > PHOTO_LIMIT_MB * 1024 * 1024) {
+  if (isTooLarge(bytes)) {
     return 'tooLarge';
   }
   return width > 0 && height > 0 ? null : 'notImage';

@@ -1,7 +1,7 @@
-import {appendFile, CachesDirectoryPath, mkdir, read, stat, unlink} from '@dr.pogodin/react-native-fs';
-import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {appendFile, CachesDirectoryPath, mkdir, read, unlink} from '@dr.pogodin/react-native-fs';
 import {MOST_BACKUP_BYTES} from '../../domain/backup/BackupFile';
-import {decode, encode, pathOf, removeIfPresent} from '../Files';
+import {decode, encode, removeIfPresent} from '../Files';
+import {pickDocument} from '../Files/PickDocument';
 
 /** A file in the cache, where the share sheet can reach it. It replaces the one before, and goes at the next launch. */
 export async function createBackupFile(name) {
@@ -16,38 +16,9 @@ export async function createBackupFile(name) {
   };
 }
 
-async function pickOne() {
-  try {
-    // Any type is offered, since mail and cloud apps label a zip in several ways.
-    return (await pick())[0];
-  } catch (error) {
-    if (error.code === errorCodes.OPERATION_CANCELED) {
-      return null;
-    }
-    throw error;
-  }
-}
-
 /** Asks for a file. Resolves with `{size, read(position, length), close()}`, or null if the user backs out. */
 export async function pickBackupFile() {
-  const picked = await pickOne();
-  if (!picked) {
-    return null;
-  }
-  if (picked.size > MOST_BACKUP_BYTES) {
-    // Its size is enough to refuse it. iOS has made a copy already, which Android has not.
-    return {size: picked.size, close: async () => picked.uri.startsWith('file://') && unlink(pathOf(picked.uri))};
-  }
-  // A provider's stream may not seek. The copy lands in a new folder of its own.
-  const files = [{uri: picked.uri, fileName: 'restore.zip'}];
-  const [copy] = await keepLocalCopy({files, destination: 'cachesDirectory'});
-  if (copy.status !== 'success') {
-    throw new Error(copy.copyError);
-  }
-  const path = pathOf(copy.localUri);
-  return {
-    size: (await stat(path)).size,
-    read: async (position, length) => decode(await read(path, length, position, 'base64')),
-    close: () => unlink(path.slice(0, path.lastIndexOf('/'))),
-  };
+  // Any type is offered, since mail and cloud apps label a zip in several ways.
+  const file = await pickDocument({fileName: 'restore.zip', mostBytes: MOST_BACKUP_BYTES});
+  return file && {...file, read: async (position, length) => decode(await read(file.path, length, position, 'base64'))};
 }

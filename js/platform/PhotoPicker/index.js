@@ -6,11 +6,18 @@ import {VisionCamera} from 'react-native-vision-camera';
 import {PHOTO} from '../../domain/photos/PhotoFiles';
 import {photoRefusal} from '../../domain/prescription/PhotoRules';
 import {discardTemporaryPhoto} from '../Photos';
+import {drawOnWhite} from './Redraw';
 
 const REFUSALS = {permission: 'cameraDenied', camera_unavailable: 'noCamera'};
+const CROPPER_OUTCOMES = {E_PICKER_CANCELLED: {}, E_NO_LIBRARY_PERMISSION: {refused: 'storageDenied'}};
 const IOS_DISMISSAL_MS = 500;
+/** With room to spare, so that a page which is turned in the cropper keeps its detail. */
+const IOS_CROP_SIDE = 1.5 * PHOTO.maxSide;
 
-export const openCameraSettings = () => Linking.openSettings();
+export {pickPdfPages} from './PdfPages';
+export {turnPhoto} from './Redraw';
+
+export const openAppSettings = () => Linking.openSettings();
 
 async function launchPicker(source) {
   if (source === 'library') {
@@ -22,22 +29,29 @@ async function launchPicker(source) {
     : {errorCode: 'permission'};
 }
 
-async function crop(uri, source, labels) {
+/** iOS opens its frame in the shape of width x height, and fits the result into that size, by default 200 x 200. */
+function iosCropOptions({width, height}) {
+  const scale = IOS_CROP_SIDE / Math.max(width, height);
+  return {width: Math.round(width * scale), height: Math.round(height * scale), compressImageQuality: 0.95};
+}
+
+async function crop(asset, source, labels) {
   if (Platform.OS === 'ios' && source === 'library') {
     // iOS answers while the library is still sliding away, and cannot present the cropper until it has gone.
     await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
   }
+  // Android's cropper writes a JPEG, in which whatever was transparent is black.
+  const flat = Platform.OS === 'android' && /png|webp|gif/.test(asset.type) ? await drawOnWhite(asset.uri) : null;
   const {path} = await openCropper({
-    path: uri,
+    path: flat ?? asset.uri,
     mediaType: 'photo',
     freeStyleCropEnabled: true,
     cropperToolbarTitle: labels.title,
     cropperChooseText: labels.done,
     cropperCancelText: labels.cancel,
-    // iOS fits the crop into width x height, by default 200 x 200. Android would stretch it to that shape, and with
-    // any size or quality option it writes a copy outside the app's private folders.
-    ...(Platform.OS === 'ios' && {width: PHOTO.maxSide, height: PHOTO.maxSide, compressImageQuality: 0.95}),
-  });
+    // Android would stretch the crop to a given size, and then write a copy outside the app's private folders.
+    ...(Platform.OS === 'ios' && iosCropOptions(asset)),
+  }).finally(() => discardTemporaryPhoto(flat));
   return path.startsWith('file://') ? path : `file://${path}`;
 }
 
@@ -52,7 +66,8 @@ async function discardPickerCopies() {
  * Lets the user take or choose a photo, and crop it. The caller discards the temporary file at `uri`.
  * @param {'camera'|'library'} source
  * @param {{labels: {title, done, cancel}, chooseArea: Function}} cropper `labels` are for the phone's own cropper
- * @returns {Promise<{uri?: string, refused?: 'notImage'|'tooLarge'|'cameraDenied'|'noCamera'}>} neither if cancelled
+ * @returns {Promise<{uri?: string, refused?: string}>} neither if cancelled. The reasons are 'notImage', 'tooLarge',
+ *   'cameraDenied', 'storageDenied' and 'noCamera'
  */
 export async function pickPhoto(source, {labels}) {
   const {didCancel, errorCode, assets} = await launchPicker(source);
@@ -62,10 +77,10 @@ export async function pickPhoto(source, {labels}) {
       return didCancel ? {} : {refused: REFUSALS[errorCode] ?? (source === 'camera' ? 'noCamera' : 'notImage')};
     }
     const refused = photoRefusal({bytes: asset.fileSize, width: asset.width, height: asset.height});
-    return refused ? {refused} : {uri: await crop(asset.uri, source, labels)};
+    return refused ? {refused} : {uri: await crop(asset, source, labels)};
   } catch (error) {
-    if (error.code === 'E_PICKER_CANCELLED') {
-      return {};
+    if (error.code in CROPPER_OUTCOMES) {
+      return CROPPER_OUTCOMES[error.code];
     }
     throw error;
   } finally {

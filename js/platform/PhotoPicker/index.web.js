@@ -1,9 +1,12 @@
 import {PHOTO} from '../../domain/photos/PhotoFiles';
-import {photoRefusal} from '../../domain/prescription/PhotoRules';
+import {isTooLarge, photoRefusal} from '../../domain/prescription/PhotoRules';
 import {chooseFile} from '../Files/ChooseFile.web';
+import {photoSource} from '../Photos';
 import {drawJpeg} from '../Photos/CanvasJpeg.web';
 
-export const openCameraSettings = async () => {};
+export {pickPdfPages} from './PdfPages.web';
+
+export const openAppSettings = async () => {};
 
 async function cut(bitmap, {left, top, right, bottom}) {
   const [width, height] = [(right - left) * bitmap.width, (bottom - top) * bitmap.height];
@@ -21,8 +24,7 @@ export async function pickPhoto(source, {chooseArea}) {
   if (!file) {
     return {};
   }
-  const tooLarge = photoRefusal({bytes: file.size}) === 'tooLarge';
-  const bitmap = tooLarge ? null : await createImageBitmap(file).catch(() => null);
+  const bitmap = isTooLarge(file.size) ? null : await createImageBitmap(file).catch(() => null);
   const refused = photoRefusal({bytes: file.size, width: bitmap?.width, height: bitmap?.height});
   if (refused) {
     return {refused};
@@ -35,4 +37,16 @@ export async function pickPhoto(source, {chooseArea}) {
     URL.revokeObjectURL(uri);
     bitmap.close();
   }
+}
+
+/** A temporary copy of a saved (`{name}`) or temporary (`{uri}`) photo, a quarter turn clockwise. */
+export async function turnPhoto({uri, name}) {
+  const response = await fetch(uri ?? (await photoSource(name)));
+  const bitmap = await createImageBitmap(await response.blob());
+  const jpeg = await drawJpeg({width: bitmap.height, height: bitmap.width, quality: 0.95}, (context) => {
+    context.rotate(Math.PI / 2);
+    context.drawImage(bitmap, 0, -bitmap.height);
+  });
+  bitmap.close();
+  return {uri: URL.createObjectURL(jpeg)};
 }

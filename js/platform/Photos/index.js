@@ -1,55 +1,14 @@
-import {
-  DocumentDirectoryPath,
-  exists,
-  mkdir,
-  read,
-  readDir,
-  readdir,
-  readFile,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
-import {Platform} from 'react-native';
+import {DocumentDirectoryPath, exists, mkdir, readDir, readdir, readFile, writeFile} from '@dr.pogodin/react-native-fs';
 import {Images} from 'react-native-nitro-image';
-import {asBytes} from '../../domain/backup/FileData';
-import {EXIF_HEAD_BYTES, uprightCorrection} from '../../domain/photos/Exif';
-import {cropInPixels, filesToShow, fitWithin, PHOTO, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
+import {cropInPixels, filesToShow, PHOTO, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
 import {decode, encode, pathOf, removeIfPresent} from '../Files';
+import {loadUpright, shrink, withImages} from './Decoding';
 
 export {sweepTemporaryFiles} from './TemporaryFiles';
 
 const folder = () => `${DocumentDirectoryPath}/photos`;
 const pathTo = (file) => `${folder()}/${file}`;
 const makeFolder = () => mkdir(folder(), {NSURLIsExcludedFromBackupKey: true});
-
-/** Decoded pictures are large and the garbage collector is late, so each one passed to `hold` is freed at the end. */
-async function withImages(work) {
-  const held = [];
-  try {
-    return await work(async (pending) => {
-      const image = await pending;
-      held.push(image);
-      return image;
-    });
-  } finally {
-    held.forEach((image) => image.dispose());
-  }
-}
-
-function shrink(image, maxSide) {
-  const {width, height} = fitWithin(image, maxSide);
-  return image.resizeAsync(width, height);
-}
-
-/** iOS applies the EXIF orientation when it redraws a picture. Android's decoder ignores it. */
-async function loadUpright(path, hold) {
-  let image = await hold(shrink(await hold(Images.loadFromFileAsync(path)), PHOTO.maxSide));
-  if (Platform.OS === 'android') {
-    const {mirror, degrees} = uprightCorrection(asBytes(decode(await read(path, EXIF_HEAD_BYTES, 0, 'base64'))));
-    image = mirror ? await hold(image.mirrorHorizontallyAsync()) : image;
-    image = degrees ? await hold(image.rotateAsync(degrees)) : image;
-  }
-  return image;
-}
 
 async function saveThumbnail(photo, name, hold) {
   const thumbnail = await hold(shrink(photo, THUMBNAIL.maxSide));

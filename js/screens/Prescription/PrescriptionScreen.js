@@ -1,104 +1,44 @@
-import {useState} from 'react';
+import {CommonActions} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
-import {ButtonRow} from '../../components/ui/ButtonRow';
+import {useDispatch, useSelector} from 'react-redux';
 import {DeleteRecordDialog} from '../../components/record/DeleteRecordDialog';
+import {ButtonRow} from '../../components/ui/ButtonRow';
 import {EmptyState} from '../../components/ui/EmptyState';
-import {ExpiryBadge} from '../../components/prescription/ExpiryBadge';
-import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {Screen} from '../../components/ui/Screen';
-import {Txt} from '../../components/ui/Txt';
-import {formatValue, hasEyeValues} from '../../domain/prescription/Format';
-import {useFormat} from '../../i18n';
-import {selectPrescriptionById, selectProfileById} from '../../state';
-import {space} from '../../theme';
-import {cellLabel, EyeGrid} from '../../components/prescription/EyeGrid';
-import {PrescriptionPhoto} from '../../components/prescription/PrescriptionPhoto';
+import {showSaveError} from '../../components/ui/Toasts';
+import {ToggleRow} from '../../components/ui/ToggleRow';
+import {selectPrescriptionById, setReplaced} from '../../state';
+import {Details} from './Details';
 
-const BLANK = '—';
+const withoutRoute = (key) => (state) => {
+  const routes = state.routes.filter((route) => route.key !== key);
+  return CommonActions.reset({...state, routes, index: routes.length - 1});
+};
 
-function Fact({label, value, testID}) {
-  return value ? (
-    <View style={styles.fact}>
-      <Txt color="secondary">{label}</Txt>
-      <Txt bold testID={testID}>
-        {value}
-      </Txt>
-    </View>
-  ) : null;
-}
-
-function Details({prescription}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const {kind, issueDate, expiryDate, frontPhotoUri, backPhotoUri, note} = prescription;
-  const name = useSelector((state) => selectProfileById(state, prescription.profileId)?.name);
-  const photos = Object.entries({front: frontPhotoUri, back: backPhotoUri}).filter(([, photoName]) => photoName);
-
-  const renderValue = (eye, column) => {
-    const text = formatValue(column, prescription[eye][column]) || BLANK;
-    return (
-      <Txt
-        bold={text !== BLANK}
-        center
-        accessibilityLabel={`${cellLabel(t, eye, column)}: ${text}`}
-        testID={`prescription.${eye}.${column}`}>
-        {text}
-      </Txt>
-    );
-  };
-
-  return (
-    <>
-      <Panel title={name}>
-        <ExpiryBadge expiryDate={expiryDate} style={styles.badge} testID="prescription.badge" />
-        <Fact label={t('prescription.type')} value={t(`prescription.kind.${kind}`)} />
-        <Fact label={t('prescription.issueDate')} value={issueDate && format.date(issueDate)} />
-        <Fact label={t('prescription.expiryDate')} value={format.date(expiryDate)} testID="prescription.expiryDate" />
-      </Panel>
-      {hasEyeValues(prescription) ? (
-        <Panel quiet>
-          <EyeGrid renderCell={renderValue} />
-        </Panel>
-      ) : null}
-      {note ? (
-        <View style={styles.part}>
-          <Txt bold>{t('common.note')}</Txt>
-          <Txt selectable testID="prescription.note">
-            {note}
-          </Txt>
-        </View>
-      ) : null}
-      <View style={styles.photos}>
-        {photos.map(([side, photoName]) => (
-          <View key={side} style={[styles.part, styles.photo]}>
-            <Txt bold>{t(`prescription.photo.${side}`)}</Txt>
-            <PrescriptionPhoto
-              photo={{name: photoName}}
-              label={t(`prescription.photo.${side}`)}
-              testID={`prescription.${side}`}
-            />
-          </View>
-        ))}
-      </View>
-    </>
-  );
+/** The record to show. Once it is deleted, here or on a screen above, this one leaves the stack and shows it meanwhile. */
+function useShownPrescription(navigation, {key, params: {id}}) {
+  const saved = useSelector((state) => selectPrescriptionById(state, id));
+  const [last, setLast] = useState(saved);
+  if (saved && saved !== last) {
+    setLast(saved);
+  }
+  const isDeleted = !saved && last?.id === id;
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.dispatch(withoutRoute(key));
+    }
+  }, [isDeleted, navigation, key]);
+  return isDeleted ? last : saved;
 }
 
 export function PrescriptionScreen({navigation, route}) {
   const {t} = useTranslation();
+  const dispatch = useDispatch();
   const {id} = route.params;
-  const saved = useSelector((state) => selectPrescriptionById(state, id));
+  const prescription = useShownPrescription(navigation, route);
   const [doomed, setDoomed] = useState(null);
-  // The record stays on show while the screen slides away after its deletion.
-  const [deleted, setDeleted] = useState(null);
-  const prescription = saved ?? doomed ?? deleted;
-  const leave = () => {
-    setDeleted(doomed);
-    navigation.goBack();
-  };
 
   if (!prescription) {
     return (
@@ -129,22 +69,21 @@ export function PrescriptionScreen({navigation, route}) {
   return (
     <Screen title={t('prescription.title')} footer={footer}>
       <Details prescription={prescription} />
+      <ToggleRow
+        label={t('prescription.markReplaced')}
+        detail={t('prescription.replacedHint')}
+        value={prescription.replaced}
+        onChange={(replaced) => dispatch(setReplaced(id, replaced)).catch(showSaveError)}
+        testID="prescription.replaced"
+      />
       <PillButton
         kind="danger"
         icon="delete-outline"
         label={t('common.delete')}
-        onPress={() => setDoomed(saved)}
+        onPress={() => setDoomed(prescription)}
         testID="prescription.delete"
       />
-      <DeleteRecordDialog record={doomed} onClose={() => setDoomed(null)} onDeleted={leave} />
+      <DeleteRecordDialog record={doomed} onClose={() => setDoomed(null)} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: {alignSelf: 'center'},
-  fact: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md},
-  part: {gap: space.xs},
-  photos: {flexDirection: 'row', gap: space.md},
-  photo: {flex: 1},
-});

@@ -1,79 +1,65 @@
-import {useState} from 'react';
-import {useFormContext, useFormState, useWatch} from 'react-hook-form';
+import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ButtonRow} from '../../components/ui/ButtonRow';
-import {Choice} from '../../components/ui/Choice';
-import {Direction} from '../../components/ui/Direction';
+import {StyleSheet, View} from 'react-native';
+import {cellLabel, EyeRow} from '../../components/prescription/EyeRow';
 import {PillButton} from '../../components/ui/PillButton';
 import {Txt} from '../../components/ui/Txt';
-import {COLUMNS, formatPower, formatValue} from '../../domain/prescription/Format';
-import {LIMITS} from '../../domain/prescription/Limits';
-import {parseValue} from '../../domain/prescription/Parse';
-import {useDirection} from '../../i18n';
-import {EyeGrid} from '../../components/prescription/EyeGrid';
-import {FieldError} from '../../components/ui/FieldParts';
+import {columnName, COLUMNS, fieldName} from '../../domain/prescription/Format';
+import {FULL_NAME_LIMIT} from '../../domain/text/Text';
+import {space} from '../../theme';
+import {CellMessage} from './CellMessage';
+import {NumberFields, TextField} from './Fields';
+import {useFill} from './useFill';
 import {ValueCell} from './ValueCell';
 
-/** Under an eye's row: what is wrong with a cell, or how its text is being read when that is not plain to see. */
-function CellMessage({eye, column}) {
+/** One eye's powers and, for contacts, the rest of what is on the box. The right eye's can be copied to the left. */
+export function EyeValues({eye, typing}) {
   const {t} = useTranslation();
-  const rtl = useDirection() === 'rtl';
-  const name = `${eye}.${column}`;
-  const testID = `editor.${name}`;
-  const {setValue} = useFormContext();
-  const text = useWatch({name});
-  const error = useFormState({name}).errors[eye]?.[column];
-  const {value, choices} = parseValue(column, text);
-  // In a right-to-left sentence, a sign stays before its number only between left-to-right marks.
-  const inSentence = (number) => (rtl ? `\u200e${number}\u200e` : number);
-  const named = (message) => `${t(`prescription.columnName.${column}`)}: ${message}`;
-
-  if (!error) {
-    const read = formatValue(column, value);
-    return read && read !== text ? (
-      <Txt variant="small" color="secondary" testID={`${testID}.read`}>
-        {named(inSentence(read))}
-      </Txt>
-    ) : null;
-  }
-
-  const [min, max, example] = [LIMITS[column].min, LIMITS[column].max, 1.25].map(formatPower).map(inSentence);
+  const kind = useWatch({name: 'kind'});
+  const {getValues} = useFormContext();
+  const {fill} = useFill();
   return (
-    <>
-      <FieldError text={named(t(`editor.error.${error.type}`, {min, max, example}))} testID={testID} />
-      {choices ? (
-        <Direction>
-          <ButtonRow>
-            {choices.map((choice) => (
-              <PillButton
-                key={choice}
-                kind="secondary"
-                label={formatPower(choice)}
-                onPress={() => setValue(name, formatPower(choice), {shouldDirty: true, shouldValidate: true})}
-                testID={`${testID}.${choice < 0 ? 'minus' : 'plus'}`}
-              />
-            ))}
-          </ButtonRow>
-        </Direction>
+    <EyeRow kind={kind} eye={eye} renderCell={(column) => <ValueCell eye={eye} column={column} typing={typing} />}>
+      {COLUMNS.map((column) => (
+        <CellMessage key={column} name={`${eye}.${column}`} />
+      ))}
+      {kind === 'contacts' ? (
+        <View style={styles.box}>
+          <NumberFields eye={eye} columns={['baseCurve', 'diameter']} />
+          <TextField
+            name={`${eye}.brand`}
+            label={fieldName(t, kind, 'brand')}
+            aria-label={cellLabel(t, kind, eye, 'brand')}
+            limit={FULL_NAME_LIMIT}
+          />
+        </View>
       ) : null}
-    </>
+      {eye === 'rightEye' ? (
+        <PillButton
+          kind="link"
+          icon="arrow-down"
+          label={t('editor.copyToLeft')}
+          onPress={() => fill('leftEye', {...getValues('rightEye')})}
+          testID="editor.copyToLeft"
+        />
+      ) : null}
+    </EyeRow>
   );
 }
 
-export function EyeValues() {
+export function ColumnHelp() {
   const {t} = useTranslation();
-  const [input, setInput] = useState('tiles');
-  const options = [
-    {value: 'tiles', label: t('editor.tiles')},
-    {value: 'keyboard', label: t('editor.keyboard')},
-  ];
+  const kind = useWatch({name: 'kind'});
   return (
-    <>
-      <Choice label={t('editor.values')} options={options} value={input} onChange={setInput} testID="editor.input" />
-      <EyeGrid
-        renderCell={(eye, column) => <ValueCell eye={eye} column={column} typing={input === 'keyboard'} />}
-        renderBelow={(eye) => COLUMNS.map((column) => <CellMessage key={column} eye={eye} column={column} />)}
-      />
-    </>
+    <View style={styles.help} testID="editor.help">
+      {COLUMNS.map((column) => (
+        <Txt key={column} variant="small" color="secondary">
+          <Txt variant="small" bold>{`${columnName(t, kind, column)}: `}</Txt>
+          {t(`editor.explain.${column}`)}
+        </Txt>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({box: {gap: space.sm, marginTop: space.sm}, help: {gap: space.xs}});

@@ -7,37 +7,31 @@ import {IconButton} from '../../components/ui/IconButton';
 import {PillButton} from '../../components/ui/PillButton';
 import {Txt} from '../../components/ui/Txt';
 import {PHOTO_LIMIT_MB} from '../../domain/prescription/PhotoRules';
-import {openCameraSettings, pickPhoto} from '../../platform/PhotoPicker';
+import {openAppSettings, pickPhoto, turnPhoto} from '../../platform/PhotoPicker';
 import {space} from '../../theme';
 import {PrescriptionPhoto} from '../../components/prescription/PrescriptionPhoto';
 import {CropSheet} from './CropSheet';
 import {FieldError} from '../../components/ui/FieldParts';
+import {usePhotoJob} from './usePhotoJob';
 
 const ICONS = {camera: 'camera-outline', library: 'image-outline'};
 
-/** The 'front' or 'back' photo. Every temporary file is handed to `onTemporary`, whose owner discards it. */
-export function PhotoField({side, label, removable, onTemporary}) {
+/** The 'front' or 'back' photo. `photos` is the editor's `useTemporaryPhotos`, which discards every temporary file. */
+export function PhotoField({side, label, removable, photos}) {
   const {t} = useTranslation();
   const {field, fieldState} = useController({name: side});
-  const [busy, setBusy] = useState(null);
-  const [refused, setRefused] = useState();
   const [cropping, setCropping] = useState(null);
+  const {busy, refused, run} = usePhotoJob(photos, ({uri}) => uri && field.onChange({uri}));
   const testID = `editor.${side}`;
   const problem = refused ?? fieldState.error?.type;
 
-  const pick = async (source) => {
-    setBusy(source);
-    const picked = await pickPhoto(source, {
-      labels: {title: t('editor.crop.title'), done: t('editor.done'), cancel: t('common.cancel')},
-      chooseArea: (photo) => new Promise((resolve) => setCropping({photo, resolve})),
-    }).catch(() => ({refused: 'photoFailed'}));
-    setBusy(null);
-    setRefused(picked.refused);
-    if (picked.uri) {
-      onTemporary(picked.uri);
-      field.onChange({uri: picked.uri});
-    }
-  };
+  const pick = (source) =>
+    run(source, () =>
+      pickPhoto(source, {
+        labels: {title: t('editor.crop.title'), done: t('editor.done'), cancel: t('common.cancel')},
+        chooseArea: (photo) => new Promise((resolve) => setCropping({photo, resolve})),
+      }),
+    );
 
   return (
     <View style={styles.field}>
@@ -45,16 +39,27 @@ export function PhotoField({side, label, removable, onTemporary}) {
       {field.value ? (
         <View>
           <PrescriptionPhoto photo={field.value} label={t(`prescription.photo.${side}`)} testID={testID} />
-          {removable ? (
+          <View style={styles.tools}>
             <IconButton
               outlined
-              icon="delete-outline"
-              label={t('editor.removePhoto')}
-              onPress={() => field.onChange(null)}
-              style={styles.remove}
-              testID={`${testID}.remove`}
+              repeats
+              icon="rotate-right"
+              label={t('editor.turnPhoto')}
+              disabled={busy !== null}
+              onPress={() => run('turn', () => turnPhoto(field.value))}
+              testID={`${testID}.turn`}
             />
-          ) : null}
+            {removable ? (
+              <IconButton
+                outlined
+                icon="delete-outline"
+                label={t('editor.removePhoto')}
+                disabled={busy !== null}
+                onPress={() => field.onChange(null)}
+                testID={`${testID}.remove`}
+              />
+            ) : null}
+          </View>
         </View>
       ) : null}
       <ButtonRow>
@@ -73,11 +78,11 @@ export function PhotoField({side, label, removable, onTemporary}) {
         ))}
       </ButtonRow>
       <FieldError text={problem && t(`editor.error.${problem}`, {limit: PHOTO_LIMIT_MB})} testID={testID} />
-      {refused === 'cameraDenied' ? (
+      {['cameraDenied', 'storageDenied'].includes(refused) ? (
         <PillButton
           kind="link"
           label={t('common.openSettings')}
-          onPress={openCameraSettings}
+          onPress={openAppSettings}
           testID={`${testID}.settings`}
         />
       ) : null}
@@ -96,5 +101,5 @@ export function PhotoField({side, label, removable, onTemporary}) {
 
 const styles = StyleSheet.create({
   field: {gap: space.sm},
-  remove: {position: 'absolute', top: space.sm, end: space.sm},
+  tools: {position: 'absolute', gap: space.sm, top: space.sm, end: space.sm},
 });

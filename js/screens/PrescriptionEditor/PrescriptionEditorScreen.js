@@ -1,87 +1,61 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Controller, FormProvider, set, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
-import {ButtonRow} from '../../components/ui/ButtonRow';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {ProfileChoice} from '../../components/profile/ProfileChoice';
 import {Choice} from '../../components/ui/Choice';
-import {Field} from '../../components/ui/Field';
+import {FieldError} from '../../components/ui/FieldParts';
 import {Notice} from '../../components/ui/Notice';
 import {PillButton} from '../../components/ui/PillButton';
-import {ProfileChoice} from '../../components/profile/ProfileChoice';
 import {Screen} from '../../components/ui/Screen';
 import {saveErrorText} from '../../components/ui/Toasts';
-import {useLeaveGuard} from '../../hooks/useLeaveGuard';
-import {expiryAfterYears} from '../../domain/prescription/Expiry';
-import {fromForm, isPlausibleDay, KINDS, problemsOf, toForm} from '../../domain/prescription/Form';
+import {KINDS, problemsOf, toForm} from '../../domain/prescription/Form';
+import {COLUMNS, EXTRA_FIELDS, EYES} from '../../domain/prescription/Format';
 import {NOTE_LIMIT} from '../../domain/text/Text';
-import {requestNotificationPermission, useNotificationPermission} from '../../platform/Notifications';
-import {
-  newId,
-  savePrescription,
-  selectActiveProfile,
-  selectPrescriptionById,
-  selectPrescriptions,
-  selectSettings,
-} from '../../state';
-import {space} from '../../theme';
-import {DateField} from './DateField';
-import {EyeValues} from './EyeValues';
-import {FieldError} from '../../components/ui/FieldParts';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useProfile} from '../../hooks/useProfile';
+import {useToday} from '../../hooks/useToday';
+import {selectPrescriptionById} from '../../state';
+import {DateField, TermButtons} from './Dates';
+import {ColumnHelp, EyeValues} from './EyeValues';
+import {ChoiceField, TextField} from './Fields';
+import {MoreDetails} from './MoreDetails';
+import {PastedNotice} from './PastedNotice';
 import {PhotoField} from './PhotoField';
+import {RenewalSheet} from './RenewalSheet';
+import {Sources} from './Sources';
+import {useSave} from './useSave';
+import {useSections} from './useSections';
 import {useTemporaryPhotos} from './useTemporaryPhotos';
 
-function resolver(form) {
-  const problems = Object.entries(problemsOf(form));
+function resolver(form, {today}) {
+  const problems = Object.entries(problemsOf(form, today));
   const errors = {};
   problems.forEach(([path, type]) => set(errors, path, {type}));
   return {values: problems.length > 0 ? {} : form, errors};
 }
 
-/** Android cannot tell a skipped prompt from a refused one, so there it is the first prescription that asks. */
-function useShouldAskPermission() {
-  const permission = useNotificationPermission();
-  const isFirst = useSelector((state) => selectPrescriptions(state).length === 0);
-  const {remindersOn} = useSelector(selectSettings);
-  return remindersOn && (permission === 'undecided' || (permission === 'denied' && isFirst));
-}
+const pathsOf = (eye) => [...COLUMNS, ...EXTRA_FIELDS.contacts].map((field) => `${eye}.${field}`);
 
-/** `sectionOf(...fields)` gives the props of a View that holds those fields; `reveal(errors)` scrolls to the first. */
-function useScrollToError() {
-  const scrollRef = useRef();
-  const sections = useRef({}).current;
-  return {
-    scrollRef,
-    sectionOf: (...fields) => ({
-      style: styles.section,
-      collapsable: false,
-      ref: (view) => fields.forEach((field) => (sections[field] = view)),
-    }),
-    reveal: (errors) => {
-      const first = Object.keys(sections).find((field) => field in errors);
-      sections[first].measure((x, y) => scrollRef.current?.scrollTo({y: y - space.lg}));
-    },
-  };
-}
-
-export function PrescriptionEditorScreen({navigation, route}) {
+/** Edits the prescription `id`, or adds one for `profileId`. Save leads to the route `returnTo`, or to the Vault. */
+export function PrescriptionEditorScreen({navigation, route: {name, params = {}}}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const [id] = useState(() => route.params?.id ?? newId());
-  const saved = useSelector((state) => selectPrescriptionById(state, id));
-  const activeProfile = useSelector(selectActiveProfile);
-  const form = useForm({
-    defaultValues: toForm(saved ?? {profileId: activeProfile.id}),
-    mode: 'onTouched',
-    shouldFocusError: false,
-    resolver,
-  });
-  const {errors, isDirty, isSubmitted, isSubmitting} = form.formState;
+  const today = useToday();
+  const [base] = useState(useSelector((state) => selectPrescriptionById(state, params.id)) ?? undefined);
+  const profile = useProfile(params.profileId);
+  const [defaultValues] = useState(() => toForm(base ?? {profileId: profile.id}));
+  const form = useForm({defaultValues, mode: 'onTouched', shouldFocusError: false, resolver, context: {today}});
+  const {errors, isDirty, isSubmitted} = form.formState;
   const {dialog, allowLeaving} = useLeaveGuard(isDirty);
-  const temporaryPhotos = useTemporaryPhotos();
-  const shouldAskPermission = useShouldAskPermission();
-  const {scrollRef, sectionOf, reveal} = useScrollToError();
-  const [saveError, setSaveError] = useState(null);
+  const photos = useTemporaryPhotos();
+  const {save, error} = useSave(base, photos);
+  const {scrollRef, sectionOf, reveal} = useSections();
+  const [input, setInput] = useState('tiles');
+  const [pasted, setPasted] = useState(null);
+  const [keepsPd, setKeepsPd] = useState(true);
+  const [isSaving, setSaving] = useState(false);
+  const [renewed, setRenewed] = useState(null);
 
   // After a refused Save, a change to one field can mend another: the axis, or the order of the dates.
   useEffect(() => {
@@ -89,104 +63,80 @@ export function PrescriptionEditorScreen({navigation, route}) {
     return () => watcher.unsubscribe();
   }, [form, isSubmitted]);
 
-  const save = async (values) => {
-    const {fields, photos} = fromForm(values);
-    setSaveError(null);
-    try {
-      await temporaryPhotos.during(dispatch(savePrescription({id, ...fields}, photos)));
-    } catch (error) {
-      setSaveError(error);
-      return;
-    }
-    allowLeaving();
-    navigation.popTo('vault');
-    if (shouldAskPermission) {
-      requestNotificationPermission();
+  const leave = () => {
+    setRenewed(null);
+    // A tapped reminder can lead to a second editor, and the way to the Vault would close the first.
+    if (navigation.getState().routes.filter((other) => other.name === name).length > 1) {
+      navigation.goBack();
+    } else {
+      navigation.popTo(params.returnTo ?? 'vault', undefined, {merge: true});
     }
   };
-
-  const expireAfter = (years) => {
-    const issueDate = form.getValues('issueDate');
-    const expiryDate = expiryAfterYears(isPlausibleDay(issueDate) ? issueDate : null, years);
-    form.setValue('expiryDate', expiryDate, {shouldDirty: true, shouldValidate: true});
+  const store = async (values) => {
+    const saved = await save(values, keepsPd && pasted?.farPdMm ? pasted : null);
+    if (saved) {
+      allowLeaving();
+      (saved.renewed ? setRenewed : leave)(saved.renewed);
+    }
+  };
+  const submit = async () => {
+    setSaving(true);
+    if (await photos.allAdded()) {
+      await form.handleSubmit(store, () => reveal(Object.keys(problemsOf(form.getValues(), today))))();
+    } else {
+      reveal(['front']);
+    }
+    setSaving(false);
+  };
+  const showPasted = (read) => {
+    setPasted(read);
+    reveal(['pasted']);
   };
 
   const footer = (
     <>
       <FieldError text={isSubmitted && Object.keys(errors).length > 0 && t('editor.fixFields')} testID="editor.save" />
-      {saveError ? <Notice tone="danger" text={saveErrorText(saveError)} testID="editor.saveError" /> : null}
-      <PillButton
-        label={t('common.save')}
-        busy={isSubmitting}
-        onPress={() => form.handleSubmit(save, reveal)()}
-        testID="editor.save"
-      />
+      {error ? <Notice tone="danger" text={saveErrorText(error)} testID="editor.saveError" /> : null}
+      <PillButton label={t('common.save')} busy={isSaving} onPress={submit} testID="editor.save" />
     </>
   );
   const kinds = KINDS.map((value) => ({value, label: t(`prescription.kind.${value}`)}));
+  const inputs = ['tiles', 'keyboard'].map((value) => ({value, label: t(`editor.${value}`)}));
 
   return (
     <FormProvider {...form}>
-      <Screen title={route.params?.id ? t('editor.title') : t('vault.add')} scrollRef={scrollRef} footer={footer}>
+      <Screen title={base ? t('editor.title') : t('vault.add')} scrollRef={scrollRef} footer={footer}>
         <View {...sectionOf('front')}>
-          <PhotoField side="front" label={t('prescription.photo.front')} onTemporary={temporaryPhotos.keep} />
-          <PhotoField side="back" label={t('editor.backPhoto')} removable onTemporary={temporaryPhotos.keep} />
+          <Sources photos={photos} onPasted={showPasted} />
+          <PhotoField side="front" label={t('prescription.photo.front')} photos={photos} />
+          <PhotoField side="back" label={t('editor.backPhoto')} removable photos={photos} />
         </View>
         <Controller
           name="profileId"
           render={({field}) => <ProfileChoice value={field.value} onChange={field.onChange} testID="editor.profile" />}
         />
-        <Controller
-          name="kind"
-          render={({field}) => (
-            <Choice
-              label={t('prescription.type')}
-              options={kinds}
-              value={field.value}
-              onChange={field.onChange}
-              testID="editor.kind"
-            />
-          )}
-        />
+        <ChoiceField name="kind" label={t('prescription.type')} options={kinds} />
+        <View {...sectionOf('pasted')}>
+          {pasted ? <PastedNotice pasted={pasted} keepsPd={keepsPd} onKeepPd={setKeepsPd} /> : null}
+          <Choice label={t('editor.values')} options={inputs} value={input} onChange={setInput} testID="editor.input" />
+        </View>
+        {EYES.map((eye) => (
+          <View key={eye} {...sectionOf(...pathsOf(eye))}>
+            <EyeValues eye={eye} typing={input === 'keyboard'} />
+          </View>
+        ))}
+        <ColumnHelp />
         <View {...sectionOf('issueDate', 'expiryDate')}>
           <DateField name="issueDate" label={t('editor.issueDate')} clearable />
           <DateField name="expiryDate" label={t('prescription.expiryDate')}>
-            <ButtonRow>
-              <PillButton
-                kind="secondary"
-                label={t('editor.oneYear')}
-                onPress={() => expireAfter(1)}
-                testID="editor.oneYear"
-              />
-              <PillButton
-                kind="secondary"
-                label={t('editor.twoYears')}
-                onPress={() => expireAfter(2)}
-                testID="editor.twoYears"
-              />
-            </ButtonRow>
+            <TermButtons />
           </DateField>
         </View>
-        <View {...sectionOf('rightEye', 'leftEye')}>
-          <EyeValues />
-        </View>
-        <Controller
-          name="note"
-          render={({field}) => (
-            <Field
-              label={t('common.note')}
-              value={field.value}
-              onChangeText={field.onChange}
-              limit={NOTE_LIMIT}
-              multiline
-              testID="editor.note"
-            />
-          )}
-        />
+        <MoreDetails sectionOf={sectionOf} />
+        <TextField name="note" label={t('common.note')} limit={NOTE_LIMIT} multiline />
         {dialog}
+        {renewed ? <RenewalSheet old={renewed} onDone={leave} /> : null}
       </Screen>
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({section: {gap: space.lg}});

@@ -11,10 +11,10 @@ import {textOfTiles, tileRows, tilesOfText} from '../../domain/prescription/Tile
 import {border, colors, radius, size, space} from '../../theme';
 
 /** Builds one value from a tile of each row. The last row finishes; closing the sheet changes nothing. */
-export function TileSheet({title, column, text, onDone, onClose}) {
+export function TileSheet({title, column, kind, text, onDone, onClose}) {
   const {t} = useTranslation();
-  const [chosen, setChosen] = useState(() => tilesOfText(column, text));
-  const rows = tileRows(column);
+  const [chosen, setChosen] = useState(() => tilesOfText(column, text, kind));
+  const rows = tileRows(column, kind);
   const result = textOfTiles(column, chosen);
   const needsSign = rows[0].name === 'sign' && !chosen.sign;
 

@@ -1,28 +1,21 @@
 import {useState} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, TextInput} from 'react-native';
 import {Touch} from '../../components/ui/Touch';
 import {Txt} from '../../components/ui/Txt';
-import {formatValue} from '../../domain/prescription/Format';
-import {parseValue} from '../../domain/prescription/Parse';
-import {cellLabel} from '../../components/prescription/EyeGrid';
+import {cellLabel} from '../../components/prescription/EyeRow';
 import {fieldStyles} from '../../components/ui/FieldParts';
 import {TileSheet} from './TileSheet';
+import {useCell} from './useCell';
 
 /** One value of the grid: a text field while `typing`, and otherwise a button that opens the tiles. */
 export function ValueCell({eye, column, typing}) {
   const {t} = useTranslation();
   const [picking, setPicking] = useState(false);
-  const {field, fieldState} = useController({name: `${eye}.${column}`});
-  const label = cellLabel(t, eye, column);
+  const {field, fieldState, kind, showAsRead} = useCell(`${eye}.${column}`);
+  const label = cellLabel(t, kind, eye, column);
   const testID = `editor.${field.name}`;
   const box = [fieldStyles.box, styles.cell, fieldState.invalid && fieldStyles.invalid];
-
-  const showAsRead = () => {
-    field.onChange(formatValue(column, parseValue(column, field.value).value) || field.value);
-    field.onBlur();
-  };
 
   if (typing) {
     return (
@@ -60,6 +53,7 @@ export function ValueCell({eye, column, typing}) {
         <TileSheet
           title={label}
           column={column}
+          kind={kind}
           text={field.value}
           onClose={() => setPicking(false)}
           onDone={(text) => {

@@ -2,11 +2,12 @@ import {useEffect, useRef} from 'react';
 import {discardTemporaryPhoto} from '../../platform/Photos';
 
 /**
- * Discards the photos given to `keep` when the screen closes, or at once if it has closed already.
- * `during(promise)` holds that back while a save may still be reading them.
+ * The photos that an editor has been given and not yet saved. Those passed to `keep` are discarded when the screen
+ * closes, or at once if it has closed already; `during(promise)` holds that back while a save may be reading them.
+ * `adding(promise)` notes a photo on its way, and `allAdded()` waits for those and says whether none was refused.
  */
 export function useTemporaryPhotos() {
-  const life = useRef({uris: [], closed: false, saving: null}).current;
+  const life = useRef({uris: [], closed: false, saving: null, jobs: new Set()}).current;
 
   useEffect(() => {
     life.closed = false;
@@ -19,5 +20,10 @@ export function useTemporaryPhotos() {
   return {
     keep: (uri) => (life.closed ? discardTemporaryPhoto(uri) : life.uris.push(uri)),
     during: (promise) => (life.saving = promise),
+    adding(job) {
+      life.jobs.add(job);
+      return job.finally(() => life.jobs.delete(job));
+    },
+    allAdded: async () => (await Promise.all(life.jobs)).every(({refused}) => !refused) && !life.closed,
   };
 }

@@ -6,10 +6,13 @@ import {EmptyState} from '../../components/ui/EmptyState';
 import {ExpiryBadge} from '../../components/prescription/ExpiryBadge';
 import {Icon} from '../../components/ui/Icon';
 import {PillButton} from '../../components/ui/PillButton';
+import {PrescriptionSummary} from '../../components/prescription/PrescriptionSummary';
 import {Screen} from '../../components/ui/Screen';
 import {StoredPhoto} from '../../components/record/StoredPhoto';
 import {Touch} from '../../components/ui/Touch';
 import {Txt} from '../../components/ui/Txt';
+import {currentFirst} from '../../domain/prescription/Current';
+import {useToday} from '../../hooks/useToday';
 import {useFormat} from '../../i18n';
 import {selectActiveProfile, selectPrescriptions, selectProfiles} from '../../state';
 import {border, colors, radius, size, space} from '../../theme';
@@ -18,18 +21,20 @@ import {ReminderBanner} from './ReminderBanner';
 const VaultRow = memo(function VaultRow({prescription, onOpen}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {id, kind, expiryDate, frontPhotoUri} = prescription;
+  const {id, replaced, expiryDate, frontPhotoUri} = prescription;
   return (
     <Touch onPress={() => onOpen(id)} style={styles.row} testID="vault.row">
       <View style={styles.line}>
         <StoredPhoto name={frontPhotoUri} thumbnail label={t('prescription.photo.front')} style={styles.thumbnail} />
         <View style={styles.text}>
-          <Txt variant="title">{t(`prescription.kind.${kind}`)}</Txt>
-          <Txt color="secondary">{t('vault.expiry', {date: format.date(expiryDate)})}</Txt>
+          <PrescriptionSummary prescription={prescription} testID="vault.summary" />
+          <Txt variant="small" color="secondary">
+            {t('vault.expiry', {date: format.date(expiryDate)})}
+          </Txt>
         </View>
         <Icon name="chevron-right" color="secondary" points />
       </View>
-      <ExpiryBadge expiryDate={expiryDate} testID="vault.badge" />
+      <ExpiryBadge expiryDate={expiryDate} replaced={replaced} testID="vault.badge" />
     </Touch>
   );
 });
@@ -40,17 +45,25 @@ const renderHeading = ({section}) => (
   </Txt>
 );
 
-/** One section for each profile that has prescriptions, the active profile first. */
+/** One section for each profile that has prescriptions, the active profile first, and in each the current one first. */
 function useSections() {
   const prescriptions = useSelector(selectPrescriptions);
   const profiles = useSelector(selectProfiles);
   const active = useSelector(selectActiveProfile);
+  const today = useToday();
   return useMemo(
     () =>
       [active, ...profiles.filter(({id}) => id !== active.id)]
-        .map(({id, name}) => ({key: id, name, data: prescriptions.filter(({profileId}) => profileId === id)}))
+        .map(({id, name}) => ({
+          key: id,
+          name,
+          data: currentFirst(
+            prescriptions.filter(({profileId}) => profileId === id),
+            today,
+          ),
+        }))
         .filter(({data}) => data.length > 0),
-    [prescriptions, profiles, active],
+    [prescriptions, profiles, active, today],
   );
 }
 

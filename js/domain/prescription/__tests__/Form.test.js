@@ -1,5 +1,7 @@
-import {fromForm, problemsOf, toForm} from '../Form';
+import {makeEye} from '../../../../test/records';
+import {fromForm, problemsOf as problemsOn, toForm} from '../Form';
 
+const problemsOf = (form) => problemsOn(form, '2028-06-01');
 const blank = toForm({profileId: 'me'});
 const form = (changes, rightEye) => ({
   ...blank,
@@ -33,20 +35,38 @@ test('a cylinder needs an axis, and no cylinder needs none', () => {
 test('a cylinder with a blank sphere is kept', () => {
   const typed = form({}, {cyl: '-075', axis: 'x 90'});
   expect(problemsOf(typed)).toEqual({});
-  expect(fromForm(typed).fields.rightEye).toEqual({sph: null, cyl: -0.75, axis: 90, add: null});
+  expect(fromForm(typed).fields.rightEye).toEqual(makeEye({cyl: -0.75, axis: 90}));
 });
 
 test('a saved prescription passes through the form unchanged, and so do its photos', () => {
   const fields = {
     profileId: 'me',
     kind: 'contacts',
+    purpose: null,
+    prescriber: 'Dr Lee',
+    vertexMm: null,
     issueDate: '2027-03-01',
     expiryDate: '2028-03-01',
-    rightEye: {sph: 0, cyl: -0.37, axis: 180, add: 2.5},
-    leftEye: {sph: -12.25, cyl: null, axis: null, add: null},
+    rightEye: makeEye({sph: 0, cyl: -0.3, axis: 180, add: 2.5, addDesign: 'D', baseCurve: 7.85, brand: 'Clear'}),
+    leftEye: makeEye({balance: true, addLevel: 'MID', diameter: 14}),
     note: 'Spare pair',
   };
   const opened = toForm({...fields, frontPhotoUri: 'a.jpg', backPhotoUri: 'b.jpg'});
+  expect(problemsOf(opened)).toEqual({});
   expect(fromForm(opened)).toEqual({fields, photos: {}});
-  expect(fromForm({...opened, back: null}).photos).toEqual({back: null});
+  expect(fromForm({...opened, back: null}, {backPhotoUri: 'b.jpg'}).photos).toEqual({back: null});
+});
+
+test('an axis beside a cylinder of zero is dropped, and an axis alone is questioned', () => {
+  for (const cyl of ['0.00', 'DS']) {
+    const typed = form({}, {sph: '-1', cyl, axis: '0'});
+    expect([problemsOf(typed), fromForm(typed).fields.rightEye]).toEqual([{}, makeEye({sph: -1})]);
+  }
+  expect(problemsOf(form({}, {cyl: '—', axis: '90'}))).toEqual({'rightEye.axis': 'cylRequired'});
+});
+
+test('the other kind’s fields are neither checked nor saved', () => {
+  const typed = form({kind: 'contacts', purpose: 'reading', vertexMm: '99'}, {sph: '-1', horizontalPrism: '2'});
+  expect(problemsOf(typed)).toEqual({});
+  expect(fromForm(typed).fields).toMatchObject({purpose: null, vertexMm: null, rightEye: makeEye({sph: -1})});
 });

@@ -19,15 +19,31 @@ test.each([
   ...rows(POWERS, ['+.5', '+0,5'], {value: 0.5}),
   ...rows(['sph'], ['PL', 'plano', 'Plano DS', '∞', '0', '-0.00', '000'], {value: 0}),
   ...rows(['cyl'], ['DS', 'D.S.', 'SPH', 'sphere', '0.00', '-0', 'pl'], {value: null}),
-  ...rows(COLUMNS, ['', '  ', '--'], {value: null}),
+  ...rows(COLUMNS, ['', '  ', '--', '—', '-', '/'], {value: null}),
+  ...rows(['add'], ['0.00', '0'], {value: null}),
+  ...rows(POWERS, ['(-0,50)', 'C-0.50', '-50度'], {value: -0.5}),
+  ...rows(POWERS, ['-1·25'], {value: -1.25}),
+  ...rows(POWERS, ['SPH -2.50', 'PWR -2.50', 'Sph.: -2,50'], {value: -2.5}),
+  ...rows([...POWERS, 'add'], ['Add +2.00', '+2.00 OU', '+2.00 D'], {value: 2}),
+  ...rows(POWERS, ['-300度'], {value: -3}),
+  ...rows(['sph'], ['±0.00', '平光'], {value: 0}),
+  ...rows(POWERS, ['±1.00'], {error: 'sign', choices: [-1, 1]}),
+  ...rows(POWERS, ['-75'], {error: 'meant', choices: [-0.75]}),
+  ...rows(POWERS, ['-50'], {error: 'meant', choices: [-0.5]}),
+  ...rows(['cyl'], ['-1.27'], {value: -1.27, unusual: true}),
+  ...rows(['sph'], ['BAL', 'balance', 'Bal.'], {value: null, balance: true}),
+  ...rows(['horizontalPrism'], ['1.5 in', '1,50Δ BI', '1.5 base in', '1.5 nasal'], {value: 1.5, base: 'in'}),
+  ...rows(['verticalPrism'], ['2', '2 BI'], {error: 'base', amount: 2, choices: ['up', 'down']}),
+  ...rows(['baseCurve'], ['8,6', 'BC 8.6', '8.60 mm'], {value: 8.6}),
+  ...rows(['baseCurve', 'diameter', 'vertexMm'], ['86'], {error: 'range'}),
   ...rows(POWERS, ['1.25', '125'], {error: 'sign', choices: [-1.25, 1.25]}),
   ...rows(['add'], ['1.25', '+1,25', '125'], {value: 1.25}),
   ...rows(['sph'], ['-1.3', '+0.12', '1.3'], {error: 'step'}),
   ...rows(['cyl'], ['-0.37'], {value: -0.37}),
-  ...rows(['sph'], ['-20.25', '+21', '-75', '-99999'], {error: 'range'}),
+  ...rows(['sph'], ['-20.25', '+21', '-99999'], {error: 'range'}),
   ...rows(['cyl'], ['-10.25', '+11'], {error: 'range'}),
-  ...rows(['add'], ['+0.50', '0', '4.25', '-1.25'], {error: 'range'}),
-  ...rows(POWERS, ['-', '.', 'abc', '-1 5', '-١ ٥', '-05', '+-1', '-1-', '-1e1', '-1.2.5', '-1.255', '-1.25 x 90'], {
+  ...rows(['add'], ['+0.50', '4.25', '-1.25'], {error: 'range'}),
+  ...rows(POWERS, ['.', 'abc', '-1 5', '-١ ٥', '-05', '+-1', '-1-', '-1e1', '-1.2.5', '-1.255', '-1.25 x 90'], {
     error: 'notNumber',
   }),
   ...rows(['sph'], ['DS', '-'.repeat(100000)], {error: 'notNumber'}),
@@ -36,6 +52,19 @@ test.each([
   ...rows(['axis'], ['77.5', '77,5', '181', '-5', '9 0', 'x', 'ninety'], {error: 'axis'}),
 ])('case %#: %s', (column, text, result) => {
   expect([text, parseValue(column, text)]).toEqual([text, result]);
+});
+
+test.each([
+  ['HIGH', {value: null, addLevel: 'HIGH'}],
+  ['Med', {value: null, addLevel: 'MID'}],
+  ['mid', {value: null, addLevel: 'MID'}],
+  ['low N', {value: null, addLevel: 'LOW', addDesign: 'N'}],
+  ['+2.00 D', {value: 2, addDesign: 'D'}],
+  ['+1.50N', {value: 1.5, addDesign: 'N'}],
+  ['Add 2,5', {value: 2.5}],
+  ['D', {error: 'notNumber'}],
+])('a contact lens add of %s', (text, result) => {
+  expect(parseValue('add', text, 'contacts')).toEqual(result);
 });
 
 test('powers carry a sign and two decimals, and a blank stays blank', () => {
@@ -61,7 +90,7 @@ test('every sphere reads the same in any script, decimal mark, spacing and unit'
         value: quarters / 4,
       });
     }),
-    {numRuns: 500},
+    {numRuns: 500, seed: 17},
   );
 });
 
@@ -76,7 +105,7 @@ test('any text gives an error, a blank or a value within the limits, and never a
       const signed = !POWERS.includes(column) || value === 0 || text.includes(value < 0 ? '-' : '+');
       return signed && value >= LIMITS[column].min && value <= LIMITS[column].max;
     }),
-    {numRuns: 3000},
+    {numRuns: 3000, seed: 17},
   );
 });
 

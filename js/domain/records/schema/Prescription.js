@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {LIMITS, PURPOSES} from '../../prescription/Limits';
+import {ADD_DESIGNS, ADD_LEVELS, LIMITS, PURPOSES} from '../../prescription/Limits';
 import {FULL_NAME_LIMIT} from '../../text/Text';
 import {day, flag, id, note, orNull, photo, textUpTo, time, within} from './Fields';
 
@@ -21,8 +21,8 @@ const eye = z.object({
   brand: orNull(textUpTo(FULL_NAME_LIMIT)),
   baseCurve: valueOf('baseCurve'),
   diameter: valueOf('diameter'),
-  addLevel: oneOf('LOW', 'MID', 'HIGH'),
-  addDesign: oneOf('D', 'N'),
+  addLevel: oneOf(...ADD_LEVELS),
+  addDesign: oneOf(...ADD_DESIGNS),
 });
 
 export const prescription = z.object({

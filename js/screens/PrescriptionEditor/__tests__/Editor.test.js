@@ -198,6 +198,7 @@ test('an edit changes the one record, and a removed back photo is deleted', asyn
     {
       ...before,
       reminderIds: expect.any(Array),
+      updatedAt: expect.any(String),
       profileId: child.id,
       kind: 'contacts',
       backPhotoUri: null,

@@ -1,0 +1,53 @@
+import {makePrescription, PROFILE_ID} from '../../../../test/records';
+import {currentFirst, currentPrescription, renewedBy} from '../Current';
+import {expiriesToShow} from '../Expiry';
+
+const TODAY = '2027-01-10';
+const issued = (id, issueDate, expiryDate, rest) => makePrescription({id, issueDate, expiryDate, ...rest});
+
+test('the newest in use comes first, then one dated ahead, then expired ones, then replaced ones', () => {
+  const ordered = [
+    issued('newest', '2026-12-01', TODAY),
+    issued('undated', null, '2030-01-01', {createdAt: '2026-06-15T12:00:00.000Z'}),
+    issued('older', '2025-01-01', '2030-01-01'),
+    issued('ahead', '2099-01-01', '2100-01-01'),
+    issued('expired', '2026-12-20', '2027-01-09'),
+    issued('replaced', '2027-01-01', '2030-01-01', {replaced: true}),
+  ];
+  expect(currentFirst([...ordered].reverse(), TODAY)).toEqual(ordered);
+});
+
+test('the current prescription is the person’s own, of the kind asked for', () => {
+  const all = [
+    issued('theirs', '2027-01-01', '2030-01-01', {profileId: 'child'}),
+    issued('lenses', '2026-06-01', '2030-01-01', {kind: 'contacts'}),
+    issued('glasses', '2026-01-01', '2030-01-01'),
+  ];
+  const current = (choice) => currentPrescription(all, choice, TODAY)?.id;
+  expect(
+    [{profileId: PROFILE_ID}, {profileId: PROFILE_ID, kind: 'glasses'}, {profileId: 'nobody'}].map(current),
+  ).toEqual(['lenses', 'glasses', undefined]);
+});
+
+test.each([
+  [{}, 'old'],
+  [{purpose: null}, 'old'],
+  [{purpose: 'reading'}, undefined],
+  [{kind: 'contacts'}, undefined],
+  [{profileId: 'child'}, undefined],
+  [{expiryDate: '2021-01-01'}, undefined],
+])('a new prescription with %j renews %s', (fields, id) => {
+  const old = issued('old', '2025-02-01', '2027-02-01', {purpose: 'distance'});
+  expect(renewedBy(makePrescription({purpose: 'distance', ...fields}), [old], TODAY)?.id).toBe(id);
+});
+
+test('Home warns of no replaced prescription, and of another person’s only when it is about to expire', () => {
+  const all = [
+    issued('replaced', null, '2027-01-20', {replaced: true}),
+    issued('own', null, '2029-01-01'),
+    issued('expired', null, '2026-01-01', {profileId: 'child'}),
+    issued('soon', null, '2027-03-11', {profileId: 'child'}),
+  ];
+  expect(expiriesToShow(all, PROFILE_ID, TODAY)).toMatchObject({own: {id: 'own'}, other: {id: 'soon'}});
+  expect(expiriesToShow(all, PROFILE_ID, '2027-01-09').other).toBeNull();
+});

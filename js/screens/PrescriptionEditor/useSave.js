@@ -1,0 +1,46 @@
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {renewedBy} from '../../domain/prescription/Current';
+import {fromForm} from '../../domain/prescription/Form';
+import {useToday} from '../../hooks/useToday';
+import {requestNotificationPermission, useNotificationPermission} from '../../platform/Notifications';
+import {newId, savePrescription, saveTypedPd, selectPrescriptions, selectSettings} from '../../state';
+
+/**
+ * `save(values, pd)` stores the form, and the pasted `pd` if there is one to keep. `base` is the record being edited.
+ * It resolves with `{renewed}`, the prescription that a new one seems to renew or null, or with nothing after an `error`.
+ */
+export function useSave(base, photos) {
+  const dispatch = useDispatch();
+  const today = useToday();
+  const prescriptions = useSelector(selectPrescriptions);
+  const {remindersOn} = useSelector(selectSettings);
+  const permission = useNotificationPermission();
+  // The same ids for every try, so that a second one adds nothing twice.
+  const [ids] = useState(() => ({prescription: base?.id ?? newId(), pd: newId()}));
+  const [error, setError] = useState(null);
+
+  const save = async (values, pd) => {
+    const {fields, photos: files} = fromForm(values, base);
+    setError(null);
+    try {
+      await photos.during(dispatch(savePrescription({id: ids.prescription, ...fields}, files, base)));
+      if (pd) {
+        const {farPdMm, nearPdMm, rightPdMm, leftPdMm} = pd;
+        const measuredOn = fields.issueDate && fields.issueDate < today ? fields.issueDate : today;
+        await dispatch(
+          saveTypedPd({id: ids.pd, profileId: fields.profileId, farPdMm, nearPdMm, rightPdMm, leftPdMm, measuredOn}),
+        );
+      }
+    } catch (failure) {
+      setError(failure);
+      return null;
+    }
+    // Android cannot tell a skipped prompt from a refused one, so there it is the first prescription that asks.
+    if (remindersOn && (permission === 'undecided' || (permission === 'denied' && prescriptions.length === 0))) {
+      requestNotificationPermission();
+    }
+    return {renewed: base ? null : renewedBy(fields, prescriptions, today)};
+  };
+  return {save, error};
+}
