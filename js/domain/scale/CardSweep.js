@@ -6,8 +6,8 @@ import {addToHold, agreeingFrames, holdFrameOf, holdProgress, meanOfEach, sinceM
 
 /** Where each hold is asked for, judged by an average iris. The far one must also be well beyond the near one. */
 const NEAR_MM = {min: 195, max: 280};
-const FAR_MM = {min: 390, max: 600};
-const FAR_OVER_NEAR = 1.7;
+const FAR_MM = {min: 390, enough: 420, max: 600};
+const FAR_OVER_NEAR = 1.65;
 /** A face's width over its distance, where the oval is drawn for each hold. */
 const FACE_ANGLE = {near: 148 / 265, far: 148 / 450};
 const PHONE_LENS = assumedFocalPx(3, 4) / 3;
@@ -22,7 +22,7 @@ const startStage = (near = null) => ({near, far: null, frames: [], waitedMs: 0, 
 function distanceProblem({near, waitedMs}, {eyes, focalPx}) {
   const distanceOf = ({irisPx}) => cameraDistanceMm(focalPx, irisPx);
   const {min, max} = near ? FAR_MM : NEAR_MM;
-  const least = near ? Math.max(min, Math.min(FAR_OVER_NEAR * distanceOf(near), 1.15 * min)) : min;
+  const least = near ? Math.max(min, Math.min(FAR_OVER_NEAR * distanceOf(near), FAR_MM.enough)) : min;
   if (waitedMs >= PATIENCE_MS.distance) {
     return null;
   }
@@ -32,8 +32,10 @@ function distanceProblem({near, waitedMs}, {eyes, focalPx}) {
   return distanceOf(eyes) > max ? 'moveCloser' : null;
 }
 
-const cardProblem = (reading) =>
-  reading.card?.corners ? outlineProblem(reading.card.corners, reading) : (reading.card?.refused ?? 'noCard');
+function cardProblem({near}, reading) {
+  const {corners, refused = 'noCard'} = reading.card ?? {};
+  return corners ? outlineProblem(corners, reading, {isStrict: Boolean(near && !near.card)}) : refused;
+}
 
 const hasGivenUpOnCard = ({noCardMs, waitedMs}) =>
   noCardMs >= PATIENCE_MS.noCard || waitedMs >= PATIENCE_MS.unsteadyCard;
@@ -51,7 +53,7 @@ function finishHold(sweep) {
 }
 
 function hold(before, reading, elapsedMs) {
-  const noCard = cardProblem(reading);
+  const noCard = cardProblem(before, reading);
   const sweep = {
     ...before,
     waitedMs: before.waitedMs + elapsedMs,
@@ -77,7 +79,7 @@ function photograph(sweep, reading) {
   const {near, far, frames} = sweep;
   const {eyes, photo, width, height, focalPx} = reading;
   const isStill = addToHold(frames.slice(-1), holdFrameOf(reading)).length > 1;
-  if (!photo || !isStill || (far.card && cardProblem(reading))) {
+  if (!photo || !isStill || (far.card && cardProblem(sweep, reading))) {
     return {state: sweep};
   }
   const [rightPupil, leftPupil] = eyes.pupils;

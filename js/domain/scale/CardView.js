@@ -1,8 +1,9 @@
 import {CARD_MM, cardInSpace, cardPose} from '../optics/Card';
+import {fitCard} from './FitCard';
 
 const MOST_TILT_DEGREES = {yaw: 16, pitch: 42};
 /** A business card's shape is 9% off. An unknown focal length, or a corner placed by hand, moves it by half that. */
-const SHAPE_TOLERANCE = 0.05;
+const SHAPE_TOLERANCE = {usual: 0.05, strict: 0.02};
 const MOST_SKEW_DEGREES = 5;
 const DEGREES = 180 / Math.PI;
 
@@ -12,11 +13,15 @@ const scaled = (vector, factor) => vector.map((value) => value * factor);
 const sum = (a, b, factor = 1) => a.map((value, axis) => value + b[axis] * factor);
 const unit = (vector) => scaled(vector, 1 / Math.hypot(...vector));
 
-/** Why four corners [tl, tr, br, bl] cannot be measured: 'cardWrongShape', 'cardTilted', or null. */
-export function outlineProblem(corners, frame) {
+/**
+ * Why four corners [tl, tr, br, bl] cannot be measured: 'cardWrongShape', 'cardTilted', or null. `isStrict` is for an
+ * outline that no second view confirms, which may be a panel printed on the card.
+ */
+export function outlineProblem(corners, frame, {isStrict = false} = {}) {
+  const tolerance = isStrict ? SHAPE_TOLERANCE.strict : SHAPE_TOLERANCE.usual;
   const {yaw, pitch, shape, skew} = cardPose(corners, frame);
   const isUpright = corners[0].x < corners[1].x && corners[0].y < corners[3].y;
-  if (!(isUpright && Math.abs(shape - 1) <= SHAPE_TOLERANCE && Math.abs(skew) <= MOST_SKEW_DEGREES)) {
+  if (!(isUpright && Math.abs(shape - 1) <= tolerance && Math.abs(skew) <= MOST_SKEW_DEGREES)) {
     return 'cardWrongShape';
   }
   return Math.abs(yaw) > MOST_TILT_DEGREES.yaw || Math.abs(pitch) > MOST_TILT_DEGREES.pitch ? 'cardTilted' : null;
@@ -31,7 +36,7 @@ export function outlineProblem(corners, frame) {
  * - `lean`, `roll`: degrees, against the line of sight and the line through the pupils.
  */
 export function viewOfCard(corners, pupils, frame) {
-  const {origin, across, down} = cardInSpace(corners, frame);
+  const {origin, across, down} = cardInSpace(fitCard(corners, frame), frame);
   const normal = cross(across, down);
   const rays = pupils.map(({x, y}) => unit([x - frame.width / 2, y - frame.height / 2, frame.focalPx]));
   const hits = rays.map((ray) => scaled(ray, dot(origin, normal) / dot(ray, normal)));

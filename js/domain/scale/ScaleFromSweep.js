@@ -3,7 +3,7 @@ import {outlineProblem, viewOfCard} from './CardView';
 import {solvePd} from './SolvePd';
 
 // Standard deviations, as shares. docs/calibration.md gives the ground for each.
-const SPAN_ERROR = {found: 0.0015, byHand: 0.009};
+const SPAN_ERROR = {found: 0.0015, foundOnce: 0.01, byHand: 0.009};
 const IRIS_ERROR = 0.003;
 /** For what no simulation shows: bent and worn cards, real lenses and real eyes. */
 const ALLOWANCE = 0.006;
@@ -13,6 +13,9 @@ const ALLOWANCE = 0.006;
  * A difference beyond the usual is added to the error.
  */
 const IRIS_DIFFERENCE = {usual: 0.006, most: 0.03};
+
+/** The near iris has more pixels, but the far one depends less on the unknown focal length and size of the eyeball. */
+const NEAR_WEIGHT = 0.35;
 
 /** A typical lens and sensor blur an edge by about this much, as a standard deviation. */
 const BLUR_PX = 1;
@@ -32,7 +35,7 @@ function viewsOf(sweep, handCorners) {
   const {near, far, rightPupil, leftPupil} = sweep;
   const view = (hold, card, error) => card && {...card, spanMm: card.spanMm / facing(hold), error};
   if (!handCorners) {
-    return [near, far].map((hold) => view(hold, hold.card, SPAN_ERROR.found));
+    return [near, far].map((hold) => view(hold, hold.card, near.card ? SPAN_ERROR.found : SPAN_ERROR.foundOnce));
   }
   // An outline that the user had to correct was probably as wrong in the near view.
   const nearView = sweep.corners ? null : view(near, near.card, SPAN_ERROR.found);
@@ -56,7 +59,7 @@ export function scaleFromSweep(sweep, handCorners = null) {
   if (difference > IRIS_DIFFERENCE.most) {
     return {refused: 'eyesWandered'};
   }
-  const irisMm = (nearMm + farMm) / 2;
+  const irisMm = NEAR_WEIGHT * nearMm + (1 - NEAR_WEIGHT) * farMm;
   const doubt = Math.max(0, difference - IRIS_DIFFERENCE.usual);
   return calibrationOf(irisMm, Math.hypot(error, IRIS_ERROR, ALLOWANCE, doubt));
 }

@@ -107,6 +107,12 @@ test('the user is told why a card is not found, and after a few seconds the swee
   expect(statusOf(play(startSession(cardSweep), covered, 6))).toBe('stretchArm');
 });
 
+test('an outline found in one hold only has a wider error, and must have just the shape of a card', () => {
+  const unfound = {refusal: 'cardUnclear'};
+  expect(scaleFromSweep(sweep(unfound)).scaleError).toBeGreaterThan(0.014);
+  expect(scaleFromSweep(sweep(unfound, {card: {sizeMm: [80.6, 49]}}))).toEqual({refused: 'noCard'});
+});
+
 describe('corners placed by hand', () => {
   const byHand = (card) => {
     const capture = sweep({}, {}, {card, refusal: 'noCard'});
