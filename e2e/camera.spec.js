@@ -9,6 +9,7 @@ test.beforeEach(async ({page}) => {
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     window.tracks = [];
     navigator.mediaDevices.getUserMedia = async (request) => {
+      window.facingMode = request.video.facingMode;
       const stream = await open(request);
       window.tracks.push(...stream.getTracks());
       await window.prompting;
@@ -55,4 +56,59 @@ test('the camera closes when the detector fails to load, when it is unplugged, a
   await page.getByTestId('measure.screen').waitFor({state: 'detached'});
   await page.evaluate(() => window.allowCamera());
   await expect.poll(() => trackStates(page)).toEqual(['ended', 'ended', 'ended']);
+});
+
+test('the back camera is not mirrored, converts without a question, and keeps right and left', async ({
+  page,
+  camera,
+}) => {
+  await camera.play(await drawnClip({rightPdMm: 29.5, leftPdMm: 33.5}));
+  await buyPremium(page);
+  await tap(page, 'home.measure');
+  const preview = page.getByTestId('camera.preview').locator('video');
+  await expect(preview).toHaveCSS('scale', '-1 1');
+  await tap(page, 'measure.switchCamera');
+  await expect(preview).toHaveCSS('scale', 'none');
+  expect(await page.evaluate(() => window.facingMode)).toBe('environment');
+
+  await scan(page, 'result.farPd');
+  await expect(page.getByTestId('result.gaze.phone')).toBeChecked();
+  expect(Math.abs((await shownMm(page, 'result.rightPd')) - 29.5)).toBeLessThanOrEqual(1);
+  expect(Math.abs((await shownMm(page, 'result.leftPd')) - 33.5)).toBeLessThanOrEqual(1);
+});
+
+test('a stream that freezes is said to have stopped', async ({page, camera}) => {
+  await camera.play(await drawnClip({blink: true}));
+  await tap(page, 'home.measure');
+  await expectStatus(page, 'Open your eyes');
+  await page
+    .getByTestId('camera.preview')
+    .locator('video')
+    .evaluate((video) => video.pause());
+  await expect(page.getByTestId('measure.trouble')).toHaveText('The camera stopped', {timeout: 30000});
+  expect(await trackStates(page)).toEqual(['ended']);
+});
+
+test('only a local voice speaks, and a tap on the picture captures', async ({page, camera}) => {
+  await page.evaluate(() => {
+    window.spoken = [];
+    window.SpeechSynthesisUtterance = function (text) {
+      this.text = text;
+    };
+    window.speechSynthesis.getVoices = () => [
+      {name: 'server', lang: 'en-US', localService: false, default: true},
+      {name: 'german', lang: 'de-DE', localService: true, default: false},
+      {name: 'local', lang: 'en_GB', localService: true, default: false},
+    ];
+    window.speechSynthesis.speak = ({text, voice}) => window.spoken.push(`${voice.name}: ${text}`);
+  });
+  await camera.play(await drawnClip());
+  await tap(page, 'home.measure');
+  await expectStatus(page, 'Ready');
+  const {x, y} = await page.getByTestId('measure.viewfinder').boundingBox();
+  await page.mouse.click(x + 30, y + 30);
+  await page.getByTestId('result.gaze.far').waitFor({timeout: 90000});
+  const spoken = await page.evaluate(() => window.spoken);
+  expect(spoken).toEqual(expect.arrayContaining(['local: Ready', 'local: Look far away', 'local: 2', 'local: Done']));
+  expect(spoken.filter((line) => !line.startsWith('local: '))).toEqual([]);
 });

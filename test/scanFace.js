@@ -13,13 +13,15 @@ export const scanStatus = () => screen.getByTestId('measure.status');
 /** With a Scanner open, shows a face that watches the screen until it is Ready. `face` is drawFace's options. */
 export async function alignFace(face = {}) {
   await cameraStarted();
-  await fakeCamera.play(face.image ? face : {gaze: 'phone', ...face}, {frames: 15});
+  // The reason for a failed burst stands for a few seconds first.
+  const gapMs = screen.queryByTestId('measure.failure') ? 300 : undefined;
+  await fakeCamera.play(face.image ? face : {gaze: 'phone', ...face}, {frames: 15, gapMs});
   expect(scanStatus()).toHaveTextContent('Ready');
 }
 
-/** Taps Capture, and shows a face until the burst has ended one way or the other. */
-export async function captureFace(face = {}) {
-  await fireEvent.press(screen.getByTestId('measure.capture'));
+/** Taps Capture or another `control`, and shows a face until the burst has ended one way or the other. */
+export async function captureFace(face = {}, control = 'measure.capture') {
+  await fireEvent.press(screen.getByTestId(control, {includeHiddenElements: true}));
   const isBusy = () => screen.queryByTestId('measure.capture.spinner', {includeHiddenElements: true}) !== null;
   for (let count = 0; count < MOST_FRAMES && fakeCamera.isRunning() && isBusy(); count++) {
     await fakeCamera.play(face, {gapMs: GAP_MS});

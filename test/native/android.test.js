@@ -127,3 +127,10 @@ test("the PDF library's log of the report is patched out at install", () => {
   expect(patch).toMatch(/^- +Log\.d\(.*\$options/m);
   expect(manifest.scripts.postinstall).toContain('patch-package');
 });
+
+test('the speech library is patched to compile, and to list only voices that are on the device', () => {
+  const version = manifest.dependencies['@mhpdev/react-native-speech'];
+  const patch = read(`patches/@mhpdev+react-native-speech+${version}.patch`);
+  expect(patch).toMatch(/^\+.*reactApplicationContext\.currentActivity/m);
+  expect(patch).toMatch(/^\+ +!voice\.isNetworkConnectionRequired/m);
+});

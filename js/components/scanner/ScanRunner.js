@@ -4,6 +4,8 @@ import {
   isCapturing,
   isReady,
   secondsLeft,
+  startAgain,
+  startByHand,
   startCountdown,
   startSession,
 } from '../../domain/scan/Session';
@@ -31,12 +33,13 @@ function hapticFor(before, after) {
 
 /**
  * Runs one session after another, outside React, and does what they call for: haptics, saving the chosen photo and
- * releasing every other one. `onChange(session, reading)` follows every step.
+ * releasing every other one. `onChange(session, reading, isRunning)` follows every step.
  */
 export function createScanRunner(kind, {onChange, onCapture}) {
   let session = startSession(kind);
   let isRunning = false;
   let stallTimer;
+  let lastSource;
 
   function moveTo(next, reading = null) {
     const before = session;
@@ -51,7 +54,7 @@ export function createScanRunner(kind, {onChange, onCapture}) {
     if (haptic) {
       playHaptic(haptic);
     }
-    onChange(next, reading);
+    onChange(next, reading, isRunning);
   }
 
   async function handOver(finished) {
@@ -63,18 +66,21 @@ export function createScanRunner(kind, {onChange, onCapture}) {
     if (session !== finished) {
       return photo && discardTemporaryPhoto(photo.uri);
     }
-    moveTo(startSession(kind, photo ? null : 'photoFailed'));
+    moveTo(startAgain(finished, photo ? null : 'photoFailed'));
     return photo && onCapture({...finished.capture, photo, takenAt});
   }
 
   function restart(failureIfCapturing) {
     clearTimeout(stallTimer);
-    moveTo(startSession(kind, isCapturing(session) ? failureIfCapturing : null));
+    moveTo(startAgain(session, isCapturing(session) ? failureIfCapturing : null));
   }
 
   return {
-    start() {
+    /** Nothing carries over to a new `source` of frames, such as another camera or person. */
+    start(source) {
       isRunning = true;
+      moveTo(source === lastSource ? session : startSession(kind));
+      lastSource = source;
     },
     stop() {
       isRunning = false;
@@ -94,10 +100,7 @@ export function createScanRunner(kind, {onChange, onCapture}) {
         stallTimer = setTimeout(() => restart('slowCamera'), STALL_MS);
       }
     },
-    capture() {
-      if (isReady(session)) {
-        moveTo(startCountdown(session));
-      }
-    },
+    capture: () => moveTo(startCountdown(session)),
+    captureByHand: () => moveTo(startByHand(session)),
   };
 }

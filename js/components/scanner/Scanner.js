@@ -1,126 +1,127 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
-import {Notice} from '../ui/Notice';
+import {StyleSheet} from 'react-native';
+import {WhoIsMeasured} from '../profile/WhoIsMeasured';
+import {IconButton} from '../ui/IconButton';
 import {PillButton} from '../ui/PillButton';
 import {Screen} from '../ui/Screen';
-import {Txt} from '../ui/Txt';
+import {Touch} from '../ui/Touch';
 import {depthScan} from '../../domain/depth/DepthScan';
 import {cardSweep} from '../../domain/scale/CardSweep';
 import {faceScan} from '../../domain/scan/FaceScan';
+import {useSetting} from '../../hooks/useSetting';
 import {CameraView, hasSampleFace, useCameraAccess} from '../../platform/Camera';
 import {DepthCameraView} from '../../platform/DepthCamera';
 import {keepAwake} from '../../platform/KeepAwake';
-import {size, space} from '../../theme';
 import {CameraTrouble} from './CameraTrouble';
+import {CaptureRow} from './CaptureRow';
+import {ScanAdvice} from './ScanAdvice';
 import {StatusText} from './StatusText';
 import {Viewfinder} from './Viewfinder';
 import {useOnStage} from './useOnStage';
 import {useScan} from './useScan';
+import {useVoice} from './useVoice';
 
 const KINDS = {face: faceScan, card: () => cardSweep, depth: () => depthScan};
-const TIP_ICONS = {face: 'glasses', card: 'credit-card-outline'};
-
-function Tip({mode, isSample}) {
-  const {t} = useTranslation();
-  const tip = mode === 'card' ? 'card' : 'face';
-  return isSample ? (
-    <Notice text={t('pd.sample')} testID="measure.tip" />
-  ) : (
-    <Notice icon={TIP_ICONS[tip]} text={t(`measure.tip.${tip}`)} testID="measure.tip" />
-  );
-}
-
-function Failure({reason}) {
-  const {t} = useTranslation();
-  const text = t(`measure.hint.${reason}`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true});
-  }, [text]);
-  return (
-    <Notice tone="danger" text={t('common.unreliable')} testID="measure.failure">
-      <Txt role="alert" maxFontSizeMultiplier={1.4} style={styles.reason} testID="measure.reason">
-        {text}
-      </Txt>
-    </Notice>
-  );
-}
+const TIPS = {face: 'face', card: 'card', depth: 'face'};
 
 /**
  * A whole screen that guides a scan of a 'face', or a hands-free one with a 'card' or the 'depth' camera, and hands
- * `onCapture` the outcome with its `photo`, `takenAt` and whether it is of the `sample` face. `irisMm` is as for
- * faceScan. `who` names the person. `onCameraFailure` takes the place of the page that offers to retry.
+ * `onCapture` the outcome with its `photo`, `takenAt` and whether it is of the `sample` face. The top bar names the
+ * person, and another `profileId` starts the scan afresh. `irisMm` is as for faceScan. `withByHand` offers a capture
+ * whose markers the user must place. `onCameraFailure` takes the place of the page that offers to retry.
  */
-export function Scanner({mode, title, who, irisMm, withSample = true, onCapture, onCameraFailure}) {
+export function Scanner({mode, profileId, irisMm, withSample, withByHand, onProfile, onCapture, onCameraFailure}) {
   const {t} = useTranslation();
   const access = useCameraAccess();
   const isOnStage = useOnStage();
-  const [isSample, setIsSample] = useState(false);
+  const [voiceOn, setVoiceOn] = useSetting('voiceOn');
+  // 'front', 'back' or 'sample'.
+  const [feed, setFeed] = useState('front');
+  const [bareFaces, setBareFaces] = useState([]);
   const [errorCode, setErrorCode] = useState(null);
   const trouble = access.status === 'denied' ? 'denied' : errorCode;
   const active = isOnStage && access.status === 'granted' && !trouble;
+  const [isBack, isSample] = [feed === 'back', feed === 'sample'];
 
-  const kind = useMemo(() => KINDS[mode](irisMm), [mode, irisMm]);
+  const kind = useMemo(() => {
+    const whole = KINDS[mode](irisMm, {atLens: isBack});
+    return withByHand ? whole : {...whole, byHand: null};
+  }, [mode, irisMm, isBack, withByHand]);
   const scan = useScan(kind, {
     active,
-    source: isSample,
+    source: `${feed} ${profileId}`,
+    isMirrored: !isBack,
+    onWords: useVoice(active && voiceOn),
     onCapture: (capture) => onCapture({...capture, sample: isSample}),
   });
 
   useEffect(() => (active ? keepAwake() : undefined), [active]);
-  // Whatever held the camera may have let go while the user was away.
+  // Whatever held the camera may have let go while the user was away, and another feed may work.
   useEffect(() => {
     if (isOnStage) {
       setErrorCode(null);
     }
-  }, [isOnStage]);
+  }, [isOnStage, feed]);
 
   const Camera = mode === 'depth' ? DepthCameraView : CameraView;
-  const switchSource = () => {
-    setErrorCode(null);
-    setIsSample(!isSample);
-  };
-  const captureButton =
-    trouble || kind.step ? null : (
-      <PillButton
-        label={t('measure.capture')}
-        icon="camera-iris"
-        disabled={scan.status !== 'ready'}
-        busy={scan.phase !== 'aligning'}
-        onPress={scan.capture}
-        testID="measure.capture"
-      />
-    );
-  const sourceButton =
+  const tip = isSample ? t('pd.sample') : t(`measure.tip.${isBack ? 'back' : TIPS[mode]}`);
+  const controls = trouble ? null : (
+    <>
+      <ScanAdvice scan={scan} tip={tip} onNoGlasses={() => setBareFaces([...bareFaces, profileId])} />
+      {mode === 'face' ? (
+        <CaptureRow
+          scan={scan}
+          isBack={isBack}
+          onSwitchCamera={isSample ? null : () => setFeed(isBack ? 'front' : 'back')}
+        />
+      ) : null}
+    </>
+  );
+  const sampleButton =
     hasSampleFace && withSample ? (
       <PillButton
         kind={trouble ? 'secondary' : 'link'}
         label={isSample ? t('measure.useCamera') : t('measure.trySample')}
-        onPress={switchSource}
+        onPress={() => setFeed(isSample ? 'front' : 'sample')}
         testID={isSample ? 'measure.camera' : 'measure.sample'}
       />
     ) : null;
-  const footer = (captureButton || sourceButton || scan.failure) && (
+  const footer = (controls || sampleButton) && (
     <>
-      {scan.failure && !trouble ? <Failure reason={scan.failure} /> : null}
-      {captureButton}
-      {sourceButton}
+      {controls}
+      {sampleButton}
     </>
   );
+  const who = <WhoIsMeasured profileId={profileId} onChange={onProfile} color="onPrimary" testID="measure.who" />;
+  const muteButton = (
+    <IconButton
+      icon={voiceOn ? 'volume-high' : 'volume-off'}
+      color="onPrimary"
+      label={voiceOn ? t('measure.mute') : t('measure.unmute')}
+      onPress={() => setVoiceOn(!voiceOn)}
+      testID="measure.mute"
+    />
+  );
+  // A phone with no back camera has no other way back to the front one.
+  const retry = () => (trouble === 'noCamera' && isBack ? setFeed('front') : setErrorCode(null));
 
   return (
-    <Screen title={title} footer={footer} testID="measure.screen">
+    <Screen title={who} action={muteButton} footer={footer} testID="measure.screen">
       {trouble ? (
-        <CameraTrouble code={trouble} access={access} onRetry={() => setErrorCode(null)} />
+        <CameraTrouble code={trouble} access={access} onRetry={retry} />
       ) : (
         <>
-          <StatusText mode={mode} status={scan.status} />
+          <StatusText scan={scan} />
           <Viewfinder scan={scan}>
             {access.status === 'granted' ? (
               <Camera
                 active={active}
+                facing={isBack ? 'back' : 'front'}
                 withPhotos={scan.phase === 'burst'}
+                byHand={scan.isByHand}
                 withCard={mode === 'card'}
+                noGlasses={bareFaces.includes(profileId)}
                 sample={isSample ? {lookFar: scan.status === 'lookFar', step: scan.step} : null}
                 onReading={scan.read}
                 onError={onCameraFailure ?? (({code}) => setErrorCode(code))}
@@ -128,12 +129,18 @@ export function Scanner({mode, title, who, irisMm, withSample = true, onCapture,
               />
             ) : null}
           </Viewfinder>
-          {who}
-          {scan.failure ? null : <Tip mode={mode} isSample={isSample} />}
+          {/* For those who cannot see Capture without their glasses. Screen readers and keyboards have the button. */}
+          {scan.status === 'ready' ? (
+            <Touch
+              aria-hidden
+              tabIndex={-1}
+              onPress={scan.capture}
+              style={StyleSheet.absoluteFill}
+              testID="measure.anywhere"
+            />
+          ) : null}
         </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({reason: {marginStart: size.icon + space.sm}});

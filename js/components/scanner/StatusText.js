@@ -1,24 +1,23 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, Text, View} from 'react-native';
 import {Icon} from '../ui/Icon';
 import {Txt} from '../ui/Txt';
 import {size, space, type} from '../../theme';
+import {instructionOf} from './Instruction';
 
-function hintOf(t, status, mode) {
-  if (status === 'ready') {
-    // The countdown leaves little time to read, so this says what comes next.
-    return t(`measure.readyHint.${mode}`);
-  }
-  return status === 'starting' || status === 'done' ? '' : t(`measure.hint.${status}`);
-}
+const GOOD = {variant: 'display', color: 'success', icon: 'check-circle', hint: 'large'};
+// A failure has more words, which must fit the same room.
+const FAILED = {variant: 'title', color: 'danger', icon: 'alert-circle-outline', hint: 'body'};
+const LOOKS = {ready: GOOD, done: GOOD, failed: FAILED};
+const PLAIN = {variant: 'display', color: 'text', hint: 'large'};
 
 /** The one instruction, large enough to read without glasses and right under the lens, with a line on how. */
-export function StatusText({status, mode}) {
+export function StatusText({scan}) {
   const {t} = useTranslation();
-  const text = t(`measure.status.${status}`);
-  const hint = hintOf(t, status, mode);
-  const isGood = status === 'ready' || status === 'done';
+  const {text, hint} = instructionOf(t, scan);
+  const look = LOOKS[scan.status] ?? PLAIN;
+  const hasFailed = look === FAILED;
 
   // Phones speak this, and browsers the status role.
   useEffect(() => {
@@ -28,12 +27,17 @@ export function StatusText({status, mode}) {
   return (
     <View role="status" style={styles.block}>
       <View style={styles.line}>
-        {isGood ? <Icon name="check-circle" color="success" size={size.iconLarge} /> : null}
-        <Txt variant="display" color={isGood ? 'success' : 'text'} center testID="measure.status">
-          {text}
+        {look.icon ? <Icon name={look.icon} color={look.color} size={size.iconLarge} /> : null}
+        <Txt variant={look.variant} color={look.color} center maxFontSizeMultiplier={1.4} testID="measure.status">
+          {hasFailed ? <Text testID="measure.failure">{text}</Text> : text}
         </Txt>
       </View>
-      <Txt variant="large" color="secondary" center maxFontSizeMultiplier={1.4} testID="measure.hint">
+      <Txt
+        variant={look.hint}
+        color="secondary"
+        center
+        maxFontSizeMultiplier={1.4}
+        testID={hasFailed ? 'measure.reason' : 'measure.hint'}>
         {hint}
       </Txt>
     </View>

@@ -1,25 +1,31 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Direction} from '../ui/Direction';
+import {Icon} from '../ui/Icon';
 import {Txt} from '../ui/Txt';
-import {layOutGuide} from '../../domain/scan/Preview';
 import {colors, radius, size, space} from '../../theme';
 import {LiveMarker} from './LiveMarker';
 import {OvalGuide} from './OvalGuide';
 
-/** Until the room is measured. The camera starts at once, as it does not wait on the layout. */
-const FIRST_ROOM = {width: 2 * size.loupe, height: 2 * size.loupe};
+const ARROW_ICONS = {
+  closer: 'arrow-expand-all',
+  farther: 'arrow-collapse-all',
+  left: 'arrow-left-bold',
+  right: 'arrow-right-bold',
+  clockwise: 'rotate-right',
+  anticlockwise: 'rotate-left',
+};
 
 /** The camera (the child) behind the oval, zoomed so that a face at the far end of the range fills it. */
 export function Viewfinder({scan, children}) {
-  const [room, setRoom] = useState(FIRST_ROOM);
-  const {oval, preview} = layOutGuide(room, scan.ovalShare, space.md);
+  const {room, oval, preview} = scan.guide;
   const place = {left: (room.width - preview.width) / 2, top: (room.height - preview.height) / 2};
   return (
     <Direction
       aria-hidden
       style={styles.room}
-      onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setRoom({width: layout.width, height: layout.height})}
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.width > 0 && scan.setRoom({width: layout.width, height: layout.height})
+      }
       testID="measure.viewfinder">
       <View style={[styles.preview, preview, place]}>
         {children}
@@ -28,10 +34,15 @@ export function Viewfinder({scan, children}) {
       </View>
       <OvalGuide room={room} oval={oval} progress={scan.progress} isReady={scan.status === 'ready'} />
       {scan.seconds ? (
-        <View style={styles.count}>
+        <View style={styles.cue}>
           <Txt variant="figure" color="onPrimary" center testID="measure.countdown">
             {scan.seconds}
           </Txt>
+        </View>
+      ) : null}
+      {scan.arrow ? (
+        <View style={styles.cue} testID={`measure.arrow.${scan.arrow}`}>
+          <Icon name={ARROW_ICONS[scan.arrow]} color="onPrimary" size={size.illustration} />
         </View>
       ) : null}
     </Direction>
@@ -49,9 +60,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.wash,
   },
   preview: {position: 'absolute'},
-  count: {
-    minWidth: size.illustration,
-    minHeight: size.illustration,
+  cue: {
+    minWidth: size.illustration + space.xl,
+    minHeight: size.illustration + space.xl,
+    alignItems: 'center',
     justifyContent: 'center',
     marginBottom: space.xs,
     borderRadius: size.illustration,

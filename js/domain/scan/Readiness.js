@@ -12,6 +12,7 @@ const REFUSAL_STATUS = {
   blur: 'blurry',
   squint: 'openWider',
   glare: 'glare',
+  glasses: 'glasses',
   irisMismatch: 'eyesHidden',
   noEye: 'eyesHidden',
   dark: 'betterLight',

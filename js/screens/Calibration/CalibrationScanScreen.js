@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
 import {Scanner} from '../../components/scanner/Scanner';
 import {IRIS_RANGE_MM} from '../../domain/optics/Calibration';
@@ -18,23 +17,17 @@ const ANY_IRIS_MM = [IRIS_RANGE_MM.min, IRIS_RANGE_MM.max];
 /** A calibration's scan and its review. `method` is 'depth', 'card', or 'knownPd' with a `knownPdMm`. */
 export function CalibrationScanScreen({navigation, route}) {
   const {method, knownPdMm} = route.params;
-  const {t} = useTranslation();
   const profile = useProfile(route.params.profileId);
   const [capture, setCapture] = useState(null);
-  const who = (
-    <WhoIsMeasured
-      profileId={profile.id}
-      onChange={(profileId) => navigation.setParams({profileId})}
-      testID="review.who"
-    />
-  );
+  const chooseProfile = (profileId) => navigation.setParams({profileId});
+  const who = <WhoIsMeasured profileId={profile.id} onChange={chooseProfile} testID="review.who" />;
 
   if (!capture) {
     return (
       <Scanner
         mode={method === 'knownPd' ? 'face' : method}
-        title={t('calibration.title')}
-        who={who}
+        profileId={profile.id}
+        onProfile={chooseProfile}
         irisMm={ANY_IRIS_MM}
         withSample={method === 'card'}
         onCapture={setCapture}

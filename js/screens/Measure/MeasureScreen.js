@@ -1,17 +1,19 @@
-import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
-import {selectActiveProfile} from '../../state';
 import {Scanner} from '../../components/scanner/Scanner';
+import {useProfile} from '../../hooks/useProfile';
 
-export function MeasureScreen({navigation}) {
-  const {t} = useTranslation();
-  const profile = useSelector(selectActiveProfile);
+/** The person is kept in the route, so that a choice made on the Result holds for a retake. */
+export function MeasureScreen({navigation, route}) {
+  const {profileId, returnTo} = route.params ?? {};
+  const profile = useProfile(profileId);
   return (
     <Scanner
       mode="face"
-      title={t('measure.title')}
+      withSample
+      withByHand
+      profileId={profile.id}
       irisMm={profile.calibration?.irisMm}
-      onCapture={(capture) => navigation.navigate('result', {capture})}
+      onProfile={(id) => navigation.setParams({profileId: id})}
+      onCapture={(capture) => navigation.navigate('result', {capture, profileId: profile.id, returnTo})}
     />
   );
 }

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Row} from '../../components/ui/Row';
 import {Sheet} from '../../components/ui/Sheet';
 import {LANGUAGES} from '../../i18n';
-import {useSetting} from './useSetting';
+import {useSetting} from '../../hooks/useSetting';
 
 export function LanguageRow() {
   const {t} = useTranslation();

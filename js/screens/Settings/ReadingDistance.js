@@ -6,7 +6,7 @@ import {Txt} from '../../components/ui/Txt';
 import {READING_DISTANCE_MM} from '../../domain/optics/Pd';
 import {useFormat} from '../../i18n';
 import {space} from '../../theme';
-import {useSetting} from './useSetting';
+import {useSetting} from '../../hooks/useSetting';
 
 const STEP_MM = 10;
 

@@ -11,7 +11,7 @@ import {BackupPanel} from './BackupPanel';
 import {LanguageRow} from './LanguageRow';
 import {PlanPanel} from './PlanPanel';
 import {ReadingDistance} from './ReadingDistance';
-import {useSetting} from './useSetting';
+import {useSetting} from '../../hooks/useSetting';
 
 export function SettingsScreen({navigation}) {
   const {t} = useTranslation();

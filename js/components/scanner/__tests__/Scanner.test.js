@@ -6,12 +6,15 @@ import {Profiler} from 'react';
 import {AccessibilityInfo, AppState, Linking} from 'react-native';
 import {trigger} from 'react-native-haptic-feedback';
 import {getAnimatedStyle} from 'react-native-reanimated';
+import {PaperProvider} from 'react-native-paper';
+import {Provider} from 'react-redux';
 import {describePhones} from '../../../../test/describePhones';
 import {fakeCamera} from '../../../../test/fakeCamera';
 import {disk, fileBytes, resetDisk} from '../../../../test/fakeDisk';
 import {alignFace, cameraStarted, captureFace, scanFace, scanStatus} from '../../../../test/scanFace';
 import {distanceBetween, farPdOf} from '../../../domain/optics/Pd';
 import {applyLanguage} from '../../../i18n';
+import {finishOnboarding, openStore} from '../../../state';
 import {STALL_MS} from '../ScanRunner';
 import {Scanner} from '../Scanner';
 
@@ -32,21 +35,27 @@ const press = (testID) => fireEvent.press(screen.getByTestId(testID));
 async function open(mode = 'face') {
   const navigation = createNavigationContainerRef();
   const [onCapture, onRender] = [jest.fn(), jest.fn()];
+  const store = await openStore();
+  await store.dispatch(finishOnboarding('Me'));
   await render(
-    <NavigationContainer ref={navigation} initialState={{routes: [{name: 'home'}, {name: 'scan'}]}}>
-      <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
-        <Stack.Screen name="home" component={Blank} />
-        <Stack.Screen name="other" component={Blank} />
-        <Stack.Screen name="secondScan">{() => <Scanner mode="face" title="Second" />}</Stack.Screen>
-        <Stack.Screen name="scan">
-          {() => (
-            <Profiler id="scan" onRender={onRender}>
-              <Scanner mode={mode} title="Scan" onCapture={onCapture} />
-            </Profiler>
-          )}
-        </Stack.Screen>
-      </Stack.Navigator>
-    </NavigationContainer>,
+    <Provider store={store}>
+      <PaperProvider>
+        <NavigationContainer ref={navigation} initialState={{routes: [{name: 'home'}, {name: 'scan'}]}}>
+          <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
+            <Stack.Screen name="home" component={Blank} />
+            <Stack.Screen name="other" component={Blank} />
+            <Stack.Screen name="secondScan">{() => <Scanner mode="face" />}</Stack.Screen>
+            <Stack.Screen name="scan">
+              {() => (
+                <Profiler id="scan" onRender={onRender}>
+                  <Scanner mode={mode} onCapture={onCapture} />
+                </Profiler>
+              )}
+            </Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </PaperProvider>
+    </Provider>,
   );
   return {navigation, onCapture, onRender};
 }
@@ -104,7 +113,7 @@ describePhones('the Scanner', () => {
     await act(async () => navigation.navigate('secondScan'));
     await cameraStarted();
     await act(async () => navigation.goBack());
-    await waitFor(() => expect(screen.queryByText('Second', HIDDEN)).toBeNull());
+    await waitFor(() => expect(screen.getAllByTestId('measure.screen', HIDDEN)).toHaveLength(1));
     expect(fakeCamera.isRunning()).toBe(true);
     await alignFace();
   });

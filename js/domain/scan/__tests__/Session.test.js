@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {farPdOf} from '../../optics/Pd';
+import {distanceBetween, farPdOf} from '../../optics/Pd';
 import {faceScan} from '../FaceScan';
-import {addReading, heldPhotos, secondsLeft, startCountdown} from '../Session';
+import {addReading, heldPhotos, canCaptureByHand, secondsLeft, startByHand, startCountdown, statusOf} from '../Session';
 import {createPlayer, readingOf} from './readings';
 
 const watching = readingOf();
@@ -49,6 +49,14 @@ describe('the countdown and the burst', () => {
     expect(outcome.tookMs).toBeGreaterThanOrEqual(7000);
     expect(outcome.tookMs).toBeLessThan(7100);
     expect(heldPhotos(outcome)).toEqual([]);
+  });
+
+  test('give the reason for four seconds, and drop it before Ready', () => {
+    const player = ready();
+    player.capture(blink);
+    expect(statusOf(player.showFor(watching, 3900).session)).toBe('failed');
+    expect(player.showFor(watching, 300).session.failure).toBeNull();
+    expect(statusOf(player.session)).toBe('ready');
   });
 
   test('name a camera that is too slow', () => {
@@ -171,5 +179,45 @@ describe('the gaze check', () => {
       ).length;
     expect(judgedFar(far)).toBeLessThan(80);
     expect(judgedFar(watching)).toBeLessThanOrEqual(2);
+  });
+});
+
+describe('capturing anyway', () => {
+  const refused = readingOf({}, {eyes: {refused: 'noEye'}});
+  const glasses = readingOf({}, {eyes: {refused: 'glasses'}});
+
+  function byHand(kind, reading) {
+    const player = createPlayer({kind}).showFor(refused, 20200);
+    player.session = startByHand(player.session);
+    return player.showFor(reading, 7100).session;
+  }
+
+  test.each([
+    [faceScan(), 'unsure'],
+    [faceScan(undefined, {atLens: true}), 'phone'],
+  ])('gives markers near the pupils, to be placed by hand (%#)', (kind, gaze) => {
+    const {capture} = byHand(kind, refused);
+    expect(capture).toMatchObject({placedByHand: true, gaze, noseBridge: null});
+    expect(distanceBetween(capture.rightPupil, watching.eyes.pupils[0])).toBeLessThan(watching.eyes.irisPx / 2);
+    expect(distanceBetween(capture.leftPupil, watching.eyes.pupils[1])).toBeLessThan(watching.eyes.irisPx / 2);
+    expect(Math.abs(capture.irisPx / watching.eyes.irisPx - 1)).toBeLessThan(0.2);
+  });
+
+  test.each([
+    ['eyesShut', blink],
+    ['glasses', glasses],
+  ])('still refuses %s, and can be tried again at once', (failure, reading) => {
+    const session = byHand(faceScan(), reading);
+    expect(session).toMatchObject({capture: null, failure});
+    expect(canCaptureByHand(session)).toBe(failure !== 'glasses');
+  });
+
+  test('is offered to someone who is Ready, but refused in every burst', () => {
+    const player = createPlayer();
+    for (let tries = 0; tries < 3; tries++) {
+      expect(canCaptureByHand(player.session)).toBe(false);
+      player.showFor(watching, 4200).capture(refused);
+    }
+    expect(canCaptureByHand(player.session)).toBe(true);
   });
 });

@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {encode as toBase64} from '../../Files';
 import {holdPhoto} from '../HeldPhoto';
 
 /** Holds a frame's native image. With `inMemory` its JPEG never touches the disk. */
@@ -12,7 +12,7 @@ export function holdFramePhoto(image, {inMemory}) {
         return `file://${await image.saveToTemporaryFileAsync('jpg', percent)}`;
       }
       const {buffer} = await image.toEncodedImageDataAsync('jpg', percent);
-      return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(buffer))}`;
+      return `data:image/jpeg;base64,${toBase64(new Uint8Array(buffer))}`;
     },
     dispose: () => image.dispose(),
   });

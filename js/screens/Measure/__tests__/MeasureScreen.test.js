@@ -1,13 +1,17 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {describePhones} from '../../../../test/describePhones';
 import {fakeCamera} from '../../../../test/fakeCamera';
 import {resetDisk} from '../../../../test/fakeDisk';
-import {find, press, renderApp} from '../../../../test/renderApp';
-import {cameraStarted, scanFace, scanStatus} from '../../../../test/scanFace';
-import {selectActiveProfile, setCalibration} from '../../../state';
+import {find, press, renderApp, storedState} from '../../../../test/renderApp';
+import {alignFace, cameraStarted, captureFace, scanFace, scanStatus} from '../../../../test/scanFace';
+import {SILENCE_LIMIT_MS} from '../../../platform/Camera/FrameWatchdog';
+import {addProfile, selectActiveProfile, selectMeasurements, selectProfiles, setCalibration} from '../../../state';
 
-const shownFarMm = async () => Number((await find('result.farPd')).children.join('').match(/[\d.]+/)[0]);
+const shownMm = async (testID) => Number((await find(testID)).children.join('').match(/[\d.]+/)[0]);
+const shownFarMm = () => shownMm('result.farPd');
 
 beforeEach(resetDisk);
+afterEach(() => jest.useRealTimers());
 
 test('a scan leads to its Result, and Retake to a fresh scan', async () => {
   await renderApp({premium: true});
@@ -33,4 +37,96 @@ test("a child whom the average iris would put out of range is measured with the 
   await press('home.measure');
   await scanFace({pdMm: 47, irisMm: 12.6, distanceMm: 215});
   expect(Math.abs((await shownFarMm()) - 47)).toBeLessThanOrEqual(0.5);
+});
+
+test('Measure names the person, and a switch there holds through Retake and Save', async () => {
+  await renderApp({premium: true, seed: (store) => store.dispatch(addProfile('Ada'))});
+  const before = await storedState();
+  const active = selectActiveProfile(before);
+  const other = selectProfiles(before).find(({id}) => id !== active.id);
+  await press('home.measure');
+  expect(await find('measure.who.name')).toHaveTextContent(active.name);
+  await alignFace();
+  await press('measure.who');
+  await press(`measure.who.${other.id}`);
+  expect(screen.getByTestId('measure.capture')).toBeDisabled();
+
+  await scanFace();
+  await press('result.retake');
+  expect(await find('measure.who.name')).toHaveTextContent(other.name);
+  await scanFace();
+  await press('result.save');
+  await find('history.row');
+  const after = await storedState();
+  expect(selectMeasurements(after).map(({profileId}) => profileId)).toEqual([other.id]);
+  expect(selectActiveProfile(after).id).toBe(active.id);
+});
+
+test('a child who looks into the distance all along is asked, and reads true', async () => {
+  await renderApp({premium: true});
+  await press('home.measure');
+  await alignFace({pdMm: 54, distanceMm: 220, gaze: 'far'});
+  await captureFace({pdMm: 54, distanceMm: 220, gaze: 'far'});
+  expect(await find('result.gaze.phone')).not.toBeChecked();
+  expect(screen.queryByTestId('result.farPd')).toBeNull();
+  await press('result.gaze.far');
+  expect(Math.abs((await shownFarMm()) - 54)).toBeLessThanOrEqual(0.5);
+});
+
+test('eyes outside the part of the preview that shows are never Ready', async () => {
+  await renderApp();
+  await press('home.measure');
+  await cameraStarted();
+  await fakeCamera.play({gaze: 'phone', offset: {x: 0, y: -110}}, {frames: 20});
+  expect(scanStatus()).toHaveTextContent('Centre your face');
+});
+
+describePhones('right and left', () => {
+  const SIDES = {rightPdMm: 30, leftPdMm: 33};
+
+  async function expectSides() {
+    expect(Math.abs((await shownMm('result.rightPd')) - 30)).toBeLessThanOrEqual(0.6);
+    expect(Math.abs((await shownMm('result.leftPd')) - 33)).toBeLessThanOrEqual(0.6);
+  }
+
+  // Corrected with the wrong sign, this turn moves each side by 2 mm.
+  test.each([-2.2, 2.2])('hold on the front camera for a head turned by %d°', async (yaw) => {
+    await renderApp({premium: true});
+    await press('home.measure');
+    await cameraStarted();
+    expect([fakeCamera.position(), fakeCamera.isPreviewMirrored()]).toEqual(['front', true]);
+    await scanFace({...SIDES, yaw});
+    await expectSides();
+  });
+
+  test('hold on the back camera, which converts without a question', async () => {
+    await renderApp({premium: true});
+    await press('home.measure');
+    await press('measure.switchCamera');
+    await cameraStarted();
+    expect([fakeCamera.position(), fakeCamera.isPreviewMirrored()]).toEqual(['back', false]);
+    await scanFace({...SIDES, gaze: 'far'});
+    expect(screen.getByTestId('measure.reason')).toHaveTextContent(/Look into the camera/);
+
+    await scanFace({...SIDES, gaze: 'phone'});
+    expect(await find('result.gaze.phone')).toBeChecked();
+    expect(Math.abs((await shownFarMm()) - 63)).toBeLessThanOrEqual(0.5);
+    await expectSides();
+  });
+});
+
+describePhones('a camera that gives no frames', () => {
+  test.each([0, 15])('after %i is said to have stopped, and Retry opens it again', async (frames) => {
+    const scene = await fakeCamera.drawScene({gaze: 'phone'});
+    await renderApp();
+    await press('home.measure');
+    jest.useFakeTimers();
+    await fireEvent.press(screen.getByTestId('measure.switchCamera'));
+    await fakeCamera.play(scene, {frames});
+    await act(async () => jest.advanceTimersByTime(SILENCE_LIMIT_MS));
+    jest.useRealTimers();
+    expect(screen.getByTestId('measure.trouble')).toHaveTextContent('The camera stopped');
+    await press('measure.retry');
+    await alignFace();
+  });
 });

@@ -1,6 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {showSaveError} from '../../components/ui/Toasts';
-import {selectSettings, updateSettings} from '../../state';
+import {showSaveError} from '../components/ui/Toasts';
+import {selectSettings, updateSettings} from '../state';
 
 /** One setting, and a function that stores a new value for it. */
 export function useSetting(name) {
