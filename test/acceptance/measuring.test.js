@@ -4,25 +4,7 @@ import {resetDisk} from '../fakeDisk';
 import {describePhones} from '../describePhones';
 import {find, press, renderApp} from '../renderApp';
 import {cameraStarted, scanFace, scanStatus} from '../scanFace';
-
-// Checks 4 and 5 name exact values, so the burst's readings are fixed at 62.8 mm as they leave the camera.
-jest.mock('../../js/platform/Camera', () => {
-  const camera = jest.requireActual('../../js/platform/Camera');
-  const {AVERAGE_IRIS_MM, distanceBetween} = jest.requireActual('../../js/domain/optics/Pd');
-  const fixed = (reading) => ({
-    ...reading,
-    eyes: {...reading.eyes, irisPx: (distanceBetween(...reading.eyes.pupils) * AVERAGE_IRIS_MM) / 62.8},
-  });
-  return {
-    ...camera,
-    CameraView: (props) => (
-      <camera.CameraView
-        {...props}
-        onReading={(reading) => props.onReading(reading.photo ? fixed(reading) : reading)}
-      />
-    ),
-  };
-});
+import {shownMm} from './shownMm';
 
 beforeEach(resetDisk);
 
@@ -78,6 +60,15 @@ describePhones('measuring', () => {
     await renderApp({premium: true});
     await press('home.measure');
     await scanFace();
+
+    // The scan reads the drawn 62.8 mm to within a few tenths. Each nudge of a pupil takes off or adds one.
+    const tenthsOver = Math.round(((await shownMm('result.farPd')) - 62.8) * 10);
+    expect(Math.abs(tenthsOver)).toBeLessThanOrEqual(3);
+    await press('result.adjust');
+    for (let count = 0; count < Math.abs(tenthsOver); count++) {
+      await press(tenthsOver > 0 ? 'result.nudge.right' : 'result.nudge.left');
+    }
+    await press('result.done');
 
     expect(await find('result.farPd')).toHaveTextContent('62.8 mm');
     expect(screen.getByTestId('result.nearPd')).toHaveTextContent('58.8 mm');

@@ -1,13 +1,11 @@
 // The drawn face has its own anatomy, so a wrong constant in the scan or the optics shows here as a wrong PD.
-import {screen} from '@testing-library/react-native';
 import {describePhones} from '../describePhones';
 import {resetDisk} from '../fakeDisk';
-import {find, press, renderApp} from '../renderApp';
+import {press, renderApp} from '../renderApp';
 import {scanFace} from '../scanFace';
+import {shownMm} from './shownMm';
 
 const TOLERANCE_MM = 0.5;
-
-const shownMm = (testID) => parseFloat(screen.getByTestId(testID).children.join(''));
 
 beforeEach(resetDisk);
 
@@ -20,8 +18,7 @@ describePhones('the drawn face, measured from its pixels', () => {
     await press('home.measure');
     await scanFace(face);
 
-    await find('result.farPd');
-    expect(Math.abs(shownMm('result.farPd') - face.pdMm)).toBeLessThan(TOLERANCE_MM);
+    expect(Math.abs((await shownMm('result.farPd')) - face.pdMm)).toBeLessThan(TOLERANCE_MM);
   });
 
   test.each([
@@ -33,7 +30,6 @@ describePhones('the drawn face, measured from its pixels', () => {
     await scanFace({...face, gaze: 'phone'});
     await press('result.gaze.phone');
 
-    await find('result.farPd');
-    expect(Math.abs(shownMm('result.farPd') - face.pdMm)).toBeLessThan(TOLERANCE_MM);
+    expect(Math.abs((await shownMm('result.farPd')) - face.pdMm)).toBeLessThan(TOLERANCE_MM);
   });
 });

@@ -16,7 +16,7 @@ import {Chart} from './Chart';
 import {Table} from './Table';
 
 const EYE_LOOKS = {
-  rightEye: {color: 'primary', icon: 'circle-medium'},
+  rightEye: {color: 'primary', icon: 'circle'},
   leftEye: {color: 'warning', icon: 'circle-outline', dashed: true},
 };
 
