@@ -3,19 +3,20 @@ import {leastOfSides, meanOfSides, softnessBelowOf} from './IrisQuality';
 
 // Shares of the iris's radius.
 const MOST_SOFTNESS = 0.45;
-const MOST_MOTION = {across: 0.157, upward: 0.29};
+const MOST_MOTION = {across: 0.16, upward: 0.29};
 const MOST_SKEW = 0.19;
-const MOST_SCATTER = 0.028;
-const MOST_ERROR = 0.008;
+const MOST_SCATTER = 0.031;
+const MOST_ERROR = 0.0085;
 const MOST_MISMATCH = 0.055;
 
 const LEAST_CONTRAST = 0.13;
 const LEAST_SUPPORT = 0.24;
 const MOST_COVERED = 0.55;
-const MOST_LIFT = 1;
+const MOST_LIFT = 0.85;
+const MOST_SHINE = 0.7;
 
 /** The faults' fourth powers may add up to this, so several that are each near their limit refuse a frame together. */
-const MOST_IN_ALL = 1.8;
+const MOST_IN_ALL = 1.65;
 
 /**
  * An iris is usually this share of its eye's width. A circle through one side of the limbus and the far side of the
@@ -57,6 +58,7 @@ export function faultsOf(irises) {
     ['edges', LEAST_SUPPORT / leastOfSides(irises, 'support')],
     ['edges', LEAST_CONTRAST / Math.max(0, leastOfSides(irises, 'contrast'))],
     ['glare', liftOf(irises) / MOST_LIFT],
+    ['glare', Math.max(first.left.shine, first.right.shine, second.left.shine, second.right.shine) / MOST_SHINE],
     ['blur', skewOf(irises) / MOST_SKEW],
     ['irisMismatch', Math.abs(Math.log(first.circle.radius / second.circle.radius)) / MOST_MISMATCH],
   ];

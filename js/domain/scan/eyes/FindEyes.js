@@ -21,6 +21,9 @@ const MOST_CHANGE = 0.008;
 /** A fit this many times as wide as another has found another edge. */
 const ANOTHER_CIRCLE = 1.08;
 
+/** Where the strongest circle was refused, another needs this confidence: a second try is a second chance to be wrong. */
+const CONVINCING = 0.3;
+
 /** Buffers that every frame reuses, and the last fit. */
 export function createEyeTracker() {
   'worklet';
@@ -69,7 +72,7 @@ function measureFrom(starts, tracker, image, lids, light) {
   }
   const {refused, irisPx, confidence} = judgeIrises(irises, lids, light);
   if (refused) {
-    return {refused};
+    return {refused, described: irises};
   }
   const widthFactor = irisPx / (irises[0].circle.radius + irises[1].circle.radius);
   return {
@@ -80,6 +83,17 @@ function measureFrom(starts, tracker, image, lids, light) {
   };
 }
 
+/** Whether one iris is both wider and cleaner than a pair, which is then likely to lie inside the true ones. */
+function outdoes(iris, pair) {
+  'worklet';
+  const [first, second] = pair;
+  return (
+    2 * iris.circle.radius > ANOTHER_CIRCLE * (first.circle.radius + second.circle.radius) &&
+    iris.scatter < Math.max(first.scatter, second.scatter) &&
+    iris.error < Math.max(first.error, second.error)
+  );
+}
+
 /** The edge of a pupil or a reflection can pass for a limbus, but nothing round the limbus can: so a wider circle wins. */
 function measureAfresh(tracker, image, lids, whites, light) {
   'worklet';
@@ -88,11 +102,14 @@ function measureAfresh(tracker, image, lids, whites, light) {
     starts ? measureFrom(starts, tracker, image, lids, light) : {refused: causeOfPoorEdges(lids, light)};
   const result = measure(best);
   const outer = measure(wider);
-  if (outer.irises && !(outer.irisPx < ANOTHER_CIRCLE * result.irisPx)) {
+  if (result.irises ? outer.irisPx > ANOTHER_CIRCLE * result.irisPx : outer.confidence > CONVINCING) {
     return outer;
   }
+  if (result.irises && outer.described?.some((iris) => outdoes(iris, result.described))) {
+    return outer.refused ? outer : result;
+  }
   const inner = result.irises ? result : measure(narrower);
-  return inner.irises ? inner : result;
+  return inner.confidence > CONVINCING ? inner : result;
 }
 
 function followOrSearch(tracker, last, image, lids, whites, light) {

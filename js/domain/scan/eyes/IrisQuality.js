@@ -12,6 +12,8 @@ const COLUMN_LEVEL = 9;
 const COLUMN_INSIDE = 16;
 
 const DAZZLING = 240;
+/** A crossing with this weight has a say in the fit. */
+const COUNTED = 0.1;
 
 export function createQualityBuffers() {
   'worklet';
@@ -20,8 +22,8 @@ export function createQualityBuffers() {
 
 /**
  * One side of an iris, from the mean of the crossings that its fit used: the shares of the arc that were seen
- * (`support`) and that border on pure white (`dazzled`), the levels on either side of the edge, and the edge's
- * width in radii (`softness`).
+ * (`support`) and that border on pure white (`dazzled`), the levels on either side of the edge, the edge's
+ * width in radii (`softness`), and how far its brightest white stands out (`shine`).
  */
 function describeSide(limbus, first, end, {mean, weights}) {
   'worklet';
@@ -29,13 +31,15 @@ function describeSide(limbus, first, end, {mean, weights}) {
   let total = 0;
   let possible = 0;
   let dazzled = 0;
+  let brightest = 0;
   for (let i = first; i < end; i++) {
     const {weight} = edges[i];
-    const offset = i * PROFILE_LENGTH;
+    const white = profiles[i * PROFILE_LENGTH + PROFILE_MIDDLE + 3];
     total += weight;
     possible += priors[i];
-    dazzled += profiles[offset + PROFILE_MIDDLE + 3] > DAZZLING ? priors[i] : 0;
+    dazzled += white > DAZZLING ? priors[i] : 0;
     weights[i] = weight;
+    brightest = weight > COUNTED && white > brightest ? white : brightest;
   }
   for (let j = 0; j < PROFILE_LENGTH; j++) {
     let sum = 0;
@@ -57,6 +61,7 @@ function describeSide(limbus, first, end, {mean, weights}) {
   return {
     support: total / possible,
     dazzled: dazzled / possible,
+    shine: (brightest * total) / sclera - 1,
     iris: iris / total,
     sclera: sclera / total,
     contrast: 1 - iris / sclera,

@@ -17,7 +17,7 @@ const MOST_HEIGHT_DIFFERENCE = 0.12;
 // The lids' opening, as shares of the eye's width and of the iris's.
 const SHUT = 0.13;
 const NARROW = 0.25;
-const LEAST_OPENING = 0.42;
+const LEAST_OPENING = 0.38;
 
 const LEAST_CONTRAST = 0.2;
 
