@@ -61,9 +61,13 @@ export async function tour({page, camera}, visit) {
   await open('result.unlock', 'paywall', 'paywall.yearly');
   await open('paywall.buy', 'result', 'result.rightPd');
   await open('result.improve', 'calibration', 'calibration.scanCard');
+  // The sweep starts by itself, so shut eyes keep it waiting for the visit.
+  await camera.play(await cardClip({blink: 1}));
+  await open('calibration.scanCard', 'calibration-scan', 'measure.viewfinder');
+  await back();
   await camera.play(await cardClip());
-  await tap(page, 'calibration.scanCard');
-  await capture('calibration-scan', 'calibration-card', 'review.save');
+  await open('calibration.scanCard', 'calibration-card', 'review.iris');
+  await open('review.adjust', 'calibration-corners', 'review.loupe');
   await tap(page, 'review.save');
   await open('result.save', 'history', 'history.row');
   await open('history.delete', 'history-delete', 'confirm.no');
