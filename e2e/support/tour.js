@@ -57,9 +57,13 @@ export async function tour({page, camera}, visit) {
   await back();
 
   await tap(page, 'home.measure');
-  await capture('measure', 'result-free', 'result.save');
+  await capture('measure', 'result-gaze', 'result.save');
+  await open('result.gaze.phone', 'result-free', 'result.farPd');
   await open('result.unlock', 'paywall', 'paywall.yearly');
   await open('paywall.buy', 'result', 'result.rightPd');
+  await open('result.headset.quest2', 'result-headset', 'result.headset.setting');
+  await open('result.adjust', 'result-adjust', 'result.done');
+  await tap(page, 'result.done');
   await open('result.improve', 'calibration', 'calibration.scanCard');
   // The sweep starts by itself, so shut eyes keep it waiting for the visit.
   await camera.play(await cardClip({blink: 1}));
@@ -77,6 +81,9 @@ export async function tour({page, camera}, visit) {
   await tap(page, 'viewer.close');
   await open('measurement.share', 'share', 'share.send');
   await tap(page, 'share.close');
+  await open('measurement.typePd', 'typed-pd', 'typedPd.save');
+  await back();
+  await page.getByTestId('typedPd.save').waitFor({state: 'detached'});
   await back();
   await back();
   await see('home', 'home.farPd');
