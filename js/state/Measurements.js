@@ -48,15 +48,18 @@ export const saveTypedPd = ({id = newId(), ...typed}, base) =>
     return record;
   });
 
-/** Changes any of `note`, `gaze` and `profileId`. A scan given a profile is worked out again on that person's scale. */
-export const updateMeasurement = (id, {note, gaze, profileId}) =>
+/**
+ * Changes any of `note`, `gaze` and `profileId`. A scan given a profile is worked out again on that person's scale.
+ * `base` is the record as it was when the note was first typed over.
+ */
+export const updateMeasurement = (id, {note, gaze, profileId}, base) =>
   transaction(({records, commit}) => {
     const before = mustFind(records.measurements, id);
     const after = recomputed(before, {gaze, profile: profileId && mustFind(records.profiles, profileId)});
     if (!after) {
       throw new RecordsError('invalid');
     }
-    return commit({measurements: {update: [{...after, note: checkedNote(note ?? before.note)}]}});
+    return commit({measurements: {update: [{...after, note: checkedNote(withEdits(before, {note}, base).note)}]}});
   });
 
 export const deleteMeasurement = (id) => deleteFrom('measurements', id);

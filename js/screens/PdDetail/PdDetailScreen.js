@@ -38,6 +38,7 @@ export function PdDetailScreen({navigation, route}) {
   const [movingTo, setMovingTo] = useState(null);
   const [gazeChanged, setGazeChanged] = useState(false);
   const page = useRef();
+  const noteBase = useRef();
   const noteChanged = Boolean(measurement) && typedNote !== null && typedNote.trim() !== measurement.note;
   const {dialog, allowLeaving} = useLeaveGuard(noteChanged);
 
@@ -46,10 +47,14 @@ export function PdDetailScreen({navigation, route}) {
   }
   // Every change takes the typed note along, so that "Saved." is true of the whole page.
   const update = (changes) =>
-    dispatch(updateMeasurement(id, {...changes, note: typedNote?.trim()})).then(
-      () => showToast(t('measurement.saved')),
-      showSaveError,
-    );
+    dispatch(updateMeasurement(id, {...changes, note: typedNote?.trim()}, noteBase.current)).then((records) => {
+      noteBase.current &&= findById(records.measurements, id);
+      showToast(t('measurement.saved'));
+    }, showSaveError);
+  const typeNote = (text) => {
+    noteBase.current ??= measurement;
+    setTypedNote(text);
+  };
   const move = (profileId) => {
     const to = findById(profiles, profileId);
     if (to === profile) {
@@ -119,7 +124,7 @@ export function PdDetailScreen({navigation, route}) {
           multiline
           label={t('common.note')}
           value={typedNote ?? measurement.note}
-          onChangeText={setTypedNote}
+          onChangeText={typeNote}
           limit={NOTE_LIMIT}
           testID="measurement.note"
         />

@@ -3,7 +3,7 @@ import {resetDisk} from '../../../../test/fakeDisk';
 import {makeMeasurement, makeProfile} from '../../../../test/records';
 import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
 import {seedPhone} from '../../../../test/seedPhone';
-import {selectMeasurements} from '../../../state';
+import {openStore, selectMeasurements, updateMeasurement} from '../../../state';
 
 const scaleOf = (irisMm) => ({irisMm, method: 'card', scaleError: 0.007, calibratedAt: '2026-01-01T00:00:00.000Z'});
 const parent = makeProfile({calibration: scaleOf(12.4)});
@@ -92,4 +92,19 @@ test('the gaze can be changed after saving, and the typed note is saved with it'
 
   await press('measurement.gaze.phone');
   expect(await stored()).toMatchObject({gaze: 'phone', farPdMm: 63});
+});
+
+test('a note can be saved twice, but not over one that another window saved meanwhile', async () => {
+  await openDetail(misfiled);
+  for (const note of ['One', 'Two']) {
+    await type('measurement.note', note);
+    await press('measurement.saveNote');
+    expect((await stored()).note).toBe(note);
+  }
+  await type('measurement.note', 'Mine');
+  await (await openStore()).dispatch(updateMeasurement(misfiled.id, {note: 'Theirs'}));
+  await press('measurement.saveNote');
+  expect(await find('toast.text')).toHaveTextContent(/changed in another window/);
+  expect(shown('note')).toHaveDisplayValue('Mine');
+  expect((await stored()).note).toBe('Theirs');
 });
