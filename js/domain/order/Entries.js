@@ -1,24 +1,38 @@
 // An entry is one box of a shop's form: {id, label, text to show, copy for the clipboard}. A blank one has no text.
-import {columnName, EYES, filledFields, formatEyeValue, formatValue} from '../prescription/Format';
+import {
+  columnName,
+  COLUMNS,
+  EXTRA_FIELDS,
+  EYES,
+  filledFields,
+  formatEyeValue,
+  formatValue,
+} from '../prescription/Format';
 
 /** Shops' forms refuse a typographic minus. */
 export const withPlainMinus = (text) => text.replace(/\u2212/g, '-');
 
 const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
-/** Each eye as {eye, name, entries}, right first, with every field that either eye has. Ids run `rightSph`… */
+function entryOf(lenses, eye, field, t) {
+  const value = lenses[eye][field];
+  const text = formatEyeValue(t, lenses[eye], field);
+  const copy = typeof value === 'number' ? formatValue(field, value).replace(/[°Δ]/, '') : text;
+  const id = eye.replace('Eye', capitalised(field));
+  return {id, label: columnName(t, lenses.kind, field), text, copy: withPlainMinus(copy)};
+}
+
+/**
+ * Each eye as {eye, name, columns, extras}, right first, with ids such as `rightSph`. The `columns` are those of
+ * sphere, cylinder, axis and add that either eye has, and the `extras` are whatever else this eye has.
+ */
 export function eyeEntries(lenses, t) {
-  const fields = filledFields(lenses);
+  const columns = filledFields(lenses).filter((field) => COLUMNS.includes(field));
   return EYES.map((eye) => ({
     eye,
     name: t(`prescription.eye.${eye}`),
-    entries: fields.map((field) => {
-      const value = lenses[eye][field];
-      const text = formatEyeValue(t, lenses[eye], field);
-      const copy = typeof value === 'number' ? formatValue(field, value).replace(/[°Δ]/, '') : text;
-      const id = eye.replace('Eye', capitalised(field));
-      return {id, field, label: columnName(t, lenses.kind, field), text, copy: withPlainMinus(copy)};
-    }),
+    columns: columns.map((field) => entryOf(lenses, eye, field, t)),
+    extras: EXTRA_FIELDS[lenses.kind].map((field) => entryOf(lenses, eye, field, t)).filter(({text}) => text),
   }));
 }
 

@@ -2,7 +2,7 @@
 // the direction of its first letter, and every stretch that runs the other way is set apart as one block.
 
 const ARABIC_DIGITS = '\u0660-\u0669\u06f0-\u06f9';
-const RTL = '\u0590-\u065f\u066d-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc';
+const RTL = '\u200f\u0590-\u065f\u066d-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc';
 const LTR = 'A-Za-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u058f\u0900-\u1fff\u3040-\ud7ff\uff21-\uff3a\uff41-\uff5a';
 const WORD = `${LTR}0-9${ARABIC_DIGITS}`;
 
@@ -35,6 +35,8 @@ function runsOf(text, direction) {
 }
 
 const LRM = '\u200e';
+/** Counts as a right-to-left letter, and is not seen. */
+export const RLM = '\u200f';
 // Even inside a left-to-right block, two numbers in Arabic digits swap unless a mark stands between them.
 const AFTER_ARABIC_NUMBER = new RegExp(`[${ARABIC_DIGITS}](?=\\s+[^\\s${RTL}])`, 'g');
 
@@ -44,7 +46,7 @@ export function directionRuns(line) {
   return runsOf(text.replace(AFTER_ARABIC_NUMBER, `$&${LRM}`), directionOf(text));
 }
 
-const MARK = {ltr: LRM, rtl: '\u200f'};
+const MARK = {ltr: LRM, rtl: RLM};
 const OPEN = {ltr: '\u2066', rtl: '\u2067'};
 const CLOSE = '\u2069';
 

@@ -3,7 +3,7 @@ import {expectedErrorMm} from '../optics/ExpectedError';
 import {eyeEntries, pdEntries, withPlainMinus} from '../order/Entries';
 import {describeVerdict} from '../order/Verdict';
 import {titleOf} from '../prescription/Format';
-import {asTyped} from '../text/Bidi';
+import {asTyped, RLM} from '../text/Bidi';
 import {printedName} from './PrintedName';
 
 /** Why an order's prescription should not be used, as a sentence, or null. */
@@ -19,9 +19,9 @@ export const describeOrigin = ({measurement, profile}, {t, format}) =>
   });
 
 function lensLines({lenses, changes}, {t, format}, line) {
-  const eyeLines = eyeEntries(lenses, t).map(({name, entries}) => {
-    const values = entries.filter(({text}) => text).map(({label, text}) => `${label} ${withPlainMinus(text)}`);
-    return values.length > 0 && line(name, values.join(', '));
+  const eyeLines = eyeEntries(lenses, t).flatMap(({name, columns, extras}) => {
+    const powers = columns.filter(({text}) => text).map(({label, text}) => `${label} ${withPlainMinus(text)}`);
+    return [line(name, powers.join(', ') || '—'), ...extras.map(({label, text}) => `- ${line(label, text)}`)];
   });
   return [
     titleOf(t, lenses),
@@ -46,7 +46,8 @@ function pdLines(order, {t, format}, line) {
 export function shareTextOf(order, language) {
   const {t, direction} = language;
   const {profile, measurement} = order;
-  const line = (label, value) => t('share.line', {label, value});
+  // The mark keeps a label's closing "(OD)" from running on into its value.
+  const line = (label, value) => t('share.line', {label: direction === 'rtl' ? label + RLM : label, value});
   const paragraphs = [
     [printedName(profile), measurement?.sample && t('pd.sample'), describeFault(order, language)],
     order.hasPowers && lensLines(order, language, line),

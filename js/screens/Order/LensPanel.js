@@ -6,23 +6,10 @@ import {ToggleRow} from '../../components/ui/ToggleRow';
 import {Txt} from '../../components/ui/Txt';
 import {eyeEntries} from '../../domain/order/Entries';
 import {hasCylinder} from '../../domain/order/Lenses';
-import {COLUMNS, titleOf} from '../../domain/prescription/Format';
+import {titleOf} from '../../domain/prescription/Format';
 import {useFormat} from '../../i18n';
 import {space} from '../../theme';
 import {ValueTiles} from './ValueTiles';
-
-const isColumn = ({field}) => COLUMNS.includes(field);
-
-function Eye({name, entries}) {
-  const columns = entries.filter(isColumn);
-  return (
-    <View style={styles.eye}>
-      <Txt bold>{name}</Txt>
-      <ValueTiles entries={columns} across={columns.length} owner={name} />
-      <ValueTiles entries={entries.filter((entry) => entry.text && !isColumn(entry))} across={2} owner={name} />
-    </View>
-  );
-}
 
 /** The powers to order, and a sentence for each way in which they differ from the paper. */
 export function LensPanel({order: {lenses, changes}, onOtherSign}) {
@@ -30,8 +17,12 @@ export function LensPanel({order: {lenses, changes}, onOtherSign}) {
   const format = useFormat();
   return (
     <Panel title={titleOf(t, lenses)} testID="order.lenses">
-      {eyeEntries(lenses, t).map(({eye, name, entries}) => (
-        <Eye key={eye} name={name} entries={entries} />
+      {eyeEntries(lenses, t).map(({eye, name, columns, extras}) => (
+        <View key={eye} style={styles.eye}>
+          <Txt bold>{name}</Txt>
+          <ValueTiles entries={columns} across={columns.length} owner={name} />
+          <ValueTiles entries={extras} across={2} owner={name} />
+        </View>
       ))}
       {lenses.vertexMm ? (
         <Txt variant="small" color="secondary" testID="order.vertex">

@@ -108,7 +108,9 @@ test('reading glasses take sphere plus add and only the near PD, in either cylin
     'Left near PD (OS): 30.5 mm',
   ]);
   expect(await find('order.verdict')).toHaveTextContent(/they allow 3.6 mm/);
-  expect(await sharedText()).toMatch(/Reading glasses.*Sph -1.25.*already in the sphere.*other cylinder sign/s);
+  expect(await sharedText()).toMatch(
+    /Reading glasses.*Sph -1.25.*\n- Horizontal prism: 1.50Δ base in\nLeft.*already in the sphere.*other cylinder sign/s,
+  );
 });
 
 test('a prescription for reading opens on its reading power, and an add for one eye alone is pointed out', async () => {
