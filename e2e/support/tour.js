@@ -97,7 +97,11 @@ export async function tour({page, camera}, visit) {
   await back();
   await back();
   await back();
+  await open('home.order', 'order', 'order.verdict');
+  await back();
   await open('home.report', 'report', 'report.preview');
+  await open('report.details', 'report-details', 'details.save');
+  await tap(page, 'details.close');
   await back();
   await open('home.settings', 'settings', 'settings.privacy');
   await open('settings.privacy', 'privacy', 'privacy.close');
