@@ -15,15 +15,15 @@ import {DepthCameraView} from '../../platform/DepthCamera';
 import {keepAwake} from '../../platform/KeepAwake';
 import {CameraTrouble} from './CameraTrouble';
 import {CaptureRow} from './CaptureRow';
-import {ScanAdvice} from './ScanAdvice';
 import {StatusText} from './StatusText';
+import {Tip} from './Tip';
 import {Viewfinder} from './Viewfinder';
+import {WayOn} from './WayOn';
 import {useOnStage} from './useOnStage';
 import {useScan} from './useScan';
 import {useVoice} from './useVoice';
 
 const KINDS = {face: faceScan, card: () => cardSweep, depth: () => depthScan};
-const TIPS = {face: 'face', card: 'card', depth: 'face'};
 
 /**
  * A whole screen that guides a scan of a 'face', or a hands-free one with a 'card' or the 'depth' camera, and hands
@@ -65,10 +65,10 @@ export function Scanner({mode, profileId, irisMm, withSample, withByHand, onProf
   }, [isOnStage, feed]);
 
   const Camera = mode === 'depth' ? DepthCameraView : CameraView;
-  const tip = isSample ? t('pd.sample') : t(`measure.tip.${isBack ? 'back' : TIPS[mode]}`);
-  const controls = trouble ? null : (
+  const hasControls = !trouble && (mode === 'face' || scan.status === 'glasses');
+  const controls = hasControls && (
     <>
-      <ScanAdvice scan={scan} tip={tip} onNoGlasses={() => setBareFaces([...bareFaces, profileId])} />
+      <WayOn scan={scan} onNoGlasses={() => setBareFaces([...bareFaces, profileId])} />
       {mode === 'face' ? (
         <CaptureRow
           scan={scan}
@@ -129,6 +129,7 @@ export function Scanner({mode, profileId, irisMm, withSample, withByHand, onProf
               />
             ) : null}
           </Viewfinder>
+          <Tip scan={scan} mode={mode} feed={feed} />
           {/* For those who cannot see Capture without their glasses. Screen readers and keyboards have the button. */}
           {scan.status === 'ready' ? (
             <Touch

@@ -62,6 +62,16 @@ test('Measure names the person, and a switch there holds through Retake and Save
   expect(selectActiveProfile(after).id).toBe(active.id);
 });
 
+test('a scan that another screen asked for is saved and returns there', async () => {
+  await renderApp({premium: true});
+  await press('home.report');
+  await press('report.measure');
+  await scanFace();
+  await press('result.save');
+  await find('report.share');
+  expect(screen.queryAllByTestId(/^(history.row|measure.screen)$/, {includeHiddenElements: true}).length).toBe(0);
+});
+
 test('a child who looks into the distance all along is asked, and reads true', async () => {
   await renderApp({premium: true});
   await press('home.measure');
