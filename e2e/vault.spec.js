@@ -48,9 +48,25 @@ async function seenIn(page, testId) {
   return {size, colours: samples.map(nameOf)};
 }
 
-async function choose(page, file) {
+/** A PDF of 600 x 800 pages, each of one colour. `trailer` is added to its trailer. */
+function pdfOf(colours, trailer = '') {
+  const pages = colours.map((name, at) => {
+    const paint = `${QUARTERS[name].map((level) => (level / 255).toFixed(2)).join(' ')} rg 0 0 600 800 re f`;
+    return `1${at} 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 600 800]/Contents 2${at} 0 R>> endobj
+2${at} 0 obj <</Length ${paint.length}>> stream\n${paint}\nendstream endobj`;
+  });
+  const text = `%PDF-1.4
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Count ${pages.length}/Kids[${pages.map((_, at) => `1${at} 0 R`).join(' ')}]>> endobj
+${pages.join('\n')}
+trailer <</Root 1 0 R ${trailer}>>
+%%EOF`;
+  return {name: 'prescription.pdf', mimeType: 'application/pdf', buffer: Buffer.from(text)};
+}
+
+async function choose(page, file, button = 'editor.front.library') {
   const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'editor.front.library');
+  await tap(page, button);
   await (await chooser).setFiles(file);
 }
 
@@ -86,6 +102,8 @@ test('a prescription is cropped, typed, saved, kept over a reload, zoomed and de
 
   await page.getByTestId('editor.issueDate').fill('2077-03-01');
   await tap(page, 'editor.twoYears');
+  await tap(page, 'editor.save');
+  await tap(page, 'editor.issueDate.confirm');
   await expect(page.getByTestId('editor.expiryDate')).toHaveValue('2079-03-01');
   for (const id of ['editor.rightEye.sph', 'tiles.sign.−', 'tiles.whole.2', 'tiles.fraction..25']) {
     await tap(page, id);
@@ -128,6 +146,45 @@ test('a photo is upright in all eight orientations', async ({page}) => {
     await choose(page, await quarteredSheet(Number(orientation)));
     await finishCrop(page);
     await expect.poll(() => seenIn(page, 'editor.front.image')).toEqual({size: [600, 800], colours: UPRIGHT});
+  }
+});
+
+test('a photo can be turned', async ({page}) => {
+  await choose(page, await quarteredSheet());
+  await finishCrop(page);
+  await tap(page, 'editor.front.turn');
+  await expect
+    .poll(() => seenIn(page, 'editor.front.image'))
+    .toEqual({size: [800, 600], colours: ['blue', 'red', 'yellow', 'green']});
+});
+
+test('an emailed PDF gives the photos and its text the values, unless it has a password', async ({page}) => {
+  const key = `<${'ab'.repeat(32)}>`;
+  await choose(
+    page,
+    pdfOf(['red'], `/ID[${key}${key}]/Encrypt<</Filter/Standard/V 1/R 2/P -4/O${key}/U${key}>>`),
+    'editor.pdf',
+  );
+  await expect(page.getByTestId('editor.pdf.error')).toContainText('has a password');
+  await choose(page, {...pdfOf([]), buffer: Buffer.from('Dear customer')}, 'editor.pdf');
+  await expect(page.getByTestId('editor.pdf.error')).toContainText('cannot be opened as a PDF');
+
+  await choose(page, pdfOf(['red', 'blue', 'green']), 'editor.pdf');
+  await tap(page, 'editor.paste');
+  await page.getByTestId('paste.text').fill('OD -2.00 -0.50 x 180\nOS -1.75 DS 2 BI\nExpires 2099-01-31');
+  await expectAccessible(page);
+  await tap(page, 'paste.read');
+  await expect(page.getByTestId('editor.pasted')).toBeInViewport();
+  await expectAccessible(page);
+  await tap(page, 'editor.save');
+  await expect(page.getByTestId('vault.summary.leftEye')).toHaveText('Left (OS)−1.75');
+  await tap(page, 'vault.row');
+  await expect(page.getByTestId('prescription.leftEye.horizontalPrism')).toHaveText('2.00Δ base in');
+  for (const [side, colour] of Object.entries({front: 'red', back: 'blue'})) {
+    expect(await seenIn(page, `prescription.${side}.image`)).toEqual({
+      size: [1500, 2000],
+      colours: Array(4).fill(colour),
+    });
   }
 });
 

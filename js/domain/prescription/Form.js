@@ -46,6 +46,13 @@ export function pastedFields(pasted) {
   return [...found, ...eyesIn(pasted)].map((name) => [name, form[name]]);
 }
 
+/** The left eye with the right eye's values. It keeps its own prisms, which seldom point the same way in both eyes. */
+export const copiedToLeft = ({rightEye, leftEye: {horizontalPrism, verticalPrism}}) => ({
+  ...rightEye,
+  horizontalPrism,
+  verticalPrism,
+});
+
 /** A year typed as "27" reaches us as the year 0027. */
 export const isPlausibleDay = (text) => isDay(text) && text >= '1900' && text < '2200';
 

@@ -20,6 +20,23 @@ const PURPOSE_OF = {near: 'reading', middle: 'computer'};
 const isOfContacts = ({field, type}) =>
   type !== 'blank' && (['baseCurve', 'diameter', 'brand'].includes(field) || type === 'level');
 
+/** Whether an eye that came out empty had values on the paper. */
+function hasLostAnEye(eyes, tokens, cells) {
+  const empty = eyes.find(({section}) => !section)?.eye;
+  const isNamed = tokens.some(({value}) => value === empty);
+  const isLeftBlank = cells.some(({eye, type, field}) => eye === empty && type === 'blank' && field === 'sph');
+  // In a list that has lost the second eye's name, its sphere looks like one more value of the first.
+  const hasOneMore = cells.some(
+    ({placed, first, field, text}) => placed && first && (field === 'add' || (field === 'cyl' && Number(text) === 0)),
+  );
+  return Boolean(empty) && ((isNamed && !isLeftBlank) || hasOneMore);
+}
+
+/** A near row for one eye only, or one near power for two unlike eyes, may be an add that has no label. */
+const hasDoubtfulRows = ([right, left]) =>
+  (right.section && left.section && right.rows !== left.rows) ||
+  (right.nearSph > 0 && right.nearSph === left.nearSph && right.lens.sph !== left.lens.sph);
+
 function read(text, known) {
   // Compatibility forms are full-width letters and digits. The ordinal in "90º" would become a letter.
   const lines = text
@@ -32,34 +49,19 @@ function read(text, known) {
   const saysContacts = known.kind === 'contacts' || CONTACTS_HEADING.test(text);
   const kind = cells.some(isOfContacts) || (saysContacts && !hasPrism) ? 'contacts' : 'glasses';
   const eyes = EYES.map((eye) => ({eye, ...lensOf(cells, eye, kind)}));
-  const sections = [...new Set(eyes.map(({section}) => section).filter(Boolean))];
-  if (sections.length === 0) {
+  const section = eyes[0].section ?? eyes[1].section;
+  if (!section) {
     throw new Unreadable('nothing');
   }
-  // An eye that is named and has no power, not even a blank one, has lost it on the way.
-  const isLost = ({eye, section}) =>
-    !section &&
-    tokens.some(({value}) => value === eye) &&
-    !cells.some((cell) => cell.eye === eye && cell.type === 'blank' && cell.field === 'sph');
-  // So has an eye whose name was dropped from a list, and whose sphere then looks like the other eye's add.
-  const mayBeLost =
-    eyes.some(({section}) => !section) &&
-    cells.some(
-      (cell) =>
-        cell.placed && cell.first && (cell.field === 'add' || (cell.field === 'cyl' && Number(cell.text) === 0)),
-    );
-  // The same near power for eyes that differ at distance may be an add with no label.
-  const [right, left] = eyes;
-  const mayBeAdd = right.nearSph > 0 && right.nearSph === left.nearSph && right.lens.sph !== left.lens.sph;
-  if (sections.length > 1 || eyes.some(isLost) || mayBeLost || mayBeAdd || (kind === 'contacts' && hasPrism)) {
+  if (hasLostAnEye(eyes, tokens, cells) || hasDoubtfulRows(eyes) || (kind === 'contacts' && hasPrism)) {
     throw new Unreadable('unclear');
   }
-  const [rightEye, leftEye] = eyes.map(({lens, section}) => (section ? lens : BLANK_EYE));
+  const [rightEye, leftEye] = eyes.map((eye) => (eye.section ? eye.lens : BLANK_EYE));
   const isProgressive = PROGRESSIVE.test(text) && (rightEye.add || leftEye.add);
   const vertex = cells.find(({field, type}) => field === 'vertexMm' && type === 'number');
   return {
     kind,
-    purpose: kind === 'contacts' ? null : (PURPOSE_OF[sections[0]] ?? (isProgressive ? 'progressive' : null)),
+    purpose: kind === 'contacts' ? null : (PURPOSE_OF[section] ?? (isProgressive ? 'progressive' : null)),
     rightEye,
     leftEye,
     vertexMm: (vertex && parseValue('vertexMm', vertex.text).value) ?? null,

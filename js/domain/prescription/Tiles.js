@@ -42,12 +42,12 @@ export function textOfTiles(column, {sign = '', whole, fraction = '.00', tens, u
 
 /** The tiles that make up a cell's text, by row name. */
 export function tilesOfText(column, text, kind) {
-  const {value, addLevel, addDesign: design} = parseValue(column, text, kind);
+  const {value, addLevel, addDesign: design = NO_DESIGN} = parseValue(column, text, kind);
   if (addLevel) {
     return {whole: addLevel, design};
   }
   if (typeof value !== 'number') {
-    return {};
+    return {design};
   }
   if (column === 'axis') {
     return {tens: String(value - (value % 10)), units: String(value % 10)};

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {cellLabel, EyeRow} from '../../components/prescription/EyeRow';
 import {PillButton} from '../../components/ui/PillButton';
 import {Txt} from '../../components/ui/Txt';
+import {copiedToLeft} from '../../domain/prescription/Form';
 import {columnName, COLUMNS, fieldName} from '../../domain/prescription/Format';
 import {FULL_NAME_LIMIT} from '../../domain/text/Text';
 import {space} from '../../theme';
@@ -39,7 +40,7 @@ export function EyeValues({eye, typing}) {
           kind="link"
           icon="arrow-down"
           label={t('editor.copyToLeft')}
-          onPress={() => fill('leftEye', {...getValues('rightEye')})}
+          onPress={() => fill('leftEye', copiedToLeft(getValues()))}
           testID="editor.copyToLeft"
         />
       ) : null}

@@ -12,6 +12,7 @@ import {StoredPhoto} from '../../components/record/StoredPhoto';
 import {Touch} from '../../components/ui/Touch';
 import {Txt} from '../../components/ui/Txt';
 import {currentFirst} from '../../domain/prescription/Current';
+import {titleOf} from '../../domain/prescription/Format';
 import {useToday} from '../../hooks/useToday';
 import {useFormat} from '../../i18n';
 import {selectActiveProfile, selectPrescriptions, selectProfiles} from '../../state';
@@ -27,13 +28,14 @@ const VaultRow = memo(function VaultRow({prescription, onOpen}) {
       <View style={styles.line}>
         <StoredPhoto name={frontPhotoUri} thumbnail label={t('prescription.photo.front')} style={styles.thumbnail} />
         <View style={styles.text}>
-          <PrescriptionSummary prescription={prescription} testID="vault.summary" />
-          <Txt variant="small" color="secondary">
-            {t('vault.expiry', {date: format.date(expiryDate)})}
+          <Txt variant="title" testID="vault.summary.title">
+            {titleOf(t, prescription)}
           </Txt>
+          <Txt color="secondary">{t('vault.expiry', {date: format.date(expiryDate)})}</Txt>
         </View>
         <Icon name="chevron-right" color="secondary" points />
       </View>
+      <PrescriptionSummary prescription={prescription} hideTitle testID="vault.summary" />
       <ExpiryBadge expiryDate={expiryDate} replaced={replaced} testID="vault.badge" />
     </Touch>
   );

@@ -1,5 +1,5 @@
 import {makeEye} from '../../../../test/records';
-import {fromForm, problemsOf as problemsOn, toForm} from '../Form';
+import {copiedToLeft, fromForm, problemsOf as problemsOn, toForm} from '../Form';
 
 const problemsOf = (form) => problemsOn(form, '2028-06-01');
 const blank = toForm({profileId: 'me'});
@@ -69,4 +69,8 @@ test('the other kind’s fields are neither checked nor saved', () => {
   const typed = form({kind: 'contacts', purpose: 'reading', vertexMm: '99'}, {sph: '-1', horizontalPrism: '2'});
   expect(problemsOf(typed)).toEqual({});
   expect(fromForm(typed).fields).toMatchObject({purpose: null, vertexMm: null, rightEye: makeEye({sph: -1})});
+});
+
+test('copying to the left eye leaves out the prism', () => {
+  expect(copiedToLeft(form({}, {sph: '-1', verticalPrism: '2 BU'}))).toEqual({...blank.leftEye, sph: '-1'});
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {makeEye} from '../../../../test/records';
+import {cellText} from '../FormText';
 import {readPrescription} from '../ReadPrescription';
 import {PAPERS, REFUSED} from './papers';
 
@@ -126,6 +127,36 @@ test('any prescription reads back the same, in each language and layout', () => 
       expect(readPrescription(before + (wide ? toWide(text) : text) + after)).toMatchObject(eyes);
     }),
     {numRuns: 1500, seed: 17},
+  );
+});
+
+test('any prism and any contact lens read back the same', () => {
+  const prism = (field, base, ...ways) =>
+    fc.option(fc.record({[field]: quarters(0.25, 10), [base]: fc.constantFrom(...ways)}));
+  const glasses = fc.tuple(
+    lens,
+    prism('horizontalPrism', 'horizontalBase', 'in', 'out'),
+    prism('verticalPrism', 'verticalBase', 'up', 'down'),
+  );
+  const tenths = (min, max) => fc.integer({min, max}).map((count) => count / 10);
+  const contacts = fc.tuple(
+    lens,
+    fc.record({baseCurve: tenths(70, 99), diameter: tenths(90, 155), addDesign: fc.constantFrom(null, 'D', 'N')}),
+    fc.oneof(fc.record({add: quarters(0.75, 4)}), fc.record({addLevel: fc.constantFrom('LOW', 'MID', 'HIGH')})),
+  );
+  const [labels, fields] = [
+    ['SPH', 'CYL', 'AXIS', 'ADD', 'PRISM', 'PRISM', 'BC', 'DIA'],
+    ['sph', 'cyl', 'axis', 'add', 'horizontalPrism', 'verticalPrism', 'baseCurve', 'diameter'],
+  ];
+  const layout = fc.constantFrom(LAYOUTS.labelled, LAYOUTS.oneLine, LAYOUTS.tabs);
+  fc.assert(
+    fc.property(fc.oneof(fc.tuple(glasses, glasses), fc.tuple(contacts, contacts)), layout, (parts, lay) => {
+      const [rightEye, leftEye] = parts.map((some) => makeEye(Object.assign({}, ...some)));
+      const rows = [rightEye, leftEye].map((eye) => fields.map((field) => cellText(eye, field)));
+      const text = lay(['OD', 'OS'], labels, rows);
+      expect({text, ...readPrescription(text)}).toMatchObject({text, rightEye, leftEye});
+    }),
+    {numRuns: 500, seed: 17},
   );
 });
 

@@ -1,6 +1,6 @@
 import {EYES} from '../Format';
 import {onlyReading, readingsOf} from './Columns';
-import {isSigned} from './Tokens';
+import {isSigned, isWhole} from './Tokens';
 import {Unreadable} from './Unreadable';
 
 /** Values that a paper may give once for both eyes. */
@@ -16,7 +16,13 @@ const forEye = (cells, eye) => cells.map((cell) => ({...cell, eye}));
 /** A row's values without stray numbers from the lines below it. A stray power may have lost its eye, and is refused. */
 function ownValues({values, line}) {
   const inRow = values.filter((value) => value.type !== 'brand');
-  const isOneLine = inRow.some((value) => value.line === line && isFilled(value) && !value.label?.first);
+  // A second sphere belongs to an eye whose name is missing.
+  if (inRow.filter(({field}) => field === 'sph').length > 1) {
+    throw new Unreadable('noEye');
+  }
+  // A sphere beside its eye may have its cylinder and axis on the next two lines.
+  const runsDown = inRow[1]?.first && inRow[2]?.first && isWhole(inRow[2]);
+  const isOneLine = !runsDown && inRow.some((value) => value.line === line && isFilled(value) && !value.label?.first);
   const own = values.filter((value) => {
     const at = inRow.indexOf(value);
     const followsOwn = inRow.slice(0, at).some((other) => other.field && other.line === value.line);
@@ -97,6 +103,10 @@ function eyeOf(cell, row, rows, cells) {
     throw new Unreadable('noEye');
   }
   if (!SHARED.includes(cell.field) || row.values[0].label === cell.label) {
+    return eye;
+  }
+  // Each contact lens has its own add.
+  if (cell.field === 'add' && row.values.some(({field}) => field === 'baseCurve') && isList) {
     return eye;
   }
   // At the end of a list of one eye's values, an add could be that eye's or both eyes'.

@@ -81,7 +81,7 @@ function makesLens(cells, columns, hasHeader, isFull) {
     (!isPlaced('axis') || !holds('axis') || (cell('cyl') && !isBlank(cell('cyl')))) &&
     (!isPlaced('prism') || !holds('prism') || cells.some(({field}) => field === 'base')) &&
     (!isPlaced('base') || !holds('base') || holds('prism')) &&
-    (hasHeader || !isPlaced('add') || (cell('cyl') && isSigned(cell('add'))))
+    (hasHeader || !isPlaced('add') || (cell('cyl') && (isSigned(cell('add')) || holds('axis'))))
   );
 }
 

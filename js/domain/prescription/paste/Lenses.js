@@ -38,7 +38,7 @@ function putPrisms(lens, cells, eye) {
     const field = ['in', 'out'].includes(base) ? 'horizontalPrism' : 'verticalPrism';
     put(lens, {[field]: mustRead(field, `${amount.text.replace('+', '')} ${base}`).value, [BASE_OF[field]]: base});
   }
-  if (bases.some(({type}) => type === 'base')) {
+  if (bases.some(({text}) => Number(text) !== 0)) {
     throw new Unreadable('unclear');
   }
 }
@@ -76,7 +76,7 @@ function addBetween(far, near, field) {
   return value ?? undefined;
 }
 
-/** One eye's stored values from its cells, and the `section` that its powers come from. */
+/** One eye's stored values from its cells, the `section` that its powers come from, and which `rows` it has. */
 export function lensOf(allCells, eye, kind) {
   const cells = allCells.filter((cell) => [eye, 'both'].includes(cell.eye) && cell.type !== 'blank');
   const [far, middle, near] = ['far', 'middle', 'near'].map((name) =>
@@ -106,5 +106,10 @@ export function lensOf(allCells, eye, kind) {
   const brands = cells.filter(({field}) => field === 'brand');
   const brand = (brands.find((cell) => cell.eye === eye) ?? (brands.length === 1 ? brands[0] : null))?.name ?? null;
   const section = (far && 'far') ?? (middle && 'middle') ?? (near && 'near');
-  return {lens: {...BLANK_EYE, ...lens, brand}, section, nearSph: far && near?.sph};
+  return {
+    lens: {...BLANK_EYE, ...lens, brand},
+    section,
+    rows: [far, middle, near].map(Boolean).join(),
+    nearSph: far && near?.sph,
+  };
 }

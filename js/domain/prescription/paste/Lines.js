@@ -3,6 +3,7 @@ import {Unreadable} from './Unreadable';
 import {joinValues} from './Values';
 
 const VALUES = ['number', 'zero', 'balance', 'level', 'base', 'acuity', 'damaged'];
+const SHARED_LABELS = ['add', 'intermediateAdd', 'pd', 'baseCurve', 'diameter'];
 const isValue = (token) => VALUES.includes(token?.type);
 const isWord = (token) => token.type === 'word';
 const isLabel = (token) => token.type === 'label';
@@ -88,7 +89,8 @@ function keptOf(line) {
 }
 
 /** "-2.00 OD" and "Add +2.00 OU" name the eye last. This puts each eye, or a closing section, before its values. */
-function keysFirst(line) {
+function keysFirst(tokens) {
+  const line = tokens.slice(0, tokens.findLastIndex((token) => !isWord(token)) + 1);
   const isEye = ({type}) => type === 'eye';
   const last = line.at(-1);
   if (last?.type === 'section' && line.some(isPower)) {
@@ -107,11 +109,14 @@ function keysFirst(line) {
       );
     return parts.flat();
   }
+  if (line.every((token) => !isEye(token) || token.value === last.value)) {
+    return line.slice(0, -1);
+  }
   const at = line.findLastIndex(isLabel);
-  if (last.value === 'both' && !['add', 'intermediateAdd', 'pd', 'baseCurve', 'diameter'].includes(line[at]?.value)) {
+  if (last.value !== 'both' || !SHARED_LABELS.includes(line[at]?.value)) {
     throw new Unreadable('unclear');
   }
-  return last.value === 'both' ? [...line.slice(0, at), last, ...line.slice(at, -1)] : line;
+  return [...line.slice(0, at), last, ...line.slice(at, -1)];
 }
 
 /** Empty cells before a row's first heading, or in a header, are no values. */

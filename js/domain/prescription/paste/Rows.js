@@ -2,7 +2,10 @@ import {isKey, isSigned} from './Tokens';
 import {Unreadable} from './Unreadable';
 
 const ofType = (tokens, type) => tokens.filter((token) => token.type === type);
-const withoutRepeats = (keys) => keys.filter((key, at) => key.value !== keys[at - 1]?.value || key.value === 'other');
+const withoutRepeats = (keys) =>
+  keys.filter(
+    (key, at) => key.value !== keys[at - 1]?.value || (['other', 'prism'].includes(key.value) && !key.bracketed),
+  );
 const filled = (values) => values.filter(({type}) => type !== 'blank');
 
 /** Splits tokens into runs of keys (eyes, labels and sections), each with the values that follow it. */

@@ -17,7 +17,7 @@ const PATTERNS = [
   // A point that was lost or parted from its digits: "-1 25", "-1. 25", "-1.2 5".
   ['damaged', '[+-]\\d\\d?(?:\\.? \\.?(?:00|25|50|75)|\\.\\d [05]| \\d\\.\\d\\d)(?![\\d.°])'],
   // An axis that was parted from its last digit: "18 0".
-  ['damaged', '(?<![\\d.+-])(?:[1-9]|1[0-8]) 0(?![\\d.])'],
+  ['damaged', '(?<![\\d.+-])(?:[1-9]|1[0-8]) 00?(?![\\d.])'],
   ['word', '\\d+-?(?:day|pack|pk|week)[a-z]*'],
   ['number', '[+±-] ?\\d*\\.?\\d+|\\d+(?:\\.\\d+)?|(?<![\\w.])\\.\\d+'],
   ['term', TERM],
@@ -49,6 +49,12 @@ const tidyCell = (cell) =>
     })
     .replace(/([a-z])[_-](?=[a-z]{2})/g, '$1 ')
     .replace(/(\d ?(?:dc|d|cyl))x/g, '$1 x')
+    .replace(/\b(?:minus|moins|menos) (?=\d+\.\d\d)/g, '-')
+    .replace(/\b(?:plus|mas|mais) (?=\d+\.(?:00|25|50|75))/g, '+')
+    // Beside powers that are written in hundredths, such as -300, "-75" is one too.
+    .replace(/([+-])(25|50|75)(?!\.?\d)/g, (all, sign, digits, _, text) =>
+      /[+-]\d{3}\b/.test(text) ? `${sign}0${digits}` : all,
+    )
     .replace(/近[视視] ?:? ?(?=\d)/g, '-')
     .replace(/[远遠][视視] ?:? ?(?=\d)/g, '+')
     .replace(/([\u4e00-\u9fff]) (?=[\u4e00-\u9fff])/g, '$1');

@@ -15,7 +15,7 @@ const RULES = [
     } else if (is(last, 'number')) {
       last.unit = token.value;
       last.field ??= {cyl: 'cyl', prism: 'prism'}[token.value];
-    } else if (token.value === 'prism') {
+    } else if (token.value === 'prism' && !is(last, 'label', 'prism')) {
       kept.push({type: 'label', value: 'prism'});
     }
     return true;
@@ -26,7 +26,8 @@ const RULES = [
       return false;
     }
     const last = kept.at(-1);
-    const isPowerLabel = token.text === 'd' && isSigned(next) && !isSigned(last);
+    const isPowerLabel =
+      token.text === 'd' && isSigned(next) && !isSigned(last) && !is(last, 'zero') && Number(last?.text) !== 0;
     if (isPowerLabel) {
       kept.push({type: 'label', value: 'sph'});
     } else if (is(last, 'number') || is(last, 'level')) {
@@ -54,7 +55,10 @@ const RULES = [
       return true;
     }
     if (is(token, 'label', 'add') && isBare && last.text[0] === '+' && (!next || is(next, 'eye'))) {
-      // With no sphere before it, "+2.00 ADD" could also be a sphere and an add that was left empty.
+      if (kept.length === 1 && !next) {
+        return kept.unshift(token);
+      }
+      // With no sphere before it, "OD +2.00 ADD" could also be a sphere and an add that was left empty.
       return Object.assign(last, kept.slice(0, -1).some(isSigned) ? {field: 'add'} : {type: 'damaged'});
     }
     return false;
@@ -72,6 +76,10 @@ const RULES = [
     }
     const isAlone = line.every((one) => !is(one, 'word'));
     return !labelled && !isAlone && !/^b[ioud]$/.test(token.text) && kept.push({type: 'word'});
+  },
+  // A lone "B" or "S" after a sphere and a cylinder is a misread axis of 8 or 5.
+  function misreadAxis(token, kept, next) {
+    return ['b', 's'].includes(token.text) && !next && kept.filter(isSigned).length > 1 && kept.push({type: 'damaged'});
   },
   // A box can give the range of an add beside its level: "ADD +2.50 HI", "LOW (+1.25)".
   function levels(token, kept) {

@@ -73,7 +73,7 @@ const TERMS = {
   },
   filler: {
     none: `mm, 毫米, dpt, dptr, diopter, diopters, dioptre, dioptres, dioptrien, dioptrías, eye, eyes, rx, vision, glasses,
-      lens, for, is, of, with, and, horizontal, vertical, horiz, vert, mono, monocular, binocular, h, v, oeil, de, et, avec, lunettes, auge, mit, und, ojo,
+      lens, for, is, of, with, and, horizontal, vertical, horiz, vert, only, seulement, nur, solo, apenas, mono, monocular, binocular, h, v, oeil, de, et, avec, lunettes, auge, mit, und, ojo,
       para, con, y, olho, visão, com, 眼别, 眼`,
   },
 };
