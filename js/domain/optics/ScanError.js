@@ -1,13 +1,14 @@
-// Standard deviations. docs/accuracy.md gives the ground for each.
-/** As a share of the PD: what light, lids and the camera's processing do to an iris of any size. */
-const ANY_SIZE = 0.006;
-/** In pixels of iris width, so that it counts for more in a small iris. */
-const FITTED_PX = 0.16;
-/** Markers placed by hand: where a person sees the iris's soft rim, and how finely they can place it. */
+// Standard deviations, as shares of the PD. docs/accuracy.md gives the ground for each.
+/** What light, lids and a phone's processing do to an iris of any size. */
+const ANY_SIZE = 0.0065;
+/** What too few pixels add for an iris of this width. It grows fourfold when the width halves. */
+const SMALL_IRIS = {px: 26, error: 0.008};
+/** Markers placed by hand: where a person sees the iris's soft rim, and how many pixels off they place it. */
 const BY_HAND = 0.02;
 const BY_HAND_PX = 0.7;
 
-/** How far one scan of a person lies from another, as one standard deviation and a share of the PD. */
+/** How far a scan may lie from the same person's usual result, as one standard deviation and a share of the PD. */
 export function scanErrorShare({irisPx, placedByHand = false}) {
-  return placedByHand ? Math.hypot(BY_HAND, BY_HAND_PX / irisPx) : Math.hypot(ANY_SIZE, FITTED_PX / irisPx);
+  const scan = Math.hypot(ANY_SIZE, SMALL_IRIS.error * (SMALL_IRIS.px / irisPx) ** 2);
+  return placedByHand ? Math.hypot(scan, BY_HAND, BY_HAND_PX / irisPx) : scan;
 }

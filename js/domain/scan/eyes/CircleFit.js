@@ -78,3 +78,41 @@ export function fitCircle(edges, radius, tolerances) {
   fit.scatter = Math.sqrt(squares / fit.total);
   return fit;
 }
+
+/** A stretch of edge too short to show a curve counts as following the circle. */
+const SHORT_ARC = 0.002;
+
+/**
+ * How far the fitted edges from `first` to `end` curve away from the circle: 0 when they follow it, 1 when they run
+ * straight, and more when they curve the other way, as round a reflection.
+ */
+export function bendOf(edges, first, end, radius) {
+  'worklet';
+  let total = 0;
+  let middle = 0;
+  for (let i = first; i < end; i++) {
+    total += edges[i].weight;
+    middle += edges[i].weight * edges[i].down;
+  }
+  middle /= total;
+  let dd = 0;
+  let ddd = 0;
+  let dddd = 0;
+  let r = 0;
+  let dr = 0;
+  let ddr = 0;
+  for (let i = first; i < end; i++) {
+    const {weight, residual} = edges[i];
+    const d = edges[i].down - middle;
+    const square = weight * d * d;
+    dd += square;
+    ddd += square * d;
+    dddd += square * d * d;
+    r += weight * residual;
+    dr += weight * d * residual;
+    ddr += square * residual;
+  }
+  // The squared term of the parabola that fits the residuals best.
+  const curve = (ddr - (dd * r) / total - (ddd * dr) / dd) / (dddd - (dd * dd) / total - (ddd * ddd) / dd + SHORT_ARC);
+  return (2 * curve) / radius;
+}

@@ -9,9 +9,12 @@ const MOST_SCATTER = 0.031;
 const MOST_ERROR = 0.0085;
 const MOST_MISMATCH = 0.055;
 
+// IrisQuality.js and Glare.js say what these measure.
 const LEAST_CONTRAST = 0.13;
 const LEAST_SUPPORT = 0.24;
 const MOST_COVERED = 0.55;
+const MOST_BEND = 0.5;
+const MOST_BEYOND = 0.25;
 const MOST_LIFT = 0.85;
 const MOST_SHINE = 0.7;
 
@@ -46,6 +49,12 @@ function skewOf(irises) {
   return Math.sqrt(Math.abs(left * left - right * right));
 }
 
+/** A reflection lies at the same place in both eyes, so each side is taken over both. */
+function onWorseSide([first, second], key) {
+  'worklet';
+  return Math.max(0, first.left[key] + second.left[key], first.right[key] + second.right[key]) / 2;
+}
+
 /** Everything that may be wrong with two fitted irises, each as `[cause, size]` with 1 for its limit. */
 export function faultsOf(irises) {
   'worklet';
@@ -59,6 +68,8 @@ export function faultsOf(irises) {
     ['edges', LEAST_CONTRAST / Math.max(0, leastOfSides(irises, 'contrast'))],
     ['glare', liftOf(irises) / MOST_LIFT],
     ['glare', Math.max(first.left.shine, first.right.shine, second.left.shine, second.right.shine) / MOST_SHINE],
+    ['glare', onWorseSide(irises, 'bend') / MOST_BEND],
+    ['glare', onWorseSide(irises, 'beyond') / MOST_BEYOND],
     ['blur', skewOf(irises) / MOST_SKEW],
     ['irisMismatch', Math.abs(Math.log(first.circle.radius / second.circle.radius)) / MOST_MISMATCH],
   ];

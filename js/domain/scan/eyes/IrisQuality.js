@@ -1,3 +1,4 @@
+import {bendOf} from './CircleFit';
 import {offsetFrom} from './Lids';
 import {PROFILE_LENGTH, PROFILE_MIDDLE, SAMPLES_PER_RADIUS} from './LimbusEdges';
 import {createBuffer, sampleLine} from '../Sampling';
@@ -14,6 +15,8 @@ const COLUMN_INSIDE = 16;
 const DAZZLING = 240;
 /** A crossing with this weight has a say in the fit. */
 const COUNTED = 0.1;
+/** An edge this many radii outside the circle lies beyond it. */
+const BEYOND = 0.04;
 
 export function createQualityBuffers() {
   'worklet';
@@ -21,24 +24,29 @@ export function createQualityBuffers() {
 }
 
 /**
- * One side of an iris, from the mean of the crossings that its fit used: the shares of the arc that were seen
- * (`support`) and that border on pure white (`dazzled`), the levels on either side of the edge, the edge's
- * width in radii (`softness`), and how far its brightest white stands out (`shine`).
+ * One side of an iris, from the crossings that its fit used:
+ * - `support`, `dazzled`, `beyond`: the shares of the arc that were seen, border on pure white, and lie outside the circle;
+ * - `iris`, `sclera`, `contrast`: the levels on either side of the edge;
+ * - `softness`: the edge's width in radii;
+ * - `bend`: see `bendOf`;
+ * - `shine`: how far the brightest white stands out from the rest.
  */
-function describeSide(limbus, first, end, {mean, weights}) {
+function describeSide(limbus, first, end, radius, {mean, weights}) {
   'worklet';
   const {edges, priors, profiles} = limbus;
   let total = 0;
   let possible = 0;
   let dazzled = 0;
   let brightest = 0;
+  let beyond = 0;
   for (let i = first; i < end; i++) {
-    const {weight} = edges[i];
+    const {weight, trust, residual} = edges[i];
     const white = profiles[i * PROFILE_LENGTH + PROFILE_MIDDLE + 3];
     total += weight;
     possible += priors[i];
     dazzled += white > DAZZLING ? priors[i] : 0;
     weights[i] = weight;
+    beyond += trust > COUNTED * priors[i] && residual > BEYOND * radius ? priors[i] : 0;
     brightest = weight > COUNTED && white > brightest ? white : brightest;
   }
   for (let j = 0; j < PROFILE_LENGTH; j++) {
@@ -61,6 +69,8 @@ function describeSide(limbus, first, end, {mean, weights}) {
   return {
     support: total / possible,
     dazzled: dazzled / possible,
+    beyond: beyond / possible,
+    bend: bendOf(edges, first, end, radius),
     shine: (brightest * total) / sclera - 1,
     iris: iris / total,
     sclera: sclera / total,
@@ -70,8 +80,8 @@ function describeSide(limbus, first, end, {mean, weights}) {
 }
 
 /**
- * The width in radii of the edge below an iris, which shows the up-and-down blur that leaves the side arcs sharp, and
- * the share of the iris that reflections make brighter than `white`.
+ * The width in radii of the edge below an iris, which shows the up-and-down blur that leaves the side arcs sharp, the
+ * share of the iris that reflections make brighter than `white`, and the level of its blackest spot.
  */
 function describeColumns(column, image, lids, circle, white) {
   'worklet';
@@ -79,11 +89,14 @@ function describeColumns(column, image, lids, circle, white) {
   let slopes = 0;
   let heights = 0;
   let covered = 0;
+  let darkest = Infinity;
   for (let i = 0; i < COLUMNS.length; i++) {
     const {x, y} = offsetFrom(circle, lids, COLUMNS[i] * circle.radius, COLUMN_START * circle.radius);
     sampleLine(image, x, y, -step * lids.sin, step * lids.cos, COLUMN_LENGTH, column, 0);
     for (let j = 0; j < COLUMN_INSIDE; j++) {
       covered += column[j] > white ? 1 : 0;
+      const three = column[j] + column[j + 1] + column[j + 2];
+      darkest = three < darkest ? three : darkest;
     }
     let slope = 0;
     let at = COLUMN_LEVEL;
@@ -104,6 +117,7 @@ function describeColumns(column, image, lids, circle, white) {
   }
   return {
     softnessBelow: heights / slopes / COLUMN_SAMPLES_PER_RADIUS,
+    black: darkest / 3,
     covered: covered / (COLUMNS.length * COLUMN_INSIDE),
   };
 }
@@ -113,16 +127,16 @@ export function describeIris(buffers, limbus, image, lids, fit) {
   'worklet';
   const {circle, scatter, error} = fit;
   const count = limbus.edges.length;
-  const left = describeSide(limbus, 0, count / 2, buffers);
-  const right = describeSide(limbus, count / 2, count, buffers);
-  const {softnessBelow, covered} = describeColumns(
+  const left = describeSide(limbus, 0, count / 2, circle.radius, buffers);
+  const right = describeSide(limbus, count / 2, count, circle.radius, buffers);
+  const {softnessBelow, covered, black} = describeColumns(
     buffers.column,
     image,
     lids,
     circle,
     (left.sclera + right.sclera) / 2,
   );
-  return {circle, scatter, error, left, right, softnessBelow, covered};
+  return {circle, scatter, error, left, right, softnessBelow, covered, black};
 }
 
 export function meanOfSides(irises, key) {

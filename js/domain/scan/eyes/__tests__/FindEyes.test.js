@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {createEyeTracker, findEyes} from '..';
 import * as edit from '../../../../../tools/bench/accuracy/edits';
+import * as home from '../../../../../tools/bench/accuracy/homeEdits';
 import {drawFace, IRIS_COLOURS, SKIN_COLOURS} from '../../../../sample/DrawnFace';
 import {createRandom} from '../../../../../tools/face/Random';
 import {renderImage} from '../../../../../tools/face/render';
@@ -115,6 +116,57 @@ describe('measuring', () => {
   it("keeps to the iris's centre when no pupil shows", async () => {
     const {pupils, irises} = scan(paintDiscs(await photograph({irisColour: '#2e1c14'}), {level: 30, radius: 0.7}));
     expect(pupils).toEqual(irises.map(({x, y}) => ({x, y})));
+  });
+});
+
+describe('at home', () => {
+  /** Paints the same patch on both eyes: `shape` takes a point's place from the pupil, in iris radii. */
+  const reflect = (photo, shape, level) =>
+    edit.mapPixels((value, _, x, y) => {
+      const radius = photo.truth.irisPx / 2;
+      return photo.truth.pupils.some((pupil) => shape((x - pupil.x) / radius, (y - pupil.y) / radius)) ? level : value;
+    })(photo);
+
+  it.each([
+    ['a window at the side', [edit.brightness(0.75), home.windowAtSide(2)]],
+    ["the whites in the brow's shadow", [home.browShadow(1.5)]],
+    ["a phone's smoothing", [home.phoneSmoothing()]],
+  ])('gives the same PD with %s', async (_, edits) => {
+    expectPdWithin(0.3, scan(await edited(plain, ...edits)), scan(plain));
+  });
+
+  it.each(['#2e1c14', '#93a7b4'])(
+    'measures a %s iris past a window beside the pupil, in side light',
+    async (irisColour) => {
+      const photo = await photograph({irisColour}, {blur: 0.6});
+      const withWindow = reflect(photo, (x, y) => x > -0.75 && x < -0.3 && y > -0.5 && y < 0.3, 245);
+      expectPdWithin(0.3, scan(await edited(withWindow, edit.brightness(0.75), home.windowAtSide(-2))), scan(photo));
+    },
+  );
+
+  it('refuses a lamp on the limbus, or stays within 1 mm', () => {
+    const lamps = fc.record({
+      angle: fc.integer({min: -30, max: 210}),
+      reach: fc.integer({min: 70, max: 120}),
+      size: fc.integer({min: 10, max: 60}),
+      level: fc.integer({min: 150, max: 255}),
+    });
+    const property = fc.property(lamps, ({angle, reach, size, level}) => {
+      const [atX, atY] = [Math.cos, Math.sin].map((of) => (reach / 100) * of((angle * Math.PI) / 180));
+      const found = scan(reflect(plain, (x, y) => Math.hypot(x - atX, y - atY) < size / 100, level));
+      return Boolean(found.refused) || Math.abs(pdOf(found) - pdOf(plain.truth)) < 1;
+    });
+    fc.assert(property, {numRuns: 40, seed: 1});
+  });
+
+  it('gives back much of the width that a soft lens takes from a dark iris', async () => {
+    const photo = await photograph({irisColour: '#2e1c14'}, {blur: 1});
+    expectPdWithin(1.1, scan(await edited(photo, home.softLens(0.007))), scan(photo));
+  });
+
+  it('takes off some of the width that haze adds to a dark iris', async () => {
+    const photo = await edited(await photograph({irisColour: '#2e1c14'}), home.softLens(0.004));
+    expectPdWithin(0.8, scan(await edited(photo, home.haze(0.3))), scan(photo));
   });
 });
 
