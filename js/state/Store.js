@@ -55,9 +55,13 @@ export async function openStore(options) {
   const storage = createPagedStorage();
   const store = createStore(storage, await inTime(storage.load(options)));
 
-  // Nobody waits for these. A failed tidy-up is made up for at the next launch, a failed catch-up at the next change.
+  // A failed tidy-up is made up for at the next launch, a failed catch-up at the next change.
   const inBackground = (thunk) => store.dispatch(thunk).catch(() => {});
   inBackground(tidyUp(launchedAt));
+  if (options?.skipDamaged) {
+    // This waits until the damage is set aside, so that a restart with the rest on show does not ask again.
+    await inBackground(currentRecords());
+  }
   onChangeElsewhere(() => inBackground(currentRecords()));
   return store;
 }

@@ -55,7 +55,8 @@ describePhones('recovery', () => {
       parts: ['measurements'],
       counts: {profiles: 2, measurements: 21, prescriptions: 3},
     });
-    await goOn();
+    await state.openStore({skipDamaged: true});
+    expect(storedValues().get(PAGE_KEY)).not.toBe(torn);
     putFile(photoPath('left-by-a-kill.jpg'), [1]);
     expect(saved(await launch()).measurements).toHaveLength(21);
     expect([...storedValues().values()]).toContain(torn);
