@@ -202,6 +202,8 @@ export const REFUSED = [
   ['OD -2.00 -0.50 x 17S\nOS -1.75', 'unclear'],
   ['OD -2.00\nOS -l.75', 'unclear'],
   ['OD -2.00\nOS', 'unclear'],
+  ['OD (+1.50 à l°) +15.00\nOS -1.75', 'unclear'],
+  ['SPH CYL AXIS ADD\nOD +1.00 +0.75 B\nOS -1.75', 'unclear'],
   ['OD -2.00\nOS -1.75\nReading +2.00', 'unclear'],
   ['OD -2.00\nOS -1.75\nNear OD +2.00 OS +2.00', 'unclear'],
   ['OD -2.00 prism 2\nOS -1.75', 'unclear'],

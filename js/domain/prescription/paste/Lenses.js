@@ -2,6 +2,7 @@ import {BLANK_EYE} from '../Eye';
 import {BASE_OF, formatPower} from '../Format';
 import {parseValue} from '../Parse';
 import {textOf} from './Columns';
+import {isSigned} from './Tokens';
 import {Unreadable} from './Unreadable';
 
 const REASONS = {sign: 'sign', range: 'range'};
@@ -55,7 +56,7 @@ function powersOf(cells) {
     throw new Unreadable('conflict');
   }
   const hasLoneAxis = !('cyl' in lens) && cells.some(({field, text}) => field === 'axis' && Number(text) !== 0);
-  if ((lens.cyl && !lens.axis) || hasLoneAxis) {
+  if ((lens.cyl && !lens.axis) || hasLoneAxis || cells.some((cell) => cell.field === 'axis' && isSigned(cell))) {
     throw new Unreadable('unclear');
   }
   return 'sph' in lens || lens.cyl ? {...lens, cyl: lens.cyl ?? null, axis: lens.cyl ? lens.axis : null} : null;

@@ -138,6 +138,13 @@ function withoutPadding(line) {
   );
 }
 
+/** A "B", "S" or "l" that follows a sphere and a cylinder, and has no value of its own, was an axis of 8, 5 or 1. */
+const isMisreadAxis = (tokens, at) =>
+  (['b', 's'].includes(tokens[at].text) || (tokens[at].text === 'l' && !tokens[at].first)) &&
+  isSigned(tokens[at - 1]) &&
+  isSigned(tokens[at - 2]) &&
+  !isValue(tokens[at + 1]);
+
 /**
  * The tokens that belong to the prescription, without the names, addresses and sentences around it.
  * Each knows its `line`, whether it is the `first` on it, and whether it comes `afterWord`.
@@ -145,10 +152,11 @@ function withoutPadding(line) {
 export function prescriptionTokens(texts) {
   const lines = spellOutInitials(texts).map(tokensOf);
   const allTerms = new Set(lines.flat().map(({text}) => text));
-  return lines.flatMap((tokens, line) =>
+  const kept = lines.flatMap((tokens, line) =>
     keysFirst(withoutPadding(keptOf(joinValues(settleWeakTerms(tokens, allTerms)))))
       .map((token, at, all) => ({...token, line, afterWord: at > 0 && isWord(all[at - 1])}))
       .filter((token) => !isWord(token))
       .map((token, at) => ({...token, first: at === 0, afterGap: texts[line - 1]?.trim() === ''})),
   );
+  return kept.map((token, at) => (isMisreadAxis(kept, at) ? {...token, type: 'damaged'} : token));
 }

@@ -77,10 +77,6 @@ const RULES = [
     const isAlone = line.every((one) => !is(one, 'word'));
     return !labelled && !isAlone && !/^b[ioud]$/.test(token.text) && kept.push({type: 'word'});
   },
-  // A lone "B" or "S" after a sphere and a cylinder is a misread axis of 8 or 5.
-  function misreadAxis(token, kept, next) {
-    return ['b', 's'].includes(token.text) && !next && kept.filter(isSigned).length > 1 && kept.push({type: 'damaged'});
-  },
   // A box can give the range of an add beside its level: "ADD +2.50 HI", "LOW (+1.25)".
   function levels(token, kept) {
     if (is(token, 'level') && is(kept.at(-1), 'number') && is(kept.at(-2), 'label', 'add')) {
