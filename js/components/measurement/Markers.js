@@ -12,7 +12,7 @@ export function MarkerPath({d, weight, active}) {
 }
 
 const cross = ({x, y}, arm) => `M${x - arm} ${y}h${2 * arm}M${x} ${y - arm}v${2 * arm}`;
-const ring = ({x, y}, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+export const ring = ({x, y}, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
 /** A line width that reads as a fine line on the eye strip. */
 export const markerWeight = ({irisPx}) => irisPx / 28;

@@ -3,7 +3,7 @@ import {outlineProblem, viewOfCard} from './CardView';
 import {solvePd} from './SolvePd';
 
 // Standard deviations, as shares. docs/calibration.md gives the ground for each.
-const SPAN_ERROR = {found: 0.0015, foundOnce: 0.01, byHand: 0.009};
+const SPAN_ERROR = {found: 0.0025, foundOnce: 0.01, byHand: 0.009};
 const IRIS_ERROR = 0.003;
 /** For what no simulation shows: bent and worn cards, real lenses and real eyes. */
 const ALLOWANCE = 0.006;
@@ -15,7 +15,7 @@ const ALLOWANCE = 0.006;
 const IRIS_DIFFERENCE = {usual: 0.006, most: 0.03};
 
 /** The near iris has more pixels, but the far one depends less on the unknown focal length and size of the eyeball. */
-const NEAR_WEIGHT = 0.35;
+const NEAR_WEIGHT = 0.25;
 
 /** A typical lens and sensor blur an edge by about this much, as a standard deviation. */
 const BLUR_PX = 1;

@@ -3,12 +3,12 @@ import {mean} from '../maths/Mean';
 const RADIANS = Math.PI / 180;
 
 /** How far a card's bottom edge lies ahead of the eyes' centres of rotation, on a model of scanned adult heads. */
-const BOTTOM_AHEAD_MM = {mean: 27, sd: 3.8};
+const BOTTOM_AHEAD_MM = {mean: 27.5, sd: 3.8};
 /**
  * A card that lifts off the forehead between the views shows only as an unusual depth. So each standard deviation
  * beyond `usual` adds a share to the error, and beyond `most` the sweep is refused.
  */
-const SURPRISE = {usual: 1.2, errorEach: 0.015, most: 3};
+const SURPRISE = {usual: 1.1, errorEach: 0.015, most: 2.7};
 
 /** How far the card's plane moves toward or from the eyes between two views: unseen, and for each sign of a slip. */
 const DRIFT_MM = {unseen: 0.6, perMmRisen: 0.4, perMmAside: 0.12, perDegreeLeaned: 0.04, perDegreeRolled: 0.15};

@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {FaceDiagram} from '../../components/measurement/FaceDiagram';
 import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
 import {IconLine} from '../../components/ui/IconLine';
 import {Panel} from '../../components/ui/Panel';
@@ -50,7 +49,6 @@ function CardPanel({kind, onStart}) {
         onPress={() => onStart()}
         testID="calibration.scanCard"
       />
-      <FaceDiagram withCard />
     </Panel>
   );
 }

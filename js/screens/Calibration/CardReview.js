@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MarkerEditor} from '../../components/measurement/MarkerEditor/MarkerEditor';
-import {MarkerPath, markerWeight} from '../../components/measurement/Markers';
+import {MarkerPath, markerWeight, ring} from '../../components/measurement/Markers';
 import {Txt} from '../../components/ui/Txt';
 import {movedPoint, nudgePx} from '../../domain/optics/MarkerEdits';
 import {CORNERS, cardRegionOf, guessCorners} from '../../domain/scale/HandCorners';
@@ -10,6 +10,7 @@ import {useTemporaryPhoto} from '../../hooks/useTemporaryPhoto';
 import {Review} from './Review';
 
 const LOUPE_IN_IRISES = 2;
+const SHAPE_PROBLEMS = ['cardWrongShape', 'cardTilted'];
 /** The editor lays its chips out two to a row. */
 const CHIP_ORDER = [0, 1, 3, 2];
 
@@ -36,6 +37,7 @@ export function CardReview({capture, ...props}) {
     step: 2 * nudgePx(capture.far),
     change: (by) => setMoved({...moved, [CORNERS[index]]: movedPoint(corners[index], by, region)}),
   }));
+  const radius = capture.far.irisPx / 2;
   const draw = (zoom) =>
     corners.map(({x, y}, index) => {
       const [before, after] = [3, 1].map((step) => corners[(index + step) % 4]);
@@ -43,18 +45,30 @@ export function CardReview({capture, ...props}) {
       return (
         <MarkerPath
           key={CORNERS[index]}
-          d={`M${halfwayTo(before)}L${x} ${y}L${halfwayTo(after)}`}
-          weight={markerWeight(capture.far) / zoom}
+          d={`M${halfwayTo(before)}L${x} ${y}L${halfwayTo(after)}${ring({x, y}, radius)}`}
+          weight={(1.5 * markerWeight(capture.far)) / zoom}
           active={(!wasFound || movedCount > 0) && CORNERS[index] === active}
         />
       );
     });
 
   return (
-    <Review method="card" outcome={outcome} isSample={capture.sample} valueLast={!wasFound} {...props}>
-      <Txt center testID="review.instruction">
-        {wasFound ? t('calibration.checkEdges') : t('calibration.placeCorners')}
-      </Txt>
+    <Review
+      method="card"
+      outcome={outcome}
+      isSample={capture.sample}
+      valueLast={!wasFound || movedCount > 0}
+      {...props}>
+      {SHAPE_PROBLEMS.includes(outcome.refused) ? (
+        // In the footer, this would cover the corners that it asks to have checked.
+        <Txt role="alert" color="danger" center testID="review.problem">
+          {t('calibration.refused.shape')}
+        </Txt>
+      ) : (
+        <Txt center testID="review.instruction">
+          {wasFound ? t('calibration.checkEdges') : t('calibration.placeCorners')}
+        </Txt>
+      )}
       <MarkerEditor
         photo={capture.photo}
         label={t('calibration.cardPhoto')}

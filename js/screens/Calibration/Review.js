@@ -13,13 +13,13 @@ import {useSaveCalibration} from './useSaveCalibration';
 /** The scan for which the error of a scale is quoted. */
 const TYPICAL_SCAN = {farPdMm: 63, irisPx: 60, gaze: 'far'};
 
-/** The page itself asks for what is missing, so those two need no message. */
+/** The page itself asks for what is missing, so the first four need no message in the footer. */
 const REFUSALS = {
   gazeUnsure: null,
   unplaced: null,
+  cardWrongShape: null,
+  cardTilted: null,
   strayMarker: 'markers.stray',
-  cardWrongShape: 'calibration.refused.shape',
-  cardTilted: 'calibration.refused.shape',
   cardSlipped: 'calibration.refused.moved',
   eyesWandered: 'calibration.refused.moved',
 };
@@ -42,7 +42,7 @@ function IrisValue({method, outcome: {irisMm, scaleError}}) {
 
 /**
  * The iris width that a calibration gave, to save or retake. `outcome` is {irisMm, scaleError} or {refused}, and `scan`
- * is as for useSaveCalibration. The value stands after the children if it can come and go while a marker is dragged.
+ * is as for useSaveCalibration. `valueLast` puts the value under the children, so that it moves no marker as it comes and goes.
  */
 export function Review({method, outcome, scan, profile, who, isSample, valueLast, onRetake, children}) {
   const {t} = useTranslation();
