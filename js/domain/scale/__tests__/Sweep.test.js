@@ -74,8 +74,9 @@ test('a deep brow misleads one distance, and not two', () => {
 });
 
 test('the shorter the arm, the wider the error', () => {
-  const errors = [440, 340, 260].map((distanceMm) => scaleFromSweep(sweep({}, {distanceMm})).scaleError);
-  expect(errors[0]).toBeLessThan(0.009);
+  const scales = [440, 340, 260].map((distanceMm) => scaleFromSweep(sweep({}, {distanceMm})));
+  const errors = scales.map(({scaleError}) => scaleError);
+  expect(statedMm(scales[0])).toBe(1.5);
   expect(errors[1]).toBeGreaterThan(1.1 * errors[0]);
   expect(errors[2]).toBeGreaterThan(1.7 * errors[0]);
 });
