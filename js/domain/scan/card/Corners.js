@@ -5,16 +5,19 @@ import {edgesAlong, likeness, sampleMm} from './Profile';
 
 /** Distances from the centre of the corner's curve. The standard allows radii of 2.88 to 3.48 mm, and corners wear. */
 const RAY_MM = {from: 0.9, to: 6.2};
-const CURVE_FROM_MM = 2.4;
+const ON_CURVE_MM = {min: 2.6, max: 3.65};
 /** A square corner's tip is at 4.5 mm. Blur draws it in, and so the divide between round and square. */
 const TIP_TO_MM = 4.9;
 const DIVIDE_MM = {sharp: 3.92, perBlurMm: 0.19};
+/** The rays beside the diagonal, of which most must meet the same edge on the curve. */
+const FLANK_DEGREES = [13, 29, 61, 77];
+const SAME_RADIUS_MM = 0.5;
 const ON_SIDE_MM = 0.4;
 /** Places beyond a corner at which a side should have ended. */
 const PAST_MM = [0.5, 2, 3.5];
 
-/** The edges on a line between two points of the card, each with `mm`, its distance from the first. */
-function edgesBetween(view, x0, y0, x1, y1) {
+/** The edges on a line between two points of the card, each with `mm`: `fromMm` at the first point. */
+function edgesBetween(view, x0, y0, x1, y1, fromMm) {
   'worklet';
   const {profile, image, perspective, flipX, flipY, stepMm} = view;
   const at = (x, y) => onCard(perspective, flipX ? CARD_MM.width - x : x, flipY ? CARD_MM.height - y : y);
@@ -24,33 +27,38 @@ function edgesBetween(view, x0, y0, x1, y1) {
   const stepX = (end.x - start.x) / steps;
   const stepY = (end.y - start.y) / steps;
   const edges = edgesAlong(profile, image, start.x, start.y, stepX, stepY, Math.ceil(steps) + 1);
-  return edges.map((edge) => ({mm: edge.at * stepMm, edge}));
+  edges.forEach((edge) => (edge.mm = fromMm + edge.at * stepMm));
+  return edges;
 }
 
-function strongestWithin(found, min, max) {
+function strongestWithin(edges, min, max) {
   'worklet';
-  return found.reduce(
-    (best, {mm, edge}) => (mm >= min && mm <= max && edge.strength > (best?.strength ?? 0) ? edge : best),
-    null,
-  );
+  let best = null;
+  for (let i = 0; i < edges.length; i++) {
+    const edge = edges[i];
+    best = edge.mm >= min && edge.mm <= max && !(best && best.strength > edge.strength) ? edge : best;
+  }
+  return best;
 }
 
+/** The edges on a ray from the centre of the corner's curve. At 45° it points at the corner. */
 function edgesOnRay(view, degrees) {
   'worklet';
   const radius = CARD_MM.cornerRadius;
   const x = Math.cos((degrees * Math.PI) / 180);
   const y = Math.sin((degrees * Math.PI) / 180);
   const {from, to} = RAY_MM;
-  const found = edgesBetween(view, radius - from * x, radius - from * y, radius - to * x, radius - to * y);
-  return found.map(({mm, edge}) => ({mm: mm + from, edge}));
+  return edgesBetween(view, radius - from * x, radius - from * y, radius - to * x, radius - to * y, from);
 }
 
 /** The edge on the level or upright side, `mm` from the corner, or null. */
 function edgeOnSide(view, isLevel, mm) {
   'worklet';
   const reach = 2;
-  const found = isLevel ? edgesBetween(view, mm, reach, mm, -reach) : edgesBetween(view, reach, mm, -reach, mm);
-  return strongestWithin(found, reach - ON_SIDE_MM, reach + ON_SIDE_MM);
+  const found = isLevel
+    ? edgesBetween(view, mm, reach, mm, -reach, -reach)
+    : edgesBetween(view, reach, mm, -reach, mm, -reach);
+  return strongestWithin(found, -ON_SIDE_MM, ON_SIDE_MM);
 }
 
 /** Whether two edges are between much the same two colours. */
@@ -74,15 +82,19 @@ export function cornerKind(profile, image, perspective, index, pxPerMm) {
   const level = edgeOnSide(view, true, 3.5);
   const upright = edgeOnSide(view, false, 3.5);
   const diagonal = edgesOnRay(view, 45);
-  const blurMm = Math.max(level?.width ?? 0, upright?.width ?? 0) * view.stepMm;
-  const divideMm = DIVIDE_MM.sharp - DIVIDE_MM.perBlurMm * blurMm;
-  const curve = strongestWithin(diagonal, CURVE_FROM_MM, divideMm);
+  const blurShiftMm = DIVIDE_MM.perBlurMm * Math.max(level?.width ?? 0, upright?.width ?? 0) * view.stepMm;
+  const divideMm = DIVIDE_MM.sharp - blurShiftMm;
+  const curve = strongestWithin(diagonal, ON_CURVE_MM.min - blurShiftMm, divideMm);
   const tip = strongestWithin(diagonal, divideMm, TIP_TO_MM);
   const isOurs = (edge) => matches(edge, level) || matches(edge, upright);
   const isTip = level && upright && isOurs(tip);
-  if (isOurs(curve) && !(isTip && tip.strength > curve.strength)) {
-    const flanks = [22, 68].map((angle) => strongestWithin(edgesOnRay(view, angle), CURVE_FROM_MM, DIVIDE_MM.sharp));
-    if (flanks.every((flank) => matches(flank, curve))) {
+  if (curve && !(isTip && tip.strength > curve.strength)) {
+    const onCurve = (degrees) =>
+      strongestWithin(edgesOnRay(view, degrees), ON_CURVE_MM.min - blurShiftMm / 2, ON_CURVE_MM.max);
+    const flanks = FLANK_DEGREES.map(onCurve).filter(
+      (flank) => matches(flank, curve) && Math.abs(curve.mm - flank.mm) < SAME_RADIUS_MM,
+    );
+    if (flanks.length >= (isOurs(curve) ? 3 : 4)) {
       return 'round';
     }
   }

@@ -10,6 +10,8 @@ export const WIDE_MM = 7;
 const RAYS = {level: 24, upright: 32, dense: 64};
 /** Fingers hide the upright sides most. One that is seen along less than this share is traced again, more densely. */
 const PARTLY_SEEN = 0.4;
+/** A line outside the guess is taken for the true side only if it is seen along this share. */
+const CLEAR_OUTER = 0.45;
 /** Top, right, bottom and left. */
 const LEAST_SEEN = [0.25, 0.11, 0.25, 0.11];
 
@@ -17,13 +19,13 @@ function traceCard({profile, image}, guess, reachMm) {
   'worklet';
   const pxPerMm = widthOf(guess) / CARD_MM.width;
   return guess.map((corner, index) => {
-    const trace = (lengthMm, rays) =>
-      traceSide(profile, image, corner, guess[(index + 1) % 4], {lengthMm, rays, reachMm, pxPerMm});
+    const trace = (rays) =>
+      traceSide(profile, image, corner, guess[(index + 1) % 4], {isLevel: index % 2 === 0, rays, reachMm, pxPerMm});
     if (index % 2 === 0) {
-      return trace(CARD_MM.width, RAYS.level);
+      return trace(RAYS.level);
     }
-    const sparse = trace(CARD_MM.height, RAYS.upright);
-    return sparse.line?.seen > PARTLY_SEEN ? sparse : trace(CARD_MM.height, RAYS.dense);
+    const sparse = trace(RAYS.upright);
+    return sparse.line?.seen > PARTLY_SEEN ? sparse : trace(RAYS.dense);
   });
 }
 
@@ -47,10 +49,14 @@ export function fitCard(view, guess, reachMm) {
     return inner;
   }
   const outer = judge(lines.map((line, index) => outers[index] ?? line));
-  if (!outer.refused && (inner.refused || doubled.length > 1 || outer.round >= inner.round)) {
+  const isClear = doubled.every((index) => outers[index].seen >= CLEAR_OUTER);
+  if (!outer.refused && isClear && outer.round >= Math.min(inner.round, doubled.length > 1 ? 2 : 4)) {
     return outer;
   }
   // One line beside a side that ends in a round corner is a finger or the head's outline. More may be the true card.
-  const isStray = doubled.length === 1 && [0, 1].some((end) => inner.kinds[(doubled[0] + end) % 4] === 'round');
+  const isStray =
+    doubled.length === 1 &&
+    !(isClear && outers[doubled[0]].weight > 0.55 * traces[doubled[0]].line.weight) &&
+    [0, 1].some((end) => inner.kinds[(doubled[0] + end) % 4] === 'round');
   return inner.refused || isStray ? inner : {...inner, refused: 'cardUnclear'};
 }

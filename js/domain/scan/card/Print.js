@@ -5,7 +5,7 @@ import {likeness} from './Profile';
 /** The share of a side along which a line outside it must be seen. */
 const LEAST_SEEN = 0.25;
 /** A shadow's edge is at least this much more blurred than the card's. */
-const SOFTER = 1.35;
+const SOFTER = 1.6;
 /** A line further inside than this is print. A nearer one is a worn edge, or the other side of a thin stroke. */
 const STROKE_MM = 1.3;
 

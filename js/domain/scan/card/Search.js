@@ -12,8 +12,7 @@ const FITS_PER_STEP = 2;
 const GRID_STEPS = 2;
 /** The most steps that a search takes. One more outline, with three sides, may follow the whole ones. */
 export const SEARCH_STEPS = GRID_STEPS + Math.ceil((OUTLINES + 1) / FITS_PER_STEP);
-/** What being accepted adds to a fit's score. A far better outline that was refused still wins. */
-const ACCEPTED_BONUS = 0.5;
+const LARGER = 1.02;
 
 export function createSearch() {
   'worklet';
@@ -25,8 +24,24 @@ export function createSearch() {
     step: 0,
     levels: [],
     outlines: [],
-    best: null,
+    fits: [],
   };
+}
+
+function areaOf([a, b, c, d]) {
+  'worklet';
+  return ((c.x - a.x) * (d.y - b.y) - (d.x - b.x) * (c.y - a.y)) / 2;
+}
+
+/** The best accepted fit, unless a larger, refused one scores better: then the accepted one is probably print on it. */
+function chooseFit(fits) {
+  'worklet';
+  const ranked = fits.sort((a, b) => b.score - a.score);
+  const accepted = ranked.find((fit) => !fit.refused);
+  if (!accepted) {
+    return ranked[0] ?? {refused: 'noCard'};
+  }
+  return ranked.find((fit) => fit.area > LARGER * accepted.area && fit.score > accepted.score) ?? accepted;
 }
 
 /** Does the next step on the frame in `view`. Gives null, or after the last step {refused} or {cells}, the corners. */
@@ -43,14 +58,14 @@ export function advanceSearch(search, view) {
     const upright = findEdges(edges, grid, false);
     const uprights = [...findLines(votes, upright), ...findShortSides(votes, upright, search.levels)];
     search.outlines = findOutlines(search.levels, uprights, OUTLINES);
-    search.best = {refused: 'noCard', score: 0};
+    search.fits = [];
   } else {
     search.outlines.splice(0, FITS_PER_STEP).forEach((outline) => {
       const guess = outline.map((corner) => toPixels(view.place, corner));
       const fit = fitCard(view, guess, WIDE_MM);
-      const score = fit.score + (fit.refused ? 0 : ACCEPTED_BONUS);
-      if (score > search.best.score) {
-        search.best = {score, refused: fit.refused, cells: fit.corners?.map((corner) => toCells(view.place, corner))};
+      if (fit.corners) {
+        const cells = fit.corners.map((corner) => toCells(view.place, corner));
+        search.fits.push({cells, area: areaOf(cells), score: fit.score, refused: fit.refused});
       }
     });
   }
@@ -58,5 +73,5 @@ export function advanceSearch(search, view) {
     return null;
   }
   search.step = 0;
-  return search.best;
+  return chooseFit(search.fits);
 }

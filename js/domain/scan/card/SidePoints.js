@@ -4,7 +4,7 @@ import {CARD_MM} from '../../optics/Card';
 import {edgesAlong, likeness} from './Profile';
 
 /** The rays stop this far from the corners, a little way into their curves. */
-export const END_MM = 2;
+const END_MM = 2;
 /** The strength at which an edge gets half a vote. */
 const HALF_VOTE = 12;
 /** Edges on neighbouring rays are one run when they are this near, allowing for a slope, and this alike. */
@@ -20,23 +20,24 @@ function curveAt(mm) {
 }
 
 /**
- * Gives points {along, out, weight, edge}. `side` has the guess's `middle`, a millimetre `along` and `out` as steps
- * in the frame, `halfMm` to its last ray, the number of `rays` and the `stepMm` between a ray's samples.
+ * Gives points {along, arch, out, weight, edge}. `side` has the guess's `middle`, a millimetre `along` and `out` as steps
+ * in the frame, `halfMm` to its corners, the number of `rays` and the `stepMm` between a ray's samples.
  */
 export function readSidePoints(profile, image, side, reachMm) {
   'worklet';
   const {middle, along, out, halfMm, rays, stepMm} = side;
   const startMm = -reachMm - 2 * stepMm;
   const count = Math.ceil((-2 * startMm) / stepMm) + 1;
-  const spacingMm = (2 * halfMm) / (rays - 1);
+  const spacingMm = (2 * (halfMm - END_MM)) / (rays - 1);
   const joinMm = JOIN.mm + JOIN.slope * spacingMm;
   const points = [];
   for (let ray = 0, lastFirst = 0; ray < rays; ray++) {
-    const mm = ray * spacingMm - halfMm;
+    const mm = ray * spacingMm - halfMm + END_MM;
+    const arch = 1 - (mm / halfMm) ** 2;
     const x = middle.x + along.x * mm + out.x * startMm;
     const y = middle.y + along.y * mm + out.y * startMm;
     const edges = edgesAlong(profile, image, x, y, out.x * stepMm, out.y * stepMm, count);
-    const baseMm = startMm + curveAt(halfMm + END_MM - Math.abs(mm));
+    const baseMm = startMm + curveAt(halfMm - Math.abs(mm));
     const first = points.length;
     for (let i = 0; i < edges.length; i++) {
       const edge = edges[i];
@@ -48,7 +49,7 @@ export function readSidePoints(profile, image, side, reachMm) {
       }
       run = run ?? {from: mm, to: mm};
       run.to = mm;
-      points.push({along: mm, out: place, weight: edge.strength / (edge.strength + HALF_VOTE), edge, run});
+      points.push({along: mm, arch, out: place, weight: edge.strength / (edge.strength + HALF_VOTE), edge, run});
     }
     lastFirst = first;
   }

@@ -7,9 +7,9 @@ const MOST_DOUBT_MM = [0.24, 0.17, 0.24, 0.17];
 /** The least weight of one side, by how many of its ends are round corners. */
 const LEAST_SIDE_WEIGHT = [0.36, 0.14, 0];
 /** The shape may be this far out, and further where a side is in doubt. */
-const SHAPE = {most: 0.03, perDoubtMm: 0.15, wrong: 0.06};
+const SHAPE = {most: 0.03, perDoubtMm: 0.05, wrong: 0.06};
 /** The least sum of the four sides' weights, by the number of round corners. A perfect outline has nearly 4. */
-const LEAST_WEIGHT = [Infinity, 1.9, 1.4, 1.1, 1];
+const LEAST_WEIGHT = [Infinity, 1.9, 1.6, 1.4, 1.2];
 /** With edges any wider, a square corner looks round. */
 const MOST_BLUR_MM = 2.2;
 const SCORE_PER = {corner: 0.4, shapeError: 10};
@@ -27,7 +27,8 @@ function crossing(a, b) {
 function isWeak(line, index, kinds) {
   'worklet';
   const roundEnds = (kinds[index] === 'round' ? 1 : 0) + (kinds[(index + 1) % 4] === 'round' ? 1 : 0);
-  return !line || !(line.doubtMm <= MOST_DOUBT_MM[index]) || line.weight < LEAST_SIDE_WEIGHT[roundEnds];
+  const isCrossed = kinds[index] === 'crossed' || kinds[(index + 1) % 4] === 'crossed';
+  return !line || !(line.doubtMm <= MOST_DOUBT_MM[index]) || line.weight < LEAST_SIDE_WEIGHT[isCrossed ? 0 : roundEnds];
 }
 
 /**
@@ -49,10 +50,10 @@ export function judgeOutline({profile, image, lens}, guess, lines) {
   const score = weight + SCORE_PER.corner * (round - odd) - SCORE_PER.shapeError * Math.min(misshape, SHAPE.wrong);
   const fit = {corners, kinds, round, score};
   const weakSide = lines.findIndex((line, index) => isWeak(line, index, kinds));
-  if (round === 0 && count('square') >= 2 && weakSide < 0 && weight > LEAST_WEIGHT[2]) {
+  if (round === 0 && count('square') >= 2 && !lines.includes(null) && weight > LEAST_WEIGHT[1]) {
     return {...fit, refused: 'cardWrongShape', score: weight};
   }
-  if (round === 0 || weight < LEAST_WEIGHT[4]) {
+  if (weight < (round > 0 ? LEAST_WEIGHT[4] : LEAST_WEIGHT[1])) {
     return {...fit, refused: 'noCard'};
   }
   if (weakSide >= 0) {
@@ -63,7 +64,7 @@ export function judgeOutline({profile, image, lens}, guess, lines) {
   }
   const isShaped = misshape <= SHAPE.most + SHAPE.perDoubtMm * Math.max(...lines.map((line) => line.doubtMm));
   // With three round corners, a fourth that looks odd is a finger or a hair.
-  const isSharp = lines.filter((line) => line.blurMm > MOST_BLUR_MM).length < 2;
+  const isSharp = lines.filter((line) => line.blurMm > MOST_BLUR_MM).length < 3;
   const isCard = isShaped && isSharp && odd <= (round === 3 ? 1 : 0) && weight >= LEAST_WEIGHT[round];
   return isCard ? fit : {...fit, refused: 'cardUnclear'};
 }
