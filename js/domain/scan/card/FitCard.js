@@ -7,7 +7,7 @@ import {judgeOutline} from './Verdict';
 /** How far to each side of a guess a fit reads: enough to follow a card, or enough to see a printed border too. */
 export const NARROW_MM = 3;
 export const WIDE_MM = 7;
-const RAYS = {level: 24, upright: 32, dense: 64};
+const RAYS = {level: 26, upright: 32, dense: 64};
 /** Fingers hide the upright sides most. One that is seen along less than this share is traced again, more densely. */
 const PARTLY_SEEN = 0.4;
 /** A line outside the guess is taken for the true side only if it is seen along this share. */
@@ -15,7 +15,7 @@ const CLEAR_OUTER = 0.45;
 /** Top, right, bottom and left. */
 const LEAST_SEEN = [0.25, 0.11, 0.25, 0.11];
 
-function traceCard({profile, image}, guess, reachMm) {
+function traceCard({profile, image}, guess, reachMm, partlySeen) {
   'worklet';
   const pxPerMm = widthOf(guess) / CARD_MM.width;
   return guess.map((corner, index) => {
@@ -24,15 +24,14 @@ function traceCard({profile, image}, guess, reachMm) {
     if (index % 2 === 0) {
       return trace(RAYS.level);
     }
-    const sparse = trace(RAYS.upright);
-    return sparse.line?.seen > PARTLY_SEEN ? sparse : trace(RAYS.dense);
+    const sparse = partlySeen[index] ? null : trace(RAYS.upright);
+    return sparse?.line?.seen > PARTLY_SEEN ? sparse : trace(RAYS.dense);
   });
 }
 
-/** Traces a card near guessed corners and judges it, as judgeOutline does. */
-export function fitCard(view, guess, reachMm) {
+/** Chooses among the traced lines, and judges them. */
+function judgeTraces(view, guess, traces, reachMm) {
   'worklet';
-  const traces = traceCard(view, guess, reachMm);
   const lines = traces.map(({line}, index) => (line?.seen >= LEAST_SEEN[index] ? line : null));
   if (lines.filter((line) => line).length < 3) {
     return {refused: 'noCard', score: 0};
@@ -59,4 +58,17 @@ export function fitCard(view, guess, reachMm) {
     !(isClear && outers[doubled[0]].weight > 0.55 * traces[doubled[0]].line.weight) &&
     [0, 1].some((end) => inner.kinds[(doubled[0] + end) % 4] === 'round');
   return inner.refused || isStray ? inner : {...inner, refused: 'cardUnclear'};
+}
+
+/**
+ * Traces a card near guessed corners and judges it, as judgeOutline does. The result's `partlySeen` says which sides
+ * needed dense rays, and saves finding that out again when it is passed to the next fit.
+ */
+export function fitCard(view, guess, reachMm, partlySeen) {
+  'worklet';
+  const traces = traceCard(view, guess, reachMm, partlySeen ?? []);
+  return {
+    ...judgeTraces(view, guess, traces, reachMm),
+    partlySeen: traces.map(({line}) => !(line?.seen > PARTLY_SEEN)),
+  };
 }

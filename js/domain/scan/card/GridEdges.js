@@ -2,7 +2,7 @@ import {createBuffer} from '../Sampling';
 import {COLUMNS, ROWS} from './FaceGrid';
 
 /** Chroma varies less than luma, and hair and shadows hardly show in it, so its squared change counts this much more. */
-export const CHROMA_WEIGHT = 4;
+export const CHROMA_WEIGHT = 7;
 /** Changes across two cells, in luma levels: the faintest edge, and the one that gets half a vote. */
 const FAINTEST = 6;
 const HALF_VOTE = 14;

@@ -1,4 +1,4 @@
-// Straight lines among the grid's edges, by a Hough transform. A line is {offset, slope, sums}: it lies at
+// Straight lines among the grid's edges, by a Hough transform. A line is {offset, slope, sums, ends}: it lies at
 // offset + slope × along, and sums[along] is the weight of the edges on it up to there.
 import {createBuffer} from '../Sampling';
 import {COLUMNS, ROWS} from './FaceGrid';

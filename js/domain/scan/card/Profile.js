@@ -2,9 +2,9 @@
 import {createBuffer, isInside, sampleLine} from '../Sampling';
 import {CHROMA_WEIGHT} from './GridEdges';
 
-const LONGEST = 72;
+const LONGEST = 74;
 /** The faintest edge, in luma levels. */
-const FAINTEST = 6;
+const FAINTEST = 7.5;
 /** An edge is placed at the middle of where its gradient is above this share of its peak, which suits motion blur. */
 const CREST = 0.6;
 /** A camera's sharpening leaves a weak echo to each side of an edge. */
@@ -16,13 +16,13 @@ export function createProfile() {
   return {luma, cb, cr, change};
 }
 
-/** As sampleLine, for both chroma planes. */
+/** As sampleLine, for both chroma planes. They have half the detail, so every other sample is the mean of two. */
 function sampleChroma(chroma, startX, startY, stepX, stepY, count, cb, cr) {
   'worklet';
   const {cb: blues, cr: reds, stride, step} = chroma;
   let x = startX / 2 - 0.5;
   let y = startY / 2 - 0.5;
-  for (let i = 0; i < count; i++, x += stepX / 2, y += stepY / 2) {
+  for (let i = 0; i <= count; i += 2, x += stepX, y += stepY) {
     /* eslint-disable no-bitwise -- the quickest way to round down in Hermes */
     const column = x | 0;
     const row = y | 0;
@@ -37,55 +37,64 @@ function sampleChroma(chroma, startX, startY, stepX, stepY, count, cb, cr) {
     const below = at + stride;
     cb[i] = a * blues[at] + b * blues[at + step] + c * blues[below] + d * blues[below + step];
     cr[i] = a * reds[at] + b * reds[at + step] + c * reds[below] + d * reds[below + step];
+    if (i > 0) {
+      cb[i - 1] = (cb[i - 2] + cb[i]) / 2;
+      cr[i - 1] = (cr[i - 2] + cr[i]) / 2;
+    }
   }
 }
 
-/** Whether an edge only gets lighter, in the same hue, as at the outside of a shadow. */
+/** Whether an edge that gets lighter keeps its hue, as at the outside of a shadow. */
 function leavesShadow({luma, cb, cr}, inner, outer) {
   'worklet';
   const ratio = luma[inner] / luma[outer];
-  if (ratio >= 1 || ratio < 0.35) {
+  if (ratio < 0.35) {
     return false;
   }
   const hueShift = Math.hypot(cb[inner] - 128 - ratio * (cb[outer] - 128), cr[inner] - 128 - ratio * (cr[outer] - 128));
   return hueShift < 3 + 0.1 * (luma[outer] - luma[inner]);
 }
 
+/** The edge whose squared change peaks at a sample, or null if that is a ripple on a stronger one. */
 function edgeAt(profile, peak, count) {
   'worklet';
   const {luma, cb, cr, change} = profile;
-  const strength = change[peak];
-  const floor = CREST * strength;
+  const top = change[peak];
+  const echoOf = top / (ECHO.share * ECHO.share);
+  const end = peak + ECHO.samples < count - 3 ? peak + ECHO.samples : count - 3;
+  for (let i = peak - ECHO.samples > 2 ? peak - ECHO.samples : 2; i <= end; i++) {
+    if (change[i] > echoOf) {
+      return null;
+    }
+  }
+  const crest = CREST * CREST * top;
   let first = peak;
   let last = peak;
-  while (first > 2 && change[first - 1] > floor) {
+  while (first > 2 && change[first - 1] > crest) {
     first--;
   }
-  while (last < count - 3 && change[last + 1] > floor) {
+  while (last < count - 3 && change[last + 1] > crest) {
     last++;
   }
+  const height = Math.sqrt(top);
   let sum = 0;
   let moment = 0;
   for (let i = first; i <= last; i++) {
-    if (change[i] > strength) {
+    if (change[i] > top) {
       return null;
     }
-    sum += change[i] - floor;
-    moment += (change[i] - floor) * i;
-  }
-  for (let i = Math.max(2, peak - ECHO.samples), end = Math.min(count - 3, peak + ECHO.samples); i <= end; i++) {
-    if (ECHO.share * change[i] > strength) {
-      return null;
-    }
+    const above = Math.sqrt(change[i]) - CREST * height;
+    sum += above;
+    moment += above * i;
   }
   return {
     at: moment / sum,
-    strength,
+    strength: height / 2,
     width: last - first + 1,
     luma: luma[last + 1] - luma[first - 1],
     cb: cb[last + 1] - cb[first - 1],
     cr: cr[last + 1] - cr[first - 1],
-    isShadow: leavesShadow(profile, first - 2, last + 2),
+    isShadow: luma[first - 2] < luma[last + 2] && leavesShadow(profile, first - 2, last + 2),
   };
 }
 
@@ -104,15 +113,27 @@ export function edgesAlong(profile, image, x, y, stepX, stepY, count) {
   const chromaWeight = CHROMA_WEIGHT;
   sampleLine(image, x, y, stepX, stepY, count, luma, 0);
   sampleChroma(image.chroma, x, y, stepX, stepY, count, cb, cr);
-  for (let i = 2; i < count - 2; i++) {
-    const dLuma = luma[i + 2] + luma[i + 1] - luma[i - 1] - luma[i - 2];
-    const dCb = cb[i + 2] + cb[i + 1] - cb[i - 1] - cb[i - 2];
-    const dCr = cr[i + 2] + cr[i + 1] - cr[i - 1] - cr[i - 2];
-    change[i] = Math.sqrt(dLuma * dLuma + chromaWeight * (dCb * dCb + dCr * dCr)) / 2;
+  // The change at a sample is the two samples after it less the two before, squared.
+  let lumaStep = luma[3] - luma[0];
+  let cbStep = cb[3] - cb[0];
+  let crStep = cr[3] - cr[0];
+  for (let i = 2, end = count - 2; i < end; i++) {
+    const lumaNext = luma[i + 2] - luma[i - 1];
+    const cbNext = cb[i + 2] - cb[i - 1];
+    const crNext = cr[i + 2] - cr[i - 1];
+    const dLuma = lumaStep + lumaNext;
+    const dCb = cbStep + cbNext;
+    const dCr = crStep + crNext;
+    change[i] = dLuma * dLuma + chromaWeight * (dCb * dCb + dCr * dCr);
+    lumaStep = lumaNext;
+    cbStep = cbNext;
+    crStep = crNext;
   }
   const edges = [];
-  for (let i = 3; i < count - 3; i++) {
-    if (change[i] > FAINTEST && change[i] > change[i - 1] && change[i] >= change[i + 1]) {
+  const least = 4 * FAINTEST * FAINTEST;
+  for (let i = 3, end = count - 3; i < end; i++) {
+    const here = change[i];
+    if (here > least && here > change[i - 1] && here >= change[i + 1]) {
       const edge = edgeAt(profile, i, count);
       if (edge) {
         edges.push(edge);

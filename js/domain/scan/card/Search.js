@@ -9,7 +9,7 @@ import {findShortSides} from './ShortSides';
 
 const OUTLINES = 7;
 const FITS_PER_STEP = 2;
-const GRID_STEPS = 2;
+const GRID_STEPS = 3;
 /** The most steps that a search takes. One more outline, with three sides, may follow the whole ones. */
 export const SEARCH_STEPS = GRID_STEPS + Math.ceil((OUTLINES + 1) / FITS_PER_STEP);
 const LARGER = 1.02;
@@ -51,10 +51,13 @@ export function advanceSearch(search, view) {
   const step = search.step++;
   if (step === 0) {
     sampleGrid(grid, view.image, view.place);
-    search.levels = findLines(votes, findEdges(edges, grid, true));
     return null;
   }
   if (step === 1) {
+    search.levels = findLines(votes, findEdges(edges, grid, true));
+    return null;
+  }
+  if (step === 2) {
     const upright = findEdges(edges, grid, false);
     const uprights = [...findLines(votes, upright), ...findShortSides(votes, upright, search.levels)];
     search.outlines = findOutlines(search.levels, uprights, OUTLINES);

@@ -8,7 +8,7 @@ const END_MM = 2;
 /** The strength at which an edge gets half a vote. */
 const HALF_VOTE = 12;
 /** Edges on neighbouring rays are one run when they are this near, allowing for a slope, and this alike. */
-const JOIN = {mm: 0.17, slope: 0.08, likeness: 0.7};
+const JOIN = {mm: 0.22, slope: 0.08, likeness: 0.7};
 /** A run must reach this far. Hair, noise and the curve of a finger give shorter ones. */
 const SHORTEST_RUN_MM = 1.5;
 

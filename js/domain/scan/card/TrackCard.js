@@ -11,7 +11,7 @@ export const SEARCH_FRAMES = SEARCH_STEPS + 1;
 /** Blinks and shakes are over in a few frames, so the card's place is kept through this many misses. */
 const MOST_MISSES = 4;
 /** Now and then the fit looks further out, in case it has been following print. */
-export const FRAMES_BETWEEN_CHECKS = 15;
+export const FRAMES_BETWEEN_CHECKS = 30;
 /** The detector's eyes wobble, so the card's place beside them moves only this far toward each new fit. */
 const FOLLOW_SHARE = 0.4;
 /** A guess that was further out than this many cells gave a rough fit, so the fit is made again from its result. */
@@ -21,10 +21,11 @@ function follow(state, view) {
   'worklet';
   const guess = state.cells.map((corner) => toPixels(view.place, corner));
   const reachMm = state.frames % FRAMES_BETWEEN_CHECKS === 0 ? WIDE_MM : NARROW_MM;
-  let fit = fitCard(view, guess, reachMm);
+  let fit = fitCard(view, guess, reachMm, state.partlySeen);
   if (fit.corners?.some((corner, index) => distanceBetween(corner, guess[index]) > ROUGH_CELLS * view.place.cellPx)) {
-    fit = fitCard(view, fit.corners, reachMm);
+    fit = fitCard(view, fit.corners, reachMm, fit.partlySeen);
   }
+  state.partlySeen = fit.partlySeen;
   if (fit.refused) {
     state.cells = ++state.misses > MOST_MISSES ? null : state.cells;
     return fit;

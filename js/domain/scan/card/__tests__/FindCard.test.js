@@ -23,7 +23,7 @@ test.each([
   ['on the eyebrows and off centre', {card: {x: 16, y: -37}}],
   ['that is askew on a rolled head', {roll: 4, card: {roll: 9, x: 6}}],
   ['that leans 35° at 200 mm', {focalPx: 700, distanceMm: 200, card: {pitch: 35, aheadMm: 4}}],
-  ['that leans 25° at 620 mm', {distanceMm: 620, card: {pitch: 25}}],
+  ['that leans 25° at 620 mm', {distanceMm: 620, card: {pitch: 25, y: -50}}],
   ['that is turned', {card: {yaw: 12}}],
   ['on a child', {pdMm: 46}],
   ['on a broad face', {pdMm: 78}],
