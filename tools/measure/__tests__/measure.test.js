@@ -107,3 +107,19 @@ it('names a faces file that it cannot read, and prints no result', () => {
   expect({stdout, status}).toEqual({stdout: '', status: 1});
   expect(stderr).toContain(path.join(folder, 'nowhere.json'));
 });
+
+it("gives a card's corners, or null, whether or not the eyes can be measured", async () => {
+  const view = {width: 600, height: 560, distanceMm: 300, offset: {x: 0, y: 30}};
+  const withCard = async (file, face) => ({...(await savePhoto(file, {...view, ...face})), withCard: true});
+  const shut = await withCard('photos/card.jpg', {card: true, blink: 1});
+  const records = [shut, await withCard('photos/bare.jpg'), {...shut, file: 'photos/missing.jpg'}];
+  writeFileSync(path.join(folder, 'set/cards.json'), JSON.stringify(records));
+
+  const lines = measure('set/cards.json').stdout.trimEnd().split('\n').map(JSON.parse);
+
+  const {corners} = drawFace({focalPx: 920, ...view, card: true}).truth.card;
+  expect(lines[0].refused).toBeDefined();
+  expect(lines[0].card).toEqual(corners.map(({x, y}) => [expect.closeTo(x, 0), expect.closeTo(y, 0)]));
+  expect(lines[1]).toMatchObject({farPdMm: expect.any(Number), card: null});
+  expect(lines[2]).toEqual({file: 'photos/missing.jpg', refused: 'unreadable', card: null});
+});

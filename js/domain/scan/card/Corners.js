@@ -3,10 +3,11 @@ import {CARD_MM} from '../../optics/Card';
 import {onCard} from './Perspective';
 import {edgesAlong, likeness, sampleMm} from './Profile';
 
-/** Distances from the centre of the corner's curve. The standard allows radii of 2.88 to 3.48 mm, and corners wear. */
+/** Where a ray starts and ends, measured from the centre of the corner's curve. */
 const RAY_MM = {from: 0.9, to: 6.2};
+/** Where it may meet a round corner: the radius is 3.18 mm, give or take making and wear. */
 const ON_CURVE_MM = {min: 2.6, max: 3.65};
-/** A square corner's tip is at 4.5 mm. Blur draws it in, and so the divide between round and square. */
+/** A square corner's tip is at 4.5 mm. Blur draws it in, so the divide between round and square moves in too. */
 const TIP_TO_MM = 4.9;
 const DIVIDE_MM = {sharp: 3.92, perBlurMm: 0.19};
 /** The rays beside the diagonal, of which most must meet the same edge on the curve. */

@@ -1,5 +1,5 @@
 // Straight lines among the grid's edges, by a Hough transform. A line is {offset, slope, sums, ends}: it lies at
-// offset + slope × along, and sums[along] is the weight of the edges on it up to there.
+// offset + slope × along, sums[along] is the weight of its edges up to there, and `ends` is from endsOf.
 import {createBuffer} from '../Sampling';
 import {COLUMNS, ROWS} from './FaceGrid';
 

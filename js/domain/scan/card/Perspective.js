@@ -3,6 +3,8 @@ import {distanceBetween} from '../../optics/Pd';
 
 /** Focal lengths tried between a lens's shortest and longest. */
 const FOCAL_STEPS = 10;
+/** The sine of the furthest that a card can lean: 35° with the forehead, and a nod. */
+const STEEPEST = 0.68;
 
 export function widthOf(corners) {
   'worklet';
@@ -56,7 +58,8 @@ export function shapeError(corners, lens) {
       const skew = (ax * dx + ay * dy + focal2 * across.z * down.z) / aa;
       const stretch = Math.sqrt(dd / aa) - 1;
       const error = skew * skew + stretch * stretch;
-      least = error < least ? error : least;
+      const isUpright = focal2 * down.z * down.z < STEEPEST * STEEPEST * dd;
+      least = isUpright && error < least ? error : least;
     }
   }
   return Math.sqrt(least);

@@ -9,9 +9,11 @@ import {findShortSides} from './ShortSides';
 
 const OUTLINES = 7;
 const FITS_PER_STEP = 2;
+/** Copying the forehead, finding its level lines, and finding its upright ones. */
 const GRID_STEPS = 3;
 /** The most steps that a search takes. One more outline, with three sides, may follow the whole ones. */
 export const SEARCH_STEPS = GRID_STEPS + Math.ceil((OUTLINES + 1) / FITS_PER_STEP);
+/** An outline with this much more area is a different one. */
 const LARGER = 1.02;
 
 export function createSearch() {

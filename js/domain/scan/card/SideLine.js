@@ -71,6 +71,9 @@ function describe(line, side) {
     weight += point.weight;
     shadows += point.edge.isShadow ? 1 : 0;
   }
+  const blurMm = (widths / count) * side.stepMm;
+  // Rays closer together than the blur see the same pixels, and so the same errors.
+  const independent = count * Math.min(1, (2 * halfMm) / rays / (0.8 * blurMm));
   const lever = (halfMm + Math.abs(line.centre)) ** 2 / line.spread;
   const pointAt = (mm) => ({
     x: middle.x + along.x * mm + out.x * (offset + slope * mm),
@@ -83,18 +86,19 @@ function describe(line, side) {
     slope,
     bow,
     count,
+    unseenMm: [halfMm + used[0].along, halfMm - used[count - 1].along],
     seen: count / rays,
     weight: weight / rays,
     change: used[Math.floor(count / 2)].edge,
     isShadow: shadows > count / 2,
-    blurMm: (widths / count) * side.stepMm,
-    doubtMm: Math.sqrt(((squares / (count - 2)) * (1 + lever)) / count),
+    blurMm,
+    doubtMm: Math.sqrt(((squares / (count - 2)) * (1 + lever)) / independent),
   };
 }
 
 /**
  * Settles a rough line on the points near it, or gives null. The result has its ends `from` and `to` in the frame,
- * the share of rays on which it is `seen` and that share's `weight`, a typical `change` across it, its `blurMm`, and
+ * the share of rays on which it is `seen` and that share's `weight`, the `unseenMm` at each end, a typical `change` across it, its `blurMm`, and
  * `doubtMm`, the standard error of its worse end.
  */
 export function settleLine(points, rough, side) {
