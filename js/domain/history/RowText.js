@@ -2,6 +2,7 @@ import memoize from 'lodash.memoize';
 import {isTypedPd} from '../optics/CurrentPd';
 import {expiryStatus} from '../prescription/Expiry';
 import {EYES, summariseEye, titleOf} from '../prescription/Format';
+import {searchable} from '../text/Loosely';
 import {pdText, showsExactPd} from '../wording/PdText';
 import {isPrescription} from './Timeline';
 
@@ -26,18 +27,19 @@ export function createRowText({t, format, isPremium, today}) {
     };
   }
 
-  function shownText(record) {
-    if (!isPrescription(record)) {
-      const {title, near, badge} = linesOf(record);
-      return `${title}\n${near}\n${badge}`;
-    }
+  const pdShown = memoize(
+    (pd) => searchable(Object.values(linesOf(pd)).join('\n')),
+    ({farPdMm, nearPdMm, source, sample}) => `${farPdMm} ${nearPdMm} ${source} ${sample}`,
+  );
+  const prescriptionShown = memoize((record) => {
     const eyes = EYES.map((eye) => [eye, isPremium && summariseEye(word, record[eye])]).filter(([, powers]) => powers);
-    return [
+    const lines = [
       titleOf(word, record),
       record.replaced ? word('prescription.status.replaced') : statusText(record.expiryDate),
       ...eyes.map(([eye, powers]) => `${word(`prescription.eye.${eye}`)} ${powers}`),
-    ].join('\n');
-  }
+    ];
+    return searchable(lines.join('\n'));
+  });
 
-  return {linesOf, shownText};
+  return {linesOf, shownText: (record) => (isPrescription(record) ? prescriptionShown(record) : pdShown(record))};
 }

@@ -2,33 +2,37 @@ import {foldForSearch, patternOf, searchable} from '../text/Loosely';
 import {createDateReader, daysPattern} from './DateQuery';
 import {dayShown} from './Timeline';
 
+function oncePerRecord(work) {
+  const results = new WeakMap();
+  return (record) => {
+    let result = results.get(record);
+    if (result === undefined) {
+      result = work(record);
+      results.set(record, result);
+    }
+    return result;
+  };
+}
+
 /**
- * A search over notes, profile names, dates and `shownText(record)`, the values that its row shows. It reads no others,
- * so it cannot give away an exact PD. A record's text is prepared once and kept.
+ * A search over notes, profile names, dates and `shownText(record)`, the values that a row shows as `searchable` text.
+ * It reads no other values, so it cannot give away an exact PD.
  */
 export function createSearch(dateSpelling, shownText) {
   const readDate = createDateReader(dateSpelling);
-  const prepared = new WeakMap();
-
-  function entryOf(record) {
-    let entry = prepared.get(record);
-    if (entry === undefined) {
-      const days = `${dayShown(record)} ${record.expiryDate ?? ''}`;
-      entry = {text: searchable(`${shownText(record)}\n${record.note}`), days};
-      prepared.set(record, entry);
-    }
-    return entry;
-  }
+  const noteOf = oncePerRecord(({note}) => searchable(note));
+  const daysOf = oncePerRecord((record) => `${dayShown(record)} ${record.expiryDate ?? ''}`);
 
   /** A test for whether a record holds a term. */
   function holds(term, profiles) {
     const pattern = patternOf(term);
     const year = /^\d{4}$/.test(term) ? `${term}-` : null;
     const named = new Set(profiles.filter(({name}) => pattern.test(searchable(name))).map(({id}) => id));
-    return (record) => {
-      const {text, days} = entryOf(record);
-      return pattern.test(text) || named.has(record.profileId) || (year && days.includes(year));
-    };
+    return (record) =>
+      named.has(record.profileId) ||
+      pattern.test(noteOf(record)) ||
+      pattern.test(shownText(record)) ||
+      (year && daysOf(record).includes(year));
   }
 
   const holdingAll = (records, terms, profiles) =>
@@ -36,7 +40,7 @@ export function createSearch(dateSpelling, shownText) {
 
   return {
     /** Prepares some records ahead of the first search. */
-    prepare: (records) => records.forEach(entryOf),
+    prepare: (records) => records.forEach(noteOf),
 
     /** The records that hold the query as typed, or are of the date in it. Failing that, those with all its words. */
     find(records, profiles, query) {
@@ -50,7 +54,7 @@ export function createSearch(dateSpelling, shownText) {
       const found = new Set(words.length > 1 ? holdingAll(withWords, [phrase], profiles) : withWords);
       if (date) {
         const days = daysPattern(date);
-        const onDate = records.filter((record) => days.test(entryOf(record).days));
+        const onDate = records.filter((record) => days.test(daysOf(record)));
         holdingAll(onDate, date.rest, profiles).forEach((record) => found.add(record));
         // Taken apart, "2 Mar 2026" would find any 2 in a note.
         if (found.size > 0 || date.day) {
