@@ -74,7 +74,8 @@ export async function tour({page, camera}, visit) {
   await open('review.adjust', 'calibration-corners', 'review.loupe');
   await tap(page, 'review.save');
   await open('result.save', 'history', 'history.row');
-  await open('history.delete', 'history-delete', 'confirm.no');
+  await shown('history.row').press('Delete');
+  await see('history-delete', 'confirm.no');
   await tap(page, 'confirm.no');
   await open('history.row', 'measurement', 'measurement.farPd');
   await open('measurement.photo', 'measurement-photo', 'viewer.close');
@@ -96,6 +97,8 @@ export async function tour({page, camera}, visit) {
   await tap(page, 'tiles.close');
   await back();
   await back();
+  await back();
+  await open('home.trends', 'trends', 'trends.sphere');
   await back();
   await open('home.order', 'order', 'order.verdict');
   await back();
