@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {resetDisk} from '../../../../test/fakeDisk';
 import {makeMeasurement, makeProfile, makeTypedPd} from '../../../../test/records';
 import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
-import {scanFace} from '../../../../test/scanFace';
+import {alignFace, captureFace, scanFace} from '../../../../test/scanFace';
 import {seedPhone} from '../../../../test/seedPhone';
 import {sweepCard} from '../../../../test/sweepCard';
 import {hasPhotoFile} from '../../../platform/Photos';
@@ -53,17 +53,18 @@ test.each([
   expect(await shownMm('result.farPd')).toBeCloseTo(pdMm, 0);
 });
 
-test('eyes that looked far all along are asked about, with nothing chosen', async () => {
+test.each(['far', 'phone'])('a %s gaze all along is asked about, with nothing chosen', async (gaze) => {
   await openCalibration();
   await type('calibration.knownPd', '62.8');
   await press('calibration.scanKnown');
-  await scanFace({irisMm: 11, gaze: 'phone'});
+  await alignFace({irisMm: 11, gaze});
+  await captureFace({irisMm: 11, gaze});
   expect(await find('review.gaze.far')).not.toBeChecked();
   expect(screen.getByTestId('review.gaze.phone')).not.toBeChecked();
   expect(screen.queryByTestId('review.iris')).toBeNull();
   expect(screen.getByTestId('review.save')).toBeDisabled();
 
-  await press('review.gaze.phone');
+  await press(`review.gaze.${gaze}`);
   expect(Math.abs((await shownMm('review.iris')) - 11)).toBeLessThan(0.11);
 });
 
