@@ -2,8 +2,8 @@ import {CARD_MM, cardInSpace, cardPose} from '../optics/Card';
 import {fitCard} from './FitCard';
 
 const MOST_TILT_DEGREES = {yaw: 16, pitch: 42};
-/** A business card's shape is 9% off. An unknown focal length, or a corner placed by hand, moves it by half that. */
-const SHAPE_TOLERANCE = {usual: 0.05, strict: 0.02};
+/** A business card's shape is 9% low. An unknown focal length, or a corner placed by hand, moves it by half that. */
+const SHAPE = {usual: {min: 0.95, max: 1.1}, strict: {min: 0.98, max: 1.02}};
 const MOST_SKEW_DEGREES = 5;
 const DEGREES = 180 / Math.PI;
 
@@ -18,10 +18,10 @@ const unit = (vector) => scaled(vector, 1 / Math.hypot(...vector));
  * outline that no second view confirms, which may be a panel printed on the card.
  */
 export function outlineProblem(corners, frame, {isStrict = false} = {}) {
-  const tolerance = isStrict ? SHAPE_TOLERANCE.strict : SHAPE_TOLERANCE.usual;
+  const {min, max} = isStrict ? SHAPE.strict : SHAPE.usual;
   const {yaw, pitch, shape, skew} = cardPose(corners, frame);
   const isUpright = corners[0].x < corners[1].x && corners[0].y < corners[3].y;
-  if (!(isUpright && Math.abs(shape - 1) <= tolerance && Math.abs(skew) <= MOST_SKEW_DEGREES)) {
+  if (!(isUpright && shape >= min && shape <= max && Math.abs(skew) <= MOST_SKEW_DEGREES)) {
     return 'cardWrongShape';
   }
   return Math.abs(yaw) > MOST_TILT_DEGREES.yaw || Math.abs(pitch) > MOST_TILT_DEGREES.pitch ? 'cardTilted' : null;
