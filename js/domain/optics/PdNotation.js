@@ -10,8 +10,11 @@ const FIELD_WORDS = {
 const MILLIMETRES = 'mm мм ㎜ 毫米 公釐 ミリ مم ملم';
 const CENTIMETRES = 'cm см ㎝ 厘米 公分 センチ سم';
 const PD_WORDS =
-  'pd ipd dp dip dnp ep eip ou ao total binocular mono monocular eye de pupillendistanz écart ecart pupillaire ' +
-  '瞳距 瞳孔距離 瞳孔距离 瞳孔間距離';
+  'pd ipd dp dip dnp ep eip ou ao total binocular mono monocular eye de pupillendistanz pupillenabstand augenabstand ' +
+  'auge écart ecart écarts ecarts pupillaire pupillaires oeil œil ojo olho pupilar interpupilar nasopupilar ' +
+  'distancia distância 瞳距 瞳孔距離 瞳孔距离 瞳孔間距離';
+/** Names of a PD that hold a word or a number with another meaning: "distance" alone is the far PD. */
+const PD_PHRASES = /(?:inter)?pupil(?:lary)? distance|distance (?:inter)?pupillaire|(?:1\/2|demi)[ -]?(?=[ée]cart)/g;
 
 const meaning = (words, token) => words.split(' ').map((word) => [word, token]);
 const WORDS = new Map([
@@ -20,7 +23,9 @@ const WORDS = new Map([
   ...meaning(CENTIMETRES, {isCentimetres: true}),
 ]);
 const LONGEST_FIRST = [...WORDS.keys()].sort((a, b) => b.length - a.length);
-const TOKEN = new RegExp(`\\d+(?:\\.\\d+)?|(?:${LONGEST_FIRST.join('|')})(?![a-z])`, 'g');
+// A Latin word must end where it matches. Japanese and Chinese leave no space: "遠用PD".
+const WORD = LONGEST_FIRST.map((word) => word + (/[a-z]$/.test(word) ? '(?![a-z])' : '')).join('|');
+const TOKEN = new RegExp(`\\d+(?:\\.\\d+)?|${WORD}`, 'g');
 const SEPARATORS = /^[ /\\|+;:=().、]*$/;
 /** No PD is this small in millimetres, or larger in centimetres. */
 const MAX_CENTIMETRES = 10;
@@ -32,6 +37,10 @@ function labelled(tokens) {
   if (fields.length === numbers.length) {
     return numbers.map(({value}, index) => ({value, field: fields[index].field}));
   }
+  // A total may stand before its two halves, as "63 (31/32)".
+  if (fields.length === 0 && numbers.length === 3 && numbers[0].value > Math.max(numbers[1].value, numbers[2].value)) {
+    return numbers.map(({value}, index) => ({value, field: ['farPdMm', 'rightPdMm', 'leftPdMm'][index]}));
+  }
   const sequence = tokens.filter(({field, value}) => field || value !== undefined);
   const pairs = numbers.map((number) => ({...number, field: sequence[sequence.indexOf(number) - 1]?.field}));
   return pairs.filter(({field}) => field).length === fields.length ? pairs : null;
@@ -42,6 +51,7 @@ export function labelledNumbers(text) {
   const plain = toAsciiNumberText(text)
     .toLowerCase()
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
+    .replace(PD_PHRASES, ' ')
     .replace(/·/g, '.');
   const isCutShort = /[/\\|+]$/.test(plain);
   const hasSplitNumber = /\d\.\d+\.\d|\d\. \d(?!\d)/.test(plain);

@@ -31,6 +31,9 @@ test.each([
   ['6.3 cm', 63],
   ['6,35cm', 63.5],
   ['62·5', 62.5],
+  ['Pupillary distance: 62 mm', 62],
+  ['Augenabstand 6,4 cm', 64],
+  ['distancia pupilar 60', 60],
   ['40', 40],
   ['80', 80],
 ])('reads %j as %p', (text, farPdMm) => {
@@ -50,6 +53,10 @@ test.each([
   ['near 59 far 62', 62, 59, null, null],
   ['PD 62 near 59', 62, 59, null, null],
   ['42/39', 42, 39, null, null],
+  ['63 (31/32)', 63, null, 31, 32],
+  ['1/2 écarts 31 / 32', 63, null, 31, 32],
+  ['Pupillary distance R 31 L 32', 63, null, 31, 32],
+  ['遠用PD 64 近用PD 61', 64, 61, null, null],
 ])('keeps each value of %j under its name', (text, farPdMm, nearPdMm, rightPdMm, leftPdMm) => {
   expect(parseKnownPd(text)).toEqual({farPdMm, nearPdMm, rightPdMm, leftPdMm});
 });

@@ -175,9 +175,17 @@ export const PAPERS = [
     '-1.75',
     {issueDate: null, expiryDate: '2028-04-03'},
   ],
+  ['R: -2.00DS/-0.50DC×180→1.0\nL: -1.75DS/-0.25DC×170→1.0', ...USUAL],
+  ['R: -2.00DS/-0.50DC×180=1.5\nL: -1.75DS→0.8', ...SPHERE_LEFT],
+  ['OD -2,00 (-0,50) 180° 10/10 P2\nOG -1,75 (-0,25) 170° 9/10 P2', ...USUAL],
+  ['球面 円柱 軸\n右 -2.00D -0.50D 180°\n左 -1.75D -0.25D 170°', ...USUAL],
+  ['球镜 散光 轴位\n右眼 -2.00 -0.50 180\n左眼 -1.75 -0.25 170', ...USUAL],
+  ['OD -2,00 -0,50 180\nOE -1,75 -0,25 170\nDr. João Souza CRM 12345', ...USUAL, {prescriber: 'Dr. João Souza'}],
 ];
 
 export const REFUSED = [
+  // An acuity or an add.
+  ['R -2.00 -0.50 180 1.0\nL -1.75 -0.25 170 1.0', 'unclear'],
   ['', 'nothing'],
   ['See you on Monday at 10.30', 'nothing'],
   ['-2.00 -0.50 x 180', 'noEye'],

@@ -12,6 +12,9 @@ const isZero = (value) =>
 const isUnsignedIn = (value, min, max) =>
   value.type === 'number' && !isSigned(value) && Number(value.text) >= min && Number(value.text) <= max;
 
+/** Powers are written with two decimals, and acuity with one. */
+const mayBeAcuity = ({text}) => /^\d\.\d$/.test(text ?? '');
+
 /** A value as the text of one cell. */
 export const textOf = ({type, text, unit}) => (type === 'blank' ? '' : text + (unit === 'du' ? '度' : ''));
 
@@ -81,7 +84,9 @@ function makesLens(cells, columns, hasHeader, isFull) {
     (!isPlaced('axis') || !holds('axis') || (cell('cyl') && !isBlank(cell('cyl')))) &&
     (!isPlaced('prism') || !holds('prism') || cells.some(({field}) => field === 'base')) &&
     (!isPlaced('base') || !holds('base') || holds('prism')) &&
-    (hasHeader || !isPlaced('add') || (cell('cyl') && (isSigned(cell('add')) || holds('axis'))))
+    (hasHeader ||
+      !isPlaced('add') ||
+      (cell('cyl') && (isSigned(cell('add')) || (holds('axis') && !mayBeAcuity(cell('add'))))))
   );
 }
 

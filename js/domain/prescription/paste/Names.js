@@ -13,6 +13,9 @@ const PRESCRIBER_LABEL =
   /^(?:prescriber|prescribed by|doctor|optometrist|optician|prescripteur|médecin|arzt|augenarzt|optiker|médico|optometrista|oftalmologista|医師名?|医师|验光师) ?: ?(.+)/i;
 const DOCTOR = /^((?:Dra?|Docteur)\b\.? ?\p{L}[\p{L} .'’-]+)/u;
 
+/** The register's initials that stand between a doctor's name and their number. */
+const REGISTER = / +(?:CRM|CRO|RPPS|ADELI|GOC|NPI|Lic|Col)\b.*/;
+
 const tidyName = (name) => limitCharacters(name.trim(), FULL_NAME_LIMIT);
 
 /** A line without the contact lens brands in it, whose numbers and words would be taken for values, and those brands. */
@@ -28,5 +31,5 @@ export function takeBrands(line) {
 export function readPrescriber(lines) {
   const first = (pattern) => lines.map((line) => pattern.exec(line.trim())?.[1]).find(Boolean);
   const name = first(PRESCRIBER_LABEL) ?? first(DOCTOR);
-  return name ? tidyName(name.split(/\t| {2}/)[0]) : null;
+  return name ? tidyName(name.split(/\t| {2}/)[0].replace(REGISTER, '')) : null;
 }

@@ -12,6 +12,8 @@ const TERM = [...VOCABULARY.keys()]
 const PATTERNS = [
   // Acuity, such as 20/20, 6/9 or N5.
   ['acuity', '(?<![\\d.])(?:20/\\d{2,3}|6/\\d\\d?(?:\\.5)?|\\d\\d?/10|[nj]\\d\\d?)(?:[+-]\\d)?(?![\\d.]*\\d)'],
+  // Decimal acuity after the lens that gives it, "x 170 → 1.0", and French near acuity after the far one, "10/10 P2".
+  ['acuity', '(?:→|⇒|[=-]>) ?[0-5]\\.\\d\\d?|(?<=[\\d°] ?)= ?[0-5]\\.\\d(?!\\d)|(?<=/10 )p\\d\\d?(?![\\d.])'],
   // What text recognition makes of a number: "-2.O0", "-l.75", "1.2.5".
   ['damaged', '[+-]\\d+\\.[a-z]\\w*|[+-][a-z]\\.?\\d[\\w.]*|[+-]?\\d+(?:\\.\\d+){2,}|[+-]{2}\\d|\\d[il]\\d*(?![a-z])'],
   // A point that was lost or parted from its digits: "-1 25", "-1. 25", "-1.2 5".
@@ -57,7 +59,8 @@ const tidyCell = (cell) =>
     )
     .replace(/近[视視] ?:? ?(?=\d)/g, '-')
     .replace(/[远遠][视視] ?:? ?(?=\d)/g, '+')
-    .replace(/([\u4e00-\u9fff]) (?=[\u4e00-\u9fff])/g, '$1');
+    // Headings are often spaced out, as "球 面". Whole words stay apart: "円柱 軸" is two columns, and "円柱軸" is one.
+    .replace(/(?<![\u4e00-\u9fff])([\u4e00-\u9fff]) (?=[\u4e00-\u9fff](?![\u4e00-\u9fff]))/g, '$1');
 
 /** Whether a letter that touches a number is a misread digit of it ("18O", "17S", "l70"), and no label ("2.00C-0.50"). */
 function wasDigit({type, value, text, weak}, before, after) {
