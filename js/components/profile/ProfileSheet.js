@@ -1,22 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
-import {selectProfiles} from '../../state';
+import {useDispatch, useSelector} from 'react-redux';
+import {addProfile, selectProfiles} from '../../state';
 import {PillButton} from '../ui/PillButton';
 import {Row} from '../ui/Row';
 import {Sheet} from '../ui/Sheet';
 import {Initials} from './Initials';
+import {NameSheet} from './NameSheet';
 
-/** The list of profiles to choose from, with a way to add one. `rowID(id)` gives each row's test id. */
+/** The list of profiles to choose from, where one that is added is chosen too. `rowID(id)` gives each row's test id. */
 export function ProfileSheet({visible, profileId, onChoose, onClose, rowID}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const [adding, setAdding] = useState(false);
   const profiles = useSelector(selectProfiles);
   const closeAnd = (action) => () => {
     onClose();
     action();
   };
+  if (adding) {
+    const add = async (name) => onChoose((await dispatch(addProfile(name))).id);
+    return <NameSheet title={t('profiles.add')} onSave={add} onClose={() => setAdding(false)} />;
+  }
   return (
     <Sheet visible={visible} title={t('common.profile')} onClose={onClose} testID="switcher">
       <View role="radiogroup" aria-label={t('common.profile')}>
@@ -33,6 +41,13 @@ export function ProfileSheet({visible, profileId, onChoose, onClose, rowID}) {
       </View>
       <PillButton
         kind="secondary"
+        icon="plus"
+        label={t('profiles.add')}
+        onPress={closeAnd(() => setAdding(true))}
+        testID="switcher.add"
+      />
+      <PillButton
+        kind="link"
         icon="account-multiple-outline"
         label={t('common.manageProfiles')}
         onPress={closeAnd(() => navigation.navigate('profiles'))}

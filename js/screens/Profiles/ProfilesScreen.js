@@ -5,6 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ConfirmDialog} from '../../components/ui/ConfirmDialog';
 import {IconButton} from '../../components/ui/IconButton';
 import {Initials} from '../../components/profile/Initials';
+import {NameSheet} from '../../components/profile/NameSheet';
 import {ProfileDetailsSheet} from '../../components/profile/ProfileDetailsSheet';
 import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
@@ -22,7 +23,6 @@ import {
   selectProfiles,
   updateSettings,
 } from '../../state';
-import {NameSheet} from './NameSheet';
 
 export function ProfilesScreen({navigation}) {
   const {t} = useTranslation();

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Field} from '../../components/ui/Field';
-import {PillButton} from '../../components/ui/PillButton';
-import {Sheet} from '../../components/ui/Sheet';
-import {saveErrorText} from '../../components/ui/Toasts';
 import {NAME_LIMIT} from '../../domain/text/Text';
+import {Field} from '../ui/Field';
+import {PillButton} from '../ui/PillButton';
+import {Sheet} from '../ui/Sheet';
+import {saveErrorText} from '../ui/Toasts';
 
 function nameErrorText(t, {code}) {
   if (code === 'nameTaken') {
