@@ -21,7 +21,8 @@ export async function alignFace(face = {}) {
 
 /** Taps Capture or another `control`, and shows a face until the burst has ended one way or the other. */
 export async function captureFace(face = {}, control = 'measure.capture') {
-  await fireEvent.press(screen.getByTestId(control, {includeHiddenElements: true}));
+  // Measure can lie under a calibration's own scanner.
+  await fireEvent.press(screen.getAllByTestId(control, {includeHiddenElements: true}).at(-1));
   const isBusy = () => screen.queryByTestId('measure.capture.spinner', {includeHiddenElements: true}) !== null;
   for (let count = 0; count < MOST_FRAMES && fakeCamera.isRunning() && isBusy(); count++) {
     await fakeCamera.play(face, {gapMs: GAP_MS});

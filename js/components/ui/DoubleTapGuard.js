@@ -65,5 +65,6 @@ export function DoubleTapGuard() {
 
 const styles = StyleSheet.create({
   layer: {position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, overflow: 'hidden', pointerEvents: 'box-none'},
-  shield: {width: 2 * REACH, height: 2 * REACH},
+  // A browser would take the second tap as a double click, and select the whole page.
+  shield: {width: 2 * REACH, height: 2 * REACH, userSelect: 'none'},
 });

@@ -17,7 +17,8 @@ const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 function entryOf(lenses, eye, field, t) {
   const value = lenses[eye][field];
   const text = formatEyeValue(t, lenses[eye], field);
-  const copy = typeof value === 'number' ? formatValue(field, value).replace(/[°Δ]/, '') : text;
+  // A contact lens's add is copied with its design letter.
+  const copy = typeof value === 'number' && field !== 'add' ? formatValue(field, value).replace(/[°Δ]/, '') : text;
   const id = eye.replace('Eye', capitalised(field));
   return {id, label: columnName(t, lenses.kind, field), text, copy: withPlainMinus(copy)};
 }

@@ -2,11 +2,12 @@ import {isTypedPd} from '../optics/CurrentPd';
 import {lacksOwnScale, usesScaleOf} from '../optics/ScaleMethods';
 
 function betterPd(pd, profile, verdict) {
-  if (verdict) {
-    return verdict.remedy;
-  }
+  // Asking again for an optician's PD would lead in a circle. The order sheet says what this one lacks.
   if (isTypedPd(pd)) {
     return null;
+  }
+  if (verdict) {
+    return verdict.remedy;
   }
   return lacksOwnScale(profile) ? 'calibration' : !usesScaleOf(pd, profile) && 'measure';
 }

@@ -72,11 +72,12 @@ export const fieldName = (t, kind, field) => t(`prescription.columnName.${keyOf(
 export const columnName = (t, kind, field) =>
   COLUMNS.includes(field) ? t(`prescription.column.${keyOf(kind, field)}`) : fieldName(t, kind, field);
 
-/** An eye's powers on one line, such as "−2.00 −0.50 × 180° Add +2.00", or ''. Lay it out left to right. */
+/** An eye's powers and prism on one line, such as "−2.00 −0.50 × 180° Add +2.00", or ''. Lay it out left to right. */
 export function summariseEye(t, eye) {
   const [sph, cyl, axis, add] = COLUMNS.map((field) => formatEyeValue(t, eye, field));
   const named = (field, text) => text && `${t(`prescription.column.${field}`)} ${text}`;
-  return joined([sph, joined([sph ? cyl : named('cyl', cyl), axis], ' × '), named('add', add)]);
+  const prisms = Object.keys(BASE_OF).map((field) => formatEyeValue(t, eye, field));
+  return joined([sph, joined([sph ? cyl : named('cyl', cyl), axis], ' × '), named('add', add), ...prisms]);
 }
 
 /** What the prescription is for: "Reading glasses", or "Glasses" or "Contacts" when no purpose is stored. */

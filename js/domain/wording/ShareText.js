@@ -11,12 +11,15 @@ export const describeFault = ({fault, lenses}, {t, format}) =>
   fault && t(`order.fault.${fault}`, {date: format.date(lenses.expiryDate)});
 
 /** The exact PD behind an order's rounded ones, with its date and its error. */
-export const describeOrigin = ({measurement, profile}, {t, format}) =>
-  t('order.origin', {
+export function describeOrigin({measurement, profile}, {t, format}) {
+  const origin = t('order.origin', {
     pd: format.mm(measurement.farPdMm),
     error: format.mm(expectedErrorMm(measurement, profile)),
     date: format.date(dayOfPd(measurement)),
   });
+  // Otherwise the near PD would pass for the optician's.
+  return measurement.nearPdMm ? origin : `${origin} ${t('report.sheet.nearWorkedOut')}`;
+}
 
 function lensLines({lenses, changes}, {t, format}, line) {
   const eyeLines = eyeEntries(lenses, t).flatMap(({name, columns, extras}) => {

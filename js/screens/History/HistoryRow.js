@@ -10,18 +10,23 @@ import {Touch} from '../../components/ui/Touch';
 import {Txt} from '../../components/ui/Txt';
 import {UserText} from '../../components/ui/UserText';
 import {dayShown, isPrescription} from '../../domain/history';
+import {lacksOwnScale, usesScaleOf} from '../../domain/optics/ScaleMethods';
 import {titleOf} from '../../domain/prescription/Format';
 import {useFormat} from '../../i18n';
 import {border, colors, radius, size, space} from '../../theme';
 import {SwipeToDelete} from './SwipeToDelete';
 
-function PdValues({record, linesOf}) {
+function PdValues({record, profile, linesOf}) {
+  const {t} = useTranslation();
   const {title, near, badge} = linesOf(record);
+  // A calibration saves the latest scan again, and nothing else tells the two rows apart.
+  const isCalibrated = !lacksOwnScale(profile) && usesScaleOf(record, profile);
+  const label = badge || (isCalibrated && t('profiles.calibrated'));
   return (
     <>
       <Txt variant="title">{title}</Txt>
       {near ? <Txt variant="small">{near}</Txt> : null}
-      {badge ? <Badge tone={record.sample ? 'warning' : 'info'} label={badge} /> : null}
+      {label ? <Badge tone={record.sample ? 'warning' : 'info'} label={label} /> : null}
     </>
   );
 }
@@ -52,7 +57,7 @@ function Thumbnail({record}) {
   );
 }
 
-export const HistoryRow = memo(({record, profileName, isPremium, linesOf, onOpen, onDelete}) => {
+export const HistoryRow = memo(({record, profile, isPremium, linesOf, onOpen, onDelete}) => {
   const {t} = useTranslation();
   const format = useFormat();
   // A browser ends a swipe with a click, which must not open the record.
@@ -65,16 +70,16 @@ export const HistoryRow = memo(({record, profileName, isPremium, linesOf, onOpen
       <View style={styles.row}>
         <Touch
           onPress={() => swiping.current || onOpen(record)}
-          accessibilityActions={[{name: 'delete', label: t('history.deleteRecord', {name: profileName, date})}]}
+          accessibilityActions={[{name: 'delete', label: t('history.deleteRecord', {name: profile.name, date})}]}
           onAccessibilityAction={({nativeEvent}) => nativeEvent.actionName === 'delete' && remove()}
           onKeyDown={({key}) => key === 'Delete' && remove()}
           style={styles.record}
           testID="history.row">
           <Thumbnail record={record} />
           <View style={styles.text}>
-            <Values record={record} isPremium={isPremium} linesOf={linesOf} />
+            <Values record={record} profile={profile} isPremium={isPremium} linesOf={linesOf} />
             <Txt variant="small" color="secondary">
-              {`\u2068${profileName}\u2069 · \u2068${date}\u2069`}
+              {`\u2068${profile.name}\u2069 · \u2068${date}\u2069`}
             </Txt>
             {record.note ? (
               <UserText variant="small" color="secondary" numberOfLines={2}>

@@ -53,7 +53,7 @@ export function HistoryScreen({navigation}) {
     ({item}) => (
       <HistoryRow
         record={item}
-        profileName={profiles.find(({id}) => id === item.profileId)?.name}
+        profile={profiles.find(({id}) => id === item.profileId)}
         isPremium={isPremium}
         linesOf={linesOf}
         onOpen={open}

@@ -1,5 +1,7 @@
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {PdVerdict} from '../../components/order/PdVerdict';
 import {ProfileSwitcher} from '../../components/profile/ProfileSwitcher';
 import {BackupNudge} from '../../components/record/BackupNudge';
 import {PillButton} from '../../components/ui/PillButton';
@@ -27,16 +29,23 @@ export function HomeScreen({navigation}) {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const {isPremium} = usePremiumGate();
-  const {profile, pd, prescription, expiries, step} = useOverview();
+  const {profile, pd, prescription, expiries, step, reason} = useOverview();
+  const page = useRef();
+  // A new PD, or another person's, must not arrive out of sight.
+  useEffect(() => {
+    page.current.scrollTo({y: 0, animated: false});
+  }, [profile.id, pd?.id]);
 
   return (
     <Screen
       root
+      scrollRef={page}
       title={t('common.appName')}
       action={<ProfileSwitcher testID="home.switcher" />}
       footer={<NextActions step={step} profileId={profile.id} />}>
       <BackupNudge />
       <PdPanel pd={pd} profile={profile} />
+      <PdVerdict verdict={reason} testID="home.verdict" />
       <Prescriptions current={prescription} expiries={expiries} />
       <View style={styles.tiles}>
         {TILES.map(({route, icon, premium}) => (

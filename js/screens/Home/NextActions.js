@@ -5,7 +5,7 @@ import {ButtonRow} from '../../components/ui/ButtonRow';
 import {PillButton} from '../../components/ui/PillButton';
 
 const ONWARD = {
-  addPrescription: {route: 'prescriptionEditor', label: 'vault.add'},
+  addPrescription: {route: 'prescriptionEditor', params: {returnTo: 'home'}, label: 'vault.add'},
   order: {route: 'order', label: 'home.order'},
 };
 
@@ -24,7 +24,11 @@ export function NextActions({step, profileId}) {
         testID="home.measure"
       />
       {onward ? (
-        <PillButton label={t(onward.label)} onPress={() => navigation.navigate(onward.route)} testID="home.next" />
+        <PillButton
+          label={t(onward.label)}
+          onPress={() => navigation.navigate(onward.route, onward.params)}
+          testID="home.next"
+        />
       ) : null}
       {onward || step === 'measure' ? null : (
         <RemedyButton remedy={step} profileId={profileId} icon={null} testID="home.next" />

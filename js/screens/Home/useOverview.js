@@ -8,7 +8,7 @@ import {expiriesToShow} from '../../domain/prescription/Expiry';
 import {useToday} from '../../hooks/useToday';
 import {selectActiveProfile, selectMeasurements, selectPrescriptions} from '../../state';
 
-/** Where the active person stands today. */
+/** Where the active person stands today. `reason` is the verdict on their PD, when the next `step` comes from it. */
 export function useOverview() {
   const today = useToday();
   const profile = useSelector(selectActiveProfile);
@@ -23,5 +23,6 @@ export function useOverview() {
     [prescriptions, profile.id, today],
   );
   const verdict = usePdVerdict(pd, profile);
-  return {profile, pd, prescription, expiries, step: nextStep({pd, prescription, verdict, profile, today})};
+  const step = nextStep({pd, prescription, verdict, profile, today});
+  return {profile, pd, prescription, expiries, step, reason: verdict?.remedy === step && !pd.sample ? verdict : null};
 }

@@ -26,7 +26,11 @@ export function MoveSheet({measurement, profile, isPremium, onSave, onClose}) {
     </View>
   );
   return (
-    <Sheet visible title={profile.name} onClose={onClose} testID="move">
+    <Sheet
+      visible
+      title={t('share.line', {label: t('common.profile'), value: profile.name})}
+      onClose={onClose}
+      testID="move">
       <Txt>{t('measurement.moveText')}</Txt>
       {after ? (
         <View style={styles.figures}>

@@ -6,7 +6,7 @@ import {selectMeasurementById, selectPrescriptionById} from '../../state';
 
 /**
  * The records that the route's ids name, or else the person's current ones, with the lists to choose from.
- * Only a report for contact lenses can do without a PD.
+ * Only a report for contact lenses can do without a PD, and it does so sooner than start on the sample face.
  */
 export function useReportChoice({profileId, measurementId, prescriptionId} = {}) {
   const named = useSelector(
@@ -16,7 +16,8 @@ export function useReportChoice({profileId, measurementId, prescriptionId} = {})
   const {pd, measurements, prescriptions, ...context} = usePersonRecords(profile);
   const prescription = chosenOf(prescriptions, prescriptionId, prescriptions[0]);
   const needsPd = prescription?.kind !== 'contacts';
-  const measurement = needsPd && measurementId === NONE.id ? pd : chosenOf(measurements, measurementId, pd);
+  const usual = needsPd || !pd?.sample ? pd : null;
+  const measurement = needsPd && measurementId === NONE.id ? pd : chosenOf(measurements, measurementId, usual);
   const isWhole = Boolean(measurement) || !needsPd;
   return {...context, profile, measurements, measurement, prescriptions, prescription, needsPd, isWhole};
 }

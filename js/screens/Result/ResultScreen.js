@@ -46,11 +46,14 @@ export function ResultScreen({navigation, route}) {
   const [note, setNote] = useState('');
   const [saving, setSaving] = useState(false);
   const [problem, setProblem] = useState(null);
+  const [openedAt] = useState(() => new Date().toISOString());
   const page = useRef();
   useTemporaryPhoto(photo.uri);
 
+  // "Calibration saved" is easily taken to mean that this PD was saved too.
+  const wasCalibrated = profile.calibration?.calibratedAt >= openedAt;
   // Back first closes the markers, keeping the corrections, and only then asks about leaving.
-  const hasWork = saving || note.trim() !== '' || Object.keys(edits).length > 0;
+  const hasWork = saving || wasCalibrated || note.trim() !== '' || Object.keys(edits).length > 0;
   const {dialog, allowLeaving} = useLeaveGuard(hasWork && !adjusting);
   usePreventRemove(adjusting, () => setAdjusting(false));
 

@@ -65,7 +65,7 @@ export function Chart({lines, unit, formatTick, testID}) {
           </G>
         ))}
       </Svg>
-      <View style={styles.days}>
+      <View style={[styles.days, days[0] === days.at(-1) && styles.oneDay]}>
         {[...new Set([days[0], days.at(-1)])].map((day) => (
           <Txt key={day} variant="small" color="secondary">
             {format.date(day)}
@@ -78,4 +78,5 @@ export function Chart({lines, unit, formatTick, testID}) {
 
 const styles = StyleSheet.create({
   days: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
+  oneDay: {justifyContent: 'center', paddingStart: BOX.left},
 });

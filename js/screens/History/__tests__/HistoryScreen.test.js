@@ -112,3 +112,15 @@ test('a typed PD shows in full without Premium, with no missing photo', async ()
   expect(await find('history.row')).toHaveTextContent(/61\.5 mmFrom an optician/);
   expect(screen.queryByTestId('photo.missing', {includeHiddenElements: true})).toBeNull();
 });
+
+test('marks the scans that are on the scale their owner has now', async () => {
+  const calibration = {irisMm: 11.2, method: 'card', scaleError: 0.005, calibratedAt: '2026-01-01T00:00:00.000Z'};
+  const onCard = (irisMm) => makeMeasurement({irisMm, scaleMethod: 'card', scaleError: 0.005});
+  await openHistory({
+    profiles: [makeProfile({calibration})],
+    measurements: [makeMeasurement(), onCard(12), onCard(11.2)],
+  });
+  await find('history.search');
+  expect(rows()[0]).toHaveTextContent(/Calibrated/);
+  expect(screen.getAllByText('Calibrated')).toHaveLength(1);
+});

@@ -68,10 +68,29 @@ test.each([
     {measurements: [makeTypedPd()], prescriptions: [makePrescription({expiryDate: '2026-12-01'})]},
     'Add prescription',
   ],
+  [
+    'an optician’s PD that lacks each eye’s, for progressives',
+    {
+      measurements: [makeTypedPd({rightPdMm: null, leftPdMm: null})],
+      prescriptions: [makePrescription({purpose: 'progressive', rightEye: {sph: 1, add: 2}})],
+    },
+    'Order lenses',
+  ],
   ['contacts and no PD', {prescriptions: [makePrescription({kind: 'contacts'})]}, 'Order lenses'],
 ])('with %s the next step is right', async (_, records, label) => {
   await openHome(records);
   expect(await find('home.next')).toHaveAccessibleName(label);
+});
+
+test('says why a better PD is the next step', async () => {
+  await openHome({measurements: [makeMeasurement()], prescriptions: [makePrescription(strong)]});
+  expect(await find('home.verdict')).toHaveTextContent(/not close enough for these lenses/);
+});
+
+test('shows a prism with the powers', async () => {
+  const rightEye = {sph: 1, horizontalPrism: 1.5, horizontalBase: 'out'};
+  await openHome({prescriptions: [makePrescription({rightEye})]});
+  expect(await find('home.powers.rightEye')).toHaveTextContent('Right (OD)+1.00 1.50Δ base out');
 });
 
 test('with only a sample, the one step is to measure', async () => {

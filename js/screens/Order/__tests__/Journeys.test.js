@@ -1,8 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {makePrescription, makeProfile} from '../../../../test/records';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
 import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
 import {scanFace} from '../../../../test/scanFace';
 import {seedPhone} from '../../../../test/seedPhone';
+import {inDays, pickDate, pickPhoto} from '../../../../test/vaultUser';
 import {selectActiveProfile, selectMeasurements} from '../../../state';
 import {newPhone, shareReport} from '../../Report/__tests__/support';
 
@@ -56,4 +57,49 @@ test('strong lenses lead from no PD, through a scan and a calibration, to one th
   expect(await find('order.verdict')).toHaveTextContent(/which is close enough/);
   expect(screen.queryByTestId('order.remedy')).toBeNull();
   await expectOnlyKimMeasured();
+});
+
+test('a child who is added on Measure is the one measured', async () => {
+  await start({sph: -1});
+  await press('home.measure');
+  await press('measure.who');
+  await press('switcher.add');
+  await type('name.field', 'Noa');
+  await press('name.save');
+  await waitFor(() => expect(screen.getByTestId('measure.who.name')).toHaveTextContent(/Noa/));
+  await scanFace({pdMm: 54});
+  await press('result.save');
+  expect(await screen.findAllByText(/Noa.*·/)).toHaveLength(1);
+  expect(selectActiveProfile(await storedState()).name).toBe('Me');
+});
+
+test('Back asks before it drops a Result that has just been calibrated', async () => {
+  await start({sph: -1});
+  await press('home.measure');
+  await scanFace({pdMm: 60});
+  await press('result.improve');
+  await type('calibration.knownPd', '61');
+  await press('calibration.scanKnown');
+  await scanFace({pdMm: 60});
+  await press('review.save');
+  await find('result.save');
+  await press('bar.back');
+  await press('confirm.no');
+  await press('result.save');
+  await find('history.search');
+  await press('bar.back');
+  expect(await find('home.farPd')).toHaveTextContent('61.0 mm');
+});
+
+test("a prescription added from Home's next step leads back to Home, and on to an order", async () => {
+  newPhone();
+  seedPhone({measurements: [makeTypedPd()]});
+  await renderApp({onboarded: false, premium: true});
+  await press('home.next');
+  await pickPhoto('front');
+  await pickDate('expiryDate', inDays(365));
+  await press('editor.save');
+  await find('home.expiry');
+  await press('home.next');
+  expect(await find('order.origin')).toHaveTextContent(/62\.0 mm.*The near PD is worked out from the far PD/);
 });

@@ -86,7 +86,7 @@ describePhones('The order sheet', () => {
       'Right eye PD (OD): 30.5 mm',
       'Left eye PD (OS): 31.5 mm',
       'Near PD: 58.0 mm',
-      'To the nearest half millimetre, from a far PD of 62.0 mm (±1.0 mm) measured on Mar 14, 2026.',
+      'To the nearest half millimetre, from a far PD of 62.0 mm (±1.0 mm) measured on Mar 14, 2026. The near PD is worked out from the far PD.',
       'An optician measured this PD. It was typed in from their paper.',
     ]);
   });
@@ -184,4 +184,10 @@ test('a failed share is told', async () => {
   fakeShare.answer = new Error('No activity found');
   await sharedText();
   expect(await find('toast.text')).toHaveTextContent('Sharing failed. Try again.');
+});
+
+test("a contact lens's add is copied with its design letter", async () => {
+  await openOrder({prescriptions: [glasses({kind: 'contacts', rightEye: {sph: -3, add: 2, addDesign: 'N'}})]});
+  await press('order.rightAdd');
+  expect(fakeClipboard.text).toBe('+2.00 N');
 });

@@ -1,8 +1,8 @@
 import {fakeNotifications} from '@notifee/react-native';
 import {act, screen} from '@testing-library/react-native';
-import {resetDisk} from '../../../../test/fakeDisk';
 import {makeEye, makePrescription} from '../../../../test/records';
-import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
+import {find, press, storedState, type} from '../../../../test/renderApp';
+import {restart, restartFromBackup} from '../../../../test/restart';
 import {
   beginPrescription,
   eventually,
@@ -14,8 +14,7 @@ import {
   savedPrescriptions,
 } from '../../../../test/vaultUser';
 import {listenForReminderTaps} from '../../../platform/Notifications';
-import {openStore, selectMeasurements} from '../../../state';
-import {exportBytes, restoreBytes} from '../../../state/__tests__/support';
+import {selectMeasurements} from '../../../state';
 
 async function typeInto(eye, cells) {
   for (const [field, text] of Object.entries(cells)) {
@@ -34,22 +33,15 @@ async function paste(text) {
   await press('paste.read');
 }
 
-async function restartFromBackup() {
-  await screen.unmount();
-  const backup = await exportBytes(await openStore());
-  resetDisk();
-  await renderApp({premium: true, seed: (store) => restoreBytes(store, backup)});
-}
-
 /** Saves, and checks that a restart and a restored backup both give what was saved and show these labelled values. */
 async function expectKept(fields, labels) {
   await save();
-  const saved = await savedPrescriptions();
-  expect(saved).toMatchObject([fields]);
-  await restartFromBackup();
-  expect(await savedPrescriptions()).toMatchObject([fields]);
-  await pressAll('home.vault', 'vault.row');
-  labels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
+  for (const startAgain of [restart, restartFromBackup]) {
+    await startAgain({premium: true});
+    expect(await savedPrescriptions()).toMatchObject([fields]);
+    await pressAll('home.vault', 'vault.row');
+    labels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
+  }
 }
 
 beforeEach(newPhone);

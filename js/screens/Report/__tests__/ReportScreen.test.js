@@ -209,3 +209,13 @@ test('a list of thousands draws only its first rows', async () => {
   await press('report.measurement');
   expect(screen.getAllByTestId('report.measurement.option').length).toBeLessThan(30);
 });
+
+test("a report for contact lenses does not start on the sample face's PD", async () => {
+  await openReport({
+    measurements: [makeMeasurement({sample: true})],
+    prescriptions: [makePrescription({kind: 'contacts'})],
+  });
+  const {text} = await shareReport();
+  expect(text).toMatch(/Contacts/);
+  expect(text).not.toMatch(/sample|62\.8/);
+});

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {resetDisk} from '../../../../test/fakeDisk';
 import {makeMeasurement, makeProfile, makeTypedPd, PROFILE_ID} from '../../../../test/records';
 import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
+import {restart, restartFromBackup} from '../../../../test/restart';
 import {seedPhone} from '../../../../test/seedPhone';
 import {addDays, atLocalHour, dayOf} from '../../../domain/calendar/Days';
 import {selectMeasurements} from '../../../state';
@@ -56,6 +57,21 @@ test('30.5/31.5 is read back, stored with no photo, and shown in full ahead of a
   expect(figure('nearPd')).toHaveTextContent('Near PD58.5 mm');
   expect(screen.getByTestId('measurement.date')).toHaveTextContent('Measured by an optician on Mar 1, 2024');
   expect(screen.queryByTestId('measurement.lock')).toBeNull();
+});
+
+test('30.5/31.5 is the same after a restart and after a backup and restore', async () => {
+  await renderApp();
+  await press('home.typePd');
+  await type('typedPd.farPd', '30.5/31.5');
+  await press('typedPd.save');
+  await find('home.farPd');
+  for (const startAgain of [restart, restartFromBackup]) {
+    await startAgain();
+    expect(await find('home.farPd')).toHaveTextContent('62.0 mm');
+    expect(screen.getByTestId('home.rightPd')).toHaveTextContent('30.5 mm');
+    expect(screen.getByTestId('home.leftPd')).toHaveTextContent('31.5 mm');
+    expect(screen.getByTestId('home.latest')).toHaveAccessibleName(/Measured by an optician/);
+  }
 });
 
 test("a small child's 40 mm is saved for the chosen person", async () => {
