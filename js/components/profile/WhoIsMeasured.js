@@ -8,14 +8,18 @@ import {Touch} from '../ui/Touch';
 import {UserText} from '../ui/UserText';
 import {ProfileSheet} from './ProfileSheet';
 
+const ONE_LINE = {numberOfLines: 1, maxFontSizeMultiplier: 1.4};
+
 /**
  * One line that names the person, and opens the list of profiles. It never changes the active profile.
- * The line has `testID`, and each choice `<testID>.<profile id>`. `color` is a theme colour.
+ * The line has `testID`, and each choice `<testID>.<profile id>`. `onBar` it is white and keeps to one line, so
+ * that a long name leaves room for the page.
  */
-export function WhoIsMeasured({profileId, onChange, disabled, color = 'primary', testID = 'who'}) {
+export function WhoIsMeasured({profileId, onChange, disabled, onBar, testID = 'who'}) {
   const {t} = useTranslation();
   const {id, name} = useProfile(profileId);
   const [open, setOpen] = useState(false);
+  const color = onBar ? 'onPrimary' : 'primary';
   return (
     <>
       <Touch
@@ -25,7 +29,7 @@ export function WhoIsMeasured({profileId, onChange, disabled, color = 'primary',
         style={styles.line}
         testID={testID}>
         <Icon name="account-circle-outline" color={color} />
-        <UserText variant="title" color={color} center testID={`${testID}.name`}>
+        <UserText variant="title" color={color} center {...(onBar && ONE_LINE)} testID={`${testID}.name`}>
           {name}
         </UserText>
         <Icon name="chevron-down" color={color} />

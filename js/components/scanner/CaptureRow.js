@@ -12,7 +12,6 @@ export function CaptureRow({scan, isBack, onSwitchCamera}) {
     <View style={styles.row}>
       <PillButton
         label={t('measure.capture')}
-        icon="camera-iris"
         disabled={scan.status !== 'ready'}
         busy={isBusy}
         onPress={scan.capture}

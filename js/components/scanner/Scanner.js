@@ -93,7 +93,7 @@ export function Scanner({mode, profileId, irisMm, withSample, withByHand, onProf
       {sampleButton}
     </>
   );
-  const who = <WhoIsMeasured profileId={profileId} onChange={onProfile} color="onPrimary" testID="measure.who" />;
+  const who = <WhoIsMeasured profileId={profileId} onChange={onProfile} onBar testID="measure.who" />;
   const muteButton = (
     <IconButton
       icon={voiceOn ? 'volume-high' : 'volume-off'}
