@@ -13,5 +13,5 @@ export function usePdVerdict(measurement, profile) {
     () => currentPrescription(prescriptions, {profileId: profile.id, kind: 'glasses'}, today),
     [prescriptions, profile.id, today],
   );
-  return pdVerdict({measurement, prescription, profile});
+  return pdVerdict({measurement, prescription, profile, today});
 }

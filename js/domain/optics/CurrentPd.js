@@ -12,8 +12,12 @@ export const dayOfPd = (measurement) => measurement.measuredOn ?? dayOf(measurem
 
 const isOverAYearNewer = (newer, older) => dayOfPd(newer) > addYears(dayOfPd(older), 1);
 
-export const wasGrowing = (measurement, {birthDate}) =>
+const wasGrowing = (measurement, {birthDate}) =>
   birthDate ? dayOfPd(measurement) < addYears(birthDate, ADULT_YEARS) : measurement.farPdMm < SMALL_PD_MM;
+
+/** Whether a PD was measured on someone who was still growing, over a year ago. */
+export const isOutgrown = (measurement, profile, today) =>
+  wasGrowing(measurement, profile) && addYears(dayOfPd(measurement), 1) < today;
 
 /**
  * The PD that every screen takes as this person's, or null; `measurements` run newest first.

@@ -1,4 +1,4 @@
-import {isTypedPd} from '../optics/CurrentPd';
+import {isOutgrown, isTypedPd} from '../optics/CurrentPd';
 import {lacksOwnScale, usesScaleOf} from '../optics/ScaleMethods';
 
 function betterPd(pd, profile, verdict) {
@@ -22,7 +22,7 @@ export function nextStep({pd, prescription, verdict, profile, today}) {
   if (isUsable && prescription.kind === 'contacts') {
     return 'order';
   }
-  if (!pd || pd.sample) {
+  if (!pd || pd.sample || isOutgrown(pd, profile, today)) {
     return 'measure';
   }
   return betterPd(pd, profile, verdict) || (isUsable ? 'order' : 'addPrescription');

@@ -30,7 +30,7 @@ export function buildOrder({profile, measurement, prescription, readingDistanceM
   const chosen = choice === 'written' ? prescription : singleVision(prescription, choice);
   const lenses = otherSign ? transposed(chosen) : chosen;
   const pd = prescription?.kind === 'contacts' ? null : measurement;
-  const verdict = pdVerdict({measurement: pd, prescription: lenses, profile});
+  const verdict = pdVerdict({measurement: pd, prescription: lenses, profile, today});
   const oneAdd = choice === 'reading' && lacksAnAdd(prescription);
   const changes = [choice !== 'written' && choice, oneAdd && 'oneAdd', otherSign && 'otherSign'];
   const lacksPd = prescription?.kind !== 'contacts' && (!pd || pd.sample);

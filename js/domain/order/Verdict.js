@@ -1,4 +1,4 @@
-import {isTypedPd} from '../optics/CurrentPd';
+import {isOutgrown, isTypedPd} from '../optics/CurrentPd';
 import {expectedErrorMm} from '../optics/ExpectedError';
 import {lacksOwnScale, usesScaleOf} from '../optics/ScaleMethods';
 import {isProgressive, singleVision} from './Lenses';
@@ -40,15 +40,19 @@ function remedyFor(measurement, profile) {
 /**
  * Sets a PD's error against the making tolerance of a prescription's lenses. `profile` is the PD's owner.
  * Gives {kind, closeEnough, errorMm, toleranceMm, remedy}, or null when there is nothing to judge: no PD, contact
- * lenses or no stored powers. The sample face never passes, and is null where it would.
+ * lenses or no stored powers. The sample face never passes, and is null where it would. Nor does a child's PD
+ * that is over a year old `today`.
  * `remedy` is null, or the way to a better PD: 'calibration', 'measure'
  * with the scale that the person has by now, or else 'typedPd' from an optician.
  */
-export function pdVerdict({measurement, prescription, profile}) {
+export function pdVerdict({measurement, prescription, profile, today}) {
   if (!measurement || prescription?.kind !== 'glasses') {
     return null;
   }
   const errorMm = expectedErrorMm(measurement, profile);
+  if (isOutgrown(measurement, profile, today)) {
+    return {kind: 'outgrown', closeEnough: false, errorMm, toleranceMm: null, remedy: 'measure'};
+  }
   const verdict = isProgressive(prescription)
     ? forProgressives(measurement, errorMm)
     : forSingleVision(prescription, errorMm);
@@ -60,5 +64,8 @@ export function pdVerdict({measurement, prescription, profile}) {
 
 /** A verdict as one plain sentence. `mm` formats a length with its unit. */
 export function describeVerdict({kind, closeEnough, errorMm, toleranceMm}, {t, mm}) {
-  return t(`order.verdict.${kind}`, {error: mm(errorMm), tolerance: closeEnough ? '' : mm(toleranceMm)});
+  return t(`order.verdict.${kind}`, {
+    error: mm(errorMm),
+    tolerance: closeEnough || !toleranceMm ? '' : mm(toleranceMm),
+  });
 }

@@ -1,9 +1,8 @@
-import {addYears} from '../calendar/Days';
-import {currentPd, dayOfPd, isTypedPd, wasGrowing} from '../optics/CurrentPd';
+import {currentPd, isOutgrown, isTypedPd} from '../optics/CurrentPd';
 
 /** The person's current PD in millimetres if an optician measured it and they cannot have outgrown it, or null. */
 export function knownPdOf(measurements, profile, today) {
   const pd = currentPd(measurements, profile, today);
-  const stillHolds = pd && isTypedPd(pd) && !(wasGrowing(pd, profile) && addYears(dayOfPd(pd), 1) < today);
+  const stillHolds = pd && isTypedPd(pd) && !isOutgrown(pd, profile, today);
   return stillHolds ? pd.farPdMm : null;
 }

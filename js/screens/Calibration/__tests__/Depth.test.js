@@ -3,8 +3,10 @@ import {Platform} from 'react-native';
 import {fakeCamera} from '../../../../test/fakeCamera';
 import {fakeDepth} from '../../../../test/fakeDepth';
 import {disk, resetDisk} from '../../../../test/fakeDisk';
-import {find, press} from '../../../../test/renderApp';
+import {makeMeasurement} from '../../../../test/records';
+import {find, press, renderApp} from '../../../../test/renderApp';
 import {cameraStarted} from '../../../../test/scanFace';
+import {seedPhone} from '../../../../test/seedPhone';
 import {sweepCard} from '../../../../test/sweepCard';
 import {openCalibration, storedCalibration} from './support';
 
@@ -86,4 +88,18 @@ test.each([
   await openCalibration();
   await find('calibration.scanCard');
   expect(screen.queryByTestId('calibration.scanDepth')).toBeNull();
+});
+
+test("from Home's next step, depth leads back to a calibrated PD", async () => {
+  seedPhone({measurements: [makeMeasurement()]});
+  await renderApp();
+  await press('home.next');
+  await press('calibration.scanDepth');
+  await cameraStarted();
+  await fakeDepth.play(PERSON);
+  await press('review.save');
+  // 62.8 mm on an 11.7 mm iris is 59.6 mm on this one.
+  expect(await find('home.farPd')).toHaveTextContent(/(59|60) mm/);
+  expect(screen.getByTestId('home.error')).toHaveTextContent(/within 1\.5 mm/);
+  expect(screen.getByTestId('home.next')).toHaveAccessibleName('Add prescription');
 });

@@ -103,3 +103,29 @@ test("a prescription added from Home's next step leads back to Home, and on to a
   await press('home.next');
   expect(await find('order.origin')).toHaveTextContent(/62\.0 mm.*The near PD is worked out from the far PD/);
 });
+
+test("a child's PD from two years ago is measured again before an order", async () => {
+  newPhone();
+  const measuredOn = inDays(-730);
+  seedPhone({
+    profiles: [makeProfile({birthDate: inDays(-3650)})],
+    measurements: [
+      makeTypedPd({measuredOn, takenAt: `${measuredOn}T12:00:00.000Z`, farPdMm: 56, rightPdMm: 28, leftPdMm: 28}),
+    ],
+    prescriptions: [makePrescription({expiryDate: '2999-01-01', rightEye: {sph: -1}, leftEye: {sph: -1}})],
+  });
+  await renderApp({onboarded: false, premium: true});
+  expect(await find('home.verdict')).toHaveTextContent(/over a year old/);
+  expect(screen.queryByTestId('home.next')).toBeNull();
+  await press('home.report');
+  expect((await shareReport()).text).toMatch(/over a year old/);
+  await press('bar.back');
+  await press('home.order');
+  expect(await find('order.verdict')).toHaveTextContent(/over a year old/);
+
+  await press('order.remedy');
+  await scanFace({pdMm: 58});
+  await press('result.save');
+  expect(await find('order.farPd')).toHaveTextContent(/5[78]\.\d mm/);
+  expect(await find('order.verdict')).toHaveTextContent(/which is close enough/);
+});
