@@ -96,6 +96,13 @@ describePhones('editing', () => {
     expect(storedPhotoFiles()).toEqual([]);
   });
 
+  test("deleting a profile leaves everyone else's records and photos", async () => {
+    const files = storedPhotoFiles();
+    await store.dispatch(state.deleteProfile(ada.id));
+    expect(saved(await launch())).toMatchObject({measurements: [typed, scan], prescriptions: [prescription]});
+    expect(storedPhotoFiles()).toEqual(files);
+  });
+
   test('a kill at any call of Undo leaves the record with all its photos, or neither', async () => {
     for (let killAt = 0, isDone = false; !isDone; killAt++) {
       await start();

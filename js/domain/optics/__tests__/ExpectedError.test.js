@@ -26,3 +26,10 @@ test("on another person's scale it covers the distance to this person's", () => 
   expect(error).toBeLessThan(9);
   expect(expectedErrorMm(strayed, makeProfile())).toBe(8);
 });
+
+test("on a smaller scale than this person's it covers the distance too", () => {
+  const strayed = onOwnScale({irisMm: 11, farPdMm: 54});
+  const error = expectedErrorMm(strayed, makeProfile({calibration: {...calibration, irisMm: 12.4}}));
+  expect(error).toBeGreaterThan(60.9 - 54);
+  expect(error).toBeLessThan(9);
+});

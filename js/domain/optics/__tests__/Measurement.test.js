@@ -87,9 +87,11 @@ describe('right and left PD', () => {
   test('are left out for a turned head, an unknown yaw, no bridge, or a marker far off the nose', () => {
     const capture = captureOf(uneven);
     expect(valuesOf(captureOf({yaw: 3}))).toMatchObject(none);
+    expect(valuesOf(captureOf({yaw: -3}))).toMatchObject(none);
     expect(valuesOf({...capture, yaw: null})).toMatchObject(none);
     expect(valuesOf({...capture, noseBridge: null})).toMatchObject(none);
     expect(valuesOf({...capture, noseBridge: capture.leftPupil})).toMatchObject({...none, farPdMm: 63});
+    expect(valuesOf({...capture, noseBridge: capture.rightPupil})).toMatchObject({...none, farPdMm: 63});
   });
 
   test('a bridge that does not pass between the pupils gives no point', () => {

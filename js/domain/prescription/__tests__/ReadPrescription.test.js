@@ -25,6 +25,16 @@ test.each(REFUSED)('refusal %#', (text, error) => {
   expect([text, readPrescription(text)]).toEqual([text, {error}]);
 });
 
+test('each eye keeps its own PD when the left is written first', () => {
+  expect(readPrescription('OS -1.75 PD 32.5\nOD -2.00 PD 30')).toMatchObject({
+    rightEye: {sph: -2},
+    leftEye: {sph: -1.75},
+    farPdMm: 62.5,
+    rightPdMm: 30,
+    leftPdMm: 32.5,
+  });
+});
+
 test('a box names no eye, so it is read once the user has, and its expiry is not the prescription’s', () => {
   const box = 'ACUVUE OASYS for Astigmatism\nD -2.25 CYL -0.75 AXIS 010\nBC 8.6 DIA 14.5\nLOT B00X1 EXP 2029-05-01';
   expect(readPrescription(box)).toEqual({error: 'noEye'});

@@ -80,6 +80,11 @@ test('glasses are printed with every stored value', () => {
   );
 });
 
+test('two prisms in one eye each keep their own base', () => {
+  const rightEye = {sph: -2, horizontalPrism: 2, horizontalBase: 'out', verticalPrism: 1, verticalBase: 'up'};
+  expect(textOf({prescription: {rightEye}})).toContain('Right (OD) −2.00 — — — 2.00Δ base out 1.00Δ base up Left');
+});
+
 test('contact lenses have their own table, and need no PD', () => {
   const lens = {sph: -3, baseCurve: 8.6, diameter: 14, brand: 'Example Daily'};
   const rightEye = {...lens, add: 2, addDesign: 'D'};

@@ -21,6 +21,8 @@ describe('one frame', () => {
     [{face: {widthShare: 0.701}}, 'tooClose'],
     [{face: {yaw: 4.9, roll: -4.9}}, null],
     [{face: {yaw: -5}}, 'lookStraight'],
+    [{face: {yaw: 5}}, 'lookStraight'],
+    [{face: {roll: -5}}, 'lookStraight'],
     [{face: {roll: 5}}, 'lookStraight'],
     [{face: {yaw: NaN}}, 'lookStraight'],
     [{face: {eyesOpen: 0.81}}, null],

@@ -124,3 +124,11 @@ test('marks the scans that are on the scale their owner has now', async () => {
   expect(rows()[0]).toHaveTextContent(/Calibrated/);
   expect(screen.getAllByText('Calibrated')).toHaveLength(1);
 });
+
+test.each([
+  [true, /62\.8 mmNear PD: 58\.8 mm/],
+  [false, /≈ 63 mmNear PD: ≈ 59 mm/],
+])('with Premium %p, a scan reads %p', async (premium, text) => {
+  await openHistory({measurements: [makeMeasurement()]}, {premium});
+  expect(await find('history.row')).toHaveTextContent(text);
+});

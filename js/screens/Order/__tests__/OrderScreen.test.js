@@ -120,6 +120,17 @@ test('a prescription for reading opens on its reading power, and an add for one 
   expect(await find('order.changed.oneAdd')).toBeVisible();
 });
 
+test("each eye's powers stand under that eye's name", async () => {
+  await openOrder({prescriptions: [glasses({rightEye: {sph: -6.5}, leftEye: {sph: 1.25}})]});
+  expect(await find('order.lenses')).toHaveTextContent(/Right \(OD\)Sph−6\.50Left \(OS\)Sph\+1\.25/);
+});
+
+test("an optician's far PD gives a near PD for the reading distance in Settings", async () => {
+  await openOrder({measurements: [makeTypedPd()], settings: {readingDistanceMm: 300}});
+  // 62 × 300 / 327 is 56.9.
+  expect(boxes()).toContain('Near PD: 57.0 mm');
+});
+
 test('a scan will do for −1.00', async () => {
   const eye = {sph: -1};
   await openOrder({measurements: [scan()], prescriptions: [glasses({rightEye: eye, leftEye: eye})]});

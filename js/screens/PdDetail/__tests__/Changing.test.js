@@ -23,9 +23,9 @@ const misfiled = makeMeasurement({
   nearPdMm: 57,
 });
 
-async function openDetail(measurement) {
+async function openDetail(measurement, {premium = true} = {}) {
   seedPhone({profiles: [parent, child, baby, guest], measurements: [measurement]});
-  await renderApp({premium: true});
+  await renderApp({premium});
   await press('home.history');
   await press('history.row');
   await find('measurement.farPd');
@@ -50,6 +50,22 @@ test('moving a scan shows the old and the new PD, and saves only when told', asy
   expect(shown('card')).toHaveTextContent(/Kim.*Far PD54\.0 mm/);
   expect(shown('method')).toHaveTextContent(/own iris, 11\.0 mm/);
   expect(await stored()).toMatchObject({profileId: child.id, farPdMm: 54, nearPdMm: 50.6, irisMm: 11});
+});
+
+test('a moved scan keeps the reading distance that it was taken for', async () => {
+  await openDetail({...misfiled, readingDistanceMm: 300, nearPdMm: 55.9});
+  await press(`measurement.profile.${child.id}`);
+  await press('confirm.yes');
+  await find('toast.text');
+  // 54 × 300 / 327
+  expect(shown('nearPd.figure')).toHaveTextContent('Near PD at 300 mm49.5 mm');
+});
+
+test('a free user sees the old and the new PD only to the millimetre', async () => {
+  await openDetail(misfiled, {premium: false});
+  await press(`measurement.profile.${guest.id}`);
+  expect(await find('move.before')).toHaveTextContent('Before≈ 61 mm');
+  expect(await find('move.after')).toHaveTextContent('After≈ 57 mm');
 });
 
 test('moved to someone with no calibration, it takes the average iris', async () => {

@@ -16,8 +16,8 @@ jest.mock('../../../components/scanner/Scanner', () => {
 // Five pixels a millimetre, so the eye strip, which is 534 pixels wide, shows at one pixel a point.
 const STRIP_WIDTH = 534;
 
-async function openResult({premium = true, ...changes} = {}, firstSeen = 'result.save') {
-  await renderApp({premium});
+async function openResult({premium = true, settings, ...changes} = {}, firstSeen = 'result.save') {
+  await renderApp({premium, settings});
   mockCapture = {
     photo: {uri: temporaryPhoto(), width: 1080, height: 1440},
     takenAt: '2026-05-04T10:00:00.000Z',
@@ -75,6 +75,21 @@ test('each value stands under its own label, with the person and the error', asy
   expect(figure('leftPd')).toHaveTextContent('Left eye PD (OS)32.8 mm');
   expect(shown('profile.name')).toHaveTextContent('Me');
   expect(shown('error')).toHaveTextContent('Very likely within 4.5 mm of the true PD.');
+});
+
+test('a free user sees whole millimetres and no PD for each eye, also while adjusting', async () => {
+  await openResult({premium: false});
+  expect(figure('nearPd')).toHaveTextContent('Near PD at 400 mm≈ 59 mm');
+  expect([missing('rightPd'), missing('leftPd')]).toEqual([true, true]);
+  await press('result.adjust');
+  expect(shown('adjusted')).toHaveTextContent('Far PD: ≈ 63 mm');
+});
+
+test('the near PD is for the reading distance in Settings', async () => {
+  await openResult({settings: {readingDistanceMm: 300}});
+  // 62.8 × 300 / 327
+  expect(figure('nearPd')).toHaveTextContent('Near PD at 300 mm57.6 mm');
+  expect(await saved()).toMatchObject([{nearPdMm: 57.6, readingDistanceMm: 300}]);
 });
 
 describe('markers', () => {

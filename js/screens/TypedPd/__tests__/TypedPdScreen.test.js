@@ -74,6 +74,15 @@ test('30.5/31.5 is the same after a restart and after a backup and restore', asy
   }
 });
 
+test("each eye's box is stored under the side that its label names", async () => {
+  await openForm();
+  await fireEvent.changeText(await screen.findByLabelText('Right eye PD (OD)'), '29.5');
+  await fireEvent.changeText(screen.getByLabelText('Left eye PD (OS)'), '32');
+  await press('typedPd.save');
+  await find('measurement.farPd');
+  expect(await typedRecords()).toMatchObject([{farPdMm: 61.5, rightPdMm: 29.5, leftPdMm: 32}]);
+});
+
 test("a small child's 40 mm is saved for the chosen person", async () => {
   await openForm();
   await press('typedPd.profile');

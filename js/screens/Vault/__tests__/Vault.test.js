@@ -56,6 +56,13 @@ test('the detail shows a cylinder without a sphere, and a placeholder for a miss
   expect(await find('photo.missing')).toBeOnTheScreen();
 });
 
+test("the detail shows each eye's values under that eye's name", async () => {
+  await openVault({prescriptions: [makePrescription({rightEye: {sph: -6.5}, leftEye: {sph: 1.25}})]});
+  await press('vault.row');
+  await find('prescription.rightEye.sph');
+  expect(screen.root).toHaveTextContent(/Right \(OD\)Sph−6\.50Cyl—Axis—Add—Left \(OS\)Sph\+1\.25/);
+});
+
 test('deleting asks first, then removes the photos and the reminders', async () => {
   fakeNotifications.permission = 'granted';
   await openVault({prescriptions: [makePrescription()]});
