@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Keyboard} from 'react-native';
 import {describePhones} from '../../../test/describePhones';
 import {resetDisk} from '../../../test/fakeDisk';
@@ -7,17 +7,15 @@ import {find, press, renderApp} from '../../../test/renderApp';
 const tapAt = (testID, pageX, pageY) => fireEvent.press(screen.getByTestId(testID), {nativeEvent: {pageX, pageY}});
 
 beforeEach(resetDisk);
-afterEach(() => jest.useRealTimers());
 
 describePhones('taps', () => {
   test('a double tap on Next does not accept the medical notice, and a later tap does', async () => {
     await renderApp({onboarded: false});
-    jest.useFakeTimers();
     await tapAt('onboarding.next', 200, 780);
     await tapAt('onboarding.next', 206, 771);
     expect(screen.getByTestId('onboarding.notice')).toBeVisible();
 
-    await act(() => jest.advanceTimersByTime(600));
+    await waitFor(() => expect(screen.queryAllByTestId('app.shield').length).toBe(0), {timeout: 5000});
     await tapAt('onboarding.next', 206, 771);
     expect(screen.getByTestId('onboarding.reminders')).toBeVisible();
   });
