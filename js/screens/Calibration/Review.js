@@ -23,6 +23,7 @@ const REFUSALS = {
   cardSlipped: 'calibration.refused.moved',
   eyesWandered: 'calibration.refused.moved',
 };
+const OUT_OF_RANGE = {knownPd: 'calibration.refused.knownPd', card: 'calibration.refused.card'};
 
 function IrisValue({method, outcome: {irisMm, scaleError}}) {
   const {t} = useTranslation();
@@ -50,7 +51,7 @@ export function Review({method, outcome, scan, profile, who, isSample, valueLast
   const {save, saving, saveProblem} = useSaveCalibration(profile);
   const {refused, irisMm, scaleError} = outcome;
 
-  const refusal = refused in REFUSALS ? REFUSALS[refused] : refused && `calibration.refused.${method}`;
+  const refusal = refused in REFUSALS ? REFUSALS[refused] : refused && OUT_OF_RANGE[method];
   const range = {min: format.mm(IRIS_RANGE_MM.min), max: format.mm(IRIS_RANGE_MM.max)};
   const footer = (
     <SaveOrRetake
