@@ -28,6 +28,19 @@ test('a value is copied with a tap, and the whole order where the browser cannot
   await expect.poll(() => clipboard(page)).toContain('Far PD: 62.5 mm\nRight eye PD (OD): 30.0 mm');
 });
 
+test('a toast lies above the footer, however many buttons that holds', async ({page}) => {
+  const strong = makePrescription();
+  strong.rightEye = strong.leftEye = {...strong.rightEye, sph: -7};
+  await startWith(page, {measurements: [makeMeasurement()], prescriptions: [strong]});
+  await tap(page, 'home.order');
+  await tap(page, 'order.rightSph');
+  const footer = page.getByTestId('order.screen').getByTestId('page.footer');
+  await expect(footer.getByRole('button')).toHaveCount(2);
+  const toast = page.getByRole('status').filter({hasText: '7.00'});
+  const toastBottom = () => toast.boundingBox().then(({y, height}) => y + height);
+  await expect.poll(toastBottom, {timeout: 3000}).toBeLessThan((await footer.boundingBox()).y);
+});
+
 for (const language of ['en', 'ar']) {
   test(`notes read as typed on screen, in ${language}`, async ({page}) => {
     await page.setViewportSize({width: 600, height: 900});

@@ -1,9 +1,10 @@
 import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
-import {useCallback, useRef} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PaperProvider} from 'react-native-paper';
 import {Toasts} from '../components/ui/Toasts';
 import {useDirection} from '../i18n';
+import {useBrowserBack} from '../platform/BackButton';
 import {colors} from '../theme';
 import {paperTheme} from '../theme/PaperTheme';
 import {Routes} from './Routes';
@@ -24,6 +25,8 @@ export function Shell() {
     }
   }, [navigation]);
 
+  const [pagesOpen, setPagesOpen] = useState(0);
+  useBrowserBack(pagesOpen, navigation.goBack);
   useUpkeep();
   useReminders(
     useCallback(
@@ -37,15 +40,17 @@ export function Shell() {
 
   return (
     <PaperProvider theme={paperTheme}>
-      <NavigationContainer
-        ref={navigation}
-        theme={navigationTheme}
-        direction={useDirection()}
-        documentTitle={{formatter: () => t('common.appName')}}
-        onReady={openTapped}>
-        <Routes />
-      </NavigationContainer>
-      <Toasts />
+      <Toasts>
+        <NavigationContainer
+          ref={navigation}
+          theme={navigationTheme}
+          direction={useDirection()}
+          documentTitle={{formatter: () => t('common.appName')}}
+          onStateChange={({index}) => setPagesOpen(index)}
+          onReady={openTapped}>
+          <Routes />
+        </NavigationContainer>
+      </Toasts>
     </PaperProvider>
   );
 }

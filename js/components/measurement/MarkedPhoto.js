@@ -20,9 +20,7 @@ export function MarkedPhoto({measurement, uri, testID}) {
   }
   const photo = {uri, width: measurement.photoWidth, height: measurement.photoHeight};
   const strip = eyeStripOf(measurement);
-  const markers = (
-    <PupilMarkers markers={measurement.rightPdMm ? measurement : {...measurement, noseBridge: null}} />
-  );
+  const markers = <PupilMarkers markers={measurement.rightPdMm ? measurement : {...measurement, noseBridge: null}} />;
   return (
     <>
       <Touch

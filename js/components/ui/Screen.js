@@ -1,6 +1,7 @@
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {border, colors, size, space} from '../../theme';
+import {colors, size, space} from '../../theme';
+import {Footer} from './Footer';
 import {TopBar} from './TopBar';
 
 /**
@@ -23,11 +24,7 @@ export function Screen({title, action, root, scroll = true, scrollRef, footer, c
         ) : (
           <View style={[styles.page, styles.fill]}>{children}</View>
         )}
-        {footer ? (
-          <View style={styles.rule}>
-            <View style={[styles.page, styles.footer]}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer style={styles.page}>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -38,6 +35,4 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   page: {width: '100%', maxWidth: size.page, alignSelf: 'center'},
   content: {flexGrow: 1, gap: space.lg, padding: space.lg},
-  rule: {borderTopWidth: border.thin, borderColor: colors.hairline},
-  footer: {gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md},
 });

@@ -1,11 +1,12 @@
 import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, size, space} from '../../theme';
 import {guarded} from './DoubleTapGuard';
 import {IconButton} from './IconButton';
+import {Overlay} from './Overlay';
 import {Txt} from './Txt';
 
 /**
@@ -28,10 +29,8 @@ export function Sheet({visible, title, onClose, scroll = true, children, footer,
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <View style={styles.screen}>
-          <Modal
-            visible
+          <Overlay
             onDismiss={guarded(onClose)}
-            overlayAccessibilityLabel={t('common.close')}
             style={[styles.layer, {marginTop: insets.top + space.xl}]}
             contentContainerStyle={styles.sheet}>
             <View
@@ -54,7 +53,7 @@ export function Sheet({visible, title, onClose, scroll = true, children, footer,
               )}
               {footer ? <View style={styles.body}>{footer}</View> : null}
             </View>
-          </Modal>
+          </Overlay>
         </View>
       </KeyboardAvoidingView>
     </Portal>

@@ -1,8 +1,10 @@
+import {useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {i18n} from '../../i18n';
 import {colors, radius, size, space} from '../../theme';
+import {FooterListener} from './Footer';
 import {Touch} from './Touch';
 import {Txt} from './Txt';
 
@@ -50,18 +52,22 @@ const config = {
     ) : null,
 };
 
-export function Toasts() {
+/** Shows toasts over its children. They float above the page's footer, and let taps through. */
+export function Toasts({children}) {
   const {bottom} = useSafeAreaInsets();
-  // It floats above a page's footer buttons, and lets taps through.
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View style={styles.layer}>
-      <Toast config={config} position="bottom" swipeable={false} bottomOffset={bottom + size.button + space.xxl} />
-    </View>
+    <FooterListener value={setFooterHeight}>
+      {children}
+      <View style={[styles.layer, {bottom: footerHeight}]}>
+        <Toast config={config} position="bottom" swipeable={false} bottomOffset={bottom + space.lg} />
+      </View>
+    </FooterListener>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: {position: 'absolute', top: 0, bottom: 0, start: 0, end: 0, overflow: 'hidden', pointerEvents: 'box-none'},
+  layer: {position: 'absolute', top: 0, start: 0, end: 0, overflow: 'hidden', pointerEvents: 'box-none'},
   strip: {
     maxWidth: size.page,
     marginHorizontal: space.lg,

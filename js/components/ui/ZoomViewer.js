@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures} from 'react-native-gesture-handler';
-import {Modal, Portal} from 'react-native-paper';
+import {Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {clamp} from '../../domain/maths/Clamp';
 import {colors, space} from '../../theme';
 import {Direction} from './Direction';
 import {IconButton} from './IconButton';
+import {Overlay} from './Overlay';
 
 const MAX_ZOOM = 6;
 const ZOOM_STEP = 1.6;
@@ -74,17 +75,11 @@ function Zoomable({label, onClose, aspectRatio, children}) {
 
 /** Shows its children over the whole screen, to pinch and pan. Without `aspectRatio` their box is the screen. */
 export function ZoomViewer({visible, ...props}) {
-  const {t} = useTranslation();
   return visible ? (
     <Portal>
-      <Modal
-        visible
-        onDismiss={props.onClose}
-        overlayAccessibilityLabel={t('common.close')}
-        style={styles.layer}
-        contentContainerStyle={styles.fill}>
+      <Overlay onDismiss={props.onClose} style={styles.layer} contentContainerStyle={styles.fill}>
         <Zoomable {...props} />
-      </Modal>
+      </Overlay>
     </Portal>
   ) : null;
 }

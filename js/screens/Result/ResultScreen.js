@@ -25,6 +25,7 @@ import {NOTE_LIMIT} from '../../domain/text/Text';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useTemporaryPhoto} from '../../hooks/useTemporaryPhoto';
+import {useBrowserBack} from '../../platform/BackButton';
 import {newId, saveMeasurement, selectSettings} from '../../state';
 import {space} from '../../theme';
 import {AdjustPage} from './AdjustPage';
@@ -55,7 +56,9 @@ export function ResultScreen({navigation, route}) {
   // Back first closes the markers, keeping the corrections, and only then asks about leaving.
   const hasWork = saving || wasCalibrated || note.trim() !== '' || Object.keys(edits).length > 0;
   const {dialog, allowLeaving} = useLeaveGuard(hasWork && !adjusting);
-  usePreventRemove(adjusting, () => setAdjusting(false));
+  const stopAdjusting = () => setAdjusting(false);
+  usePreventRemove(adjusting, stopAdjusting);
+  useBrowserBack(Number(adjusting), stopAdjusting);
 
   const gaze = answer ?? capture.gaze;
   const draft = draftMeasurement(capture, {edits, gaze, profile, readingDistanceMm});
@@ -64,14 +67,7 @@ export function ResultScreen({navigation, route}) {
   const hasBridge = Boolean(capture.noseBridge) && isStraightEnough(capture.yaw);
   const shared = {capture, edits, draft, isOutOfRange};
   if (adjusting) {
-    return (
-      <AdjustPage
-        {...shared}
-        onEdit={setEdits}
-        withBridge={isPremium && hasBridge}
-        onDone={() => setAdjusting(false)}
-      />
-    );
+    return <AdjustPage {...shared} onEdit={setEdits} withBridge={isPremium && hasBridge} onDone={stopAdjusting} />;
   }
 
   const save = async () => {

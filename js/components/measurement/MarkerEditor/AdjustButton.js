@@ -4,6 +4,12 @@ import {PillButton} from '../../ui/PillButton';
 export function AdjustButton({onPress, testID}) {
   const {t} = useTranslation();
   return (
-    <PillButton kind="link" icon="crosshairs" label={t('markers.adjust')} onPress={onPress} testID={`${testID}.adjust`} />
+    <PillButton
+      kind="link"
+      icon="crosshairs"
+      label={t('markers.adjust')}
+      onPress={onPress}
+      testID={`${testID}.adjust`}
+    />
   );
 }

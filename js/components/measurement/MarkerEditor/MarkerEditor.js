@@ -50,7 +50,14 @@ export function MarkerEditor({
   if (!adjusting) {
     return (
       <View style={styles.editor}>
-        <PhotoRegion photo={photo} label={label} region={region} drawing={renderMarkers(1)} style={styles.rounded} testID={`${testID}.strip`} />
+        <PhotoRegion
+          photo={photo}
+          label={label}
+          region={region}
+          drawing={renderMarkers(1)}
+          style={styles.rounded}
+          testID={`${testID}.strip`}
+        />
         <AdjustButton onPress={() => setAdjusting(true)} testID={testID} />
       </View>
     );
@@ -91,7 +98,12 @@ export function MarkerEditor({
       <Direction role="radiogroup" aria-label={t('markers.hint')} style={styles.tools}>
         {tools.map(({name, label: text}) => (
           <View key={name} style={styles.tool}>
-            <Chip label={text} selected={name === active} onPress={() => onActivate(name)} testID={`${testID}.tool.${name}`} />
+            <Chip
+              label={text}
+              selected={name === active}
+              onPress={() => onActivate(name)}
+              testID={`${testID}.tool.${name}`}
+            />
           </View>
         ))}
       </Direction>
