@@ -177,7 +177,7 @@ test('an emailed PDF gives the photos and its text the values, unless it has a p
   await expect(page.getByTestId('editor.pasted')).toBeInViewport();
   await expectAccessible(page);
   await tap(page, 'editor.save');
-  await expect(page.getByTestId('vault.summary.leftEye')).toHaveText('Left (OS)−1.75');
+  await expect(page.getByTestId('vault.summary.leftEye')).toHaveText('Left (OS)−1.75 2.00Δ base in');
   await tap(page, 'vault.row');
   await expect(page.getByTestId('prescription.leftEye.horizontalPrism')).toHaveText('2.00Δ base in');
   for (const [side, colour] of Object.entries({front: 'red', back: 'blue'})) {
