@@ -2,7 +2,7 @@ import {isOutgrown, isTypedPd} from '../optics/CurrentPd';
 import {lacksOwnScale, usesScaleOf} from '../optics/ScaleMethods';
 
 function betterPd(pd, profile, verdict) {
-  // Asking again for an optician's PD would lead in a circle. The order sheet says what this one lacks.
+  // An optician's PD is enough to order with. The order sheet says what it lacks, and offers a scan for that.
   if (isTypedPd(pd)) {
     return null;
   }

@@ -1,6 +1,5 @@
+import {hasEyePds} from '../optics/CurrentPd';
 import {nearPdMm, roundToTenth} from '../optics/Pd';
-
-export const hasEyePds = ({rightPdMm, leftPdMm}) => Number.isFinite(rightPdMm) && Number.isFinite(leftPdMm);
 
 /** Rounds a total, and shares it between two eyes that are `difference` apart so that they add up to it. */
 function split(totalMm, difference, round) {

@@ -1,8 +1,7 @@
-import {isOutgrown, isTypedPd} from '../optics/CurrentPd';
+import {hasEyePds, isOutgrown, isTypedPd} from '../optics/CurrentPd';
 import {expectedErrorMm} from '../optics/ExpectedError';
 import {lacksOwnScale, usesScaleOf} from '../optics/ScaleMethods';
 import {isProgressive, singleVision} from './Lenses';
-import {hasEyePds} from './PdValues';
 import {PROGRESSIVE_EYE_MM, singleVisionToleranceMm} from './Tolerance';
 
 /** How well a scan's split between the eyes repeats, on top of the error in the whole PD. */
@@ -27,11 +26,8 @@ function remedyFor(measurement, profile) {
   if (measurement.sample) {
     return 'measure';
   }
-  // An optician's PD stays the current one whatever is scanned, so what it lacks has to be typed in.
-  if (isTypedPd(measurement)) {
-    return 'typedPd';
-  }
-  if (lacksOwnScale(profile)) {
+  // An optician's PD can lack only each eye's share, which a scan calibrated with it gives.
+  if (isTypedPd(measurement) || lacksOwnScale(profile)) {
     return 'calibration';
   }
   return usesScaleOf(measurement, profile) && hasEyePds(measurement) ? 'typedPd' : 'measure';

@@ -1,5 +1,5 @@
 import {eyeStripOf} from '../optics/EyeStrip';
-import {hasEyePds} from '../order/PdValues';
+import {hasEyePds} from '../optics/CurrentPd';
 import {markup} from './Html';
 import {box, picture} from './Parts';
 import {STRIP_WIDTH} from './Style';

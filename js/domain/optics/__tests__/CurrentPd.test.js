@@ -9,6 +9,8 @@ const noon = (day) => atLocalHour(day, 12).toISOString();
 const scan = (day, changes) => makeMeasurement({takenAt: noon(day), ...changes});
 const own = (day, changes) => scan(day, {scaleMethod: 'card', irisMm: 11.1, scaleError: 0.007, ...changes});
 const typed = (day, changes) => makeTypedPd({measuredOn: day, takenAt: noon(day), ...changes});
+const total = (day) => typed(day, {farPdMm: 62, rightPdMm: null, leftPdMm: null});
+const split = {farPdMm: 62, rightPdMm: 30, leftPdMm: 32};
 const child = {birthDate: '2018-05-01'};
 
 test.each(
@@ -22,6 +24,11 @@ test.each(
     ["an adult's old typed PD before a new scan", typed('2019-01-01'), scan(TODAY)],
     ['a typed PD before a calibrated scan of the same year', typed('2026-05-01'), own(TODAY)],
     ['a calibrated scan before a much older typed PD', own(TODAY), typed('2024-05-01')],
+    ["a calibrated scan that splits an optician's total", own(TODAY, split), total('2026-05-01')],
+    ["an optician's total before a scan that disagrees", total('2026-05-01'), own(TODAY, {...split, farPdMm: 62.3})],
+    ["an optician's total before an earlier split", total(TODAY), own('2026-05-01', split)],
+    ["an optician's total before a split on the average iris", total('2026-05-01'), scan(TODAY, split)],
+    ["an optician's own split before a scan's", typed('2026-05-01'), own(TODAY, split)],
     ['a calibrated scan before a newer average one', own('2024-05-01'), scan(TODAY)],
     ["a newer scan before one on another person's scale", scan(TODAY), own('2026-12-01', {irisMm: 12.4})],
     ["a child's recent typed PD before a scan", typed('2026-09-01'), scan(TODAY), child],

@@ -9,10 +9,10 @@ import {newPhone, shareReport} from '../../Report/__tests__/support';
 
 const kim = makeProfile({name: 'Kim'});
 
-async function start(eye) {
+async function start(eye, measurements = []) {
   newPhone();
   const prescription = makePrescription({profileId: kim.id, expiryDate: '2999-01-01', rightEye: eye, leftEye: eye});
-  seedPhone({profiles: [makeProfile(), kim], prescriptions: [prescription]});
+  seedPhone({profiles: [makeProfile(), kim], prescriptions: [prescription], measurements});
   await renderApp({onboarded: false, premium: true});
 }
 
@@ -57,6 +57,21 @@ test('strong lenses lead from no PD, through a scan and a calibration, to one th
   expect(await find('order.verdict')).toHaveTextContent(/which is close enough/);
   expect(screen.queryByTestId('order.remedy')).toBeNull();
   await expectOnlyKimMeasured();
+});
+
+test("progressives lead from an optician's total, through one scan, to each eye's PD", async () => {
+  await start({sph: -1, add: 2}, [makeTypedPd({profileId: kim.id, farPdMm: 61, rightPdMm: null, leftPdMm: null})]);
+  await openKimsOrder();
+  expect(await find('order.verdict')).toHaveTextContent(/still need each eye's PD/);
+
+  await press('order.remedy');
+  await press('calibration.scanKnown');
+  await scanFace({pdMm: 60});
+  await press('review.save');
+  expect(await find('order.rightPd')).toHaveTextContent('30.5 mm');
+  expect(await find('order.farPd')).toHaveTextContent('61.0 mm');
+  expect(await find('order.verdict')).toHaveTextContent(/is close enough for progressive lenses/);
+  expect(screen.queryByTestId('order.remedy')).toBeNull();
 });
 
 test('a child who is added on Measure is the one measured', async () => {
