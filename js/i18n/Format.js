@@ -27,11 +27,14 @@ function dateSpellingOf(locale) {
 export function createFormat({tag, dates}, t) {
   const decimalMark = (1.5).toLocaleString(tag).includes(',') ? ',' : '.';
   const number = (value, decimals = 1) => value.toFixed(decimals).replace('.', decimalMark);
+  const mm = (value, decimals) => t('common.mm', {value: number(value, decimals)});
   const dateText = (pattern) => (iso) => toAsciiDigits(moment(iso).locale(dates).format(pattern));
   return {
     language: tag,
     number,
-    mm: (value, decimals = 1) => t('common.mm', {value: number(value, decimals)}),
+    mm,
+    /** For sentences on screen, where a line must not break between the number and its unit. */
+    unbrokenMm: (value, decimals) => mm(value, decimals).replace(/ /g, '\u00a0'),
     date: dateText('ll'),
     dateTime: dateText('lll'),
     dateSpelling: () => dateSpellingOf(dates),

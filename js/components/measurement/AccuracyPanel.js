@@ -7,7 +7,7 @@ import {Txt} from '../ui/Txt';
 /** How a PD was measured, which is what its error follows from. */
 export function AccuracyPanel({measurement, profile, children, testID}) {
   const {t} = useTranslation();
-  const {method, adjusted} = describeMeasurement(measurement, {t, mm: useFormat().mm, profile});
+  const {method, adjusted} = describeMeasurement(measurement, {t, mm: useFormat().unbrokenMm, profile});
   return (
     <Panel quiet title={t('pd.accuracy')}>
       <Txt testID={`${testID}.method`}>{[method, adjusted].filter(Boolean).join(' ')}</Txt>

@@ -41,7 +41,9 @@ export function PdFigures({measurement, children, testID}) {
   const {farPdMm, nearPdMm, readingDistanceMm, rightPdMm, leftPdMm} = measurement;
   const isExact = showsExactPd(measurement, isPremium);
   const hasEyes = isExact && rightPdMm !== null;
-  const nearLabel = readingDistanceMm ? t('pd.nearAt', {distance: format.mm(readingDistanceMm, 0)}) : t('pd.near');
+  const nearLabel = readingDistanceMm
+    ? t('pd.nearAt', {distance: format.unbrokenMm(readingDistanceMm, 0)})
+    : t('pd.near');
   const side = (name, label, valueMm) => (
     <Figure label={label} text={pdText(valueMm, isExact, format)} style={styles.side} testID={`${testID}.${name}`} />
   );

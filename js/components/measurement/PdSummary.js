@@ -8,7 +8,7 @@ import {PdFigures} from './PdFigures';
 /** A PD's values and its error. With `onGaze`, the gaze's switch and what it added stand right under the far PD. */
 export function PdSummary({measurement, profile, onGaze, testID}) {
   const {t} = useTranslation();
-  const {error, gaze} = describeMeasurement(measurement, {t, mm: useFormat().mm, profile});
+  const {error, gaze} = describeMeasurement(measurement, {t, mm: useFormat().unbrokenMm, profile});
   return (
     <PdFigures measurement={measurement} testID={testID}>
       <Txt variant="small" bold center testID={`${testID}.error`}>

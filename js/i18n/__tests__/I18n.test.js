@@ -36,6 +36,7 @@ test.each(LANGUAGES.map((language) => [language.tag, language]))(
     expect(moment().locale(dates).locale()).toBe(dates);
     expect(currentFormat().date('2027-11-30')).toMatch(/30.*2027|2027.*30/);
     expect(currentFormat().mm(62.8)).toMatch(/62[.,]8/);
+    expect(currentFormat().unbrokenMm(62.8)).toMatch(/^[^ ]*62[.,]8[^ ]*$/);
     expect(moment('2027-11-30').format('YYYY-MM-DD')).toBe('2027-11-30');
     expect(currentDirection()).toBe(['ar', 'fa', 'he', 'ur'].includes(tag) ? 'rtl' : 'ltr');
   },

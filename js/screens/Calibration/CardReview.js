@@ -22,6 +22,7 @@ export function CardReview({capture, ...props}) {
   useTemporaryPhoto(capture.photo.uri);
 
   const wasFound = Boolean(capture.corners);
+  const [adjusting, setAdjusting] = useState(!wasFound);
   const corners = (capture.corners ?? guessCorners(capture)).map((corner, index) => moved[CORNERS[index]] ?? corner);
   const movedCount = Object.keys(moved).length;
   // A first guess has a card's shape, and would pass for a measurement.
@@ -47,18 +48,13 @@ export function CardReview({capture, ...props}) {
           key={CORNERS[index]}
           d={`M${halfwayTo(before)}L${x} ${y}L${halfwayTo(after)}${ring({x, y}, radius)}`}
           weight={(1.5 * markerWeight(capture.far)) / zoom}
-          active={(!wasFound || movedCount > 0) && CORNERS[index] === active}
+          active={adjusting && CORNERS[index] === active}
         />
       );
     });
 
   return (
-    <Review
-      method="card"
-      outcome={outcome}
-      isSample={capture.sample}
-      valueLast={!wasFound || movedCount > 0}
-      {...props}>
+    <Review method="card" outcome={outcome} isSample={capture.sample} valueLast={adjusting} {...props}>
       {SHAPE_PROBLEMS.includes(outcome.refused) ? (
         // In the footer, this would cover the corners that it asks to have checked.
         <Txt role="alert" color="danger" center testID="review.problem">
@@ -80,7 +76,8 @@ export function CardReview({capture, ...props}) {
         onActivate={setActive}
         renderMarkers={draw}
         onReset={movedCount ? () => setMoved({}) : undefined}
-        open={!wasFound}
+        open={adjusting}
+        onOpen={() => setAdjusting(true)}
         testID="review"
       />
     </Review>

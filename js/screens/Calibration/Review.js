@@ -35,7 +35,7 @@ function IrisValue({method, outcome: {irisMm, scaleError}}) {
         {format.mm(irisMm)}
       </Txt>
       <Txt variant="small" color="secondary" center testID="review.error">
-        {t('calibration.expected', {error: format.mm(errorMm)})}
+        {t('calibration.expected', {error: format.unbrokenMm(errorMm)})}
       </Txt>
     </Panel>
   );

@@ -22,7 +22,7 @@ function CurrentPd({pd, profile}) {
       {pd.sample ? <Badge tone="warning" label={t('pd.sampleBadge')} style={styles.centred} /> : null}
       <PdFigures measurement={pd} testID="home">
         <Txt variant="small" center testID="home.error">
-          {describeMeasurement(pd, {t, mm: format.mm, profile}).error}
+          {describeMeasurement(pd, {t, mm: format.unbrokenMm, profile}).error}
         </Txt>
       </PdFigures>
       <PillButton

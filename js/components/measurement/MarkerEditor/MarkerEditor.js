@@ -34,6 +34,7 @@ export function MarkerEditor({
   renderMarkers,
   onReset,
   open = false,
+  onOpen,
   testID,
 }) {
   const {t} = useTranslation();
@@ -47,6 +48,10 @@ export function MarkerEditor({
     const scale = region.width / shownWidth.current;
     return ({x, y}) => (x || y) && (grip.change ?? grip.tool.change)({x: x * scale, y: y * scale});
   };
+  const startAdjusting = () => {
+    setAdjusting(true);
+    onOpen?.();
+  };
   if (!adjusting) {
     return (
       <View style={styles.editor}>
@@ -58,7 +63,7 @@ export function MarkerEditor({
           style={styles.rounded}
           testID={`${testID}.strip`}
         />
-        <AdjustButton onPress={() => setAdjusting(true)} testID={testID} />
+        <AdjustButton onPress={startAdjusting} testID={testID} />
       </View>
     );
   }
