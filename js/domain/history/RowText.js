@@ -31,6 +31,8 @@ export function createRowText({t, format, isPremium, today}) {
     (pd) => searchable(Object.values(linesOf(pd)).join('\n')),
     ({farPdMm, nearPdMm, source, sample}) => `${farPdMm} ${nearPdMm} ${source} ${sample}`,
   );
+  // Without a JIT, the engine's own map is much quicker than lodash's.
+  pdShown.cache = new Map();
   const prescriptionShown = memoize((record) => {
     const eyes = EYES.map((eye) => [eye, isPremium && summariseEye(word, record[eye])]).filter(([, powers]) => powers);
     const lines = [
