@@ -1,4 +1,4 @@
-import {makeMeasurement, makePrescription, makeProfile} from '../../test/records';
+import {makeMeasurement, makePrescription, makeProfile, makeTypedPd} from '../../test/records';
 import {tap} from './app';
 import {cardClip, drawnClip} from './feeds';
 import {seedApp} from './seed';
@@ -16,6 +16,20 @@ function family() {
       makeMeasurement({note: 'VR headset'}),
     ],
     prescriptions: [makePrescription({expiryDate: inDays(45), note: 'Distance glasses'})],
+  };
+}
+
+/** A wearer of progressives and contact lenses, with an optician's total PD and one damaged record. */
+function fullestWearer() {
+  const eye = {sph: -7.25, cyl: -1.75, axis: 180, add: 2.25};
+  const prism = {...eye, intermediateAdd: 1, horizontalPrism: 1.5, horizontalBase: 'out'};
+  const lens = {...eye, addDesign: 'D', brand: 'Monthly Toric Multifocal', baseCurve: 8.6, diameter: 14.5};
+  return {
+    measurements: [makeTypedPd({rightPdMm: null, leftPdMm: null}), makeTypedPd({farPdMm: 'torn'})],
+    prescriptions: [
+      makePrescription({purpose: 'progressive', vertexMm: 12, rightEye: prism, leftEye: prism}),
+      makePrescription({kind: 'contacts', issueDate: '2026-01-01', rightEye: lens, leftEye: lens}),
+    ],
   };
 }
 
@@ -110,4 +124,21 @@ export async function tour({page, camera}, visit) {
   await open('settings.privacy', 'privacy', 'privacy.close');
   await tap(page, 'privacy.close');
   await open('settings.language', 'language', 'language.system');
+
+  await seedApp(page, fullestWearer());
+  await page.goto('');
+  await see('damaged', 'startup.continue');
+  await open('startup.continue', 'home-progressive', 'home.farPd');
+  await open('home.order', 'order-progressive', 'order.verdict');
+  await back();
+  await open('home.vault', 'vault-full', 'vault.row');
+  for (const [index, kind] of ['progressive', 'contacts'].entries()) {
+    await page.getByTestId('vault.row').nth(index).click();
+    await see(`prescription-${kind}`, 'prescription.edit');
+    await open('prescription.edit', `editor-${kind}`, 'editor.save');
+    await open('editor.paste', 'editor-paste', 'paste.text');
+    await tap(page, 'paste.close');
+    await back();
+    await back();
+  }
 }
