@@ -14,9 +14,6 @@ const ALLOWANCE = 0.006;
  */
 const IRIS_DIFFERENCE = {usual: 0.006, most: 0.03};
 
-/** The near iris has more pixels, but the far one depends less on the unknown focal length and size of the eyeball. */
-const NEAR_WEIGHT = 0.25;
-
 /** A typical lens and sensor blur an edge by about this much, as a standard deviation. */
 const BLUR_PX = 1;
 /** Blur draws a disc's halfway edge inward by its variance over the diameter: 0.2% of an iris at arm's length. */
@@ -59,7 +56,7 @@ export function scaleFromSweep(sweep, handCorners = null) {
   if (difference > IRIS_DIFFERENCE.most) {
     return {refused: 'eyesWandered'};
   }
-  const irisMm = NEAR_WEIGHT * nearMm + (1 - NEAR_WEIGHT) * farMm;
   const doubt = Math.max(0, difference - IRIS_DIFFERENCE.usual);
-  return calibrationOf(irisMm, Math.hypot(error, IRIS_ERROR, ALLOWANCE, doubt));
+  // The near iris has more pixels, but the far one depends less on the unknown focal length and size of the eyeball.
+  return calibrationOf(farMm, Math.hypot(error, IRIS_ERROR, ALLOWANCE, doubt));
 }

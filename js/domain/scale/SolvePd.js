@@ -2,8 +2,12 @@ import {mean} from '../maths/Mean';
 
 const RADIANS = Math.PI / 180;
 
-/** How far a card's bottom edge lies ahead of the eyes' centres of rotation, on a model of scanned adult heads. */
-const BOTTOM_AHEAD_MM = {mean: 27.5, sd: 3.8};
+/**
+ * A card rests on the brow, however high it is held. On a model of scanned adult heads, its plane passes this far
+ * ahead of the eyes' centres of rotation at that height above them.
+ */
+const BROW_AHEAD_MM = {mean: 27.5, sd: 3.8};
+const BROW_ABOVE_MM = 20;
 /**
  * A card that lifts off the forehead between the views shows only as an unusual depth. So each standard deviation
  * beyond `usual` adds a share to the error, and beyond `most` the sweep is refused.
@@ -47,7 +51,7 @@ function driftMm(views, depthMm) {
  * distance still give an answer, with a wider error. Gives {farPdMm, error} or {refused: 'cardSlipped'}.
  */
 export function solvePd(views) {
-  const usualMm = mean(views.map((view) => (BOTTOM_AHEAD_MM.mean + view.aboveMm * sinOf(view)) * cosOf(view)));
+  const usualMm = mean(views.map((view) => (BROW_AHEAD_MM.mean + BROW_ABOVE_MM * sinOf(view)) * cosOf(view)));
   const drift = driftMm(views, usualMm);
   const meanHeightMm = mean(views.map((view) => heightMm(view, usualMm)));
   const rows = views.map((view) => {
@@ -60,11 +64,11 @@ export function solvePd(views) {
   const weight = total(() => 1);
   const [pdAtUsual, slope] = [total((row) => row.pdAtUsual) / weight, total((row) => row.slope) / weight];
 
-  const depthWeight = total((row) => (row.slope - slope) ** 2) + 1 / BOTTOM_AHEAD_MM.sd ** 2;
+  const depthWeight = total((row) => (row.slope - slope) ** 2) + 1 / BROW_AHEAD_MM.sd ** 2;
   const deeperMm = -total((row) => (row.slope - slope) * (row.pdAtUsual - pdAtUsual)) / depthWeight;
   const farPdMm = pdAtUsual + slope * deeperMm;
   const misfit = total((row) => (row.pdAtUsual + row.slope * deeperMm - farPdMm) ** 2);
-  const surprise = Math.hypot(Math.sqrt(misfit), deeperMm / BOTTOM_AHEAD_MM.sd);
+  const surprise = Math.hypot(Math.sqrt(misfit), deeperMm / BROW_AHEAD_MM.sd);
   if (!(drift <= MOST_DRIFT_MM && surprise <= SURPRISE.most)) {
     return {refused: 'cardSlipped'};
   }
