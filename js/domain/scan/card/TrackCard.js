@@ -5,9 +5,10 @@ import {widthOf} from './Perspective';
 import {createProfile} from './Profile';
 import {cardReading} from './Reading';
 import {SEARCH_STEPS, advanceSearch, createSearch} from './Search';
+import {steadyEyes} from './SteadyEyes';
 import {createView} from './View';
 
-/** Print can pass for a card in one lucky frame, so an outline must pass this many wide fits in a row. */
+/** Print can pass for a card in one lucky frame, so an outline must pass this many more wide fits than it fails. */
 const PROOFS = 3;
 /** A card that is there from the start is found within this many frames. */
 export const SEARCH_FRAMES = SEARCH_STEPS + PROOFS;
@@ -46,7 +47,7 @@ function follow(state, view) {
   const fit = fitNearLast(state, view, reachMm);
   state.partlySeen = fit.partlySeen;
   if (fit.refused) {
-    state.proofs = reachMm === WIDE_MM ? 0 : state.proofs;
+    state.proofs = reachMm === WIDE_MM ? Math.max(0, Math.min(state.proofs, PROOFS - 1) - 1) : state.proofs;
     state.cells = ++state.misses > MOST_MISSES ? null : state.cells;
     return fit;
   }
@@ -55,6 +56,7 @@ function follow(state, view) {
     return {x: x + FOLLOW_SHARE * (seen.x - x), y: y + FOLLOW_SHARE * (seen.y - y)};
   });
   state.frames = reachMm === WIDE_MM ? 0 : state.frames + 1;
+  state.misses = Math.max(0, state.misses - 1);
   if (++state.proofs < PROOFS) {
     return null;
   }
@@ -72,7 +74,8 @@ export function trackCard(tracker, image, eyes, focalPx) {
     tracker.card = {profile: createProfile(), search: createSearch(), cells: null, refused: 'noCard'};
   }
   const state = tracker.card;
-  const view = createView(state.profile, image, eyes, focalPx);
+  state.eyes = steadyEyes(eyes, state.eyes);
+  const view = createView(state.profile, image, state.eyes, focalPx);
   if (!view) {
     return {refused: 'noCard'};
   }

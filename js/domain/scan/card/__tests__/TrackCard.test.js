@@ -32,6 +32,19 @@ test('drops a card at once when it goes, and finds it again in its new place', a
   expect(cornerError(watch(tracker, moved, 2 * SEARCH_FRAMES).corners, moved.card)).toBeLessThan(0.005);
 });
 
+test.each([
+  ['takes a card that shows in two frames of three', [true, true, false], true],
+  ['never takes one that shows in only half of them', [true, false], false],
+])('%s', async (_, pattern, isTaken) => {
+  const tracker = {};
+  const [held, bare] = await Promise.all([true, null].map((card) => photograph({card})));
+  for (let frame = 0; frame < SEARCH_FRAMES && !tracker.card?.cells; frame++) {
+    watch(tracker, held, 1);
+  }
+  const readings = Array.from({length: 18}, (__, i) => watch(tracker, pattern[i % pattern.length] ? held : bare, 1));
+  expect(readings.some((reading) => reading.corners)).toBe(isTaken);
+});
+
 test('keeps saying what is wrong while it searches again', async () => {
   const tracker = {};
   const fingers = [-1.1, -0.37, 0.37, 1.1].map((along) => ({edge: 'left', along, overMm: 18}));
