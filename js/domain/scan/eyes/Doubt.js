@@ -1,22 +1,22 @@
+import {blurFaultsOf} from './Blur';
 import {liftOf} from './Glare';
-import {leastOfSides, meanOfSides, softnessBelowOf} from './IrisQuality';
+import {blackOf, leastOfSides, mostOfSides} from './IrisQuality';
 
 // Shares of the iris's radius.
-const MOST_SOFTNESS = 0.45;
-const MOST_MOTION = {across: 0.16, upward: 0.29};
-const MOST_SKEW = 0.19;
-const MOST_SCATTER = 0.031;
-const MOST_ERROR = 0.0085;
+const MOST_SCATTER = 0.035;
+const MOST_ERROR = 0.0135;
 const MOST_MISMATCH = 0.055;
 
 // IrisQuality.js and Glare.js say what these measure.
-const LEAST_CONTRAST = 0.13;
-const LEAST_SUPPORT = 0.24;
-const MOST_COVERED = 0.55;
-const MOST_BEND = 0.5;
-const MOST_BEYOND = 0.25;
+const LEAST_CONTRAST = 0.17;
+const LEAST_SUPPORT = 0.12;
+const MOST_COVERED = 0.65;
+const MOST_BEND = 0.46;
+const MOST_BEYOND = 0.23;
 const MOST_LIFT = 0.85;
-const MOST_SHINE = 0.7;
+const MOST_SHINE = 0.75;
+/** A `spot` times the radius's error: the brighter a reflection on the limbus, the cleaner the fit beside it must be. */
+const MOST_SPOT_ERROR = 0.5;
 
 /** The faults' fourth powers may add up to this, so several that are each near their limit refuse a frame together. */
 const MOST_IN_ALL = 1.65;
@@ -29,24 +29,13 @@ const USUAL_SHARE = {min: 0.405, max: 0.5};
 const FURTHEST_BELOW = 0.17;
 const FURTHEST_ABOVE = 0.22;
 
-/** How soft the edges are, where 1 is the limit. Motion softens them one way only, and gets less room than a soft lens. */
-function blurOf(irises) {
+/** The contrast of the faintest side, counted from the blackest spot, since haze lifts all levels and moves no edge. */
+function faintestOf(irises) {
   'worklet';
-  const across = meanOfSides(irises, 'softness');
-  const below = softnessBelowOf(irises);
-  return Math.max(
-    Math.hypot(across, below) / MOST_SOFTNESS,
-    (across - below / 2) / MOST_MOTION.across,
-    (below - across / 2) / MOST_MOTION.upward,
-  );
-}
-
-/** Motion on a slant softens the same side of both irises, where a face's own differences are mirrored. */
-function skewOf(irises) {
-  'worklet';
-  const left = (irises[0].left.softness + irises[1].left.softness) / 2;
-  const right = (irises[0].right.softness + irises[1].right.softness) / 2;
-  return Math.sqrt(Math.abs(left * left - right * right));
+  const black = blackOf(irises);
+  const contrastOf = ({iris, sclera}) => Math.max(0, sclera - iris) / Math.max(1, sclera - Math.min(black, iris));
+  const [first, second] = irises;
+  return Math.min(contrastOf(first.left), contrastOf(first.right), contrastOf(second.left), contrastOf(second.right));
 }
 
 /** A reflection lies at the same place in both eyes, so each side is taken over both. */
@@ -59,18 +48,21 @@ function onWorseSide([first, second], key) {
 export function faultsOf(irises) {
   'worklet';
   const [first, second] = irises;
+  const error = Math.hypot(first.error, second.error) / 2;
+  const contrast = faintestOf(irises);
   return [
     ['glare', Math.max(first.covered, second.covered) / MOST_COVERED],
-    ['blur', blurOf(irises)],
+    ...blurFaultsOf(irises),
     ['edges', Math.max(first.scatter, second.scatter) / MOST_SCATTER],
-    ['edges', Math.hypot(first.error, second.error) / 2 / MOST_ERROR],
+    // Shading moves a faint edge as a whole, which its scatter does not show.
+    ['edges', error / Math.sqrt(contrast) / MOST_ERROR],
     ['edges', LEAST_SUPPORT / leastOfSides(irises, 'support')],
-    ['edges', LEAST_CONTRAST / Math.max(0, leastOfSides(irises, 'contrast'))],
+    ['edges', LEAST_CONTRAST / contrast],
     ['glare', liftOf(irises) / MOST_LIFT],
     ['glare', Math.max(first.left.shine, first.right.shine, second.left.shine, second.right.shine) / MOST_SHINE],
     ['glare', onWorseSide(irises, 'bend') / MOST_BEND],
     ['glare', onWorseSide(irises, 'beyond') / MOST_BEYOND],
-    ['blur', skewOf(irises) / MOST_SKEW],
+    ['glare', (Math.max(0, mostOfSides(irises, 'spot')) * error) / MOST_SPOT_ERROR],
     ['irisMismatch', Math.abs(Math.log(first.circle.radius / second.circle.radius)) / MOST_MISMATCH],
   ];
 }

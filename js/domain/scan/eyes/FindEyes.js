@@ -22,7 +22,9 @@ const MOST_CHANGE = 0.008;
 const ANOTHER_CIRCLE = 1.08;
 
 /** Where the strongest circle was refused, another needs this confidence: a second try is a second chance to be wrong. */
-const CONVINCING = 0.3;
+const CONVINCING = 0.4;
+/** Its irises must also lie as far apart as the contours do, to this share: one that has slid off its limbus does not. */
+const MOST_DIVERGENCE = 0.05;
 
 /** Buffers that every frame reuses, and the last fit. */
 export function createEyeTracker() {
@@ -94,6 +96,11 @@ function outdoes(iris, pair) {
   );
 }
 
+function convinces({confidence, irises}, lids) {
+  'worklet';
+  return confidence > CONVINCING && Math.abs(distanceBetween(irises[0], irises[1]) / lids.span - 1) < MOST_DIVERGENCE;
+}
+
 /** The edge of a pupil or a reflection can pass for a limbus, but nothing round the limbus can: so a wider circle wins. */
 function measureAfresh(tracker, image, lids, whites, light) {
   'worklet';
@@ -102,14 +109,14 @@ function measureAfresh(tracker, image, lids, whites, light) {
     starts ? measureFrom(starts, tracker, image, lids, light) : {refused: causeOfPoorEdges(lids, light)};
   const result = measure(best);
   const outer = measure(wider);
-  if (result.irises ? outer.irisPx > ANOTHER_CIRCLE * result.irisPx : outer.confidence > CONVINCING) {
+  if (result.irises ? outer.irisPx > ANOTHER_CIRCLE * result.irisPx : convinces(outer, lids)) {
     return outer;
   }
   if (result.irises && outer.described?.some((iris) => outdoes(iris, result.described))) {
     return outer.refused ? outer : result;
   }
   const inner = result.irises ? result : measure(narrower);
-  return inner.confidence > CONVINCING ? inner : result;
+  return convinces(inner, lids) ? inner : result;
 }
 
 function followOrSearch(tracker, last, image, lids, whites, light) {

@@ -1,20 +1,13 @@
 import {meanOfSides} from './IrisQuality';
 
-/** Whites at the top of the scale, and this bright beside the iris, have eaten into the limbus. */
+/** Whites above this level are at the top of the scale. */
 export const CLIPPED = 253;
-const WASHED_OUT = 228;
-/** An iris that is darker and an edge that is sharper than this leave little to eat. */
-const CRISP = {iris: 75, softness: 0.125};
+/** A burnt-out white hides how bright it is, so the halfway point moves into the iris. This share of the arcs may be. */
+const MOST_BURNT = 0.6;
 
 /** The shares of two arcs that may border on pure white, together, while the opposite whites are under `UNLIT`. */
 const MOST_DAZZLED = 0.3;
 const UNLIT = 220;
-
-function isOverexposed(irises, light) {
-  'worklet';
-  const isCrisp = meanOfSides(irises, 'iris') < CRISP.iris && meanOfSides(irises, 'softness') < CRISP.softness;
-  return !isCrisp && light.level > CLIPPED && meanOfSides(irises, 'sclera') > WASHED_OUT;
-}
 
 /** A lamp burns out one side of the irises, and leaves the white on their other side as it was. */
 function isLampAt(side, otherSide, irises) {
@@ -27,9 +20,13 @@ function isLampAt(side, otherSide, irises) {
 }
 
 /** Whether light too bright for the camera hides where the limbus is. */
-export function isDazzled(irises, light) {
+export function isDazzled(irises) {
   'worklet';
-  return isOverexposed(irises, light) || isLampAt('left', 'right', irises) || isLampAt('right', 'left', irises);
+  return (
+    meanOfSides(irises, 'dazzled') > MOST_BURNT ||
+    isLampAt('left', 'right', irises) ||
+    isLampAt('right', 'left', irises)
+  );
 }
 
 /** How much brighter one side of both irises is than the other, as a share of the step up to the white. */

@@ -1,4 +1,5 @@
 import {bendOf} from './CircleFit';
+import {createDetailBuffer, describeDetail} from './IrisDetail';
 import {offsetFrom} from './Lids';
 import {PROFILE_LENGTH, PROFILE_MIDDLE, SAMPLES_PER_RADIUS} from './LimbusEdges';
 import {createBuffer, sampleLine} from '../Sampling';
@@ -15,12 +16,41 @@ const COLUMN_INSIDE = 16;
 const DAZZLING = 240;
 /** A crossing with this weight has a say in the fit. */
 const COUNTED = 0.1;
+/** Crossings with less prior weight than this, at the ends of an arc, often lie on bright skin. */
+const CLEAR_OF_LIDS = 0.4;
 /** An edge this many radii outside the circle lies beyond it. */
 const BEYOND = 0.04;
 
 export function createQualityBuffers() {
   'worklet';
-  return {mean: createBuffer(PROFILE_LENGTH), weights: [], column: createBuffer(COLUMN_LENGTH)};
+  return {
+    mean: createBuffer(PROFILE_LENGTH),
+    weights: [],
+    column: createBuffer(COLUMN_LENGTH),
+    grid: createDetailBuffer(),
+  };
+}
+
+/**
+ * By how many levels a spot on an arc, used by the fit or not, outshines both the sclera and an end of its own crossing.
+ * A lid may be brighter than the sclera too, but is so all along a crossing.
+ */
+function spotOf({priors, profiles}, first, end, sclera) {
+  'worklet';
+  let spot = 0;
+  for (let i = first; i < end; i++) {
+    if (priors[i] > CLEAR_OF_LIDS) {
+      const middle = i * PROFILE_LENGTH + PROFILE_MIDDLE;
+      const inner = profiles[middle - PROFILE_MIDDLE];
+      const outer = profiles[middle + PROFILE_MIDDLE];
+      const darker = inner < outer ? inner : outer;
+      const ground = darker > sclera ? darker : sclera;
+      for (let at = middle - 2; at <= middle + 4; at += 2) {
+        spot = profiles[at] - ground > spot ? profiles[at] - ground : spot;
+      }
+    }
+  }
+  return spot;
 }
 
 /**
@@ -29,7 +59,8 @@ export function createQualityBuffers() {
  * - `iris`, `sclera`, `contrast`: the levels on either side of the edge;
  * - `softness`: the edge's width in radii;
  * - `bend`: see `bendOf`;
- * - `shine`: how far the brightest white stands out from the rest.
+ * - `shine`: how far the brightest white stands out from the rest;
+ * - `spot`: see `spotOf`.
  */
 function describeSide(limbus, first, end, radius, {mean, weights}) {
   'worklet';
@@ -67,6 +98,7 @@ function describeSide(limbus, first, end, radius, {mean, weights}) {
     slope = Math.max(slope, mean[j + 1] - mean[j]);
   }
   return {
+    spot: spotOf(limbus, first, end, sclera / total),
     support: total / possible,
     dazzled: dazzled / possible,
     beyond: beyond / possible,
@@ -136,7 +168,8 @@ export function describeIris(buffers, limbus, image, lids, fit) {
     circle,
     (left.sclera + right.sclera) / 2,
   );
-  return {circle, scatter, error, left, right, softnessBelow, covered, black};
+  const detail = describeDetail(buffers.grid, image, lids, circle);
+  return {circle, scatter, error, left, right, softnessBelow, covered, black, detail};
 }
 
 export function meanOfSides(irises, key) {
@@ -147,6 +180,16 @@ export function meanOfSides(irises, key) {
 export function leastOfSides(irises, key) {
   'worklet';
   return Math.min(irises[0].left[key], irises[0].right[key], irises[1].left[key], irises[1].right[key]);
+}
+
+export function mostOfSides(irises, key) {
+  'worklet';
+  return Math.max(irises[0].left[key], irises[0].right[key], irises[1].left[key], irises[1].right[key]);
+}
+
+export function blackOf(irises) {
+  'worklet';
+  return Math.min(irises[0].black, irises[1].black);
 }
 
 export function softnessBelowOf(irises) {

@@ -1,4 +1,4 @@
-import {meanOfSides, softnessBelowOf} from './IrisQuality';
+import {blackOf, meanOfSides, softnessBelowOf} from './IrisQuality';
 
 /**
  * The limbus is a soft band, not a line. The scan finds where brightness is halfway from iris to sclera. People who mark
@@ -30,10 +30,12 @@ function lostToBlur(irises) {
 /** The share that it gains from haze, which greys the blacks and so undoes that creep. A pale iris had little to undo. */
 function gainedFromHaze(irises) {
   'worklet';
-  const black = Math.min(irises[0].black, irises[1].black);
+  const black = blackOf(irises);
   const darkness = Math.min(1, black / meanOfSides(irises, 'iris'));
   const haze = Math.max(0, black / meanOfSides(irises, 'sclera') - OWN_BLACK);
-  return haze > 0 ? GAIN_PER_HAZE * haze * meanOfSides(irises, 'softness') * darkness ** 4 : 0;
+  // A reflection over the pupils hides the black too, and is not haze.
+  const seen = 1 - Math.min(irises[0].covered, irises[1].covered);
+  return haze > 0 ? GAIN_PER_HAZE * haze * seen * meanOfSides(irises, 'softness') * darkness ** 4 : 0;
 }
 
 /** What turns the halfway width of two fitted irises into the width that a sharp, clear picture would give. */

@@ -1,4 +1,5 @@
 import {createEdge} from './CircleFit';
+import {createSideReadings, trustSide} from './LimbusTrust';
 import {createBuffer, sampleLine} from '../Sampling';
 
 // The limbus is crossed on its two side arcs, in degrees below the line between the eyes. Lids hide the rest.
@@ -11,11 +12,6 @@ export const SAMPLES_PER_RADIUS = 21;
 const SLACK = 3;
 export const PROFILE_MIDDLE = SLACK + 4;
 export const PROFILE_LENGTH = 2 * PROFILE_MIDDLE + 1;
-
-/** A sample of a profile that lies in the iris. */
-const INSIDE = PROFILE_MIDDLE - 4;
-/** A crossing counts half when that sample is brighter than its neighbours' by this many of the edge's slopes. */
-const REFLECTION_LIFT = 0.7;
 
 export function createLimbusBuffers(crossingsPerSide) {
   'worklet';
@@ -34,12 +30,13 @@ export function createLimbusBuffers(crossingsPerSide) {
     edges,
     priors,
     profiles: createBuffer(edges.length * PROFILE_LENGTH),
+    readings: createSideReadings(crossingsPerSide),
   };
 }
 
 /**
  * Finds the place on a profile whose brightness is halfway between the levels on either side of it. Sets the edge's
- * `distance` to that place, in samples from the middle, and its `trust` to the slope there (0 if there is none).
+ * `distance` to that place, in samples from the middle, and gives the slope there (0 if there is none).
  */
 function findHalfway(edge, profiles, offset) {
   'worklet';
@@ -50,7 +47,7 @@ function findHalfway(edge, profiles, offset) {
   let outer = profiles[first + 2] + profiles[first + 3] + profiles[first + 4];
   let lastExcess = 2 * between - inner - outer;
   let distance = 0;
-  let trust = 0;
+  let steepest = 0;
   for (let i = first + 1; i <= middle + SLACK; i++) {
     const leaving = profiles[i - 2];
     const entering = profiles[i + 1];
@@ -61,40 +58,15 @@ function findHalfway(edge, profiles, offset) {
     if (lastExcess < 0 && excess >= 0) {
       const part = lastExcess / (lastExcess - excess);
       const slope = (1 - part) * (profiles[i] - leaving) + part * (entering - profiles[i - 1]);
-      if (slope > trust) {
-        trust = slope;
+      if (slope > steepest) {
+        steepest = slope;
         distance = i - 1 + part - middle;
       }
     }
     lastExcess = excess;
   }
   edge.distance = distance;
-  edge.trust = trust;
-}
-
-/**
- * Turns the slopes of one side's crossings into trust, so that each side has an equal say however it is lit. A shallow
- * edge is uncertain. One much steeper than its neighbours, or that starts brighter than they do, is a reflection's.
- */
-function weighSide({edges, priors, profiles}, first, end) {
-  'worklet';
-  let total = 0;
-  let slopes = 0;
-  let irisLevels = 0;
-  for (let i = first; i < end; i++) {
-    const weight = priors[i] * edges[i].trust;
-    total += weight;
-    slopes += weight * edges[i].trust;
-    irisLevels += weight * profiles[i * PROFILE_LENGTH + INSIDE];
-  }
-  const usualSlope = slopes / total;
-  const usualLevel = irisLevels / total;
-  for (let i = first; i < end && total > 0; i++) {
-    const steepness = edges[i].trust / usualSlope;
-    const lift = (profiles[i * PROFILE_LENGTH + INSIDE] - usualLevel) / (REFLECTION_LIFT * usualSlope);
-    const trust = steepness < 1 ? steepness * steepness : 1 / steepness;
-    edges[i].trust = (priors[i] * trust) / (lift > 0 ? 1 + lift * lift : 1);
-  }
+  return steepest;
 }
 
 /**
@@ -103,7 +75,8 @@ function weighSide({edges, priors, profiles}, first, end) {
  */
 export function findLimbusEdges(buffers, image, lids, circle) {
   'worklet';
-  const {edges, profiles} = buffers;
+  const {edges, priors, profiles, readings} = buffers;
+  const {slopes, irises, whites} = readings;
   const {cos, sin} = lids;
   const {radius} = circle;
   const sample = radius / SAMPLES_PER_RADIUS;
@@ -117,9 +90,16 @@ export function findLimbusEdges(buffers, image, lids, circle) {
       const x = circle.x + along * cos - down * sin;
       const y = circle.y + along * sin + down * cos;
       sampleLine(image, x, y, step * cos, step * sin, PROFILE_LENGTH, profiles, i * PROFILE_LENGTH);
-      findHalfway(edge, profiles, i * PROFILE_LENGTH);
+      const middle = i * PROFILE_LENGTH + PROFILE_MIDDLE;
+      slopes[i - first] = findHalfway(edge, profiles, i * PROFILE_LENGTH);
+      irises[i - first] = profiles[middle - 4];
+      let white = 0;
+      for (let at = middle + 2; at <= middle + 6; at += 2) {
+        white = profiles[at] > white ? profiles[at] : white;
+      }
+      whites[i - first] = white;
       edge.distance = radius + edge.distance * sample;
     }
-    weighSide(buffers, first, end);
+    trustSide(readings, priors, edges, first);
   }
 }

@@ -75,7 +75,7 @@ export function judgeIrises(irises, lids, light) {
   if (irisPx < SMALLEST_IRIS_PX) {
     return {refused: 'tooSmall'};
   }
-  if (isDazzled(irises, light)) {
+  if (isDazzled(irises)) {
     return {refused: 'glare'};
   }
   const faults = faultsOf(irises);

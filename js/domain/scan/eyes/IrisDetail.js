@@ -1,0 +1,52 @@
+import {offsetFrom} from './Lids';
+import {createBuffer, sampleLine} from '../Sampling';
+
+// A grid over the pupil and the glints round it, in radii from the iris's centre.
+const CELL = 0.1;
+const COLUMNS = 13;
+const ROWS = 11;
+const LEFT = -0.6;
+const TOP = -0.6;
+
+export function createDetailBuffer() {
+  'worklet';
+  return createBuffer(COLUMNS * ROWS);
+}
+
+/**
+ * How much fine detail an iris holds in each direction, as sums of squared second differences, and how much `coarse`
+ * detail, from first differences.
+ */
+export function describeDetail(grid, image, lids, circle) {
+  'worklet';
+  const columns = COLUMNS;
+  const cell = CELL * circle.radius;
+  for (let row = 0; row < ROWS; row++) {
+    const {x, y} = offsetFrom(circle, lids, LEFT * circle.radius, TOP * circle.radius + row * cell);
+    sampleLine(image, x, y, cell * lids.cos, cell * lids.sin, columns, grid, row * columns);
+  }
+  let across = 0;
+  let upward = 0;
+  let falling = 0;
+  let rising = 0;
+  let coarse = 0;
+  for (let row = 1; row < ROWS - 1; row++) {
+    for (let at = row * columns + 1, end = at + columns - 2; at < end; at++) {
+      const twice = 2 * grid[at];
+      const left = grid[at - 1];
+      const right = grid[at + 1];
+      const above = grid[at - columns];
+      const below = grid[at + columns];
+      const level = left + right - twice;
+      const upright = above + below - twice;
+      const fall = grid[at - columns - 1] + grid[at + columns + 1] - twice;
+      const rise = grid[at + columns - 1] + grid[at - columns + 1] - twice;
+      across += level * level;
+      upward += upright * upright;
+      falling += fall * fall;
+      rising += rise * rise;
+      coarse += (right - left) * (right - left) + (below - above) * (below - above);
+    }
+  }
+  return {across, upward, falling, rising, coarse};
+}
