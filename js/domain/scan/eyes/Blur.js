@@ -1,10 +1,10 @@
 import {blackOf, meanOfSides, mostOfSides, softnessBelowOf} from './IrisQuality';
 
 // Shares of the iris's radius.
-const MOST_SOFTNESS = 0.51;
+const MOST_SOFTNESS = 0.53;
 const MOST_SIDE_SOFTNESS = 0.34;
 const MOST_MOTION = {across: 0.18, upward: 0.33};
-const MOST_SKEW = 0.21;
+const MOST_SKEW = 0.25;
 const MOST_PALE_BLUR = 0.35;
 
 /** The log of how much more detail one diagonal may hold than the other. */

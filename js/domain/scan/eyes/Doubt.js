@@ -1,22 +1,26 @@
 import {blurFaultsOf} from './Blur';
 import {liftOf} from './Glare';
-import {blackOf, leastOfSides, mostOfSides} from './IrisQuality';
+import {blackOf, leastOfSides, meanOfSides, mostOfSides} from './IrisQuality';
+import {divergenceOf} from './Lids';
 
 // Shares of the iris's radius.
 const MOST_SCATTER = 0.035;
-const MOST_ERROR = 0.0135;
-const MOST_MISMATCH = 0.055;
+const MOST_ERROR = 0.014;
+const MOST_MISMATCH = 0.053;
 
-// IrisQuality.js and Glare.js say what these measure.
+// IrisQuality.js, Glare.js and Lids.js say what these measure.
+const MOST_DIVERGENCE = 0.13;
 const LEAST_CONTRAST = 0.17;
-const LEAST_SUPPORT = 0.12;
-const MOST_COVERED = 0.65;
+const LEAST_SUPPORT = 0.1;
+const MOST_COVERED = 0.7;
 const MOST_BEND = 0.46;
 const MOST_BEYOND = 0.23;
 const MOST_LIFT = 0.85;
 const MOST_SHINE = 0.75;
 /** A `spot` times the radius's error: the brighter a reflection on the limbus, the cleaner the fit beside it must be. */
-const MOST_SPOT_ERROR = 0.5;
+const MOST_SPOT_ERROR = 0.55;
+/** A peak this many levels above the whites is surely a lamp. That refuses nothing, but leaves less room for other faults. */
+const LAMP = {levels: 130, size: 0.95};
 
 /** The faults' fourth powers may add up to this, so several that are each near their limit refuse a frame together. */
 const MOST_IN_ALL = 1.65;
@@ -45,10 +49,11 @@ function onWorseSide([first, second], key) {
 }
 
 /** Everything that may be wrong with two fitted irises, each as `[cause, size]` with 1 for its limit. */
-export function faultsOf(irises) {
+export function faultsOf(irises, lids) {
   'worklet';
   const [first, second] = irises;
   const error = Math.hypot(first.error, second.error) / 2;
+  const peak = mostOfSides(irises, 'peak') - meanOfSides(irises, 'sclera');
   const contrast = faintestOf(irises);
   return [
     ['glare', Math.max(first.covered, second.covered) / MOST_COVERED],
@@ -62,8 +67,10 @@ export function faultsOf(irises) {
     ['glare', Math.max(first.left.shine, first.right.shine, second.left.shine, second.right.shine) / MOST_SHINE],
     ['glare', onWorseSide(irises, 'bend') / MOST_BEND],
     ['glare', onWorseSide(irises, 'beyond') / MOST_BEYOND],
-    ['glare', (Math.max(0, mostOfSides(irises, 'spot')) * error) / MOST_SPOT_ERROR],
+    ['glare', (mostOfSides(irises, 'spot') * error) / MOST_SPOT_ERROR],
+    ['glare', LAMP.size * Math.min(1, Math.max(0, peak) / LAMP.levels)],
     ['irisMismatch', Math.abs(Math.log(first.circle.radius / second.circle.radius)) / MOST_MISMATCH],
+    ['edges', divergenceOf(first.circle, second.circle, lids) / MOST_DIVERGENCE],
   ];
 }
 

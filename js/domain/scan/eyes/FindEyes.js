@@ -4,7 +4,7 @@ import {createGlassesWatch, watchForGlasses} from './Glasses';
 import {fitIris, recentre} from './IrisFit';
 import {createQualityBuffers, describeIris} from './IrisQuality';
 import {canSearch, createSearchBuffers, searchIrises} from './IrisSearch';
-import {describeLids, offsetFrom, offsetOf} from './Lids';
+import {describeLids, divergenceOf, offsetFrom, offsetOf} from './Lids';
 import {createLightBuffers, judgeLight, whiteLevel} from './Light';
 import {createLimbusBuffers} from './LimbusEdges';
 import {createPupilBuffers, findPupil} from './Pupil';
@@ -24,7 +24,7 @@ const ANOTHER_CIRCLE = 1.08;
 /** Where the strongest circle was refused, another needs this confidence: a second try is a second chance to be wrong. */
 const CONVINCING = 0.4;
 /** Its irises must also lie as far apart as the contours do, to this share: one that has slid off its limbus does not. */
-const MOST_DIVERGENCE = 0.05;
+const CONVINCING_DIVERGENCE = 0.05;
 
 /** Buffers that every frame reuses, and the last fit. */
 export function createEyeTracker() {
@@ -98,7 +98,7 @@ function outdoes(iris, pair) {
 
 function convinces({confidence, irises}, lids) {
   'worklet';
-  return confidence > CONVINCING && Math.abs(distanceBetween(irises[0], irises[1]) / lids.span - 1) < MOST_DIVERGENCE;
+  return confidence > CONVINCING && divergenceOf(irises[0], irises[1], lids) < CONVINCING_DIVERGENCE;
 }
 
 /** The edge of a pupil or a reflection can pass for a limbus, but nothing round the limbus can: so a wider circle wins. */

@@ -2,6 +2,7 @@ import {bendOf} from './CircleFit';
 import {createDetailBuffer, describeDetail} from './IrisDetail';
 import {offsetFrom} from './Lids';
 import {PROFILE_LENGTH, PROFILE_MIDDLE, SAMPLES_PER_RADIUS} from './LimbusEdges';
+import {findSpots} from './Spots';
 import {createBuffer, sampleLine} from '../Sampling';
 
 // Columns run down from near the iris's centre, across its lower rim or the lower lid.
@@ -16,8 +17,6 @@ const COLUMN_INSIDE = 16;
 const DAZZLING = 240;
 /** A crossing with this weight has a say in the fit. */
 const COUNTED = 0.1;
-/** Crossings with less prior weight than this, at the ends of an arc, often lie on bright skin. */
-const CLEAR_OF_LIDS = 0.4;
 /** An edge this many radii outside the circle lies beyond it. */
 const BEYOND = 0.04;
 
@@ -32,35 +31,13 @@ export function createQualityBuffers() {
 }
 
 /**
- * By how many levels a spot on an arc, used by the fit or not, outshines both the sclera and an end of its own crossing.
- * A lid may be brighter than the sclera too, but is so all along a crossing.
- */
-function spotOf({priors, profiles}, first, end, sclera) {
-  'worklet';
-  let spot = 0;
-  for (let i = first; i < end; i++) {
-    if (priors[i] > CLEAR_OF_LIDS) {
-      const middle = i * PROFILE_LENGTH + PROFILE_MIDDLE;
-      const inner = profiles[middle - PROFILE_MIDDLE];
-      const outer = profiles[middle + PROFILE_MIDDLE];
-      const darker = inner < outer ? inner : outer;
-      const ground = darker > sclera ? darker : sclera;
-      for (let at = middle - 2; at <= middle + 4; at += 2) {
-        spot = profiles[at] - ground > spot ? profiles[at] - ground : spot;
-      }
-    }
-  }
-  return spot;
-}
-
-/**
  * One side of an iris, from the crossings that its fit used:
  * - `support`, `dazzled`, `beyond`: the shares of the arc that were seen, border on pure white, and lie outside the circle;
  * - `iris`, `sclera`, `contrast`: the levels on either side of the edge;
  * - `softness`: the edge's width in radii;
  * - `bend`: see `bendOf`;
  * - `shine`: how far the brightest white stands out from the rest;
- * - `spot`: see `spotOf`.
+ * - `peak`, `spot`: see `findSpots`.
  */
 function describeSide(limbus, first, end, radius, {mean, weights}) {
   'worklet';
@@ -97,13 +74,15 @@ function describeSide(limbus, first, end, radius, {mean, weights}) {
   for (let j = PROFILE_MIDDLE - 2; j < PROFILE_MIDDLE + 2; j++) {
     slope = Math.max(slope, mean[j + 1] - mean[j]);
   }
+  const {peak, spot} = findSpots(limbus, first, end, sclera / total);
   return {
-    spot: spotOf(limbus, first, end, sclera / total),
     support: total / possible,
     dazzled: dazzled / possible,
     beyond: beyond / possible,
     bend: bendOf(edges, first, end, radius),
     shine: (brightest * total) / sclera - 1,
+    peak,
+    spot,
     iris: iris / total,
     sclera: sclera / total,
     contrast: 1 - iris / sclera,

@@ -72,3 +72,9 @@ export function offsetOf(point, origin, lids) {
   const y = point.y - origin.y;
   return {along: x * lids.cos + y * lids.sin, down: y * lids.cos - x * lids.sin};
 }
+
+/** By what share two irises lie nearer or further apart than the contours. Eyes look the same way, so it is small. */
+export function divergenceOf(first, second, lids) {
+  'worklet';
+  return Math.abs(distanceBetween(first, second) / lids.span - 1);
+}

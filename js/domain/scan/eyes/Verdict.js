@@ -78,7 +78,7 @@ export function judgeIrises(irises, lids, light) {
   if (isDazzled(irises)) {
     return {refused: 'glare'};
   }
-  const faults = faultsOf(irises);
+  const faults = faultsOf(irises, lids);
   const doubt = doubtOf(faults, (2 * irisPx) / (lids.eyes[0].width + lids.eyes[1].width));
   const pastLimit = faults.find((fault) => !(fault[1] < 1));
   if (pastLimit || !(doubt < 1)) {
