@@ -14,8 +14,8 @@ export function createDetailBuffer() {
 }
 
 /**
- * How much fine detail an iris holds in each direction, as sums of squared second differences, and how much `coarse`
- * detail, from first differences.
+ * How much fine detail an iris holds from side to side and along each diagonal, as sums of squared second differences,
+ * and how much `coarse` detail, from first differences.
  */
 export function describeDetail(grid, image, lids, circle) {
   'worklet';
@@ -26,7 +26,6 @@ export function describeDetail(grid, image, lids, circle) {
     sampleLine(image, x, y, cell * lids.cos, cell * lids.sin, columns, grid, row * columns);
   }
   let across = 0;
-  let upward = 0;
   let falling = 0;
   let rising = 0;
   let coarse = 0;
@@ -38,15 +37,13 @@ export function describeDetail(grid, image, lids, circle) {
       const above = grid[at - columns];
       const below = grid[at + columns];
       const level = left + right - twice;
-      const upright = above + below - twice;
       const fall = grid[at - columns - 1] + grid[at + columns + 1] - twice;
       const rise = grid[at + columns - 1] + grid[at - columns + 1] - twice;
       across += level * level;
-      upward += upright * upright;
       falling += fall * fall;
       rising += rise * rise;
       coarse += (right - left) * (right - left) + (below - above) * (below - above);
     }
   }
-  return {across, upward, falling, rising, coarse};
+  return {across, falling, rising, coarse};
 }

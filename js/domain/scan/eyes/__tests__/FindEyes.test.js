@@ -185,6 +185,14 @@ describe('refusing', () => {
     expect(scan(await edited(plain, ...edits)).refused).toBe(reason);
   });
 
+  it.each([
+    ['glare', 'burnt-out whites, however crisp a dark iris looks', '#2e1c14', edit.brightness(2.2)],
+    ['blur', 'a pale iris whose thin rim has faded', '#93a7b4', edit.blur(0.012)],
+    ['blur', 'a pale iris that moved on a slant', '#93a7b4', edit.motionBlur(0.04, {x: 1, y: 1})],
+  ])('says %s for %s', async (reason, _, irisColour, spoil) => {
+    expect(scan(await edited(await photograph({irisColour}), spoil)).refused).toBe(reason);
+  });
+
   it.each([0.65, 1])('says squint for lids that are %s shut', async (blink) => {
     expect(scan(await photograph({blink})).refused).toBe('squint');
   });
