@@ -79,7 +79,8 @@ export function doubtOf(faults, shareOfEye) {
   'worklet';
   let total = 0;
   for (let i = 0; i < faults.length; i++) {
-    total += faults[i][1] ** 4;
+    const square = faults[i][1] * faults[i][1];
+    total += square * square;
   }
   const oddness = Math.max(
     0,

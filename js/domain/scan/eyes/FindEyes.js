@@ -12,9 +12,9 @@ import {causeOfPoorEdges, judgeIrises, refusalBeforeSearch} from './Verdict';
 
 /** After this many frames that start from the last fit, one searches afresh, so a wrong fit cannot last. */
 export const FRAMES_BETWEEN_SEARCHES = 29;
-/** A pupil hardly moves within its iris, so it is looked for once in this many tracked frames. */
+/** A pupil hardly moves within its iris, so it and the detail round it are read once in this many tracked frames. */
 const FRAMES_PER_PUPIL = 3;
-const CROSSINGS_PER_SIDE = {fit: 18, rough: 5};
+const CROSSINGS_PER_SIDE = {fit: 18, rough: 4};
 /** A frame whose PD differs by this share from the last one's is searched afresh too. */
 const MOST_CHANGE = 0.008;
 
@@ -62,7 +62,7 @@ function proportionOf({irises, irisPx}) {
   return distanceBetween(irises[0], irises[1]) / irisPx;
 }
 
-function measureFrom(starts, tracker, image, lids, light) {
+function measureFrom(starts, tracker, image, lids, light, knownDetails) {
   'worklet';
   const irises = [];
   for (let side = 0; side < 2; side++) {
@@ -70,7 +70,7 @@ function measureFrom(starts, tracker, image, lids, light) {
     if (!fit) {
       return {refused: causeOfPoorEdges(lids, light)};
     }
-    irises.push(describeIris(tracker.quality, tracker.limbus, image, lids, fit));
+    irises.push(describeIris(tracker.quality, tracker.limbus, image, lids, fit, knownDetails?.[side]));
   }
   const {refused, irisPx, confidence} = judgeIrises(irises, lids, light);
   if (refused) {
@@ -125,7 +125,9 @@ function followOrSearch(tracker, last, image, lids, whites, light) {
     const starts = lids.eyes.map((eye, side) =>
       recentre(tracker.roughLimbus, image, lids, recall(last.places[side], eye, lids)),
     );
-    const tracked = measureFrom(starts, tracker, image, lids, light);
+    // Blur that moves the PD leads to a fresh search below, which reads the detail anew.
+    const knownDetails = (tracker.framesTracked + 1) % FRAMES_PER_PUPIL === 0 ? null : last.details;
+    const tracked = measureFrom(starts, tracker, image, lids, light, knownDetails);
     if (tracked.irises && Math.abs(proportionOf(tracked) / last.proportion - 1) < MOST_CHANGE) {
       tracker.framesTracked++;
       return tracked;
@@ -168,7 +170,7 @@ export function findEyes(tracker, image, contours, options = {}) {
       ? described.map((iris) => findPupil(tracker.pupil, image, lids, iris))
       : last.pupilOffsets;
   const places = described.map(({circle}, side) => remember(circle, lids.eyes[side], lids));
-  tracker.last = {places, pupilOffsets, proportion: proportionOf(result)};
+  tracker.last = {places, pupilOffsets, details: described.map(({detail}) => detail), proportion: proportionOf(result)};
   const pupils = described.map(({circle}, side) => {
     const {along, down} = pupilOffsets[side];
     return offsetFrom(circle, lids, along * circle.radius, down * circle.radius);

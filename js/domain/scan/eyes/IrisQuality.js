@@ -30,6 +30,25 @@ export function createQualityBuffers() {
   };
 }
 
+/** The weighted sum of the profiles from `first` to `end`, a window of three samples at a time. */
+function sumProfiles(profiles, weights, first, end, sums) {
+  'worklet';
+  for (let j = 0; j < PROFILE_LENGTH; j += 3) {
+    let a = 0;
+    let b = 0;
+    let c = 0;
+    for (let i = first, at = first * PROFILE_LENGTH + j; i < end; i++, at += PROFILE_LENGTH) {
+      const weight = weights[i];
+      a += weight * profiles[at];
+      b += weight * profiles[at + 1];
+      c += weight * profiles[at + 2];
+    }
+    sums[j] = a;
+    sums[j + 1] = b;
+    sums[j + 2] = c;
+  }
+}
+
 /**
  * One side of an iris, from the crossings that its fit used:
  * - `support`, `dazzled`, `beyond`: the shares of the arc that were seen, border on pure white, and lie outside the circle;
@@ -57,13 +76,7 @@ function describeSide(limbus, first, end, radius, {mean, weights}) {
     beyond += trust > COUNTED * priors[i] && residual > BEYOND * radius ? priors[i] : 0;
     brightest = weight > COUNTED && white > brightest ? white : brightest;
   }
-  for (let j = 0; j < PROFILE_LENGTH; j++) {
-    let sum = 0;
-    for (let i = first, at = first * PROFILE_LENGTH + j; i < end; i++, at += PROFILE_LENGTH) {
-      sum += weights[i] * profiles[at];
-    }
-    mean[j] = sum;
-  }
+  sumProfiles(profiles, weights, first, end, mean);
   let iris = Infinity;
   let sclera = 0;
   let slope = 0;
@@ -133,8 +146,11 @@ function describeColumns(column, image, lids, circle, white) {
   };
 }
 
-/** The evidence about the iris that was fitted last with the `limbus` buffers. Sides are the image's left and right. */
-export function describeIris(buffers, limbus, image, lids, fit) {
+/**
+ * The evidence about the iris that was fitted last with the `limbus` buffers. Sides are the image's left and right.
+ * `knownDetail`, from an earlier frame, saves reading it again.
+ */
+export function describeIris(buffers, limbus, image, lids, fit, knownDetail) {
   'worklet';
   const {circle, scatter, error} = fit;
   const count = limbus.edges.length;
@@ -147,7 +163,7 @@ export function describeIris(buffers, limbus, image, lids, fit) {
     circle,
     (left.sclera + right.sclera) / 2,
   );
-  const detail = describeDetail(buffers.grid, image, lids, circle);
+  const detail = knownDetail ?? describeDetail(buffers.grid, image, lids, circle);
   return {circle, scatter, error, left, right, softnessBelow, covered, black, detail};
 }
 
