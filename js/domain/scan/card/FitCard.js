@@ -5,7 +5,7 @@ import {traceSide} from './TraceSide';
 import {judgeOutline} from './Verdict';
 
 /** How far to each side of a guess a fit reads: enough to follow a card, or enough to see a printed border too. */
-export const NARROW_MM = 3;
+export const NARROW_MM = 2.4;
 export const WIDE_MM = 7;
 const RAYS = {level: 26, upright: 32, dense: 64};
 /** Fingers hide the upright sides most. One that is seen along less than this share is traced again, more densely. */

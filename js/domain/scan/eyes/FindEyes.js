@@ -11,7 +11,7 @@ import {createPupilBuffers, findPupil} from './Pupil';
 import {causeOfPoorEdges, judgeIrises, refusalBeforeSearch} from './Verdict';
 
 /** After this many frames that start from the last fit, one searches afresh, so a wrong fit cannot last. */
-export const FRAMES_BETWEEN_SEARCHES = 29;
+export const FRAMES_BETWEEN_SEARCHES = 44;
 /** A pupil hardly moves within its iris, so it and the detail round it are read once in this many tracked frames. */
 const FRAMES_PER_PUPIL = 3;
 const CROSSINGS_PER_SIDE = {fit: 18, rough: 4};
