@@ -57,7 +57,7 @@ test('a card that is not found is placed by hand, and a scan follows', async ({p
   await placeCorners(page, face);
 
   expect(Math.abs((await shownMm(page, 'review.iris')) - 11)).toBeLessThan(0.21);
-  await expect(page.getByTestId('review.error')).toContainText(/within 2(\.[05])? mm/);
+  await expect(page.getByTestId('review.error')).toContainText(/within 2(\.[05])?\u00a0mm/);
   await tap(page, 'review.save');
   await page.getByTestId('measure.capture').waitFor();
 });
