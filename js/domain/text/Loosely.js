@@ -25,8 +25,8 @@ const MARKS = '\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0640\u061c\u
 const FOLDED = new RegExp(`[${MARKS}${Object.keys(PLAIN).join('')}]`, 'g');
 const ANY_MARKS = `[${MARKS}]*`;
 
-/** Text as `patternOf` expects to search it. Both steps are native, and quickest in this order. */
-export const searchable = (text) => text.toLowerCase().normalize('NFKD');
+/** Text as `patternOf` expects to search it. Case goes last, since signs such as № unfold into capitals. */
+export const searchable = (text) => text.normalize('NFKD').toLowerCase();
 
 /** A query in its plainest letters and digits. */
 export const foldForSearch = (text) => toAsciiDigits(searchable(text)).replace(FOLDED, (found) => PLAIN[found] ?? '');

@@ -24,6 +24,8 @@ test.each([
   ['مَرْيَم', 'مريم'],
   ['O’Neil', "o'neil"],
   ['ＶＲ', 'vr'],
+  ['𝐕𝐑', 'vr'],
+  ['№ 5', 'no 5'],
   ['٢٠٢٦', '2026'],
 ])('search treats %s as %s', (written, typed) => {
   expect(searchable(written)).toMatch(patternOf(foldForSearch(typed)));
