@@ -64,7 +64,7 @@ export function faultsOf(irises, lids) {
     ['edges', LEAST_SUPPORT / leastOfSides(irises, 'support')],
     ['edges', LEAST_CONTRAST / contrast],
     ['glare', liftOf(irises) / MOST_LIFT],
-    ['glare', Math.max(first.left.shine, first.right.shine, second.left.shine, second.right.shine) / MOST_SHINE],
+    ['glare', mostOfSides(irises, 'shine') / MOST_SHINE],
     ['glare', onWorseSide(irises, 'bend') / MOST_BEND],
     ['glare', onWorseSide(irises, 'beyond') / MOST_BEYOND],
     ['glare', (mostOfSides(irises, 'spot') * error) / MOST_SPOT_ERROR],

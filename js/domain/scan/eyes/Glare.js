@@ -1,7 +1,5 @@
 import {meanOfSides} from './IrisQuality';
 
-/** Whites above this level are at the top of the scale. */
-export const CLIPPED = 253;
 /** A burnt-out white hides how bright it is, so the halfway point moves into the iris. This share of the arcs may be. */
 const MOST_BURNT = 0.6;
 

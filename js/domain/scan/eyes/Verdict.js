@@ -1,5 +1,5 @@
 import {doubtOf, faultsOf} from './Doubt';
-import {CLIPPED, isDazzled} from './Glare';
+import {isDazzled} from './Glare';
 import {meanOfSides} from './IrisQuality';
 import {offsetOf} from './Lids';
 import {widthFactorOf} from './Limbus';
@@ -8,6 +8,8 @@ const SMALLEST_IRIS_PX = 19;
 const DARKEST = 45;
 /** Below this level, ragged edges are put down to sensor noise. */
 const DIM = 75;
+/** Whites above this level are at the top of the scale. */
+const CLIPPED = 253;
 
 // Shares of the span between the eyes.
 const IRIS_RADIUS = {min: 0.062, max: 0.155};
