@@ -1,6 +1,6 @@
 import {drawFace} from '../js/sample/DrawnFace';
 import {SWEEP_MM, WITH_CARD} from '../js/sample/Sweep';
-import {CORNERS, cardRegionOf, guessCorners} from '../js/domain/scale/HandCorners';
+import {CORNERS, cardRegionOf, guessCorners} from '../js/domain/precise/HandCorners';
 import {expect, finishOnboarding, tap} from './support/app';
 import {cardClip, expectStatus, shownMm, test} from './support/feeds';
 

@@ -77,7 +77,7 @@ export class DepthOutput {
   }
 
   /**
-   * An upright depth map (see domain/depth/DepthMap.js) as this output gives it. Unless the connection turns it, it lies
+   * An upright depth map (see domain/precise/depth/DepthMap.js) as this output gives it. Unless the connection turns it, it lies
    * on its side; unless the connection's mirroring is off, it is mirrored, and on 'auto' does not say so. A connection
    * that `cannotTurn` or `cannotUnmirror` fails in silence. `changes` are any other properties of the Depth.
    */

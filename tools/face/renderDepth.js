@@ -6,7 +6,7 @@ export const PUPIL_BEHIND_CORNEA_MM = 3;
 const REACH = {x: 60, y: 25, step: 0.25};
 
 /**
- * A depth map (see js/domain/depth/DepthMap.js) of the region round a head's eyes, at any `size`. `heightAt(x, y)` is
+ * A depth map (see js/domain/precise/depth/DepthMap.js) of the region round a head's eyes, at any `size`. `heightAt(x, y)` is
  * millimetres ahead of the corneas, or NaN for a hole. `view` is drawFace's frame, focal length and pose.
  */
 export function renderDepth({heightAt}, view, size) {

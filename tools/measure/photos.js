@@ -2,10 +2,10 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import {irisFromDepth} from '../../js/domain/depth/IrisFromDepth';
+import {irisFromDepth} from '../../js/domain/precise/depth/IrisFromDepth';
 import {calibrationOf} from '../../js/domain/optics/Calibration';
 import {distanceBetween, isPlausiblePd, seenPdMm} from '../../js/domain/optics/Pd';
-import {findCard} from '../../js/domain/scan/card';
+import {findCard} from '../../js/domain/precise/card';
 import {createEyeTracker, findEyes} from '../../js/domain/scan/eyes';
 import {centreOf} from '../../js/domain/scan/ReadFrame';
 import {chromaPlanes} from '../../js/platform/Camera/browser/FramePixels';

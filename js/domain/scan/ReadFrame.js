@@ -1,5 +1,5 @@
 import {trackBridge} from './Bridge';
-import {trackCard} from './card';
+import {trackCard} from '../precise/card';
 import {isDarkFrame} from './DarkFrame';
 import {findEyes} from './eyes';
 

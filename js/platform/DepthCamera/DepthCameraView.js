@@ -1,7 +1,7 @@
 import {useEffect, useMemo} from 'react';
 import {CommonResolutions, VisionCamera} from 'react-native-vision-camera';
 import {provider} from 'react-native-vision-camera-worklets';
-import {createPairing} from '../../domain/depth/Pairing';
+import {createPairing} from '../../domain/precise/depth/Pairing';
 import {CameraView} from '../Camera';
 import {cameraError} from '../Camera/CameraError';
 import {useLatest} from '../useLatest';

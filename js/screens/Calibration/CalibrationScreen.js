@@ -7,7 +7,7 @@ import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {Screen} from '../../components/ui/Screen';
 import {Txt} from '../../components/ui/Txt';
-import {knownPdOf} from '../../domain/scale/KnownPdOf';
+import {knownPdOf} from '../../domain/optics/KnownPdOf';
 import {useProfile} from '../../hooks/useProfile';
 import {useToday} from '../../hooks/useToday';
 import {findDepthCamera} from '../../platform/DepthCamera';

@@ -4,8 +4,8 @@ import {MarkerEditor} from '../../components/measurement/MarkerEditor/MarkerEdit
 import {MarkerPath, markerWeight, ring} from '../../components/measurement/Markers';
 import {Txt} from '../../components/ui/Txt';
 import {movedPoint, nudgePx} from '../../domain/optics/MarkerEdits';
-import {CORNERS, cardRegionOf, guessCorners} from '../../domain/scale/HandCorners';
-import {scaleFromSweep} from '../../domain/scale/ScaleFromSweep';
+import {CORNERS, cardRegionOf, guessCorners} from '../../domain/precise/HandCorners';
+import {scaleFromSweep} from '../../domain/precise/ScaleFromSweep';
 import {useTemporaryPhoto} from '../../hooks/useTemporaryPhoto';
 import {Review} from './Review';
 

@@ -3,7 +3,7 @@ import {Frame} from '../../../../test/camera/Frame';
 import {createWorkletThread, isWorklet} from '../../../../test/camera/WorkletThread';
 import {describePhones} from '../../../../test/describePhones';
 import {fakeCamera} from '../../../../test/fakeCamera';
-import {SEARCH_FRAMES} from '../../../domain/scan/card';
+import {SEARCH_FRAMES} from '../../../domain/precise/card';
 import {createEyeTracker} from '../../../domain/scan/eyes';
 import {readFrame} from '../../../domain/scan/ReadFrame';
 import {createFrameWorklet} from '../phone/FrameWorklet';

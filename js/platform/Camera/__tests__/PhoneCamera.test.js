@@ -3,7 +3,7 @@ import {exists} from '@dr.pogodin/react-native-fs';
 import {Images} from 'react-native-nitro-image';
 import {describePhones} from '../../../../test/describePhones';
 import {fakeCamera} from '../../../../test/fakeCamera';
-import {SEARCH_FRAMES} from '../../../domain/scan/card';
+import {SEARCH_FRAMES} from '../../../domain/precise/card';
 import {distanceBetween, seenPdMm} from '../../../domain/optics/Pd';
 import {CameraView} from '..';
 

@@ -1,5 +1,5 @@
-import {CARD_MM, cardInSpace, cardPose} from '../optics/Card';
-import {fitCard} from './FitCard';
+import {CARD_MM, cardInSpace, cardPose} from './Card';
+import {fitCard} from './NearestCard';
 
 const MOST_TILT_DEGREES = {yaw: 16, pitch: 42};
 /** A business card's shape is 9% low. An unknown focal length, or a corner placed by hand, moves it by half that. */

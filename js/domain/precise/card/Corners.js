@@ -1,5 +1,5 @@
 // Tells a bank card's round corners from the square ones of a business card, or of anything printed on a card.
-import {CARD_MM} from '../../optics/Card';
+import {CARD_MM} from '../Card';
 import {onCard} from './Perspective';
 import {edgesAlong, likeness, sampleMm} from './Profile';
 

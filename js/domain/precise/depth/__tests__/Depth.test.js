@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import {renderDepth} from '../../../../tools/face/renderDepth';
-import {drawFace} from '../../../sample/DrawnFace';
+import {renderDepth} from '../../../../../tools/face/renderDepth';
+import {drawFace} from '../../../../sample/DrawnFace';
 import {irisFromDepth} from '../IrisFromDepth';
 import {createPairing} from '../Pairing';
 

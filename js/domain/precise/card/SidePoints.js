@@ -1,6 +1,6 @@
 // The edges that short rays meet as they cross a guess at one side of the card. Places are in millimetres: `along`
 // the guess from its middle, and `out` from it, away from the card.
-import {CARD_MM} from '../../optics/Card';
+import {CARD_MM} from '../Card';
 import {edgesAlong, likeness} from './Profile';
 
 /** The rays stop this far from the corners, a little way into their curves. */

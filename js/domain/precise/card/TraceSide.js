@@ -1,6 +1,6 @@
 // Finds one side of the card exactly, near a guess at it.
-import {CARD_MM} from '../../optics/Card';
-import {createBuffer} from '../Sampling';
+import {CARD_MM} from '../Card';
+import {createBuffer} from '../../scan/Sampling';
 import {sampleMm} from './Profile';
 import {FEWEST_POINTS, gapFrom, settleLine} from './SideLine';
 import {readSidePoints} from './SidePoints';

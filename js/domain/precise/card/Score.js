@@ -1,4 +1,4 @@
-import {CARD_MM} from '../../optics/Card';
+import {CARD_MM} from '../Card';
 import {cornerKind} from './Corners';
 import {perspectiveOf, shapeError, widthOf} from './Perspective';
 

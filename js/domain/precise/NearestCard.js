@@ -1,5 +1,5 @@
 import {leastSquares} from '../maths/LeastSquares';
-import {CARD_MM, cardInSpace} from '../optics/Card';
+import {CARD_MM, cardInSpace} from './Card';
 
 const SIGNS = [
   [-1, -1],

@@ -1,5 +1,5 @@
-import {mean} from '../maths/Mean';
-import {AVERAGE_IRIS_MM, distanceBetween} from '../optics/Pd';
+import {mean} from '../../maths/Mean';
+import {AVERAGE_IRIS_MM, distanceBetween} from '../../optics/Pd';
 import {depthAtMm, isSameShape, lengthAtMm} from './DepthMap';
 
 /**

@@ -1,5 +1,5 @@
 // The search for a card from nothing. It is done in steps, so that a video can spread it over several frames.
-import {createBuffer} from '../Sampling';
+import {createBuffer} from '../../scan/Sampling';
 import {COLUMNS, ROWS, sampleGrid, toCells, toPixels} from './FaceGrid';
 import {WIDE_MM, fitCard} from './FitCard';
 import {createEdges, findEdges} from './GridEdges';

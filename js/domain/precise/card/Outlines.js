@@ -1,5 +1,5 @@
 // Puts the grid's lines together into outlines that could be a card, as corners [tl, tr, br, bl] in cells.
-import {CARD_MM} from '../../optics/Card';
+import {CARD_MM} from '../Card';
 import {EYES_CELL, SPAN_CELLS} from './FaceGrid';
 import {shapeError} from './Perspective';
 import {ANY_FOCAL} from './View';

@@ -1,4 +1,4 @@
-import {median} from '../scan/Median';
+import {median} from '../../scan/Median';
 
 /** A front depth camera sees from about 150 mm, and nobody's arm is longer than the rest. */
 const RANGE_MM = {min: 120, max: 900};

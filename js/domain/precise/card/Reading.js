@@ -1,5 +1,5 @@
-import {CARD_MM} from '../../optics/Card';
-import {isInside} from '../Sampling';
+import {CARD_MM} from '../Card';
+import {isInside} from '../../scan/Sampling';
 import {EYES_CELL, SPAN_CELLS, toPixels} from './FaceGrid';
 import {onCard, perspectiveOf, widthOf} from './Perspective';
 

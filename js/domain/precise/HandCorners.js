@@ -1,4 +1,4 @@
-import {CARD_MM} from '../optics/Card';
+import {CARD_MM} from './Card';
 import {distanceBetween} from '../optics/Pd';
 
 /** Clockwise from the picture's top left. */

@@ -1,6 +1,6 @@
 // Straight lines among the grid's edges, by a Hough transform. A line is {offset, slope, sums, ends}: it lies at
 // offset + slope × along, sums[along] is the weight of its edges up to there, and `ends` is from endsOf.
-import {createBuffer} from '../Sampling';
+import {createBuffer} from '../../scan/Sampling';
 import {COLUMNS, ROWS} from './FaceGrid';
 
 const SLOPE_STEP = 0.03;

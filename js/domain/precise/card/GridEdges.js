@@ -1,4 +1,4 @@
-import {createBuffer} from '../Sampling';
+import {createBuffer} from '../../scan/Sampling';
 import {COLUMNS, ROWS} from './FaceGrid';
 
 /** Chroma varies less than luma, and hair and shadows hardly show in it, so its squared change counts this much more. */

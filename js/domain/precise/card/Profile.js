@@ -1,5 +1,5 @@
 // Reads the colours along a short line of the full-size frame, and finds the edges that it crosses.
-import {createBuffer, isInside, sampleLine} from '../Sampling';
+import {createBuffer, isInside, sampleLine} from '../../scan/Sampling';
 import {CHROMA_WEIGHT} from './GridEdges';
 
 const LONGEST = 74;

@@ -1,8 +1,8 @@
-import {mean} from '../maths/Mean';
-import {calibrationOf} from '../optics/Calibration';
-import {SCALE_METHODS} from '../optics/ScaleMethods';
-import {addToHold, agreeingFrames, holdFrameOf, holdProgress, sinceMs} from '../scale/Hold';
-import {FACE_WIDTH, eyesProblem, ruleProblem} from '../scan/Readiness';
+import {mean} from '../../maths/Mean';
+import {calibrationOf} from '../../optics/Calibration';
+import {SCALE_METHODS} from '../../optics/ScaleMethods';
+import {addToHold, agreeingFrames, holdFrameOf, holdProgress, sinceMs} from '../Hold';
+import {FACE_WIDTH, eyesProblem, ruleProblem} from '../../scan/Readiness';
 import {irisFromDepth} from './IrisFromDepth';
 
 const HOLD_MS = 2000;

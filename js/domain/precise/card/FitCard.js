@@ -1,8 +1,8 @@
-import {CARD_MM} from '../../optics/Card';
+import {CARD_MM} from '../Card';
 import {widthOf} from './Perspective';
 import {isStroke, lacksBorder, outerLines} from './Print';
 import {traceSide} from './TraceSide';
-import {judgeOutline} from './Verdict';
+import {judgeOutline} from './Score';
 
 /** How far to each side of a guess a fit reads: enough to follow a card, or enough to see a printed border too. */
 export const NARROW_MM = 2.4;

@@ -1,4 +1,4 @@
-import {currentPd, isOutgrown, isTypedPd} from '../optics/CurrentPd';
+import {currentPd, isOutgrown, isTypedPd} from './CurrentPd';
 
 /** The person's current PD in millimetres if an optician measured it and they cannot have outgrown it, or null. */
 export function knownPdOf(measurements, profile, today) {

@@ -1,4 +1,4 @@
-import {CARD_MM} from '../../optics/Card';
+import {CARD_MM} from '../Card';
 import {distanceBetween} from '../../optics/Pd';
 
 /** Focal lengths tried between a lens's shortest and longest. */
