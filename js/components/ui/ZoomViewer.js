@@ -4,7 +4,7 @@ import {GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures
 import {Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {clamp} from '../../domain/maths/Clamp';
+import {clamp} from '../../domain/numbers/Numbers';
 import {colors, space} from '../../theme';
 import {Direction} from './Direction';
 import {IconButton} from './IconButton';

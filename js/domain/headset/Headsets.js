@@ -1,4 +1,4 @@
-import {clamp} from '../maths/Clamp';
+import {clamp} from '../numbers/Numbers';
 
 /**
  * How each headset spaces its lenses, in millimetres. One with `steps` has numbered positions, and each number is the

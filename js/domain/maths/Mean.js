@@ -1,1 +1,1 @@
-export const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
+export {mean} from '../numbers/Numbers';

@@ -1,4 +1,4 @@
-import {clamp} from '../maths/Clamp';
+import {clamp} from '../numbers/Numbers';
 import {distanceBetween} from './Pd';
 
 const WIDTH_IN_PUPIL_DISTANCES = 1.7;

@@ -1,4 +1,4 @@
-import {clamp} from '../maths/Clamp';
+import {clamp} from '../numbers/Numbers';
 import {AVERAGE_IRIS_MM, distanceBetween} from './Pd';
 
 /** A nudge moves a marker by about 0.1 mm on the face. */

@@ -1,7 +1,7 @@
 import {cameraDistanceMm, distanceBetween, seenPdMm, toFarGazeMm} from '../optics/Pd';
 import {judgeGaze, noiseOf} from './LookAwayCheck';
 import {glanceDegrees} from './SidewaysEyes';
-import {median} from './Median';
+import {median} from '../numbers/Numbers';
 
 export const BURST_FRAMES = 10;
 /** Enough when time is up, for a slow detector. */

@@ -2,7 +2,7 @@ import {farPdOf, isPlausiblePd} from '../optics/Pd';
 import {BURST_FRAMES, addFrame, agreeingFrames, eyeFrameOf, finishBurst} from './Burst';
 import {handScan} from './HandScan';
 import {WATCHED_FRAMES} from './LookAwayCheck';
-import {median} from './Median';
+import {median} from '../numbers/Numbers';
 import {FACE_WIDTH, READY_FRAMES, eyesProblem} from './Readiness';
 
 function usualGlance(watched) {

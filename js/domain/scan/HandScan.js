@@ -1,4 +1,4 @@
-import {clamp} from '../maths/Clamp';
+import {clamp} from '../numbers/Numbers';
 import {AVERAGE_IRIS_MM, distanceBetween} from '../optics/Pd';
 import {centreOf} from './ReadFrame';
 import {eyesProblem} from './Readiness';

@@ -1,4 +1,4 @@
-import {median} from './Median';
+import {median} from '../numbers/Numbers';
 
 /** Aligning frames kept for the check: ten seconds at 15 frames a second. */
 export const WATCHED_FRAMES = 150;

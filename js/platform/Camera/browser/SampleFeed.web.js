@@ -1,4 +1,4 @@
-import {clamp} from '../../../domain/maths/Clamp';
+import {clamp} from '../../../domain/numbers/Numbers';
 import {drawFace} from '../../../sample/DrawnFace';
 import {SWEEP_MM, WITH_CARD} from '../../../sample/Sweep';
 
