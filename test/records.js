@@ -1,6 +1,7 @@
 // Builders of whole, valid records, in plain JavaScript for Jest, Playwright and the tools.
 import {DEFAULT_SETTINGS} from '../js/domain/records/Records';
 import {EMPTY_LAYOUT, planWrite} from '../js/domain/records/StoredFormat';
+import {NEW_FIELDS} from '../js/domain/records/Version3';
 
 /** The id of the profile that records belong to unless told otherwise. */
 export const PROFILE_ID = 'profile-me';
@@ -27,6 +28,7 @@ export function makeProfile(overrides = {}) {
     createdAt: time,
     updatedAt: null,
     calibration: null,
+    ...NEW_FIELDS.profile,
     ...overrides,
   };
 }
@@ -62,6 +64,7 @@ export function makeMeasurement(overrides = {}) {
     manuallyAdjusted: false,
     placedByHand: false,
     sample: false,
+    ...NEW_FIELDS.scan,
     ...overrides,
   };
 }
@@ -81,6 +84,7 @@ export function makeTypedPd(overrides = {}) {
     rightPdMm: 30.5,
     leftPdMm: 31.5,
     note: '',
+    ...NEW_FIELDS.typedPd,
     ...overrides,
   };
 }
@@ -101,6 +105,7 @@ export const makeEye = (values) => ({
   diameter: null,
   addLevel: null,
   addDesign: null,
+  ...NEW_FIELDS.eye,
   ...values,
 });
 
@@ -122,6 +127,7 @@ export function makePrescription(overrides = {}) {
     backPhotoUri: `${id}-back.jpg`,
     note: '',
     reminderIds: [],
+    ...NEW_FIELDS.prescription,
     ...overrides,
     rightEye: makeEye(overrides.rightEye ?? {sph: -1.25, cyl: -0.5, axis: 90}),
     leftEye: makeEye(overrides.leftEye ?? {sph: -1.5}),

@@ -2,7 +2,7 @@ import {RecordsError} from './Errors';
 import {byCollection, COLLECTIONS} from './Records';
 import {isObject, parseJson, salvageRecords} from './Salvage';
 
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 export const DATABASE_NAME = 'pupil-gauge';
 export const KEY_PREFIX = 'records/';
 export const ROOT_KEY = `${KEY_PREFIX}root`;

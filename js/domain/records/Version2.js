@@ -1,36 +1,24 @@
-// Format 2 only adds fields. Each record's `id` stays first, which is how a torn page is searched for records.
+import {withNewFields} from './NewFields';
 
-const NEW_IN_PROFILE = {fullName: null, birthDate: null, updatedAt: null};
-const NEW_IN_CALIBRATION = {scaleError: null};
-const NEW_IN_MEASUREMENT = {source: 'scan', updatedAt: null, scaleError: null, placedByHand: false};
-const NEW_IN_PRESCRIPTION = {updatedAt: null, purpose: null, prescriber: null, vertexMm: null, replaced: false};
-const NEW_IN_EYE = {
-  intermediateAdd: null,
-  horizontalPrism: null,
-  horizontalBase: null,
-  verticalPrism: null,
-  verticalBase: null,
-  balance: false,
-  brand: null,
-  baseCurve: null,
-  diameter: null,
-  addLevel: null,
-  addDesign: null,
+const NEW_FIELDS = {
+  profile: {fullName: null, birthDate: null, updatedAt: null},
+  calibration: {scaleError: null},
+  scan: {source: 'scan', updatedAt: null, scaleError: null, placedByHand: false},
+  prescription: {updatedAt: null, purpose: null, prescriber: null, vertexMm: null, replaced: false},
+  eye: {
+    intermediateAdd: null,
+    horizontalPrism: null,
+    horizontalBase: null,
+    verticalPrism: null,
+    verticalBase: null,
+    balance: false,
+    brand: null,
+    baseCurve: null,
+    diameter: null,
+    addLevel: null,
+    addDesign: null,
+  },
 };
-
-// Nothing has been checked yet, so a part that is missing or damaged is passed on as it is.
-const filled = (part, fields) => (part instanceof Object ? {...part, ...fields, ...part} : part);
-
-const profileOf = (old) => ({...filled(old, NEW_IN_PROFILE), calibration: filled(old.calibration, NEW_IN_CALIBRATION)});
-
-// When a lost root hides the version, records of format 2 pass through here too, typed PDs among them.
-const measurementOf = (old) => (old.source ? old : filled(old, NEW_IN_MEASUREMENT));
-
-const prescriptionOf = (old) => ({
-  ...filled(old, NEW_IN_PRESCRIPTION),
-  rightEye: filled(old.rightEye, NEW_IN_EYE),
-  leftEye: filled(old.leftEye, NEW_IN_EYE),
-});
 
 /** Format 1 did not note its backups, so its records count as in none since the oldest was made. */
 function settingsOf({settings, measurements, prescriptions}) {
@@ -39,10 +27,4 @@ function settingsOf({settings, measurements, prescriptions}) {
   return {...settings, notBackedUpSince: oldest ?? null};
 }
 
-export const toVersion2 = (old) => ({
-  ...old,
-  settings: settingsOf(old),
-  profiles: old.profiles.map(profileOf),
-  measurements: old.measurements.map(measurementOf),
-  prescriptions: old.prescriptions.map(prescriptionOf),
-});
+export const toVersion2 = (old) => ({...withNewFields(old, NEW_FIELDS), settings: settingsOf(old)});

@@ -37,6 +37,7 @@ export const prescription = z.object({
   issueDate: orNull(day),
   expiryDate: day,
   replaced: flag,
+  replacesId: orNull(id),
   frontPhotoUri: photo,
   backPhotoUri: orNull(photo),
   rightEye: eye,

@@ -1,0 +1,20 @@
+import {withNewFields} from './NewFields';
+
+/** Each field that format 3 added, with the value that an older record takes. It is the schema's default too. */
+export const NEW_FIELDS = {
+  profile: {},
+
+  calibration: {},
+
+  scan: {},
+
+  typedPd: {},
+
+  prescription: {
+    replacesId: null,
+  },
+
+  eye: {},
+};
+
+export const toVersion3 = (old) => withNewFields(old, NEW_FIELDS);
