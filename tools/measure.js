@@ -1,7 +1,7 @@
 // Measures the photos of a faces file with the app's own scan: one line of JSON for each record, in order.
 import {positionalArguments} from './bench/output';
 import {readDepth} from './measure/depthMaps';
-import {cardInPhoto, isUsableRecord, measurePhoto, readFaces, readPhoto} from './measure/photos';
+import {cardInPhoto, isUsableRecord, measurePhoto, readFaces, readPhoto, splitInPhoto} from './measure/photos';
 
 async function measureRecord(folder, record) {
   const isUsable = isUsableRecord(record);
@@ -12,7 +12,9 @@ async function measureRecord(folder, record) {
   }
   const depth =
     record.depth === undefined ? null : await readDepth(folder, record).catch(() => ({refused: 'badDepth'}));
-  return {...(depth?.refused ? depth : measurePhoto(photo, depth)), ...card};
+  const scan = depth?.refused ? depth : measurePhoto(photo, depth);
+  const split = record.noseBridge !== undefined && !scan.refused ? splitInPhoto(photo, record, scan) : {};
+  return {...scan, ...split, ...card};
 }
 
 async function main() {

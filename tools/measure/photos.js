@@ -4,8 +4,10 @@ import sharp from 'sharp';
 
 import {irisFromDepth} from '../../js/domain/precise/depth/IrisFromDepth';
 import {calibrationOf} from '../../js/domain/optics/Calibration';
+import {monocularPds, SPLIT_ERROR_MM} from '../../js/domain/optics/Monocular';
 import {distanceBetween, isPlausiblePd, seenPdMm} from '../../js/domain/optics/Pd';
 import {findCard} from '../../js/domain/precise/card';
+import {createBridgeBuffers, findBridge} from '../../js/domain/scan/Bridge';
 import {createEyeTracker, findEyes} from '../../js/domain/scan/eyes';
 import {centreOf} from '../../js/domain/scan/ReadFrame';
 import {chromaPlanes} from '../../js/platform/Camera/browser/FramePixels';
@@ -34,7 +36,9 @@ export const isUsableRecord = (record) =>
   record.eyes.length === 2 &&
   record.eyes.every(isContour);
 
-export const contoursOf = (record) => record.eyes.map((contour) => contour.map(([x, y]) => ({x, y})));
+const toPoints = (pairs) => pairs.map(([x, y]) => ({x, y}));
+
+export const contoursOf = (record) => record.eyes.map(toPoints);
 
 /** Decodes a record's photo, upright, to the luma that a camera would give (BT.601), and for a card the chroma too. */
 export async function readPhoto(folder, record) {
@@ -76,6 +80,14 @@ export function measurePhoto({image, contours, withCard}, depth = null) {
   }
   const farPdMm = seenPdMm(distanceBetween(...pupils), irisPx, scale.irisMm);
   return isPlausiblePd(farPdMm) ? {pupils, irisPx, ...scale, farPdMm} : {refused: 'outOfRange'};
+}
+
+/** Each eye's share of a measured photo's PD, from a record's `noseBridge` and `yaw`. Nulls where the app gives none. */
+export function splitInPhoto({image}, {noseBridge, yaw}, {pupils, farPdMm}) {
+  const isLine = Array.isArray(noseBridge) && noseBridge.length === 2 && noseBridge.every(isPoint);
+  const point = isLine ? findBridge(createBridgeBuffers(), image, pupils, toPoints(noseBridge)) : null;
+  const markers = {rightPupil: pupils[0], leftPupil: pupils[1], noseBridge: point, yaw};
+  return {...monocularPds(markers, farPdMm), splitErrorMm: SPLIT_ERROR_MM};
 }
 
 /** The corners of the card in a photo, as four [x, y], or null. */

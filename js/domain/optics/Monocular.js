@@ -7,6 +7,14 @@ const BRIDGE_AHEAD_MM = 28;
 /** Sides further apart than this mean a misplaced marker. */
 export const MAX_SIDE_DIFFERENCE_MM = 8;
 
+/**
+ * The ± that holds 19 times in 20 for one scan's split alone, without the total's error. It is mostly the detector's yaw
+ * and the light, so the frames of one burst do not average it out, while separate scans do.
+ */
+export const SPLIT_ERROR_MM = 1.3;
+/** The part of it that every scan of one face repeats, such as a nose that leans. Averaging scans stops here. */
+export const MIN_SPLIT_ERROR_MM = 0.5;
+
 /** How far along from the right pupil (0) to the left (1) a point lies. */
 function shareAlong(point, right, left) {
   const [dx, dy] = [left.x - right.x, left.y - right.y];

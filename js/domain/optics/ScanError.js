@@ -7,8 +7,11 @@ const SMALL_IRIS = {px: 26, error: 0.008};
 const BY_HAND = 0.02;
 const BY_HAND_PX = 0.7;
 
-/** How far a scan may lie from the same person's usual result, as one standard deviation and a share of the PD. */
-export function scanErrorShare({irisPx, placedByHand = false}) {
-  const scan = Math.hypot(ANY_SIZE, SMALL_IRIS.error * (SMALL_IRIS.px / irisPx) ** 2);
+/**
+ * How far a scan may lie from the same person's usual result, as one standard deviation and a share of the PD.
+ * `fitError` is what the faults of its own frames add, in the same unit. Older records have none.
+ */
+export function scanErrorShare({irisPx, fitError, placedByHand = false}) {
+  const scan = Math.hypot(ANY_SIZE, SMALL_IRIS.error * (SMALL_IRIS.px / irisPx) ** 2, fitError ?? 0);
   return placedByHand ? Math.hypot(scan, BY_HAND, BY_HAND_PX / irisPx) : scan;
 }

@@ -102,6 +102,24 @@ it('takes the scale from a depth map of any size, and refuses a map that is of n
   expect(others.map(({refused}) => refused)).toEqual(['noDepth', 'badDepth', 'badDepth']);
 });
 
+it("splits the PD at a record's nose bridge, unless the head is turned or the bridge is of no use", async () => {
+  const face = {rightPdMm: 30, leftPdMm: 33};
+  const {noseBridge} = drawFace({width: 600, height: 400, focalPx: 920, ...face}).truth.detection.face;
+  const good = {
+    ...(await savePhoto('photos/uneven.jpg', face)),
+    noseBridge: noseBridge.map(({x, y}) => [x, y]),
+    yaw: 0,
+  };
+  const records = [good, {...good, yaw: 6}, {...good, yaw: undefined}, {...good, noseBridge: [[1, 2]]}];
+  writeFileSync(path.join(folder, 'set/split.json'), JSON.stringify(records));
+
+  const [first, ...others] = measure('set/split.json').stdout.trimEnd().split('\n').map(JSON.parse);
+
+  expect(first).toMatchObject({rightPdMm: expect.closeTo(30, 0), leftPdMm: expect.closeTo(33, 0)});
+  expect(first.splitErrorMm).toBeGreaterThan(1);
+  expect(others.map((line) => [line.rightPdMm, line.leftPdMm])).toEqual(Array(3).fill([null, null]));
+});
+
 it('names a faces file that it cannot read, and prints no result', () => {
   const {stdout, stderr, status} = measure('nowhere.json');
   expect({stdout, status}).toEqual({stdout: '', status: 1});

@@ -8,7 +8,7 @@ import {describeLids, divergenceOf, offsetFrom, offsetOf} from './Lids';
 import {createLightBuffers, judgeLight, whiteLevel} from './Light';
 import {createLimbusBuffers} from './LimbusEdges';
 import {createPupilBuffers, findPupil} from './Pupil';
-import {causeOfPoorEdges, judgeIrises, refusalBeforeSearch} from './Verdict';
+import {causeOfPoorEdges, judgeIrises, refusalBeforeSearch, sitInLids} from './Verdict';
 
 /** After this many frames that start from the last fit, one searches afresh, so a wrong fit cannot last. */
 export const FRAMES_BETWEEN_SEARCHES = 44;
@@ -72,7 +72,7 @@ function measureFrom(starts, tracker, image, lids, light, knownDetails) {
     }
     irises.push(describeIris(tracker.quality, tracker.limbus, image, lids, fit, knownDetails?.[side]));
   }
-  const {refused, irisPx, confidence} = judgeIrises(irises, lids, light);
+  const {refused, irisPx, confidence, fitError} = judgeIrises(irises, lids, light);
   if (refused) {
     return {refused, described: irises};
   }
@@ -82,6 +82,7 @@ function measureFrom(starts, tracker, image, lids, light, knownDetails) {
     irises: irises.map(({circle}) => ({x: circle.x, y: circle.y, radius: circle.radius * widthFactor})),
     irisPx,
     confidence,
+    fitError,
   };
 }
 
@@ -141,6 +142,7 @@ function followOrSearch(tracker, last, image, lids, whites, light) {
  * Finds both pupils and the iris width in an upright frame, from its luma and the two lid contours. Gives
  * `{pupils, irises, irisPx, confidence, light}` with the image's left eye first, or `{refused, light}`.
  * `noGlasses` takes the person's word that they wear none; `withCard` says that a card may lie on their brows.
+ * With `pupilsOnly`, irises too doubtful to give a scale still give pupils, and `irisPx` and `fitError` are then null.
  */
 export function findEyes(tracker, image, contours, options = {}) {
   'worklet';
@@ -161,19 +163,20 @@ export function findEyes(tracker, image, contours, options = {}) {
     return {refused, light};
   }
   const result = followOrSearch(tracker, last, image, lids, whites, light);
-  if (result.refused) {
+  if (result.refused && !(options.pupilsOnly && result.described && sitInLids(result.described, lids))) {
     return {refused: result.refused, light};
   }
-  const {described, irises, irisPx, confidence} = result;
+  const {described, irises = described.map(({circle}) => circle), irisPx = null, fitError = null, confidence} = result;
   const pupilOffsets =
     tracker.framesTracked % FRAMES_PER_PUPIL === 0
       ? described.map((iris) => findPupil(tracker.pupil, image, lids, iris))
       : last.pupilOffsets;
   const places = described.map(({circle}, side) => remember(circle, lids.eyes[side], lids));
-  tracker.last = {places, pupilOffsets, details: described.map(({detail}) => detail), proportion: proportionOf(result)};
+  const details = described.map(({detail}) => detail);
+  tracker.last = {places, pupilOffsets, details, proportion: proportionOf({irises, irisPx})};
   const pupils = described.map(({circle}, side) => {
     const {along, down} = pupilOffsets[side];
     return offsetFrom(circle, lids, along * circle.radius, down * circle.radius);
   });
-  return {pupils, irises, irisPx, confidence, light};
+  return {pupils, irises, irisPx, fitError, confidence, light};
 }

@@ -52,7 +52,7 @@ export function causeOfPoorEdges(lids, light) {
 }
 
 /** Whether both circles have the size and place that irises have inside these contours. */
-function sitInLids(irises, lids) {
+export function sitInLids(irises, lids) {
   'worklet';
   const offsets = irises.map((iris, side) => offsetOf(iris.circle, lids.eyes[side], lids));
   return (
@@ -90,5 +90,5 @@ export function judgeIrises(irises, lids, light) {
   if (Math.min(lids.eyes[0].opening, lids.eyes[1].opening) < LEAST_OPENING * irisPx) {
     return {refused: 'squint'};
   }
-  return {irisPx, confidence: 1 - doubt ** 4};
+  return {irisPx, confidence: 1 - doubt ** 4, fitError: 0.008 * doubt ** 2};
 }
