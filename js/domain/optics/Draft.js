@@ -20,6 +20,7 @@ export function draftMeasurement({photo, ...scanned}, {edits, gaze, profile, rea
       profileId: profile.id,
       photoWidth: photo.width,
       photoHeight: photo.height,
+      gazeAnswered: gaze !== scanned.gaze,
       manuallyAdjusted: Object.keys(edits).length > 0,
     }
   );

@@ -35,3 +35,7 @@ export function farPdOf({leftPupil, rightPupil, irisPx, gaze, focalPx}, irisMm =
   const seen = seenPdMm(distanceBetween(leftPupil, rightPupil), irisPx, irisMm);
   return gaze === 'phone' ? toFarGazeMm(seen, cameraDistanceMm(focalPx, irisPx, irisMm)) : seen;
 }
+
+/** What turning a gaze at the phone into a far gaze adds to a scan. */
+export const gazeCorrectionMm = (scan) =>
+  farPdOf({...scan, gaze: 'phone'}, scan.irisMm) - farPdOf({...scan, gaze: 'far'}, scan.irisMm);

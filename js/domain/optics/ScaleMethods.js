@@ -1,4 +1,8 @@
 import {AVERAGE_IRIS_MM} from './Pd';
+import {isQuickScan} from './TotalSource';
+
+/** Across ancestries, irises spread by this much round a mean that is below the formula's average. */
+const REAL_IRIS_MM = {mean: 11.37, sd: 0.5};
 
 /**
  * The ways to know an iris's width. Each has its sentence in `pd.method`. `error` is one standard deviation as a share
@@ -6,7 +10,7 @@ import {AVERAGE_IRIS_MM} from './Pd';
  * could take print for the card's edge.
  */
 export const SCALE_METHODS = {
-  average: {own: false, error: 0.42 / AVERAGE_IRIS_MM},
+  average: {own: false, error: Math.hypot(REAL_IRIS_MM.sd, AVERAGE_IRIS_MM - REAL_IRIS_MM.mean) / AVERAGE_IRIS_MM},
   knownPd: {own: true, error: 0.009},
   card: {own: true, error: 0.025, redoWithoutError: true},
   depth: {own: true, error: 0.008},
@@ -32,5 +36,5 @@ export function usesScaleOf(scan, profile) {
   return scan.scaleMethod === method && scan.irisMm === irisMm;
 }
 
-/** Whether a scan holds a calibration that is not its profile's: one since redone or removed, or another person's. */
-export const hasStrayScale = (scan, profile) => SCALE_METHODS[scan.scaleMethod].own && !usesScaleOf(scan, profile);
+/** Whether a quick scan rests on a calibration that is not its profile's: one since redone or removed, or another's. */
+export const hasStrayScale = (scan, profile) => isQuickScan(scan) && SCALE_METHODS[scan.scaleMethod].own && !usesScaleOf(scan, profile);

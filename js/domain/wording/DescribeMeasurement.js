@@ -1,19 +1,23 @@
-import {isTypedPd} from '../optics/CurrentPd';
 import {expectedErrorMm} from '../optics/ExpectedError';
-import {farPdOf} from '../optics/Pd';
+import {gazeCorrectionMm} from '../optics/Pd';
 import {hasStrayScale, needsRedoing, scaleOfScan} from '../optics/ScaleMethods';
-
-/** What turning a gaze at the phone into a far gaze adds to this capture or measurement. */
-export const gazeCorrectionMm = (measurement) =>
-  farPdOf({...measurement, gaze: 'phone'}, measurement.irisMm) -
-  farPdOf({...measurement, gaze: 'far'}, measurement.irisMm);
+import {isQuickScan, totalSourceOf} from '../optics/TotalSource';
 
 /** A scale is called a person's own only while it is their profile's. */
-function methodOf(scan, profile) {
+function scaleNameOf(scan, profile) {
   if (profile && hasStrayScale(scan, profile)) {
     return 'stray';
   }
   return needsRedoing(scaleOfScan(scan)) ? 'redo' : scan.scaleMethod;
+}
+
+/** What was added for eyes on the phone, and whether the gaze is only an answer. Null for an observed far gaze. */
+function describeGaze(scan, {t, mm}) {
+  const sentences = [
+    scan.gaze === 'phone' && t('pd.gazeCorrected', {amount: mm(gazeCorrectionMm(scan))}),
+    scan.gazeAnswered && t('pd.gazeAnswered'),
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }
 
 /**
@@ -22,15 +26,17 @@ function methodOf(scan, profile) {
  */
 export function describeMeasurement(measurement, {t, mm, profile}) {
   const error = t('pd.error', {error: mm(expectedErrorMm(measurement, profile))});
-  if (isTypedPd(measurement)) {
+  const source = totalSourceOf(measurement);
+  if (source === 'optician') {
     return {sample: null, error, method: t('pd.method.optician'), gaze: null, adjusted: null};
   }
-  const {irisMm, gaze, manuallyAdjusted, placedByHand, sample} = measurement;
+  const {irisMm, manuallyAdjusted, placedByHand, sample} = measurement;
+  const isQuick = isQuickScan(measurement);
   return {
     sample: sample ? t('pd.sample') : null,
     error,
-    method: t(`pd.method.${methodOf(measurement, profile)}`, {iris: mm(irisMm)}),
-    gaze: gaze === 'phone' ? t('pd.gazeCorrected', {amount: mm(gazeCorrectionMm(measurement))}) : null,
+    method: isQuick ? t(`pd.method.${scaleNameOf(measurement, profile)}`, {iris: mm(irisMm)}) : t(`pd.total.${source}`),
+    gaze: isQuick ? describeGaze(measurement, {t, mm}) : null,
     adjusted: manuallyAdjusted || placedByHand ? t('pd.adjusted') : t('pd.notAdjusted'),
   };
 }

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import {MIN_NEAR_PD_MM} from '../../optics/KnownPd';
 import {OPTICIAN_PD_RANGE_MM, PD_RANGE_MM} from '../../optics/Pd';
 import {SCALE_METHODS} from '../../optics/ScaleMethods';
+import {SCAN_TOTALS} from '../../optics/TotalSource';
 import {day, flag, id, note, orNull, photo, positive, readingDistanceMm, time, within} from './Fields';
 
 const point = z.object({x: z.number(), y: z.number()});
@@ -39,6 +40,9 @@ const scanned = z.object({
   manuallyAdjusted: flag,
   placedByHand: flag,
   sample: flag,
+  totalFrom: z._default(z.enum(SCAN_TOTALS), 'iris'),
+  solvedErrorMm: orNull(positive),
+  gazeAnswered: flag,
 });
 
 /** Typed in from an optician's paper. `measuredOn` is its date, and `takenAt` is a time on that day, for ordering. */
