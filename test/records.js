@@ -69,6 +69,10 @@ export function makeMeasurement(overrides = {}) {
   };
 }
 
+/** A precise measurement, with a card. */
+export const makePrecisePd = (overrides = {}) =>
+  makeMeasurement({totalFrom: 'card', solvedErrorMm: 1.2, scaleMethod: 'card', scaleError: 0.01, ...overrides});
+
 /** A PD typed in from an optician's paper. */
 export function makeTypedPd(overrides = {}) {
   const {id, time} = next('typed', overrides);

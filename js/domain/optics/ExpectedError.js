@@ -38,6 +38,9 @@ export function totalErrorMm(measurement, profile) {
   return isPrecise(measurement) ? measurement.solvedErrorMm : OPTICIAN_ERROR_MM;
 }
 
+/** The ± of what a card's or a depth camera's solver gives. */
+export const solvedErrorMmOf = ({farPdMm, pdError}) => COVERAGE * pdError * farPdMm;
+
 /** An error as it is shown: rounded up to a tenth. Rules compare the unrounded one. */
 export const shownErrorMm = (errorMm) => Math.ceil(errorMm * 10 - 1e-9) / 10;
 

@@ -37,4 +37,5 @@ export function usesScaleOf(scan, profile) {
 }
 
 /** Whether a quick scan rests on a calibration that is not its profile's: one since redone or removed, or another's. */
-export const hasStrayScale = (scan, profile) => isQuickScan(scan) && SCALE_METHODS[scan.scaleMethod].own && !usesScaleOf(scan, profile);
+export const hasStrayScale = (scan, profile) =>
+  isQuickScan(scan) && SCALE_METHODS[scan.scaleMethod].own && !usesScaleOf(scan, profile);

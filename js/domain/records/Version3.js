@@ -6,7 +6,12 @@ export const NEW_FIELDS = {
 
   calibration: {},
 
-  scan: {},
+  scan: {
+    totalFrom: 'iris',
+    solvedErrorMm: null,
+    gazeAnswered: false,
+    fitError: null,
+  },
 
   typedPd: {},
 

@@ -57,10 +57,9 @@ export function readFrame(tracker, image, detection, options) {
     contours && options.withCard
       ? trackCard(tracker, image, [centreOf(contours[0]), centreOf(contours[1])], focalPx)
       : null;
-  const noseBridge =
-    eyes?.pupils && !options.withCard
-      ? trackBridge(tracker.bridge, image, eyes.pupils, face.noseBridge, tracker.framesTracked)
-      : null;
+  const noseBridge = eyes?.pupils
+    ? trackBridge(tracker.bridge, image, eyes.pupils, face.noseBridge, tracker.framesTracked)
+    : null;
   return {
     timeMs: options.timeMs,
     width: image.width,

@@ -43,6 +43,7 @@ const scanned = z.object({
   totalFrom: z._default(z.enum(SCAN_TOTALS), 'iris'),
   solvedErrorMm: orNull(positive),
   gazeAnswered: flag,
+  fitError: orNull(within({min: 0, max: 1})),
 });
 
 /** Typed in from an optician's paper. `measuredOn` is its date, and `takenAt` is a time on that day, for ordering. */
