@@ -16,6 +16,7 @@ export {undoDelete} from './PhotoRecords';
 export {rescaleLatestScan} from './Rescale';
 export {entitlementChanged} from './Reducers';
 export {restoreBackup} from './RestoreBackup';
+export {saveOrderChoices} from './SaveOrderChoices';
 export {
   selectActiveProfile,
   selectEntitlement,

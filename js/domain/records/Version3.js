@@ -17,6 +17,10 @@ export const NEW_FIELDS = {
 
   prescription: {
     replacesId: null,
+    chosenGlasses: null,
+    frame: null,
+    lensIndex: null,
+    fittingHeights: null,
   },
 
   eye: {},

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import {ADD_DESIGNS, ADD_LEVELS, LIMITS, PURPOSES} from '../../prescription/Limits';
 import {FULL_NAME_LIMIT} from '../../text/Text';
 import {day, flag, id, note, orNull, photo, textUpTo, time, within} from './Fields';
+import {ORDER_CHOICES} from './OrderChoices';
 
 const valueOf = (field) => orNull(within(LIMITS[field]));
 const oneOf = (...values) => orNull(z.enum(values));
@@ -42,6 +43,7 @@ export const prescription = z.object({
   backPhotoUri: orNull(photo),
   rightEye: eye,
   leftEye: eye,
+  ...ORDER_CHOICES,
   note,
   reminderIds: z.array(z.string().check(z.maxLength(200))).check(z.maxLength(20)),
 });
