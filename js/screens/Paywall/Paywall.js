@@ -10,7 +10,7 @@ import {Row} from '../../components/ui/Row';
 import {Screen} from '../../components/ui/Screen';
 import {Txt} from '../../components/ui/Txt';
 import {Billing} from '../../platform/Billing';
-import {useStoreCall} from '../../hooks/useStoreCall';
+import {useBilling} from '../../hooks/useBilling';
 
 const BENEFITS = {
   order: 'cart-outline',
@@ -23,7 +23,7 @@ const BENEFITS = {
 /** The offer, which whoever shows it takes away once it is bought. An `upgrade` offers a subscriber Lifetime alone. */
 export function Paywall({upgrade}) {
   const {t} = useTranslation();
-  const {waiting, problem, buy, restore} = useStoreCall();
+  const {waiting, problem, buy, restore} = useBilling();
   const [products, setProducts] = useState([]);
   const [chosen, setChosen] = useState(upgrade ? 'lifetime' : 'yearly');
   const loadProducts = useCallback(() => {

@@ -8,7 +8,7 @@ import {Txt} from '../../components/ui/Txt';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useFormat} from '../../i18n';
 import {selectEntitlement} from '../../state';
-import {useStoreCall} from '../../hooks/useStoreCall';
+import {useBilling} from '../../hooks/useBilling';
 
 export function PlanPanel() {
   const {t} = useTranslation();
@@ -16,7 +16,7 @@ export function PlanPanel() {
   const format = useFormat();
   const {source, expiresAt} = useSelector(selectEntitlement);
   const {isPremium, openPaywall} = usePremiumGate();
-  const {waiting, problem, restore} = useStoreCall();
+  const {waiting, problem, restore} = useBilling();
   return (
     <Panel title={t('settings.planTitle')}>
       <Txt center testID="settings.plan">

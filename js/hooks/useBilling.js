@@ -5,7 +5,7 @@ import {showToast} from '../components/ui/Toasts';
 import {purchase, restorePurchases} from '../state/Purchases';
 
 /** Buying and restoring, with which of them is `waiting` for the store and the `problem` to show, if any. */
-export function useStoreCall() {
+export function useBilling() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const [waiting, setWaiting] = useState(null);
