@@ -24,6 +24,7 @@ import {selectMeasurementById, selectProfiles, updateMeasurement} from '../../st
 import {MoveSheet} from './MoveSheet';
 import {ShareSheet} from './ShareSheet';
 import {StoredPd} from './StoredPd';
+import {useNoteDraft} from './useNoteDraft';
 
 export function PdDetailScreen({navigation, route}) {
   const {id} = route.params;
@@ -33,13 +34,12 @@ export function PdDetailScreen({navigation, route}) {
   const measurement = useSelector((state) => selectMeasurementById(state, id));
   const profiles = useSelector(selectProfiles);
   const profile = findById(profiles, measurement?.profileId);
-  const [typedNote, setTypedNote] = useState(null);
+  const note = useNoteDraft(measurement);
   const [asked, setAsked] = useState(null);
   const [movingTo, setMovingTo] = useState(null);
   const [gazeChanged, setGazeChanged] = useState(false);
   const page = useRef();
-  const noteBase = useRef();
-  const noteChanged = Boolean(measurement) && typedNote !== null && typedNote.trim() !== measurement.note;
+  const noteChanged = note.unsaved !== undefined;
   const {dialog, allowLeaving} = useLeaveGuard(noteChanged);
 
   if (!measurement) {
@@ -47,13 +47,14 @@ export function PdDetailScreen({navigation, route}) {
   }
   // Every change takes the typed note along, so that "Saved." is true of the whole page.
   const update = (changes) =>
-    dispatch(updateMeasurement(id, {...changes, note: typedNote?.trim()}, noteBase.current)).then((records) => {
-      noteBase.current &&= findById(records.measurements, id);
+    dispatch(updateMeasurement(id, {...changes, note: note.unsaved}, note.base)).then((records) => {
+      note.markSaved(findById(records.measurements, id));
       showToast(t('measurement.saved'));
     }, showSaveError);
-  const typeNote = (text) => {
-    noteBase.current ??= measurement;
-    setTypedNote(text);
+  const edit = async () => {
+    // The form has the note too, and opens with what is stored.
+    await (noteChanged ? update({}) : note.markSaved(measurement));
+    navigation.navigate('typedPd', {id});
   };
   const move = (profileId) => {
     const to = findById(profiles, profileId);
@@ -115,7 +116,7 @@ export function PdDetailScreen({navigation, route}) {
           kind="secondary"
           icon="pencil-outline"
           label={t('common.edit')}
-          onPress={() => navigation.navigate('typedPd', {id})}
+          onPress={edit}
           testID="measurement.edit"
         />
       ) : null}
@@ -123,8 +124,8 @@ export function PdDetailScreen({navigation, route}) {
         <Field
           multiline
           label={t('common.note')}
-          value={typedNote ?? measurement.note}
-          onChangeText={typeNote}
+          value={note.text}
+          onChangeText={note.type}
           limit={NOTE_LIMIT}
           testID="measurement.note"
         />

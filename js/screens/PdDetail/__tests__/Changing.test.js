@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {resetDisk} from '../../../../test/fakeDisk';
-import {makeMeasurement, makeProfile} from '../../../../test/records';
+import {makeMeasurement, makeProfile, makeTypedPd} from '../../../../test/records';
 import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
 import {seedPhone} from '../../../../test/seedPhone';
 import {openStore, selectMeasurements, updateMeasurement} from '../../../state';
@@ -123,4 +123,26 @@ test('a note can be saved twice, but not over one that another window saved mean
   expect(await find('toast.text')).toHaveTextContent(/changed in another window/);
   expect(shown('note')).toHaveDisplayValue('Mine');
   expect((await stored()).note).toBe('Theirs');
+});
+
+test('a note changed through Edit shows on Detail, and the next change there is really saved', async () => {
+  await openDetail(makeTypedPd());
+  await type('measurement.note', 'First');
+  await press('measurement.saveNote');
+  await press('measurement.edit');
+  await type('typedPd.note', 'Second');
+  await press('typedPd.save');
+  expect(await find('measurement.note')).toHaveDisplayValue('Second');
+
+  await type('measurement.note', 'First');
+  await press('measurement.saveNote');
+  await find('measurement.share');
+  expect((await stored()).note).toBe('First');
+});
+
+test('a note that is typed but not saved goes along to Edit', async () => {
+  await openDetail(makeTypedPd());
+  await type('measurement.note', 'Half done');
+  await press('measurement.edit');
+  expect(await find('typedPd.note')).toHaveDisplayValue('Half done');
 });
