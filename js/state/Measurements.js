@@ -9,6 +9,12 @@ import {newId} from './NewId';
 import {deleteFrom, keepNewPhoto} from './PhotoRecords';
 import {checkedRecord, mustFind, transaction} from './Transaction';
 
+/** To call a PD wrong was to judge that value for that person. */
+const withMarkChecked = (after, before) => ({
+  ...after,
+  markedWrong: Boolean(before?.markedWrong) && after.farPdMm === before.farPdMm && after.profileId === before.profileId,
+});
+
 /** Saving an id that is already stored does nothing. The temporary photo is kept after a failure, for another try. */
 export const saveMeasurement = (draft, temporaryPhotoUri) =>
   transaction(async ({records, commit, claim}) => {
@@ -38,10 +44,10 @@ export const saveTypedPd = ({id = newId(), ...typed}, base) =>
     mustFind(records.profiles, edited.profileId);
     const keepsDay = before?.measuredOn === edited.measuredOn;
     const record = checkedRecord('measurements', {
-      ...edited,
+      ...withMarkChecked(edited, before),
       id,
       source: 'optician',
-      takenAt: keepsDay ? before.takenAt : storedTime(timeOfTypedPd(edited, Date.now())),
+      takenAt: keepsDay ? before.takenAt : storedTime(timeOfTypedPd(edited, Date.now(), records.measurements)),
       note: checkedNote(edited.note),
     });
     await commit({measurements: {[before ? 'update' : 'add']: [record]}});
@@ -59,7 +65,11 @@ export const updateMeasurement = (id, {note, gaze, profileId}, base) =>
     if (!after) {
       throw new RecordsError('invalid');
     }
-    return commit({measurements: {update: [{...after, note: checkedNote(withEdits(before, {note}, base).note)}]}});
+    return commit({
+      measurements: {
+        update: [{...withMarkChecked(after, before), note: checkedNote(withEdits(before, {note}, base).note)}],
+      },
+    });
   });
 
 export const deleteMeasurement = (id) => deleteFrom('measurements', id);

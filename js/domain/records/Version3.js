@@ -11,9 +11,12 @@ export const NEW_FIELDS = {
     solvedErrorMm: null,
     gazeAnswered: false,
     fitError: null,
+    markedWrong: false,
   },
 
-  typedPd: {},
+  typedPd: {
+    markedWrong: false,
+  },
 
   prescription: {
     replacesId: null,

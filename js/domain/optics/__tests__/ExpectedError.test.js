@@ -44,7 +44,7 @@ test.each([0, 0.5, 1, 1.7, 2.5, 4, 8])(
   (shift) => {
     const random = createRandom(1);
     const held = shareOf(
-      20000,
+      100000,
       (index) => Math.abs(random.normal(index % 5 ? 0 : shift, 1)) <= errorWithAnswer(1, shift),
     );
     expect(held).toBeGreaterThan(0.947);

@@ -15,6 +15,7 @@ const everyPd = {
   rightPdMm: orNull(positive),
   leftPdMm: orNull(positive),
   note,
+  markedWrong: flag,
 };
 
 const scanned = z.object({
