@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import {irisFromDepth} from '../../js/domain/precise/depth/IrisFromDepth';
+import {pdFromDepth} from '../../js/domain/precise/depth/PdFromDepth';
 import {calibrationOf} from '../../js/domain/optics/Calibration';
 import {monocularPds, SPLIT_ERROR_MM} from '../../js/domain/optics/Monocular';
 import {distanceBetween, isPlausiblePd, seenPdMm} from '../../js/domain/optics/Pd';
@@ -63,9 +63,9 @@ export async function readPhoto(folder, record) {
 }
 
 function scaleFromDepth({map, focalPx}, {width, height}, eyes) {
-  const irisMm = irisFromDepth(map, {width, height, focalPx}, eyes, 'far');
-  const {refused} = irisMm === null ? {refused: 'noDepth'} : calibrationOf(irisMm, 0);
-  return refused ? {refused} : {irisMm};
+  const measured = pdFromDepth(map, {width, height, focalPx}, eyes, 'far');
+  const {refused} = measured ? calibrationOf(measured.irisMm, 0) : {refused: 'noDepth'};
+  return refused ? {refused} : {irisMm: measured.irisMm, farPdMm: measured.farPdMm};
 }
 
 /** The app's own scan of one photo, for a far gaze, with nothing kept from any other. `depth` gives it its scale. */
@@ -78,7 +78,7 @@ export function measurePhoto({image, contours, withCard}, depth = null) {
   if (scale.refused) {
     return scale;
   }
-  const farPdMm = seenPdMm(distanceBetween(...pupils), irisPx, scale.irisMm);
+  const farPdMm = scale.farPdMm ?? seenPdMm(distanceBetween(...pupils), irisPx);
   return isPlausiblePd(farPdMm) ? {pupils, irisPx, ...scale, farPdMm} : {refused: 'outOfRange'};
 }
 

@@ -1,10 +1,12 @@
+import {centreOf} from '../scan/ReadFrame';
 import {CARD_MM, cardInSpace, cardPose} from './Card';
-import {fitCard} from './NearestCard';
+import {clearanceOverEyes} from './EyeBand';
+import {nearestCard} from './NearestCard';
 
-const MOST_TILT_DEGREES = {yaw: 16, pitch: 42};
+const MAX_TILT_DEGREES = {yaw: 16, pitch: 42};
 /** A business card's shape is 9% low. An unknown focal length, or a corner placed by hand, moves it by half that. */
 const SHAPE = {usual: {min: 0.95, max: 1.1}, strict: {min: 0.98, max: 1.02}};
-const MOST_SKEW_DEGREES = 5;
+const MAX_SKEW_DEGREES = 5;
 const DEGREES = 180 / Math.PI;
 
 const dot = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
@@ -14,17 +16,23 @@ const sum = (a, b, factor = 1) => a.map((value, axis) => value + b[axis] * facto
 const unit = (vector) => scaled(vector, 1 / Math.hypot(...vector));
 
 /**
- * Why four corners [tl, tr, br, bl] cannot be measured: 'cardWrongShape', 'cardTilted', or null. `isStrict` is for an
- * outline that no second view confirms, which may be a panel printed on the card.
+ * Why four corners [tl, tr, br, bl] cannot be measured: 'cardUnderNose', 'cardWrongShape', 'cardLow', 'cardTilted', or
+ * null. `isStrict` is for an outline that no second view confirms, which may be a panel printed on the card.
  */
-export function outlineProblem(corners, frame, {isStrict = false} = {}) {
+export function outlineProblem(corners, pupils, frame, {isStrict = false} = {}) {
+  if (centreOf(corners).y > centreOf(pupils).y) {
+    return 'cardUnderNose';
+  }
   const {min, max} = isStrict ? SHAPE.strict : SHAPE.usual;
   const {yaw, pitch, shape, skew} = cardPose(corners, frame);
   const isUpright = corners[0].x < corners[1].x && corners[0].y < corners[3].y;
-  if (!(isUpright && shape >= min && shape <= max && Math.abs(skew) <= MOST_SKEW_DEGREES)) {
+  if (!(isUpright && shape >= min && shape <= max && Math.abs(skew) <= MAX_SKEW_DEGREES)) {
     return 'cardWrongShape';
   }
-  return Math.abs(yaw) > MOST_TILT_DEGREES.yaw || Math.abs(pitch) > MOST_TILT_DEGREES.pitch ? 'cardTilted' : null;
+  if (clearanceOverEyes(corners, pupils) < 0) {
+    return 'cardLow';
+  }
+  return Math.abs(yaw) > MAX_TILT_DEGREES.yaw || Math.abs(pitch) > MAX_TILT_DEGREES.pitch ? 'cardTilted' : null;
 }
 
 /**
@@ -36,7 +44,7 @@ export function outlineProblem(corners, frame, {isStrict = false} = {}) {
  * - `lean`, `roll`: degrees, against the line of sight and the line through the pupils.
  */
 export function viewOfCard(corners, pupils, frame) {
-  const {origin, across, down} = cardInSpace(fitCard(corners, frame), frame);
+  const {origin, across, down} = cardInSpace(nearestCard(corners, frame), frame);
   const normal = cross(across, down);
   const rays = pupils.map(({x, y}) => unit([x - frame.width / 2, y - frame.height / 2, frame.focalPx]));
   const hits = rays.map((ray) => scaled(ray, dot(origin, normal) / dot(ray, normal)));

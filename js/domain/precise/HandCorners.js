@@ -1,23 +1,23 @@
-import {CARD_MM} from './Card';
 import {distanceBetween} from '../optics/Pd';
 
 /** Clockwise from the picture's top left. */
 export const CORNERS = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'];
 
-const TYPICAL_PD_MM = 60;
-const TYPICAL_ABOVE_MM = 18;
-/** The room round the eyes in which a card can lie, in distances between the pupils. */
+// In distances between the pupils.
+/** Too low for its width to be any card, so that corners left near where they started are refused. */
+const FIRST_BOX = {aside: 0.55, top: 0.95, bottom: 0.55};
+/** The room round the eyes in which a card can lie. */
 const ROOM = {aside: 1.2, above: 1.75, below: 0.2};
 
-/** Where a card usually lies above these pupils: a first guess, for the user to correct. */
+/** Where the corners start, on the forehead above these pupils, for the user to pull out to the card's. */
 export function guessCorners({rightPupil, leftPupil}) {
-  const [dx, dy] = [leftPupil.x - rightPupil.x, leftPupil.y - rightPupil.y].map((px) => px / TYPICAL_PD_MM);
-  const [half, top] = [CARD_MM.width / 2, TYPICAL_ABOVE_MM + CARD_MM.height];
+  const [dx, dy] = [leftPupil.x - rightPupil.x, leftPupil.y - rightPupil.y];
   const at = (aside, above) => ({
     x: (rightPupil.x + leftPupil.x) / 2 + aside * dx + above * dy,
     y: (rightPupil.y + leftPupil.y) / 2 + aside * dy - above * dx,
   });
-  return [at(-half, top), at(half, top), at(half, TYPICAL_ABOVE_MM), at(-half, TYPICAL_ABOVE_MM)];
+  const {aside, top, bottom} = FIRST_BOX;
+  return [at(-aside, top), at(aside, top), at(aside, bottom), at(-aside, bottom)];
 }
 
 /** The part of a sweep's photo that shows the eyes and wherever the card may be. */

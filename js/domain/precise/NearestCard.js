@@ -1,4 +1,4 @@
-import {leastSquares} from '../maths/LeastSquares';
+import {leastSquares} from './LeastSquares';
 import {CARD_MM, cardInSpace} from './Card';
 
 const SIGNS = [
@@ -28,7 +28,7 @@ function cornersAt([x, y, z, roll, yaw, lean], {width, height, focalPx}) {
  * The corners of the true ID-1 card that lies nearest to these. Its known shape steadies the lean, which the
  * narrowing of its sides alone gives poorly at arm's length.
  */
-export function fitCard(corners, frame) {
+export function nearestCard(corners, frame) {
   const {origin, across, down} = cardInSpace(corners, frame);
   const acrossLength = Math.hypot(...across);
   const guess = [

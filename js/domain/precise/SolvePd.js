@@ -1,4 +1,5 @@
-import {mean} from '../maths/Mean';
+import {mean} from '../numbers/Numbers';
+import {PUPIL_AHEAD_MM} from '../optics/Pd';
 
 const RADIANS = Math.PI / 180;
 
@@ -10,13 +11,13 @@ const BROW_AHEAD_MM = {mean: 27.5, sd: 3.8};
 const BROW_ABOVE_MM = 20;
 /**
  * A card that lifts off the forehead between the views shows only as an unusual depth. So each standard deviation
- * beyond `usual` adds a share to the error, and beyond `most` the sweep is refused.
+ * beyond `usual` adds a share to the error, and beyond `max` the sweep is refused.
  */
-const SURPRISE = {usual: 1.1, errorEach: 0.015, most: 2.7};
+const SURPRISE = {usual: 1.1, errorEach: 0.015, max: 2.7};
 
 /** How far the card's plane moves toward or from the eyes between two views: unseen, and for each sign of a slip. */
 const DRIFT_MM = {unseen: 0.6, perMmRisen: 0.4, perMmAside: 0.12, perDegreeLeaned: 0.04, perDegreeRolled: 0.15};
-const MOST_DRIFT_MM = 3;
+const MAX_DRIFT_MM = 3;
 /**
  * A card that seems to rise has either slid, which leaves its plane where it was, or rocked forward, which brings the
  * plane about as much nearer the eyes. Either is as likely.
@@ -48,7 +49,8 @@ function driftMm(views, depthMm) {
  *     farPd = spanMm × (1 + depthMm / cos(lean) / distanceMm)
  *
  * This is a weighted fit of both unknowns, with the usual depth as one more observation. So views at much the same
- * distance still give an answer, with a wider error. Gives {farPdMm, error} or {refused: 'cardSlipped'}.
+ * distance still give an answer, with a wider error. Gives {farPdMm, error, distanceMm, hasSlipped} or
+ * {refused: 'cardSlipped'}.
  */
 export function solvePd(views) {
   const usualMm = mean(views.map((view) => (BROW_AHEAD_MM.mean + BROW_ABOVE_MM * sinOf(view)) * cosOf(view)));
@@ -69,9 +71,15 @@ export function solvePd(views) {
   const farPdMm = pdAtUsual + slope * deeperMm;
   const misfit = total((row) => (row.pdAtUsual + row.slope * deeperMm - farPdMm) ** 2);
   const surprise = Math.hypot(Math.sqrt(misfit), deeperMm / BROW_AHEAD_MM.sd);
-  if (!(drift <= MOST_DRIFT_MM && surprise <= SURPRISE.most)) {
+  if (!(drift <= MAX_DRIFT_MM && surprise <= SURPRISE.max)) {
     return {refused: 'cardSlipped'};
   }
   const fitError = Math.sqrt(1 / weight + slope ** 2 / depthWeight) / farPdMm;
-  return {farPdMm, error: Math.hypot(fitError, SURPRISE.errorEach * Math.max(0, surprise - SURPRISE.usual))};
+  const slipError = SURPRISE.errorEach * Math.max(0, surprise - SURPRISE.usual);
+  return {
+    farPdMm,
+    error: Math.hypot(fitError, slipError),
+    distanceMm: views.at(-1).distanceMm + usualMm + deeperMm - PUPIL_AHEAD_MM,
+    hasSlipped: drift > MAX_DRIFT_MM / 2 || slipError > fitError,
+  };
 }

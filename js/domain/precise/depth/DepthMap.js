@@ -1,8 +1,8 @@
-import {median} from '../../scan/Median';
+import {median} from '../../numbers/Numbers';
 
 /** A front depth camera sees from about 150 mm, and nobody's arm is longer than the rest. */
 const RANGE_MM = {min: 120, max: 900};
-const LEAST_VALID_SHARE = 0.4;
+const MIN_VALID_SHARE = 0.4;
 
 /**
  * The median distance along the lens's axis at some points of a frame {width, height}, or null when most are holes.
@@ -16,7 +16,7 @@ export function depthAtMm(map, frame, points) {
       return isInside ? map.values[row * map.stride + column] * map.mmPerUnit : 0;
     })
     .filter((mm) => mm >= RANGE_MM.min && mm <= RANGE_MM.max);
-  return found.length >= LEAST_VALID_SHARE * points.length ? median(found) : null;
+  return found.length >= MIN_VALID_SHARE * points.length ? median(found) : null;
 }
 
 /** The true length of what covers `px` of the picture at that depth. */

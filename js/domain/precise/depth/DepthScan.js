@@ -1,51 +1,75 @@
-import {mean} from '../../maths/Mean';
-import {calibrationOf} from '../../optics/Calibration';
-import {SCALE_METHODS} from '../../optics/ScaleMethods';
-import {addToHold, agreeingFrames, holdFrameOf, holdProgress, sinceMs} from '../Hold';
-import {FACE_WIDTH, eyesProblem, ruleProblem} from '../../scan/Readiness';
-import {irisFromDepth} from './IrisFromDepth';
+import {FACE_WIDTH} from '../../scan/Readiness';
+import {
+  addToHold,
+  agreeingFrames,
+  eyesOfHold,
+  holdFrameOf,
+  holdProgress,
+  isStillAfter,
+  meanOfEach,
+  sinceMs,
+} from '../Hold';
+import {preciseResult} from '../PreciseResult';
+import {readPupils} from '../Pupils';
+import {pdFromDepth} from './PdFromDepth';
 
 const HOLD_MS = 2000;
 /** With the eyes in good view for this long and no steady depth, the card is the better way. */
 const PATIENCE_MS = {noDepth: 3000, unsteady: 12000};
 const AGREEMENT = 0.015;
+/** Standard deviations, as shares of the PD: the sensor and the lids, and more where the irises were unclear. */
+const PD_ERROR = {usual: 0.007, noIris: 0.009};
+
+function resultOf(frames, {photo}, {pupils}, frame) {
+  const hold = eyesOfHold(frames);
+  const {farPdMm, distanceMm} = meanOfEach(frames.map(({measured}) => measured));
+  const pdError = hold.irisShare ? PD_ERROR.usual : PD_ERROR.noIris;
+  return preciseResult({method: 'depth', farPdMm, pdError, widenedBy: null, distanceMm}, hold, {
+    ...frame,
+    photo,
+    pupils,
+  });
+}
 
 function step(before, reading) {
-  const problem = ruleProblem(reading, FACE_WIDTH) ?? eyesProblem(reading);
+  const {depth, width, height, timeMs} = reading;
+  const elapsedMs = sinceMs(before.lastMs, timeMs);
+  const {refusedMs, problem, eyes} = readPupils(before.refusedMs, reading, elapsedMs, FACE_WIDTH);
   if (problem) {
-    return {state: {...before, lastMs: reading.timeMs}, problem};
+    return {state: {...before, refusedMs, lastMs: timeMs}, problem};
   }
-  const {depth, eyes} = reading;
-  const irisMm = depth
-    ? irisFromDepth(depth, {...reading, focalPx: depth.focalShare * reading.height}, eyes, 'phone')
-    : null;
-  const elapsedMs = sinceMs(before.lastMs, reading.timeMs);
+  const frame = {width, height, focalPx: depth ? depth.focalShare * height : reading.focalPx};
+  const holdFrame = holdFrameOf({...reading, ...frame}, eyes);
+  if (before.agreed && reading.photo && isStillAfter(before.agreed, holdFrame)) {
+    return {state: before, capture: resultOf(before.agreed, reading, eyes, frame)};
+  }
+  // With no pupils, only the card's way lets the user place them.
+  const measured = depth && !eyes.areGuessed ? pdFromDepth(depth, frame, eyes, 'phone') : null;
+  const frames = measured ? addToHold(before.frames, {...holdFrame, measured}) : before.frames;
+  const isHeld = holdProgress(frames, HOLD_MS) === 1;
   const state = {
-    lastMs: reading.timeMs,
+    refusedMs,
+    lastMs: timeMs,
     waitedMs: before.waitedMs + elapsedMs,
-    noDepthMs: irisMm ? 0 : before.noDepthMs + elapsedMs,
-    frames: irisMm ? addToHold(before.frames, {...holdFrameOf(reading), irisMm}) : before.frames,
+    noDepthMs: measured ? 0 : before.noDepthMs + elapsedMs,
+    frames,
+    agreed: isHeld ? agreeingFrames(frames, (each) => each.measured.farPdMm, AGREEMENT) : null,
   };
-  const agreed =
-    holdProgress(state.frames, HOLD_MS) === 1 && agreeingFrames(state.frames, (frame) => frame.irisMm, AGREEMENT);
-  if (agreed) {
-    return {state, capture: calibrationOf(mean(agreed.map((frame) => frame.irisMm)), SCALE_METHODS.depth.error)};
-  }
   const isHopeless = state.noDepthMs >= PATIENCE_MS.noDepth || state.waitedMs >= PATIENCE_MS.unsteady;
   return {state, capture: isHopeless ? {refused: 'noDepth'} : null};
 }
 
 /**
  * The depth step, as a hands-free kind of scan (see scan/HandsFree.js), with the eyes on the lens. A reading's `depth`
- * is null or a map with `focalShare`, the focal length over its long side. The capture is {irisMm, scaleError} or
- * {refused}.
+ * is null or a map with `focalShare`, the focal length over its long side. The capture is that of
+ * PreciseResult.js, or {refused: 'noDepth'}.
  */
 export const depthScan = {
   prompt: 'lookAtLens',
-  start: {frames: [], waitedMs: 0, noDepthMs: 0, lastMs: null},
+  start: {refusedMs: 0, frames: [], agreed: null, waitedMs: 0, noDepthMs: 0, lastMs: null},
   step,
   stepOf: () => 'near',
   ovalShare: () => 0.5,
-  wantsPhoto: () => false,
+  wantsPhoto: ({agreed}) => Boolean(agreed),
   progress: ({frames}) => holdProgress(frames, HOLD_MS),
 };

@@ -1,28 +1,29 @@
 import fc from 'fast-check';
 import {renderDepth} from '../../../../../tools/face/renderDepth';
 import {drawFace} from '../../../../sample/DrawnFace';
-import {irisFromDepth} from '../IrisFromDepth';
+import {pdFromDepth} from '../PdFromDepth';
 import {createPairing} from '../Pairing';
 
 const VIEW = {width: 960, height: 1280, focalPx: 900, offset: {x: 10, y: -10}, distanceMm: 280, pdMm: 62, irisMm: 12};
 const MAP = {width: 240, height: 320};
 const lids = (x, y) => (y < 0 ? 0.3 : -1.6);
 
-function irisOf(heightAt, changes = {}, size = MAP) {
+function measure(heightAt, changes = {}, size = MAP) {
   const view = {...VIEW, gaze: 'far', ...changes};
-  return irisFromDepth(renderDepth({heightAt}, view, size), view, drawFace(view).truth, view.gaze);
+  return pdFromDepth(renderDepth({heightAt}, view, size), view, drawFace(view).truth, view.gaze);
 }
 
-test('depth on the lids gives the iris at any distance and gaze, whatever the cornea reads', () => {
+test('depth on the lids gives the PD at any distance and gaze, whatever the cornea reads', () => {
   const views = fc.record({
     distanceMm: fc.integer({min: 200, max: 400}),
+    yaw: fc.integer({min: -5, max: 5}),
     roll: fc.integer({min: -5, max: 5}),
     gaze: fc.constantFrom('far', 'phone'),
   });
   fc.assert(
     fc.property(views, fc.constantFrom(NaN, -20), (view, cornea) => {
       const heightAt = (x, y) => (Math.hypot(Math.abs(x) - 31, y) < 6 ? cornea : lids(x, y));
-      expect(Math.abs(irisOf(heightAt, view) - 12)).toBeLessThan(0.025);
+      expect(Math.abs(measure(heightAt, view).farPdMm - VIEW.pdMm)).toBeLessThan(0.13);
     }),
     {seed: 3, numRuns: 10},
   );
@@ -32,8 +33,8 @@ test.each([
   ['holes on one lower lid', (x, y) => (x < 0 && y > 0 ? NaN : lids(x, y)), MAP],
   ['a fringe over the upper lids', (x, y) => (y < 0 ? 22 : lids(x, y)), MAP],
   ['a map of another shape', lids, {width: 180, height: 320}],
-])('%s gives no iris', (_, heightAt, size) => {
-  expect(irisOf(heightAt, {}, size)).toBeNull();
+])('%s gives no PD', (_, heightAt, size) => {
+  expect(measure(heightAt, {}, size)).toBeNull();
 });
 
 test('a reading is paired with the map of its moment, whichever comes first', () => {

@@ -1,1 +1,0 @@
-export {mean} from '../numbers/Numbers';
