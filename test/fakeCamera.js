@@ -50,9 +50,11 @@ export const fakeCamera = {
   /** The session fails for good. */
   emitError: (error = new Error('Encountered a fatal Camera error!')) => notify('error', error),
 
-  /** By default, another app takes the camera. Android never gives a reason. */
+  /** By default, another app takes the camera. Android gives no reason, and says the same of any error that it retries. */
   interrupt: (reason = 'video-device-in-use-by-another-client') =>
     notify('interruption', Platform.OS === 'android' ? 'unknown' : reason),
+
+  endInterruption: () => notify('interruptionEnded'),
 
   /**
    * Draws a face with drawFace's options, as `{image, detection, focalPx, truth}`. A test may spread it and change
@@ -98,6 +100,13 @@ export const fakeCamera = {
 
   /** The frames' bitmaps that may be in memory. On iOS disposing of one frees nothing until the garbage is collected. */
   bitmapsInMemory: () => phone.images.filter((image) => Platform.OS === 'ios' || liveImages.has(image)).length,
+
+  /** The callbacks that native outputs still hold. */
+  callbacksHeld: () =>
+    phone.outputs.flatMap(({onFrame, onFrameDropped, onDepth}) => [onFrame, onFrameDropped, onDepth]).filter(Boolean)
+      .length,
+
+  detectorPasses: () => phone.detectorPasses,
 
   promptCount: () => phone.prompts,
 

@@ -10,20 +10,25 @@ const CAMERAS = [
 ];
 const TRUE_DEPTH = {id: '2', type: 'true-depth', position: 'front', physicalDevices: []};
 
+/** It keeps each callback, and with it the worklet's whole runtime, until that callback is cleared. */
 class FrameOutput {
   thread = {id: 'com.margelo.camera.frame'};
   outputOrientation = 'up';
   onFrame = null;
+  onFrameDropped = null;
 
   constructor(options) {
     this.options = options;
+    phone.outputs.push(this);
   }
 
   setOnFrameCallback(onFrame) {
     this.onFrame = onFrame;
   }
 
-  setOnFrameDroppedCallback() {}
+  setOnFrameDroppedCallback(onFrameDropped) {
+    this.onFrameDropped = onFrameDropped;
+  }
 }
 
 /** Android's sessions share one camera provider. Configuring or disposing of any of them unbinds every one. */
@@ -36,7 +41,7 @@ function unbindAllOnAndroid() {
 class Session {
   isStarted = false;
   connection = null;
-  listeners = {error: new Set(), interruption: new Set()};
+  listeners = {error: new Set(), interruption: new Set(), interruptionEnded: new Set()};
 
   get isRunning() {
     return this.isStarted && this.connection !== null;
@@ -81,6 +86,7 @@ class Session {
 
   addOnErrorListener = (listener) => this.listen('error', listener);
   addOnInterruptionStartedListener = (listener) => this.listen('interruption', listener);
+  addOnInterruptionEndedListener = (listener) => this.listen('interruptionEnded', listener);
 }
 
 const deviceFactory = {

@@ -70,6 +70,7 @@ export class DepthOutput {
 
   constructor(options) {
     this.options = options;
+    phone.outputs.push(this);
   }
 
   setOnDepthFrameCallback(onDepth) {

@@ -1,4 +1,6 @@
 // After the face detector's HybridFaceDetector and HybridFace, and ML Kit's documented limits.
+import {phone} from './Phone';
+
 const DEFAULT_MIN_FACE_SIZE = 0.15;
 /** How wide a bystander's face is, as a share of the frame. */
 const BYSTANDER_SHARE = 0.1;
@@ -30,6 +32,7 @@ class FaceDetector {
 
   detectFaces(frame) {
     frame.requireValid();
+    phone.detectorPasses++;
     const {detection, detectorError} = frame.scene;
     if (detectorError) {
       throw detectorError;

@@ -7,13 +7,15 @@ const FRESH = {
   hasFrontCamera: true,
   hasTrueDepth: false,
   clockMs: 5000,
+  /** How many times ML Kit has looked at a frame. */
+  detectorPasses: 0,
 };
 
 /** The state of the phone's camera hardware, shared by the native fakes and driven through test/fakeCamera.js. */
 export const phone = {};
 
 export function resetPhone() {
-  Object.assign(phone, FRESH, {sessions: [], frames: [], images: []});
+  Object.assign(phone, FRESH, {sessions: [], outputs: [], frames: [], images: []});
 }
 
 resetPhone();

@@ -25,6 +25,8 @@ export function createPairing(onPair) {
       maps = [...maps.slice(1 - MAPS_KEPT), map];
       pass(false);
     },
+    /** Passes on the reading that waits, since no other will come. */
+    flush: () => pass(true),
     addReading(reading) {
       pass(true);
       waiting = reading;

@@ -2,6 +2,7 @@ import {createFaceDetector} from 'react-native-vision-camera-face-detector';
 import {centreOf} from '../../../domain/scan/ReadFrame';
 
 const LID_POINTS = 16;
+const FRAMES_PER_COUNT = 3;
 
 let detectors = null;
 
@@ -49,11 +50,26 @@ function copyFace(face) {
   };
 }
 
-/** The `detection` that readFrame expects. A face too small for contours still comes back, from the counter. */
-export function detectFaces(pair, frame) {
+export function createFaceCounter() {
   'worklet';
-  const detailed = pair.detail.detectFaces(frame);
-  const counted = pair.count.detectFaces(frame);
+  return {framesToSkip: 0};
+}
+
+/**
+ * The `detection` that readFrame expects. Each detector costs far more than our own scan, so while one face is alone in
+ * view the counting one runs only on every third frame. Otherwise it runs on all: a second face is then seen in each
+ * frame until it leaves, and a face too small for contours still comes back.
+ */
+export function detectFaces({detail, count}, counter, frame) {
+  'worklet';
+  const detailed = detail.detectFaces(frame);
+  if (detailed.length === 1 && counter.framesToSkip > 0) {
+    counter.framesToSkip--;
+    return {faceCount: 1, face: copyFace(detailed[0])};
+  }
+  const counted = count.detectFaces(frame);
+  const faceCount = Math.max(detailed.length, counted.length);
+  counter.framesToSkip = faceCount === 1 ? FRAMES_PER_COUNT - 1 : 0;
   const face = detailed[0] ?? counted[0];
-  return {faceCount: Math.max(detailed.length, counted.length), face: face ? copyFace(face) : null};
+  return {faceCount, face: face ? copyFace(face) : null};
 }

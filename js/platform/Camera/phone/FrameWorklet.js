@@ -4,8 +4,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {createEyeTracker} from '../../../domain/scan/eyes';
 import {readFrame} from '../../../domain/scan/ReadFrame';
 import {wantsPhoto} from '../WantsPhoto';
-import {detectFaces, faceDetectors} from './Detection';
-import {createPhotoRation, takeFromRation} from './PhotoRation';
+import {createFaceCounter, detectFaces, faceDetectors} from './Detection';
+import {allowPhoto, createPhotoLimit} from './PhotoLimit';
 
 /** Frames are stamped in seconds on iOS and in nanoseconds on Android. */
 const MS_PER_TICK = {ios: 1e3, android: 1e-6};
@@ -32,21 +32,26 @@ function imageOf(frame, withColour) {
 }
 
 /** A worklet's captured values are copies, so what must last between frames lives on the camera thread's global. */
-function threadTracker() {
+function threadState() {
   'worklet';
-  if (!globalThis.eyeTracker) {
-    globalThis.eyeTracker = createEyeTracker();
+  if (!globalThis.scanState) {
+    globalThis.scanState = {
+      tracker: createEyeTracker(),
+      faceCounter: createFaceCounter(),
+      photoLimit: createPhotoLimit(),
+    };
   }
-  return globalThis.eyeTracker;
+  return globalThis.scanState;
 }
 
-/** Any frame outside a burst renews the ration. */
 function photoOf(frame, reading, settings) {
   'worklet';
-  if (!settings.withPhotos || !globalThis.photoRation) {
-    globalThis.photoRation = createPhotoRation();
+  const state = threadState();
+  if (!settings.withPhotos) {
+    // Each burst has a limit of its own.
+    state.photoLimit = createPhotoLimit();
   }
-  const isTaken = wantsPhoto(reading, settings) && takeFromRation(globalThis.photoRation, reading.timeMs);
+  const isTaken = wantsPhoto(reading, settings) && allowPhoto(state.photoLimit, reading.timeMs);
   return isTaken ? HybridFrameConverter.convertFrameToImage(frame) : null;
 }
 
@@ -58,17 +63,20 @@ function scanFrame(frame, settings) {
   if (orientation !== 'up' || isMirrored || width > height) {
     return {shape, fault: {code: 'notUpright', message: `The camera gave ${JSON.stringify(shape)}.`}};
   }
+  const {tracker, faceCounter} = threadState();
+  const lensFocalPx = frame.cameraIntrinsicMatrix?.[0];
   const startMs = Date.now();
-  const detection = detectFaces(settings.detectors, frame);
+  const detection = detectFaces(settings.detectors, faceCounter, frame);
   const detectedMs = Date.now();
-  const reading = readFrame(threadTracker(), imageOf(frame, settings.withCard), detection, {
+  const reading = readFrame(tracker, imageOf(frame, settings.withCard), detection, {
     timeMs: frame.timestamp * settings.msPerTick,
-    focalPx: frame.cameraIntrinsicMatrix?.[0],
+    focalPx: lensFocalPx,
     withCard: settings.withCard,
     noGlasses: settings.noGlasses,
   });
   const timing = {detectMs: detectedMs - startMs, scanMs: Date.now() - detectedMs};
-  return {shape, timing, reading, image: photoOf(frame, reading, settings), withCard: settings.withCard};
+  const image = photoOf(frame, reading, settings);
+  return {shape, timing, reading: {...reading, lensFocalPx}, image, withCard: settings.withCard};
 }
 
 /**
