@@ -4,7 +4,7 @@ import {Platform} from 'react-native';
 import {databaseValues, nativeCall} from '../../test/fakeDisk';
 
 const ANDROID_CURSOR_BYTES = 2 * 1024 * 1024;
-const MOST_SQL_VARIABLES = 999;
+const MAX_SQL_VARIABLES = 999;
 
 export function createAsyncStorage(databaseName) {
   const values = databaseValues(databaseName);
@@ -31,7 +31,7 @@ export function createAsyncStorage(databaseName) {
     getItem: (key) => nativeCall({name: 'getItem', target: key}, () => valueOf(key)),
     getMany: (keys) =>
       nativeCall({name: 'getMany', target: keys}, () => {
-        if (keys.length > MOST_SQL_VARIABLES) {
+        if (keys.length > MAX_SQL_VARIABLES) {
           throw new Error('too many SQL variables');
         }
         return Object.fromEntries(keys.map((key) => [key, valueOf(key)]));

@@ -2,9 +2,9 @@ import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Camera, CommonResolutions, getDefaultCameraDevice, useFrameOutput} from 'react-native-vision-camera';
 import {useLatest} from '../../useLatest';
-import {startFrameWatchdog} from '../FrameWatchdog';
 import {holdFramePhoto} from './FramePhoto';
 import {createFrameWorklet} from './FrameWorklet';
+import {useCameraWatch} from './useCameraWatch';
 
 // Metro drops this require from release bundles.
 const DebugOverlay = __DEV__ ? require('./DebugOverlay').DebugOverlay : null;
@@ -24,9 +24,6 @@ const FRAME_OUTPUT = {
  * right and left, so there mirroring is off and the preview is flipped by its style.
  */
 const MIRROR_MODE = {ios: 'off', android: 'auto'};
-
-/** iOS resumes by itself on return. Android gives no reason: there, another app nearly always has the camera. */
-const HARMLESS_INTERRUPTION = 'video-device-not-available-in-background';
 
 function useDevice(findCamera, facing, fail) {
   const [device, setDevice] = useState(null);
@@ -51,48 +48,27 @@ export function OpenCamera({
   onReading,
   onFailure,
 }) {
-  const props = useLatest({withPhotos, onReading, onFailure});
+  const props = useLatest({withPhotos, onReading});
   const overlay = useRef(null);
-  // Null once the camera has closed. Frames and errors that were already on their way still arrive then.
-  const watchdog = useRef(null);
-
-  const stopListening = useCallback(() => {
-    watchdog.current?.stop();
-    watchdog.current = null;
-  }, []);
-
-  const fail = useCallback(
-    (code, cause) => {
-      if (watchdog.current) {
-        stopListening();
-        props.current.onFailure(code, cause);
-      }
-    },
-    [props, stopListening],
-  );
-
-  useEffect(() => {
-    watchdog.current = startFrameWatchdog((error) => fail('failed', error));
-    return stopListening;
-  }, [fail, stopListening]);
+  const watch = useCameraWatch(onFailure);
 
   const receive = useCallback(
     (outcome) => {
       const {reading, image, fault} = outcome;
       overlay.current?.show(outcome);
-      const keepImage = image && watchdog.current && props.current.withPhotos;
+      const keepImage = image && watch.isOpen() && props.current.withPhotos;
       if (!keepImage) {
         image?.dispose();
       }
       if (fault) {
-        fail(fault.code, fault);
-      } else if (watchdog.current) {
-        watchdog.current.sawFrame();
+        watch.fail(fault.code, fault);
+      } else if (watch.isOpen()) {
+        watch.sawFrame();
         const photo = keepImage && holdFramePhoto(image, {inMemory: outcome.withCard});
         props.current.onReading(photo ? {...reading, photo} : reading);
       }
     },
-    [fail, props],
+    [props, watch],
   );
 
   const onFrame = useMemo(
@@ -103,9 +79,7 @@ export function OpenCamera({
   const outputs = useMemo(() => [frameOutput, extraOutput].filter(Boolean), [frameOutput, extraOutput]);
   // The camera would otherwise pick its format to suit the preview, which needs fewer pixels than an iris does.
   const constraints = useMemo(() => [{resolutionBias: frameOutput}], [frameOutput]);
-  const onCameraError = useCallback((error) => fail('failed', error), [fail]);
-  const onInterrupted = useCallback((reason) => reason !== HARMLESS_INTERRUPTION && fail('busy'), [fail]);
-  const device = useDevice(findCamera, facing, fail);
+  const device = useDevice(findCamera, facing, watch.fail);
   const mirrorMode = MIRROR_MODE[Platform.OS];
   const isFlipped = facing === 'front' && mirrorMode === 'off';
 
@@ -124,8 +98,9 @@ export function OpenCamera({
             resizeMode="cover"
             // Android's default surface ignores rounded corners and the screen's transitions.
             implementationMode="compatible"
-            onError={onCameraError}
-            onInterruptionStarted={onInterrupted}
+            onError={watch.onError}
+            onInterruptionStarted={watch.onInterruptionStarted}
+            onInterruptionEnded={watch.onInterruptionEnded}
           />
         )}
       </View>
