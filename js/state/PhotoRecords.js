@@ -48,15 +48,27 @@ export async function commitRemoval(commit, change) {
   }
 }
 
-/** The photos leave the disk at once. For Undo they stay in memory, until the next delete or the app's end. */
-export const deleteFrom = (collection, id) =>
+/** The records that these edits, each `{id, ...fields}`, lead to. One whose record has gone is left out. */
+const edited = (list, edits) =>
+  edits.filter(({id}) => findById(list, id)).map((edit) => ({...findById(list, edit.id), ...edit}));
+
+const opposite = (list, edit) =>
+  Object.fromEntries(Object.keys(edit).map((field) => [field, findById(list, edit.id)[field]]));
+
+/**
+ * The photos leave the disk at once. For Undo they stay in memory, until the next delete or the app's end.
+ * `editsAfter(record, list)` gives what the delete changes in other records, which Undo changes back.
+ */
+export const deleteFrom = (collection, id, editsAfter = () => []) =>
   transaction(async ({records, commit, session}) => {
-    const record = findById(records[collection], id);
+    const list = records[collection];
+    const record = findById(list, id);
     if (record) {
       const photos = photoNamesOf({[collection]: [record]});
       const files = await readFiles(photos.flatMap(filesOf));
-      await commitRemoval(commit, {[collection]: {remove: [record]}});
-      session.set(LAST_DELETED, {collection, record, photos, files});
+      const edits = editsAfter(record, list);
+      await commitRemoval(commit, {[collection]: {remove: [record], update: edited(list, edits)}});
+      session.set(LAST_DELETED, {collection, record, photos, files, edits: edits.map((edit) => opposite(list, edit))});
       await dropPhotos(photos);
     }
   });
@@ -64,7 +76,7 @@ export const deleteFrom = (collection, id) =>
 /** Puts back the measurement or prescription that was deleted last. Any other id is refused as 'notFound'. */
 export const undoDelete = (id) =>
   transaction(async ({records, commit, claim, session}) => {
-    const {collection, record, photos, files} = session.get(LAST_DELETED) ?? {};
+    const {collection, record, photos, files, edits} = session.get(LAST_DELETED) ?? {};
     if (record?.id !== id) {
       throw new RecordsError('notFound');
     }
@@ -74,6 +86,6 @@ export const undoDelete = (id) =>
       for (const [file, data] of files) {
         await writePhotoFile(file, data);
       }
-      await commit({[collection]: {add: [record]}});
+      await commit({[collection]: {add: [record], update: edited(records[collection], edits)}});
     }
   });

@@ -1,3 +1,4 @@
+import {editsAfterDeleting} from '../domain/prescription/Renewal';
 import {withEdits} from '../domain/records/Edits';
 import {RecordsError} from '../domain/records/Errors';
 import {findById, photoNamesOf} from '../domain/records/Records';
@@ -52,7 +53,21 @@ export const setReplaced = (id, replaced) =>
     commit({prescriptions: {update: [{...mustFind(records.prescriptions, id), replaced}]}}),
   );
 
-export const deletePrescription = (id) => deleteFrom('prescriptions', id);
+/** Marks the prescription `id` replaced, until its renewal is deleted. */
+export const replacePrescription = (id, renewalId) =>
+  transaction(({records, commit}) => {
+    const [old, renewal] = [id, renewalId].map((one) => mustFind(records.prescriptions, one));
+    return commit({
+      prescriptions: {
+        update: [
+          {...old, replaced: true},
+          {...renewal, replacesId: id},
+        ],
+      },
+    });
+  });
+
+export const deletePrescription = (id) => deleteFrom('prescriptions', id, editsAfterDeleting);
 
 /** Writes only what differs, so that whoever watches the prescriptions is not woken in a loop. */
 export const setReminderIds = (idsByPrescription) =>

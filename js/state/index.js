@@ -2,7 +2,7 @@ export {cancelBackupJob, dismissBackupOutcome, selectBackupJob} from './BackupJo
 export {exportBackup} from './ExportBackup';
 export {newId} from './NewId';
 export {deleteMeasurement, saveMeasurement, saveTypedPd, updateMeasurement} from './Measurements';
-export {deletePrescription, savePrescription, setReminderIds, setReplaced} from './Prescriptions';
+export {deletePrescription, replacePrescription, savePrescription, setReminderIds, setReplaced} from './Prescriptions';
 export {
   addProfile,
   deleteProfile,

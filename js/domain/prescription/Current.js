@@ -19,12 +19,3 @@ export function currentPrescription(prescriptions, {profileId, kind}, today) {
   const own = prescriptions.filter((one) => one.profileId === profileId && (!kind || one.kind === kind));
   return currentFirst(own, today)[0] ?? null;
 }
-
-/** The prescription in use that a new one seems to renew: the same person's, for the same use, and ending sooner. */
-export function renewedBy(renewal, prescriptions, today) {
-  const older = prescriptions.filter(
-    ({replaced, purpose, expiryDate}) =>
-      !replaced && expiryDate < renewal.expiryDate && (!purpose || !renewal.purpose || purpose === renewal.purpose),
-  );
-  return currentPrescription(older, renewal, today);
-}

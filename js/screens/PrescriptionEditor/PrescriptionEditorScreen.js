@@ -135,7 +135,7 @@ export function PrescriptionEditorScreen({navigation, route: {name, params = {}}
         <MoreDetails sectionOf={sectionOf} />
         <TextField name="note" label={t('common.note')} limit={NOTE_LIMIT} multiline />
         {dialog}
-        {renewed ? <RenewalSheet old={renewed} onDone={leave} /> : null}
+        {renewed ? <RenewalSheet renewal={renewed} onDone={leave} /> : null}
       </Screen>
     </FormProvider>
   );

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {renewedBy} from '../../domain/prescription/Current';
 import {fromForm} from '../../domain/prescription/Form';
+import {renewalCandidates} from '../../domain/prescription/Renewal';
 import {useToday} from '../../hooks/useToday';
 import {requestNotificationPermission, useNotificationPermission} from '../../platform/Notifications';
 import {newId, savePrescription, saveTypedPd, selectPrescriptions, selectSettings} from '../../state';
 
 /**
  * `save(values, pd)` stores the form, and the pasted `pd` if there is one to keep. `base` is the record being edited.
- * It resolves with `{renewed}`, the prescription that a new one seems to renew or null, or with nothing after an `error`.
+ * It resolves with `{renewed}`, which is `RenewalSheet`'s question or null, or with nothing after an `error`.
  */
 export function useSave(base, photos) {
   const dispatch = useDispatch();
@@ -40,7 +40,8 @@ export function useSave(base, photos) {
     if (remindersOn && (permission === 'undecided' || (permission === 'denied' && prescriptions.length === 0))) {
       requestNotificationPermission();
     }
-    return {renewed: base ? null : renewedBy(fields, prescriptions, today)};
+    const candidates = base ? [] : renewalCandidates(fields, prescriptions, today);
+    return {renewed: candidates.length > 0 ? {id: ids.prescription, candidates} : null};
   };
   return {save, error};
 }

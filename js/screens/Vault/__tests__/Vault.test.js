@@ -102,6 +102,28 @@ test('a renewal offers to replace the old one, which ends its reminders until th
   await eventually(() => expect(pendingTimes()).toHaveLength(3));
 });
 
+test('the user chooses which pair a renewal replaces, and deleting the renewal puts that one back in use', async () => {
+  const distance = makePrescription({purpose: 'distance', expiryDate: inDays(30)});
+  const reading = makePrescription({purpose: 'reading', expiryDate: inDays(300)});
+  const replacedIds = async () => (await savedPrescriptions()).filter(({replaced}) => replaced).map(({id}) => id);
+  await openVault({prescriptions: [reading, distance]});
+  await beginPrescription();
+  await press('editor.save');
+  expect(await find(`renewal.option.${distance.id}`)).toBeChecked();
+  await press(`renewal.option.${reading.id}`);
+  await press('renewal.yes');
+  await find('vault.add');
+  expect(await replacedIds()).toEqual([reading.id]);
+
+  await press('vault.row');
+  await press('prescription.delete');
+  await press('confirm.yes');
+  await find('toast.action');
+  expect(await replacedIds()).toEqual([]);
+  await press('toast.action');
+  await eventually(async () => expect(await replacedIds()).toEqual([reading.id]));
+});
+
 test('a second pair can be kept beside the first', async () => {
   await openVault({prescriptions: [makePrescription({expiryDate: inDays(30)})]});
   await beginPrescription();
