@@ -70,6 +70,12 @@ class FakeImage {
     return new FakeImage({...this.stored, grid});
   }
 
+  /** One pixel for each cell of the grid. */
+  toRawPixelData() {
+    const {buffer} = Uint8Array.from([...this.stored.grid].flatMap((level) => [level, level, level, 255]));
+    return {buffer, width: GRID, height: GRID, pixelFormat: 'BGRA'};
+  }
+
   toEncodedImageData(imageFormat, quality = 100) {
     if (quality < 0 || quality > 100) {
       throw new Error(`Image quality has to be between 0 and 100! (Received: ${quality})`);
@@ -125,6 +131,7 @@ addAsyncTwins(FakeImage.prototype, [
   'mirrorHorizontally',
   'crop',
   'renderInto',
+  'toRawPixelData',
   'toEncodedImageData',
 ]);
 addAsyncTwins(Images, ['createBlankImage', 'loadFromRawPixelData', 'loadFromEncodedImageData']);

@@ -1,30 +1,34 @@
-export const PHOTO_LIMIT_MB = 50;
+import {PDF_LIMIT_SECONDS} from '../photos/PdfPages';
 
-export const MOST_PHOTO_BYTES = PHOTO_LIMIT_MB * 1024 * 1024;
+/** As the messages state them. `limit` is in MB. The largest photos that phones take have 200 megapixels. */
+export const FILE_LIMITS = {limit: 50, megapixels: 210, seconds: PDF_LIMIT_SECONDS};
 
-export const isTooLarge = (bytes) => bytes > MOST_PHOTO_BYTES;
+export const MAX_FILE_BYTES = FILE_LIMITS.limit * 1024 * 1024;
+export const MAX_PIXELS = FILE_LIMITS.megapixels * 1e6;
 
-/** The pages of a PDF that become a prescription's front and back. */
-export const PDF_PAGES = 2;
+export const isTooLarge = (bytes) => bytes > MAX_FILE_BYTES;
 
-/** Why a chosen file cannot be a prescription's photo: 'tooLarge', 'notImage', or null when it can. */
+/** Why a chosen file cannot be a prescription's photo: 'tooLarge', 'tooManyPixels', 'notImage', or null when it can. */
 export function photoRefusal({bytes, width, height}) {
   if (isTooLarge(bytes)) {
     return 'tooLarge';
+  }
+  if (width * height > MAX_PIXELS) {
+    return 'tooManyPixels';
   }
   return width > 0 && height > 0 ? null : 'notImage';
 }
 
 /** An area of a photo, by its edges as shares of the photo's width and height. */
 export const WHOLE_AREA = {left: 0, top: 0, right: 1, bottom: 1};
-const SMALLEST_SHARE = 0.1;
+const MIN_SHARE = 0.1;
 
 function moveEdge(area, edge, by) {
   const [min, max] = {
-    left: [0, area.right - SMALLEST_SHARE],
-    top: [0, area.bottom - SMALLEST_SHARE],
-    right: [area.left + SMALLEST_SHARE, 1],
-    bottom: [area.top + SMALLEST_SHARE, 1],
+    left: [0, area.right - MIN_SHARE],
+    top: [0, area.bottom - MIN_SHARE],
+    right: [area.left + MIN_SHARE, 1],
+    bottom: [area.top + MIN_SHARE, 1],
   }[edge];
   return Math.min(max, Math.max(min, area[edge] + by));
 }

@@ -14,7 +14,7 @@ const IOS_DISMISSAL_MS = 500;
 /** With room to spare, so that a page which is turned in the cropper keeps its detail. */
 const IOS_CROP_SIDE = 1.5 * PHOTO.maxSide;
 
-export {pickPdfPages} from './PdfPages';
+export {pickPdf} from './PickPdf';
 export {turnPhoto} from './Redraw';
 
 export const openAppSettings = () => Linking.openSettings();
@@ -67,7 +67,7 @@ async function discardPickerCopies() {
  * @param {'camera'|'library'} source
  * @param {{labels: {title, done, cancel}, chooseArea: Function}} cropper `labels` are for the phone's own cropper
  * @returns {Promise<{uri?: string, refused?: string}>} neither if cancelled. The reasons are 'notImage', 'tooLarge',
- *   'cameraDenied', 'storageDenied' and 'noCamera'
+ *   'tooManyPixels', 'cameraDenied', 'storageDenied' and 'noCamera'
  */
 export async function pickPhoto(source, {labels}) {
   const {didCancel, errorCode, assets} = await launchPicker(source);

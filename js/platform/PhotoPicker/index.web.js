@@ -1,10 +1,10 @@
 import {PHOTO} from '../../domain/photos/PhotoFiles';
-import {isTooLarge, photoRefusal} from '../../domain/prescription/PhotoRules';
+import {photoRefusal, WHOLE_AREA} from '../../domain/prescription/PhotoRules';
 import {chooseFile} from '../Files/ChooseFile.web';
 import {photoSource} from '../Photos';
-import {drawJpeg} from '../Photos/CanvasJpeg.web';
+import {drawJpeg, pictureSize} from '../Photos/CanvasJpeg.web';
 
-export {pickPdfPages} from './PdfPages.web';
+export {pickPdf} from './PickPdf.web';
 
 export const openAppSettings = async () => {};
 
@@ -24,12 +24,13 @@ export async function pickPhoto(source, {chooseArea}) {
   if (!file) {
     return {};
   }
-  const bitmap = isTooLarge(file.size) ? null : await createImageBitmap(file).catch(() => null);
-  const refused = photoRefusal({bytes: file.size, width: bitmap?.width, height: bitmap?.height});
-  if (refused) {
-    return {refused};
+  const refused = photoRefusal({bytes: file.size, ...(await pictureSize(file))});
+  const bitmap = refused ? null : await createImageBitmap(file).catch(() => null);
+  if (!bitmap) {
+    return {refused: refused ?? 'notImage'};
   }
-  const uri = URL.createObjectURL(file);
+  // A small copy is shown, so that a large photo is decoded only once.
+  const uri = await cut(bitmap, WHOLE_AREA);
   try {
     const area = await chooseArea({uri, width: bitmap.width, height: bitmap.height});
     return area ? {uri: await cut(bitmap, area)} : {};

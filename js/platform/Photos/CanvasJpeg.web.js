@@ -10,6 +10,16 @@ export function drawJpeg({width, height, quality}, draw) {
   return canvas.convertToBlob({type: 'image/jpeg', quality});
 }
 
+/** A picture's `{width, height}`, or `{}` if it is none. An image that is not shown is measured without being decoded. */
+export function pictureSize(blob) {
+  const image = new Image();
+  return new Promise((resolve) => {
+    image.onload = () => resolve({width: image.naturalWidth, height: image.naturalHeight});
+    image.onerror = () => resolve({});
+    image.src = URL.createObjectURL(blob);
+  }).finally(() => URL.revokeObjectURL(image.src));
+}
+
 export function toDataUri(blob) {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();

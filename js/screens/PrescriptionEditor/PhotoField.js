@@ -6,12 +6,13 @@ import {ButtonRow} from '../../components/ui/ButtonRow';
 import {IconButton} from '../../components/ui/IconButton';
 import {PillButton} from '../../components/ui/PillButton';
 import {Txt} from '../../components/ui/Txt';
-import {PHOTO_LIMIT_MB} from '../../domain/prescription/PhotoRules';
+import {FILE_LIMITS} from '../../domain/prescription/PhotoRules';
 import {openAppSettings, pickPhoto, turnPhoto} from '../../platform/PhotoPicker';
 import {space} from '../../theme';
 import {PrescriptionPhoto} from '../../components/prescription/PrescriptionPhoto';
 import {CropSheet} from './CropSheet';
 import {FieldError} from '../../components/ui/FieldParts';
+import {PdfPager} from './PdfPager';
 import {usePhotoJob} from './usePhotoJob';
 
 const ICONS = {camera: 'camera-outline', library: 'image-outline'};
@@ -62,6 +63,7 @@ export function PhotoField({side, label, removable, photos}) {
           </View>
         </View>
       ) : null}
+      <PdfPager side={side} photos={photos} />
       <ButtonRow>
         {Object.entries(ICONS).map(([source, icon]) => (
           <PillButton
@@ -77,7 +79,7 @@ export function PhotoField({side, label, removable, photos}) {
           />
         ))}
       </ButtonRow>
-      <FieldError text={problem && t(`editor.error.${problem}`, {limit: PHOTO_LIMIT_MB})} testID={testID} />
+      <FieldError text={problem && t(`editor.error.${problem}`, FILE_LIMITS)} testID={testID} />
       {['cameraDenied', 'storageDenied'].includes(refused) ? (
         <PillButton
           kind="link"

@@ -5,11 +5,10 @@ import {ButtonRow} from '../../components/ui/ButtonRow';
 import {FieldError} from '../../components/ui/FieldParts';
 import {PillButton} from '../../components/ui/PillButton';
 import {pastedFields} from '../../domain/prescription/Form';
-import {PHOTO_LIMIT_MB} from '../../domain/prescription/PhotoRules';
-import {pickPdfPages} from '../../platform/PhotoPicker';
+import {FILE_LIMITS} from '../../domain/prescription/PhotoRules';
 import {PasteSheet} from './PasteSheet';
 import {useFill} from './useFill';
-import {usePhotoJob} from './usePhotoJob';
+import {usePdf} from './usePdf';
 
 /** The two ways to bring in an emailed prescription: its text for the values, and its PDF for the photos. */
 export function Sources({photos, onPasted}) {
@@ -17,9 +16,7 @@ export function Sources({photos, onPasted}) {
   const {getValues} = useFormContext();
   const {fill} = useFill();
   const [isPasting, setPasting] = useState(false);
-  const {busy, refused, run} = usePhotoJob(photos, ({uri, backUri}) =>
-    Object.entries({front: uri, back: backUri}).forEach(([side, page]) => page && fill(side, {uri: page})),
-  );
+  const {busy, refused, choose} = usePdf(photos);
   const takePasted = (pasted) => {
     pastedFields(pasted).forEach(([name, value]) => fill(name, value));
     setPasting(false);
@@ -34,15 +31,9 @@ export function Sources({photos, onPasted}) {
           onPress={() => setPasting(true)}
           testID="editor.paste"
         />
-        <PillButton
-          kind="secondary"
-          label={t('editor.pdf')}
-          busy={busy !== null}
-          onPress={() => run('pdf', pickPdfPages)}
-          testID="editor.pdf"
-        />
+        <PillButton kind="secondary" label={t('editor.pdf')} busy={busy} onPress={choose} testID="editor.pdf" />
       </ButtonRow>
-      <FieldError text={refused && t(`editor.error.${refused}`, {limit: PHOTO_LIMIT_MB})} testID="editor.pdf" />
+      <FieldError text={refused && t(`editor.error.${refused}`, FILE_LIMITS)} testID="editor.pdf" />
       <PasteSheet visible={isPasting} kind={getValues('kind')} onRead={takePasted} onClose={() => setPasting(false)} />
     </>
   );

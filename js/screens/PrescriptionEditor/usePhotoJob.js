@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 /**
- * `run(name, work)` does work that resolves with `{uri, backUri}`, `{refused}` or nothing, and hands its photos to
+ * `run(name, work)` does work that resolves with `{uri}`, `{refused}` or `{}`, and hands that result to
  * `onPhotos`. `busy` is the name of the work in hand, and `refused` the reason why the last gave no photo.
  */
 export function usePhotoJob(photos, onPhotos) {
@@ -12,7 +12,9 @@ export function usePhotoJob(photos, onPhotos) {
     const result = await work().catch(() => ({refused: 'photoFailed'}));
     setBusy(null);
     setRefused(result.refused);
-    [result.uri, result.backUri].filter(Boolean).forEach(photos.keep);
+    if (result.uri) {
+      photos.keep(result.uri);
+    }
     onPhotos(result);
     return result;
   };

@@ -46,23 +46,77 @@ describePhones('an emailed PDF', () => {
     await eventually(() => expect(temporaryFiles()).toEqual([]));
   });
 
+  test('lets any page be chosen, passing over blank ones', async () => {
+    await openVault();
+    await press('vault.add');
+    chooseDocument(Buffer.from('%PDF /Page /Blank /Page /Page /Page /Blank /Page'));
+    await pressAndWait('editor.pdf');
+    for (const [button, text] of [
+      ['next', 'Page 3 of 5'],
+      ['next', 'Page 5 of 5'],
+      ['previous', 'Page 3 of 5'],
+      ['next', 'Page 5 of 5'],
+    ]) {
+      await press(`editor.front.page.${button}`);
+      await eventually(() => expect(screen.getByTestId('editor.front.page')).toHaveTextContent(text));
+    }
+    await pickDate('expiryDate', inDays(300));
+    await save();
+    expect(await savedPhotos()).toMatchObject([5, 3].map((page) => ({grid: drawGrid(() => page)})));
+    await eventually(() => expect(temporaryFiles()).toEqual([]));
+  });
+
+  test('of one page does not keep the back page of the one before', async () => {
+    await openVault();
+    await press('vault.add');
+    for (const text of ['%PDF /Page /Page', '%PDF /Page']) {
+      chooseDocument(Buffer.from(text));
+      await pressAndWait('editor.pdf');
+    }
+    await pickDate('expiryDate', inDays(300));
+    await save();
+    expect(await savedPhotos()).toMatchObject([{grid: drawGrid(() => 1)}, null]);
+    await eventually(() => expect(temporaryFiles()).toEqual([]));
+  });
+
   test('that cannot be used says what to do instead', async () => {
     await openVault();
     await press('vault.add');
     for (const [text, size, message] of [
       ['%PDF /Page /Encrypt', undefined, /has a password.*screenshot/],
       ['%PDF /Page', 50 * 1024 * 1024 + 1, /over 50 MB.*screenshot/],
+      ['%PDF /Page /Blank', undefined, /blank or damaged.*screenshot/],
       ['Dear customer', undefined, /cannot be opened as a PDF.*screenshot/],
     ]) {
       chooseDocument(Buffer.from(text), {size});
       await pressAndWait('editor.pdf');
       expect(await find('editor.pdf.error')).toHaveTextContent(message);
     }
-    expect(temporaryFiles()).toEqual([]);
+    await eventually(() => expect(temporaryFiles()).toEqual([]));
   });
 });
 
+test('a PDF that never finishes drawing is refused, and its copy removed', async () => {
+  await openVault();
+  await press('vault.add');
+  chooseDocument(Buffer.from('%PDF /Page /Slow'));
+  await pressAndWait('editor.pdf');
+  expect(await find('editor.pdf.error')).toHaveTextContent(/over 10 seconds.*screenshot/);
+  await eventually(() => expect(temporaryFiles()).toEqual([]));
+});
+
 describePhones('a photo', () => {
+  test('of 400 megapixels is refused, and one of 200 is not', async () => {
+    await openVault();
+    await press('vault.add');
+    fakePicker.next = {bytes: makeJpeg({width: 20000, height: 20000})};
+    await pickPhoto('front', 'library');
+    expect(await find('editor.front.error')).toHaveTextContent(/over 210 megapixels/);
+    fakePicker.next = {bytes: makeJpeg({width: 16320, height: 12240})};
+    await pickPhoto('front', 'library');
+    expect(await find('editor.front.image')).toBeOnTheScreen();
+  });
+
   test('can be turned, before and after it is saved', async () => {
     await openVault();
     await beginPrescription();
