@@ -1,9 +1,8 @@
 import {isDay} from '../calendar/Days';
-import {EYES, formatValue} from './Format';
-import {eyeFromText, eyeToText, fieldsOf} from './FormText';
+import {EYE_FIELDS, EYES, fieldsOf, KINDS, PAPER_FIELDS} from './FieldTable';
+import {BASE_OF} from './Format';
+import {eyeFromCells, fromCells, isNumeric, toCells} from './FormText';
 import {parseValue} from './Parse';
-
-export const KINDS = ['glasses', 'contacts'];
 
 const savedPhoto = (name) => (name ? {name} : null);
 
@@ -17,15 +16,13 @@ export const confirmation = (path, value) => `${path} ${value}`;
 export const toForm = (prescription) => ({
   profileId: prescription.profileId,
   kind: prescription.kind ?? KINDS[0],
-  purpose: prescription.purpose ?? '',
-  prescriber: prescription.prescriber ?? '',
-  vertexMm: formatValue('vertexMm', prescription.vertexMm),
+  ...toCells(PAPER_FIELDS, prescription),
   issueDate: prescription.issueDate ?? '',
   expiryDate: prescription.expiryDate ?? '',
   front: savedPhoto(prescription.frontPhotoUri),
   back: savedPhoto(prescription.backPhotoUri),
-  rightEye: eyeToText(prescription.rightEye),
-  leftEye: eyeToText(prescription.leftEye),
+  rightEye: toCells(EYE_FIELDS, prescription.rightEye),
+  leftEye: toCells(EYE_FIELDS, prescription.leftEye),
   note: prescription.note ?? '',
   // What was saved is not questioned again.
   confirmed: [
@@ -37,7 +34,7 @@ export const toForm = (prescription) => ({
 });
 
 /** The eyes that pasted text has values for. */
-export const eyesIn = (pasted) => EYES.filter((eye) => Object.values(eyeToText(pasted[eye])).some(Boolean));
+export const eyesIn = (pasted) => EYES.filter((eye) => Object.values(toCells(EYE_FIELDS, pasted[eye])).some(Boolean));
 
 /** The fields of the form that `readPrescription` has found. The rest, and an eye that it lacks, stay as they are. */
 export function pastedFields(pasted) {
@@ -47,10 +44,9 @@ export function pastedFields(pasted) {
 }
 
 /** The left eye with the right eye's values. It keeps its own prisms, which seldom point the same way in both eyes. */
-export const copiedToLeft = ({rightEye, leftEye: {horizontalPrism, verticalPrism}}) => ({
+export const copiedToLeft = ({rightEye, leftEye}) => ({
   ...rightEye,
-  horizontalPrism,
-  verticalPrism,
+  ...Object.fromEntries(Object.keys(BASE_OF).map((prism) => [prism, leftEye[prism]])),
 });
 
 /** A year typed as "27" reaches us as the year 0027. */
@@ -90,13 +86,13 @@ function valueProblem(form, eye, field) {
 
 /** @returns {Object<string, string>} the problem of each field that has one, by its path, such as 'rightEye.axis' */
 export function problemsOf(form, today) {
-  const valueFields = fieldsOf(form.kind).filter((field) => field !== 'brand');
+  const numbersOf = (table) => fieldsOf(table, form.kind).filter(isNumeric);
   const problems = [
     ['front', !form.front && 'frontRequired'],
     ['issueDate', issueProblem(form, today)],
     ['expiryDate', expiryProblem(form)],
-    ['vertexMm', form.kind === 'glasses' && parseValue('vertexMm', form.vertexMm).error],
-    ...EYES.flatMap((eye) => valueFields.map((field) => [`${eye}.${field}`, valueProblem(form, eye, field)])),
+    ...numbersOf(PAPER_FIELDS).map((field) => [field, parseValue(field, form[field]).error]),
+    ...EYES.flatMap((eye) => numbersOf(EYE_FIELDS).map((field) => [`${eye}.${field}`, valueProblem(form, eye, field)])),
   ];
   return Object.fromEntries(problems.filter(([, problem]) => problem));
 }
@@ -106,13 +102,11 @@ export const fromForm = (form, base) => ({
   fields: {
     profileId: form.profileId,
     kind: form.kind,
-    purpose: (form.kind === 'glasses' && form.purpose) || null,
-    prescriber: form.prescriber.trim() || null,
-    vertexMm: form.kind === 'glasses' ? parseValue('vertexMm', form.vertexMm).value : null,
+    ...fromCells(PAPER_FIELDS, form, form.kind),
     issueDate: form.issueDate || null,
     expiryDate: form.expiryDate,
-    rightEye: eyeFromText(form.rightEye, form.kind),
-    leftEye: eyeFromText(form.leftEye, form.kind),
+    rightEye: eyeFromCells(form.rightEye, form.kind),
+    leftEye: eyeFromCells(form.leftEye, form.kind),
     note: form.note.trim(),
   },
   photos: {front: form.front.uri, back: base?.backPhotoUri && !form.back ? null : form.back?.uri},

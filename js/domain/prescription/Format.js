@@ -1,3 +1,5 @@
+import {EYE_FIELDS, EYES, FIELDS, fieldsOf, KINDS, PAPER_FIELDS} from './FieldTable';
+
 const MINUS = '\u2212';
 
 const isBlank = (value) => value === null || value === undefined;
@@ -10,38 +12,31 @@ const formatPrism = (prism) => `${prism.toFixed(2)}Δ`;
 // As on a lens box: 8.6 and 14.0, and a second decimal only for a rigid lens's 7.85.
 const formatLength = (mm) => mm.toFixed(2).replace(/0$/, '');
 
-const FORMATS = {
-  axis: (axis) => `${axis}°`,
-  horizontalPrism: formatPrism,
-  verticalPrism: formatPrism,
-  baseCurve: formatLength,
-  diameter: formatLength,
-  vertexMm: String,
-};
+const FORMATS = {power: formatPower, axis: (axis) => `${axis}°`, prism: formatPrism, length: formatLength};
 
-/** The number of one field, or '' for a blank one. Lengths are in millimetres and carry no unit. */
-export const formatValue = (field, value) => (isBlank(value) ? '' : (FORMATS[field] ?? formatPower)(value));
+/** One field's value without its marks, or '' for a blank one. Lengths are in millimetres and carry no unit. */
+export const formatValue = (field, value) => (isBlank(value) ? '' : (FORMATS[FIELDS[field].type] ?? String)(value));
 
-/** The rows and columns of a prescription, in the order that opticians write them. */
-export const EYES = ['rightEye', 'leftEye'];
-export const COLUMNS = ['sph', 'cyl', 'axis', 'add'];
+export {EYES};
+export const COLUMNS = Object.keys(EYE_FIELDS).filter((field) => EYE_FIELDS[field].column);
 
-/** What an eye can hold beyond the four columns, in the order that shops ask for it. */
-export const EXTRA_FIELDS = {
-  glasses: ['intermediateAdd', 'horizontalPrism', 'verticalPrism'],
-  contacts: ['baseCurve', 'diameter', 'brand'],
-};
+/** By kind, what an eye can hold beyond the four columns. */
+export const EXTRA_FIELDS = Object.fromEntries(
+  KINDS.map((kind) => [kind, fieldsOf(EYE_FIELDS, kind).filter((field) => !COLUMNS.includes(field))]),
+);
 
-export const BASE_OF = {horizontalPrism: 'horizontalBase', verticalPrism: 'verticalBase'};
+/** For each prism, the stored field that holds its base. */
+export const BASE_OF = Object.fromEntries(
+  Object.entries(EYE_FIELDS)
+    .filter(([, {type}]) => type === 'prism')
+    .map(([field, {marks}]) => [field, Object.keys(marks)[0]]),
+);
 
 /** An add with the level and the design letter that a contact lens can have: "+2.00", "+2.00 D", "HIGH N". */
 export const formatAdd = ({add, addLevel, addDesign}) => joined([addLevel ?? formatPower(add), addDesign]);
 
 /** One field of an eye as it is shown and printed, or ''. `t` translates a prism's base and "Balance". */
 export function formatEyeValue(t, eye, field) {
-  if (field === 'brand') {
-    return eye.brand ?? '';
-  }
   if (field === 'add') {
     return formatAdd(eye);
   }
@@ -57,16 +52,14 @@ const holds = (eye, field) => formatEyeValue(String, eye, field) !== '';
 
 /** The fields that either eye has a value for, in order. */
 export const filledFields = (prescription) =>
-  [...COLUMNS, ...EXTRA_FIELDS[prescription.kind]].filter((field) =>
-    EYES.some((eye) => holds(prescription[eye], field)),
-  );
+  fieldsOf(EYE_FIELDS, prescription.kind).filter((field) => EYES.some((eye) => holds(prescription[eye], field)));
 
 export const hasEyeValues = (prescription) => filledFields(prescription).length > 0;
 
 const keyOf = (kind, field) => (kind === 'contacts' && field === 'sph' ? 'power' : field);
 
 /** A field's full name, such as "Sphere" or "Base curve". A contact lens's sphere is its "Power". */
-export const fieldName = (t, kind, field) => t(`prescription.columnName.${keyOf(kind, field)}`);
+export const fieldName = (t, kind, field) => t(FIELDS[field].label ?? `prescription.columnName.${keyOf(kind, field)}`);
 
 /** A table's heading for a field: the short form for the four columns, and the full name for the rest. */
 export const columnName = (t, kind, field) =>
@@ -83,3 +76,13 @@ export function summariseEye(t, eye) {
 /** What the prescription is for: "Reading glasses", or "Glasses" or "Contacts" when no purpose is stored. */
 export const titleOf = (t, {kind, purpose}) =>
   t(purpose ? `prescription.purposes.${purpose}` : `prescription.kind.${kind}`);
+
+/** What a paper says beside its eyes, as `{field, label, text}`. The purpose is left to `titleOf`. */
+export const paperFacts = (prescription, {t, format}) =>
+  Object.keys(PAPER_FIELDS)
+    .filter((field) => field !== 'purpose' && !isBlank(prescription[field]))
+    .map((field) => ({
+      field,
+      label: fieldName(t, prescription.kind, field),
+      text: FIELDS[field].type === 'length' ? format.mm(prescription[field]) : formatValue(field, prescription[field]),
+    }));

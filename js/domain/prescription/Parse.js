@@ -1,7 +1,8 @@
-import {LIMITS} from './Limits';
+import {FIELDS} from './FieldTable';
+import {BASE_OF} from './Format';
 import {plainText, VOCABULARY} from './paste/Vocabulary';
 
-const LONGEST_VALUE = 40;
+const MAX_VALUE_LENGTH = 40;
 
 const BLANK = /^(-*|\/|n\/a)$/;
 const NO_CYLINDER = /^(d\.?s|sph|sphere|spherical|esf)\.?$/;
@@ -9,7 +10,6 @@ const POWER = /^([+±-]?)(\d*)(?:\.(\d*))?([+-]?)(度|(?:d|d\.?[sc]|dpt|dsph|dcy
 const AXIS = /^х?([+-]?\d+(?:\.\d*)?)(?:[°度]|deg(?:rees)?\.?)?$/;
 const LENGTH = /^(\d*\.?\d+)(?:mm)?$/;
 const PRISM = /^(\d*\.?\d+)(?:[δ∆△^]|pd|pdpt|cm\/m)?(?:base|basis|基底)?(.*)$/;
-const BASES = {horizontalPrism: ['in', 'out'], verticalPrism: ['up', 'down']};
 
 const meaning = (type, word) => (VOCABULARY.get(word)?.type === type ? VOCABULARY.get(word).value : undefined);
 
@@ -22,7 +22,7 @@ function tidy(typed) {
   return (meaning('label', label) && /[\d ]/.test(text) ? rest : text).replace(/(\d) (?=\d)/g, '$1_').replace(/ /g, '');
 }
 
-const isWithin = (field, value) => value >= LIMITS[field].min && value <= LIMITS[field].max;
+const isWithin = (field, value) => value >= FIELDS[field].min && value <= FIELDS[field].max;
 
 /** In hundredths of a dioptre, or null when the digits can be read in two ways or are finer than any lens. */
 function hundredthsOf(whole, fraction) {
@@ -57,10 +57,10 @@ function parsePower(field, text) {
   if (!isWithin(field, value)) {
     return {error: 'range'};
   }
-  if (LIMITS[field].step && hundredths % (LIMITS[field].step * 100) !== 0) {
+  if (FIELDS[field].step && hundredths % (FIELDS[field].step * 100) !== 0) {
     return {error: 'step'};
   }
-  if (LIMITS[field].min < 0 && sign !== '+' && sign !== '-') {
+  if (FIELDS[field].min < 0 && sign !== '+' && sign !== '-') {
     return {error: 'sign', choices: [-value, value]};
   }
   // Chinese papers count in hundredths and say so with 度. Without it, "-75" may be a slip of the finger.
@@ -72,7 +72,10 @@ function parsePower(field, text) {
 }
 
 /** On a contact lens, D and N name the lens's design, and the add can be a level in place of a number. */
-function parseContactAdd(text) {
+function parseContactAdd(typed) {
+  // A box can give the add's strength beside its level, "+2.50 HI" or "LOW (+1.25)". It is ordered by the level.
+  const beside = typed.replace(/\(?\+?\d\.\d\d?\)?|[()]/g, '');
+  const text = meaning('level', beside) ? beside : typed;
   const [, amount, letter] = meaning('level', text) ? [text, text] : /^(.*?)\(?([dn])?\)?$/.exec(text);
   const addLevel = meaning('level', amount);
   const read = addLevel ? {value: null, addLevel} : parsePower('add', amount);
@@ -81,11 +84,11 @@ function parseContactAdd(text) {
 
 function parseAxis(text) {
   const degrees = Number(AXIS.exec(text)?.[1]);
-  if (!Number.isInteger(degrees) || degrees < 0 || degrees > LIMITS.axis.max) {
+  if (!Number.isInteger(degrees) || degrees < 0 || degrees > FIELDS.axis.max) {
     return {error: 'axis'};
   }
   // 0° and 180° are the same meridian.
-  return {value: degrees || LIMITS.axis.max};
+  return {value: degrees || FIELDS.axis.max};
 }
 
 function parseAmount(field, digits) {
@@ -97,6 +100,10 @@ function parseAmount(field, digits) {
 
 function parsePrism(field, text) {
   const [, digits, word] = PRISM.exec(text) ?? [];
+  const bases = FIELDS[field].marks[BASE_OF[field]];
+  if (/\d/.test(word ?? '')) {
+    return {error: /^\p{L}/u.test(word) ? 'twoPrisms' : 'notNumber'};
+  }
   if (Number(digits) === 0) {
     return {value: null};
   }
@@ -105,17 +112,17 @@ function parsePrism(field, text) {
   if (read.error) {
     return read;
   }
-  return BASES[field].includes(base) ? {...read, base} : {error: 'base', amount: read.value, choices: BASES[field]};
+  return bases.includes(base) ? {...read, base} : {error: 'base', amount: read.value, choices: bases};
 }
 
 /**
  * Reads one cell of a prescription as people write it.
- * @param {string} field a key of LIMITS
+ * @param {string} field a numeric field of `FieldTable`
  * @returns `{value}`, which is null for a blank, with any of `balance`, `base`, `addLevel`, `addDesign` and `unusual`
  *   (allowed, but worth a question); or `{error}`, with `choices` when the user can settle it with a tap
  */
 export function parseValue(field, typed, kind = 'glasses') {
-  if (typed.length > LONGEST_VALUE) {
+  if (typed.length > MAX_VALUE_LENGTH) {
     return {error: field === 'axis' ? 'axis' : 'notNumber'};
   }
   const text = tidy(typed);
@@ -125,10 +132,10 @@ export function parseValue(field, typed, kind = 'glasses') {
   if (field === 'axis') {
     return parseAxis(text);
   }
-  if (field in BASES) {
+  if (FIELDS[field].type === 'prism') {
     return parsePrism(field, text);
   }
-  if (['baseCurve', 'diameter', 'vertexMm'].includes(field)) {
+  if (FIELDS[field].type === 'length') {
     return parseAmount(field, LENGTH.exec(text)?.[1]);
   }
   return field === 'add' && kind === 'contacts' ? parseContactAdd(text) : parsePower(field, text);

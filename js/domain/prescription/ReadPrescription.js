@@ -1,4 +1,4 @@
-import {BLANK_EYE} from './Eye';
+import {BLANK_EYE} from './FieldTable';
 import {EYES} from './Format';
 import {parseValue} from './Parse';
 import {cellsOf} from './paste/Cells';

@@ -1,7 +1,8 @@
+import {FIELDS} from './FieldTable';
 import {formatAdd, formatValue} from './Format';
-import {ADD_DESIGNS, ADD_LEVELS, LIMITS} from './Limits';
 import {parseValue} from './Parse';
 
+const {addLevel: ADD_LEVELS, addDesign: ADD_DESIGNS} = FIELDS.add.marks;
 const NO_DESIGN = '—';
 
 const count = (last, step = 1) => Array.from({length: last / step + 1}, (_, index) => String(index * step));
@@ -11,14 +12,14 @@ export function tileRows(column, kind) {
   const isContactAdd = column === 'add' && kind === 'contacts';
   if (column === 'axis') {
     return [
-      {name: 'tens', tiles: count(LIMITS.axis.max, 10)},
+      {name: 'tens', tiles: count(FIELDS.axis.max, 10)},
       {name: 'units', tiles: count(9)},
     ];
   }
   return [
     ...(column === 'add' ? [] : [{name: 'sign', tiles: ['\u2212', '+']}]),
     ...(isContactAdd ? [{name: 'design', tiles: [NO_DESIGN, ...ADD_DESIGNS]}] : []),
-    {name: 'whole', tiles: [...count(LIMITS[column].max), ...(isContactAdd ? ADD_LEVELS : [])]},
+    {name: 'whole', tiles: [...count(FIELDS[column].max), ...(isContactAdd ? ADD_LEVELS : [])]},
     {name: 'fraction', tiles: ['.00', '.25', '.50', '.75']},
   ];
 }

@@ -1,4 +1,5 @@
 import {faultOf} from '../order/Order';
+import {FIELDS} from '../prescription/FieldTable';
 import {
   BASE_OF,
   columnName,
@@ -8,10 +9,16 @@ import {
   formatEyeValue,
   formatValue,
   hasEyeValues,
+  paperFacts,
   titleOf,
 } from '../prescription/Format';
 import {markup} from './Html';
 import {band, BLANK_CELL, detail, fact, GAP, typedWords} from './Parts';
+
+const isWords = (field) => FIELDS[field].type === 'text';
+
+const paperDetail = ({field, label, text}) =>
+  detail(label, isWords(field) ? typedWords(text) : markup`<span class="whole">${text}</span>`);
 
 /** A figure, above any word that goes with it. */
 function cell(eye, field, t) {
@@ -19,7 +26,7 @@ function cell(eye, field, t) {
   if (!text) {
     return BLANK_CELL;
   }
-  if (field === 'brand' || (field === 'sph' && eye.balance)) {
+  if (isWords(field) || (field === 'sph' && eye.balance)) {
     return markup`<td class="words ${field}"><b>${typedWords(text)}</b></td>`;
   }
   const base = eye[BASE_OF[field]];
@@ -43,14 +50,13 @@ export function prescriptionSection({prescription, today}, {t, format}) {
   if (!prescription) {
     return markup`${band(t('prescription.title'))}<p class="fact">${t('report.noPrescription')}</p>`;
   }
-  const {kind, prescriber, vertexMm, issueDate, expiryDate} = prescription;
+  const {kind, issueDate, expiryDate} = prescription;
   const fault = faultOf(prescription, today);
   const stamp = fault && markup` <span class="stamp">${t(`prescription.status.${fault}`)}</span>`;
   const typed = hasEyeValues(prescription);
   return markup`${band(t('prescription.title'), markup`<div class="value">${titleOf(t, prescription)}${stamp}</div>`)}
 ${GAP}<div class="details">
-${detail(t('prescription.prescriber'), prescriber ? typedWords(prescriber) : '—')}
-${vertexMm && detail(t('prescription.columnName.vertexMm'), markup`<span class="whole">${format.mm(vertexMm)}</span>`)}
+${paperFacts(prescription, {t, format}).map(paperDetail)}
 ${detail(t('prescription.issueDate'), issueDate ? format.date(issueDate) : '—')}
 ${detail(t('prescription.expiryDate'), format.date(expiryDate))}
 </div>

@@ -2,7 +2,7 @@ import {dayOfPd, isTypedPd} from '../optics/CurrentPd';
 import {expectedErrorMm} from '../optics/ExpectedError';
 import {eyeEntries, pdEntries, withPlainMinus} from '../order/Entries';
 import {describeVerdict} from '../order/Verdict';
-import {titleOf} from '../prescription/Format';
+import {paperFacts, titleOf} from '../prescription/Format';
 import {asTyped, RLM} from '../text/Bidi';
 import {printedName} from './PrintedName';
 
@@ -29,7 +29,7 @@ function lensLines({lenses, changes}, {t, format}, line) {
   return [
     titleOf(t, lenses),
     ...eyeLines,
-    lenses.vertexMm && line(t('prescription.columnName.vertexMm'), format.mm(lenses.vertexMm)),
+    ...paperFacts(lenses, {t, format}).map(({label, text}) => line(label, text)),
     ...changes.map((change) => t(`order.changed.${change}`)),
     line(t('prescription.expiryDate'), format.date(lenses.expiryDate)),
   ];

@@ -6,7 +6,15 @@ import {PrescriptionPhoto} from '../../components/prescription/PrescriptionPhoto
 import {Panel} from '../../components/ui/Panel';
 import {Txt} from '../../components/ui/Txt';
 import {UserText} from '../../components/ui/UserText';
-import {EXTRA_FIELDS, EYES, fieldName, formatEyeValue, hasEyeValues, titleOf} from '../../domain/prescription/Format';
+import {
+  EXTRA_FIELDS,
+  EYES,
+  fieldName,
+  formatEyeValue,
+  hasEyeValues,
+  paperFacts,
+  titleOf,
+} from '../../domain/prescription/Format';
 import {useProfile} from '../../hooks/useProfile';
 import {useFormat} from '../../i18n';
 import {space} from '../../theme';
@@ -50,7 +58,7 @@ function Eye({prescription, eye}) {
 export function Details({prescription}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {kind, prescriber, vertexMm, issueDate, expiryDate, replaced, frontPhotoUri, backPhotoUri, note} = prescription;
+  const {issueDate, expiryDate, replaced, frontPhotoUri, backPhotoUri, note} = prescription;
   const {name} = useProfile(prescription.profileId);
   const photos = Object.entries({front: frontPhotoUri, back: backPhotoUri}).filter(([, photoName]) => photoName);
   return (
@@ -58,14 +66,11 @@ export function Details({prescription}) {
       <Panel title={name}>
         <ExpiryBadge expiryDate={expiryDate} replaced={replaced} style={styles.badge} testID="prescription.badge" />
         <Fact label={t('prescription.type')} value={titleOf(t, prescription)} testID="prescription.type" />
-        <Fact label={t('prescription.prescriber')} value={prescriber} testID="prescription.prescriber" />
+        {paperFacts(prescription, {t, format}).map(({field, label, text}) => (
+          <Fact key={field} label={label} value={text} testID={`prescription.${field}`} />
+        ))}
         <Fact label={t('prescription.issueDate')} value={issueDate && format.date(issueDate)} />
         <Fact label={t('prescription.expiryDate')} value={format.date(expiryDate)} testID="prescription.expiryDate" />
-        <Fact
-          label={fieldName(t, kind, 'vertexMm')}
-          value={vertexMm && format.mm(vertexMm)}
-          testID="prescription.vertexMm"
-        />
       </Panel>
       {hasEyeValues(prescription) ? (
         <Panel quiet>

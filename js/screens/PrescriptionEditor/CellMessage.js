@@ -7,12 +7,12 @@ import {PillButton} from '../../components/ui/PillButton';
 import {Txt} from '../../components/ui/Txt';
 import {fieldName, formatEyeValue, formatValue} from '../../domain/prescription/Format';
 import {prismText, readCell} from '../../domain/prescription/FormText';
-import {LIMITS} from '../../domain/prescription/Limits';
+import {FIELDS} from '../../domain/prescription/FieldTable';
 import {parseValue} from '../../domain/prescription/Parse';
 import {useDirection} from '../../i18n';
 import {useFill} from './useFill';
 
-const EXAMPLES = {baseCurve: 8.6, diameter: 14.2, vertexMm: 12};
+const EXAMPLE_POWER = 1.25;
 
 /** The buttons that settle a question about a value: its sign, its base, or whether it is meant. */
 function useAnswers(name, field, {error, value, amount, choices = [], unusual}) {
@@ -57,9 +57,9 @@ export function CellMessage({name}) {
   }
 
   const [min, max, example, value] = [
-    LIMITS[field].min,
-    LIMITS[field].max,
-    EXAMPLES[field] ?? 1.25,
+    FIELDS[field].min,
+    FIELDS[field].max,
+    FIELDS[field].example ?? EXAMPLE_POWER,
     parsed.value ?? (problem === 'meant' ? parsed.choices?.[0] : null),
   ].map((number) => inSentence(formatValue(field, number)));
   return (

@@ -8,7 +8,7 @@ import {Row} from '../../components/ui/Row';
 import {ToggleRow} from '../../components/ui/ToggleRow';
 import {EXTRA_FIELDS, EYES} from '../../domain/prescription/Format';
 import {BALANCE_TEXT} from '../../domain/prescription/FormText';
-import {PURPOSES} from '../../domain/prescription/Limits';
+import {PURPOSES} from '../../domain/prescription/FieldTable';
 import {parseValue} from '../../domain/prescription/Parse';
 import {FULL_NAME_LIMIT} from '../../domain/text/Text';
 import {ChoiceField, NumberFields, TextField} from './Fields';

@@ -71,6 +71,7 @@ test('the other kind’s fields are neither checked nor saved', () => {
   expect(fromForm(typed).fields).toMatchObject({purpose: null, vertexMm: null, rightEye: makeEye({sph: -1})});
 });
 
-test('copying to the left eye leaves out the prism', () => {
-  expect(copiedToLeft(form({}, {sph: '-1', verticalPrism: '2 BU'}))).toEqual({...blank.leftEye, sph: '-1'});
+test('copying to the left eye neither copies a prism nor overwrites one', () => {
+  const leftEye = {...blank.leftEye, sph: '+3', horizontalPrism: '1 BI', verticalPrism: '2 BD'};
+  expect(copiedToLeft(form({leftEye}, {sph: '-1', verticalPrism: '2 BU'}))).toEqual({...leftEye, sph: '-1'});
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {COLUMNS, formatPower, formatValue} from '../Format';
-import {LIMITS} from '../Limits';
+import {FIELDS} from '../FieldTable';
 import {parseValue} from '../Parse';
 import {textOfTiles, tileRows, tilesOfText} from '../Tiles';
 
@@ -34,6 +34,13 @@ test.each([
   ...rows(['sph'], ['BAL', 'balance', 'Bal.'], {value: null, balance: true}),
   ...rows(['horizontalPrism'], ['1.5 in', '1,50Δ BI', '1.5 base in', '1.5 nasal'], {value: 1.5, base: 'in'}),
   ...rows(['verticalPrism'], ['2', '2 BI'], {error: 'base', amount: 2, choices: ['up', 'down']}),
+  ...rows(['verticalPrism'], ['1/2 BU', '½ BU', '1/2Δ base up'], {value: 0.5, base: 'up'}),
+  ...rows(['verticalPrism'], ['¾ BD', '3/4 down'], {value: 0.75, base: 'down'}),
+  ...rows(['verticalPrism'], ['1½ BU', '1 ½ BU', '1 1/2 BU', '1-1/2 BU'], {value: 1.5, base: 'up'}),
+  ...rows(['verticalPrism'], ['1/2'], {error: 'base', amount: 0.5, choices: ['up', 'down']}),
+  ...rows(['verticalPrism'], ['1/3 BU', '⅓ BU', '11/2 BU', '1 5 BU'], {error: 'notNumber'}),
+  ...rows(['horizontalPrism', 'verticalPrism'], ['2 BO 1 BU'], {error: 'twoPrisms'}),
+  ...rows(POWERS, ['-1¼'], {value: -1.25}),
   ...rows(['baseCurve'], ['8,6', 'BC 8.6', '8.60 mm'], {value: 8.6}),
   ...rows(['baseCurve', 'diameter', 'vertexMm'], ['86'], {error: 'range'}),
   ...rows(POWERS, ['1.25', '125'], {error: 'sign', choices: [-1.25, 1.25]}),
@@ -61,6 +68,8 @@ test.each([
   ['low N', {value: null, addLevel: 'LOW', addDesign: 'N'}],
   ['+2.00 D', {value: 2, addDesign: 'D'}],
   ['+1.50N', {value: 1.5, addDesign: 'N'}],
+  ['+2.50 HI', {value: null, addLevel: 'HIGH'}],
+  ['LOW (+1.25)', {value: null, addLevel: 'LOW'}],
   ['Add 2,5', {value: 2.5}],
   ['D', {error: 'notNumber'}],
 ])('a contact lens add of %s', (text, result) => {
@@ -103,7 +112,7 @@ test('any text gives an error, a blank or a value within the limits, and never a
         return true;
       }
       const signed = !POWERS.includes(column) || value === 0 || text.includes(value < 0 ? '-' : '+');
-      return signed && value >= LIMITS[column].min && value <= LIMITS[column].max;
+      return signed && value >= FIELDS[column].min && value <= FIELDS[column].max;
     }),
     {numRuns: 3000, seed: 17},
   );

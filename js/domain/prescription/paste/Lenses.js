@@ -1,4 +1,4 @@
-import {BLANK_EYE} from '../Eye';
+import {BLANK_EYE} from '../FieldTable';
 import {BASE_OF, formatPower} from '../Format';
 import {parseValue} from '../Parse';
 import {textOf} from './Columns';

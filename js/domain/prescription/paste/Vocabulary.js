@@ -1,9 +1,27 @@
 import {toAsciiNumberText} from '../../text/Digits';
 import {foldForSearch} from '../../text/Loosely';
 
+const QUARTERS = {'¼': '.25', '½': '.5', '¾': '.75', '1/4': '.25', '1/2': '.5', '3/4': '.75'};
+// "1½", and "1 1/2" where it is a prism's amount. Elsewhere a slash parts two values.
+const FRACTIONS = [
+  /(\d+|(?<![\d.,])\d )?([¼½¾])/g,
+  /(?<![\d.,/])(\d[ -])?(1\/[24]|3\/4)(?= ?(?:$|[Δ∆△^]|(?:b[iuod]|base|up|down|in|out)\b))/gi,
+];
+const withDecimals = (text) =>
+  FRACTIONS.reduce(
+    (rest, fraction) => rest.replace(fraction, (_, whole = '0', part) => parseInt(whole, 10) + QUARTERS[part]),
+    text,
+  );
+
 /** Text in the one spelling that the vocabulary is matched in: lower case, no accents, ASCII digits and signs. */
 export const plainText = (text) =>
-  foldForSearch(toAsciiNumberText(text.replace(/[º˚]/g, '°').replace(/(\d)[·‧'’](?=\d)/g, '$1.')));
+  foldForSearch(
+    toAsciiNumberText(
+      withDecimals(text)
+        .replace(/[º˚]/g, '°')
+        .replace(/(\d)[·‧'’](?=\d)/g, '$1.'),
+    ),
+  );
 
 // English, French, German, Spanish, Portuguese, Japanese and Chinese, in that order.
 // A term that ends in ? is an everyday word or an initial too, so it counts only beside values or other terms.

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import {FITTING_HEIGHT_MM, FRAME_LIMITS, LENS_INDICES} from '../../frame/FrameLimits';
-import {PURPOSES} from '../../prescription/Limits';
+import {PURPOSES} from '../../prescription/FieldTable';
 import {orNull, positive, within} from './Fields';
 
 const frame = z.object({
