@@ -21,9 +21,32 @@
       #root {
         display: flex;
       }
+      #splash {
+        display: grid;
+        gap: 16px;
+        justify-items: center;
+        margin: auto;
+        color: #0f7777;
+        accent-color: #0f7777;
+        font:
+          600 22px system-ui,
+          sans-serif;
+      }
     </style>
+    <script>
+      // A new release takes over only while no page has started (see offline.js), and removes the old one's files.
+      if (navigator.serviceWorker?.controller) {
+        navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+      }
+    </script>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <div id="splash">
+        <img src="icon.svg" width="96" height="96" alt="" />
+        Pupil Gauge
+        <progress aria-label="Pupil Gauge"></progress>
+      </div>
+    </div>
   </body>
 </html>

@@ -1,8 +1,10 @@
 // The service worker holds one release, whole. A newer one is fetched in the background and then waits: taking over
 // sooner would remove files that an open page, perhaps in mid-scan, has yet to load.
 
-// Each copy of the app on a site has its own folder, and so its own lock.
-const OPEN_PAGES = `open-pages:${new URL('.', location.href)}`;
+const WORKER = 'service-worker.js';
+// Each copy of the app on a site has its own folder, and so its own worker and lock.
+const FOLDER = new URL('.', location.href).href;
+const OPEN_PAGES = `open-pages:${FOLDER}`;
 const isAvailable = !__DEV__ && 'serviceWorker' in navigator;
 const forever = () => new Promise(() => {});
 
@@ -21,12 +23,27 @@ export async function startOnNewestRelease() {
       }
     });
   }
-  navigator.locks.request(OPEN_PAGES, {mode: 'shared'}, forever);
+  // This waits while another page changes the release, and index.html then reloads this one.
+  await new Promise((resolve) =>
+    navigator.locks.request(OPEN_PAGES, {mode: 'shared'}, () => {
+      resolve();
+      return forever();
+    }),
+  );
 }
 
 /** Stores the app for use offline, and looks for a newer release. */
 export async function keepForOffline() {
-  if (isAvailable) {
-    await navigator.serviceWorker.register('service-worker.js');
+  if (!isAvailable) {
+    return;
+  }
+  const registration = await navigator.serviceWorker.getRegistration();
+  if (registration?.scope !== FOLDER || !registration.active) {
+    await navigator.serviceWorker.register(WORKER);
+  } else if (await caches.match('index.html', {ignoreSearch: true})) {
+    await registration.update();
+  } else {
+    // The cache was cleared. A worker fills it only as it installs, and under a new address it installs again.
+    await navigator.serviceWorker.register(`${WORKER}?${Date.now()}`);
   }
 }

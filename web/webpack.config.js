@@ -1,10 +1,12 @@
 const path = require('node:path');
+const faceMesh = require('@mediapipe/face_mesh/package.json');
 const CopyPlugin = require('copy-webpack-plugin');
 const HtmlPlugin = require('html-webpack-plugin');
 const MinimizerPlugin = require('minimizer-webpack-plugin');
 const sharp = require('sharp');
 const webpack = require('webpack');
 const {GenerateSW} = require('workbox-webpack-plugin');
+const {NEVER_CHANGES} = require('./caching');
 const rules = require('./webpack.rules');
 
 const root = path.join(__dirname, '..');
@@ -16,8 +18,14 @@ const iconOf = (side) => ({
   transform: (svg) => sharp(svg).resize(side).png().toBuffer(),
 });
 
+const isPage = ({url}) => url === 'index.html';
+
 // Every file is kept for use offline, the face detector's too.
 const OFFLINE = {
+  // Such a file is taken from the browser's cache if the page has already fetched it.
+  dontCacheBustURLsMatching: NEVER_CHANGES,
+  // Files are stored in order, so a cache that holds the page is whole (see offline.js).
+  manifestTransforms: [(files) => ({manifest: files.toSorted((one, other) => isPage(one) - isPage(other))})],
   maximumFileSizeToCacheInBytes: 20e6,
   exclude: [],
   ignoreURLParametersMatching: [/./],
@@ -30,7 +38,12 @@ const OFFLINE = {
 module.exports = (_env, {mode}) => ({
   context: root,
   entry: './index.web.js',
-  output: {path: dist, filename: '[name].[contenthash:8].js', clean: true},
+  output: {
+    path: dist,
+    filename: '[name].[contenthash:8].js',
+    assetModuleFilename: '[name].[contenthash:8][ext]',
+    clean: true,
+  },
   devtool: false,
   cache: {
     type: 'filesystem',
@@ -67,7 +80,7 @@ module.exports = (_env, {mode}) => ({
         {
           from: '*.{js,wasm,data,binarypb}',
           context: 'node_modules/@mediapipe/face_mesh',
-          to: 'face_mesh',
+          to: `mediapipe-${faceMesh.version}/face_mesh`,
           info: {minimized: true},
         },
       ],

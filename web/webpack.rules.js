@@ -14,10 +14,18 @@ module.exports = [
       cacheDirectory: true,
       sourceType: 'unambiguous',
       presets: [['module:@react-native/babel-preset', {disableImportExportTransform: true, enableBabelRuntime: false}]],
-      plugins: ['react-native-worklets/plugin'],
+      // The browser runs a worklet as it stands, and needs no copy of its source.
+      plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
     },
   },
   // The stack probes for InteractionManager, which React Native no longer exports.
   {test: /node_modules[\\/]@react-navigation[\\/]/, parser: {exportsPresence: false}},
-  {test: /\.(png|ttf)$/, type: 'asset/resource'},
+  {test: /\.png$/, type: 'asset/resource'},
+  {
+    test: /\.ttf$/,
+    type: 'asset/resource',
+    loader: require.resolve('./fontLoader'),
+    generator: {filename: '[name].[contenthash:8].woff2'},
+  },
+  {test: /glyphmaps[\\/]MaterialDesignIcons\.json$/, loader: require.resolve('./iconLoader')},
 ];

@@ -4,15 +4,12 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Direction} from '../components/ui/Direction';
 import {DoubleTapGuard} from '../components/ui/DoubleTapGuard';
-import {applyLanguage, useDirection} from '../i18n';
+import {useDirection} from '../i18n';
 import {pageLanguageProps} from '../platform/Locale';
 import {ErrorBoundary} from './ErrorBoundary';
 import {Shell} from './Shell';
 import {StoreGate} from './StoreGate';
 import {colors} from '../theme';
-
-// The system's language serves until the settings are loaded, and if they cannot be.
-applyLanguage(null);
 
 export function App() {
   const {i18n} = useTranslation();

@@ -1,18 +1,17 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet} from 'react-native';
 import {Provider} from 'react-redux';
 import {applyLanguage, i18n} from '../i18n';
 import {openStore, restoreBackup, selectSettings} from '../state';
 import {loadEntitlement} from '../state/Purchases';
-import {colors} from '../theme';
 import {LoadFailure} from './LoadFailure';
+import {Loading} from './Loading';
 
 async function start({skipDamaged = false, restores = false} = {}) {
-  const standInName = i18n.t('startup.standInName');
+  // Damage is skipped only from the page that tells of it, so by then a language is loaded.
+  const standInName = skipDamaged ? i18n.t('startup.standInName') : undefined;
   const store = await openStore({skipDamaged, standInName});
   await store.dispatch(loadEntitlement());
-  applyLanguage(selectSettings(store.getState()).language);
+  await applyLanguage(selectSettings(store.getState()).language);
   if (restores) {
     // Home shows how it goes and how it ends.
     store.dispatch(restoreBackup({standInName})).catch(() => {});
@@ -22,13 +21,12 @@ async function start({skipDamaged = false, restores = false} = {}) {
 
 /** Shows its children only once the stored records are loaded. */
 export function StoreGate({children}) {
-  const {t} = useTranslation();
   const [{store, error}, setOutcome] = useState({});
   const load = useCallback((options) => {
     setOutcome({});
     start(options).then(
       (opened) => setOutcome({store: opened}),
-      (failure) => setOutcome({error: failure}),
+      (failure) => applyLanguage(null).then(() => setOutcome({error: failure})),
     );
   }, []);
   useEffect(() => load(), [load]);
@@ -44,11 +42,7 @@ export function StoreGate({children}) {
     );
   }
   if (!store) {
-    return (
-      <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} style={styles.fill} />
-    );
+    return <Loading />;
   }
   return <Provider store={store}>{children}</Provider>;
 }
-
-const styles = StyleSheet.create({fill: {flex: 1}});

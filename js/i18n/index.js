@@ -22,6 +22,7 @@ i18n
   .use(initReactI18next)
   .use(showSyntax)
   .init({
+    lng: 'en',
     resources: {},
     fallbackLng: false,
     initAsync: false,
@@ -33,23 +34,34 @@ const DAY_FIRST_ENGLISH = {dates: 'en-gb', loadDates: () => require('moment/loca
 
 const formats = new Map();
 
-/** Switches to a language, or with null to the system's. */
-export function applyLanguage(chosenTag) {
-  const tag = matchLanguage(
+async function loadLanguage(tag) {
+  if (formats.has(tag)) {
+    return;
+  }
+  const language = LANGUAGES.find((candidate) => candidate.tag === tag);
+  i18n.addResourceBundle(tag, 'translation', (await language.load()).default);
+  // English outside the United States puts the day first.
+  const {dates, loadDates} = tag === 'en' && deviceRegion() !== 'US' ? DAY_FIRST_ENGLISH : language;
+  loadDates?.();
+  // Loading a moment locale makes it the global one, which would put its digits into stored dates.
+  moment.locale('en');
+  formats.set(tag, createFormat({tag, dates}, i18n.getFixedT(tag)));
+}
+
+let latestRequest = 0;
+
+/**
+ * Switches to a language, or with null to the system's. If the browser cannot fetch it, the language in use stays, and
+ * at the start English stands in.
+ */
+export async function applyLanguage(chosenTag) {
+  const request = ++latestRequest;
+  let tag = matchLanguage(
     chosenTag ? [chosenTag] : systemLanguages(),
     LANGUAGES.map((language) => language.tag),
   );
-  if (!formats.has(tag)) {
-    const language = LANGUAGES.find((candidate) => candidate.tag === tag);
-    i18n.addResourceBundle(tag, 'translation', language.load());
-    // English outside the United States puts the day first.
-    const {dates, loadDates} = tag === 'en' && deviceRegion() !== 'US' ? DAY_FIRST_ENGLISH : language;
-    loadDates?.();
-    // Loading a moment locale makes it the global one, which would put its digits into stored dates.
-    moment.locale('en');
-    formats.set(tag, createFormat({tag, dates}, i18n.getFixedT(tag)));
-  }
-  if (i18n.language !== tag) {
+  await loadLanguage(tag).catch(() => loadLanguage((tag = i18n.language)));
+  if (request === latestRequest && i18n.language !== tag) {
     i18n.changeLanguage(tag);
   }
 }

@@ -12,7 +12,7 @@ export function reportLanguage(tag, edit = (strings) => strings) {
   const i18n = createInstance();
   i18n.init({
     lng: tag,
-    resources: {[tag]: {translation: edit(language.load())}},
+    resources: {[tag]: {translation: edit(require(`../../json/locales/${tag}.json`))}},
     initAsync: false,
     interpolation: {escapeValue: false},
   });

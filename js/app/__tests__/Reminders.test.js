@@ -41,7 +41,7 @@ async function launch(records) {
   if (records) {
     seedPhone({...records, photos: false});
   }
-  applyLanguage('en');
+  await applyLanguage('en');
   const store = await openStore();
   const onOpen = jest.fn();
   const {unmount} = await render(

@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, Text, View} from 'react-native';
 import {Icon} from '../ui/Icon';
 import {Txt} from '../ui/Txt';
+import {useDetectorProgress} from '../../platform/Camera';
 import {size, space, type} from '../../theme';
+import {DetectorProgress} from './DetectorProgress';
 import {instructionOf} from './Instruction';
 
 const GOOD = {variant: 'display', color: 'success', icon: 'check-circle', hint: 'large'};
@@ -17,6 +19,7 @@ export function StatusText({scan}) {
   const {t} = useTranslation();
   const {text, hint} = instructionOf(t, scan);
   const look = LOOKS[scan.status] ?? PLAIN;
+  const downloaded = useDetectorProgress();
   const hasFailed = look === FAILED;
 
   // Phones speak this, and browsers the status role.
@@ -24,6 +27,9 @@ export function StatusText({scan}) {
     AccessibilityInfo.announceForAccessibility(hint ? `${text}\n${hint}` : text);
   }, [text, hint]);
 
+  if (downloaded !== null) {
+    return <DetectorProgress percent={downloaded} style={styles.block} />;
+  }
   return (
     <View role="status" style={styles.block}>
       <View style={styles.line}>

@@ -18,9 +18,10 @@ test('there are at least 42 languages, each with one file', () => {
   expect(LANGUAGES.map(({tag}) => `${tag}.json`).sort()).toEqual(files.sort());
 });
 
-test.each(LANGUAGES.map((language) => [language.tag, language]))('%s is whole', (tag, {load}) => {
-  expect(load()).toEqual(JSON.parse(readFileSync(path.join(root, `json/locales/${tag}.json`), 'utf8')));
-  expect(localeProblems(tag, load(), english)).toEqual([]);
+test.each(LANGUAGES.map((language) => [language.tag, language]))('%s is whole', async (tag, {load}) => {
+  const {default: strings} = await load();
+  expect(strings).toEqual(JSON.parse(readFileSync(path.join(root, `json/locales/${tag}.json`), 'utf8')));
+  expect(localeProblems(tag, strings, english)).toEqual([]);
 });
 
 test('the check finds missing and extra keys, wrong placeholders and plural forms, and English', () => {

@@ -1,4 +1,5 @@
 export {CameraView} from './browser/CameraView.web';
+export {useDetectorProgress} from './browser/useDetectorProgress.web';
 
 export const hasSampleFace = true;
 

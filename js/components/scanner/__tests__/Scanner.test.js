@@ -68,8 +68,8 @@ async function startBurst() {
   expect(fakeCamera.undisposed().images).toBeGreaterThan(0);
 }
 
-beforeEach(() => {
-  applyLanguage('en');
+beforeEach(async () => {
+  await applyLanguage('en');
   resetDisk();
   jest.clearAllMocks();
   AppState.addEventListener.mockImplementation((type, listener) => {

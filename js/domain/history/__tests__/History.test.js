@@ -19,8 +19,8 @@ const records = [
   }),
 ];
 
-function searchIn(language, isPremium) {
-  applyLanguage(language);
+async function searchIn(language, isPremium) {
+  await applyLanguage(language);
   const format = currentFormat();
   const {shownText} = createRowText({t: i18n.getFixedT(language), format, isPremium, today: '2026-06-01'});
   const search = createSearch(format.dateSpelling(), shownText);
@@ -39,8 +39,8 @@ test.each([
   ['vr inserts', ['paper']],
   ['.*', ['paper']],
   ['62.8', []],
-])('searching "%s" finds %j', (query, ids) => {
-  expect(searchIn('en', false)(records, query)).toEqual(ids);
+])('searching "%s" finds %j', async (query, ids) => {
+  expect((await searchIn('en', false))(records, query)).toEqual(ids);
 });
 
 const onDay = (day, more) => makeMeasurement({id: day, takenAt: new Date(`${day}T12:00`).toISOString(), ...more});
@@ -70,12 +70,12 @@ test.each([
   ['ru', 'апреля', ['2026-04-03']],
   ['ja', '2026年3月4日', ['2026-03-04']],
   ['ar', '١٤/٠٣/٢٠٢٥', ['2025-03-14']],
-])('in %s, "%s" finds %j', (language, query, ids) => {
-  expect(searchIn(language, true)(spring, query)).toEqual(ids);
+])('in %s, "%s" finds %j', async (language, query, ids) => {
+  expect((await searchIn(language, true))(spring, query)).toEqual(ids);
 });
 
-test.each(LANGUAGES.map(({tag}) => tag))('in %s a date as its row shows it finds that day alone', (language) => {
-  const find = searchIn(language, false);
+test.each(LANGUAGES.map(({tag}) => tag))('in %s a date as its row shows it finds that day alone', async (language) => {
+  const find = await searchIn(language, false);
   const days = Array.from({length: 500}, (_, count) => addDays('2025-11-01', count));
   const all = days.map((day) => onDay(day));
   const sample = days.filter((_, index) => index % 23 === 0);
@@ -99,9 +99,9 @@ test.each([
   ['8', [], []],
   ['59.5', ['typed'], ['typed']],
   ['optician', ['typed'], ['typed']],
-])('"%s" finds what a row shows: %j with Premium, %j without', (query, premium, free) => {
-  expect(searchIn('en', true)(values, query)).toEqual(premium);
-  expect(searchIn('en', false)(values, query)).toEqual(free);
+])('"%s" finds what a row shows: %j with Premium, %j without', async (query, premium, free) => {
+  expect((await searchIn('en', true))(values, query)).toEqual(premium);
+  expect((await searchIn('en', false))(values, query)).toEqual(free);
 });
 
 test('merging keeps every record, newest first, with a prescription under its issue date', () => {

@@ -1,26 +1,9 @@
 import pLimit from 'p-limit';
 import {loadOnce} from '../../LoadOnce';
+import {downloadDetector} from './DetectorFiles.web';
 import {detectionOfMeshes} from './MeshDetection';
 
-const FILES = [
-  'face_mesh.binarypb',
-  'face_mesh_solution_packed_assets.data',
-  'face_mesh_solution_packed_assets_loader.js',
-  'face_mesh_solution_simd_wasm_bin.js',
-  'face_mesh_solution_simd_wasm_bin.wasm',
-];
 const START_LIMIT_MS = 60000;
-
-const locateFile = (name) => new URL(`face_mesh/${name}`, document.baseURI).href;
-
-/** MediaPipe waits for ever on a file that fails to arrive, so they are fetched into the browser's cache first. */
-async function download(name) {
-  const response = await fetch(locateFile(name));
-  if (!response.ok) {
-    throw new Error(`The face detector's file ${name} did not load (${response.status}).`);
-  }
-  await response.arrayBuffer();
-}
 
 function initialize(mesh) {
   return new Promise((resolve, reject) => {
@@ -33,7 +16,7 @@ function initialize(mesh) {
 }
 
 async function createDetector() {
-  const [{FaceMesh}] = await Promise.all([import('@mediapipe/face_mesh'), ...FILES.map(download)]);
+  const {FaceMesh, locateFile} = await downloadDetector();
   const mesh = new FaceMesh({locateFile});
   // Only the refined model follows the lids closely enough to see a blink.
   mesh.setOptions({maxNumFaces: 2, refineLandmarks: true, useCpuInference: true});
@@ -66,7 +49,7 @@ async function createDetector() {
 }
 
 /**
- * Loads MediaPipe once, from `face_mesh/` beside the page; a failed load is tried afresh by the next call.
+ * Starts MediaPipe once; a failed load is tried afresh by the next call.
  * Both methods take a canvas and resolve to the `detection` that readFrame expects.
  */
 export const loadFaceDetector = loadOnce(createDetector);
