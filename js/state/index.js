@@ -29,3 +29,4 @@ export {
   selectSettings,
 } from './Selectors';
 export {openStore} from './Store';
+export {setMarkedWrong} from './WrongPds';

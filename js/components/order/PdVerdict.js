@@ -1,15 +1,24 @@
-import {useTranslation} from 'react-i18next';
-import {describeVerdict} from '../../domain/order/Verdict';
-import {useFormat} from '../../i18n';
+import {View} from 'react-native';
+import {describeVerdict} from '../../domain/wording/VerdictText';
+import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {Notice} from '../ui/Notice';
+import {useLanguage} from './useLanguage';
 
-/** Says in a sentence whether a PD is close enough for a person's lenses. Nothing shows for a null `verdict`. */
-export function PdVerdict({verdict, children, testID}) {
-  const {t} = useTranslation();
-  const mm = useFormat().unbrokenMm;
-  return verdict ? (
-    <Notice tone={verdict.closeEnough ? 'success' : 'warning'} text={describeVerdict(verdict, {t, mm})} testID={testID}>
-      {children}
-    </Notice>
-  ) : null;
+const toneOf = ({kind, closeEnough}) => (closeEnough ? 'success' : kind ? 'warning' : 'info');
+
+/** Says whether a PD is close enough for a person's lenses, under `<testID>.pass` if so. A null `verdict` shows nothing. */
+export function PdVerdict({verdict, variant, children, testID}) {
+  const {t, format} = useLanguage();
+  const {isPremium} = usePremiumGate();
+  if (!verdict) {
+    return null;
+  }
+  const text = describeVerdict(verdict, {t, format, mm: format.unbrokenMm, isPremium});
+  return (
+    <View testID={verdict.closeEnough ? `${testID}.pass` : undefined}>
+      <Notice tone={toneOf(verdict)} text={text} variant={variant} testID={testID}>
+        {children}
+      </Notice>
+    </View>
+  );
 }

@@ -1,17 +1,24 @@
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
-import {pdVerdict} from '../../domain/order/Verdict';
-import {currentPrescription} from '../../domain/prescription/Current';
-import {useToday} from '../../hooks/useToday';
-import {selectPrescriptions} from '../../state';
+import {currentPd, weighedPd} from '../../domain/optics/CurrentPd';
+import {buildOrder} from '../../domain/order/Order';
+import {usePersonRecords} from './usePersonRecords';
 
-/** The verdict on a saved or draft PD for a person's current glasses, or null. */
-export function usePdVerdict(measurement, profile) {
-  const prescriptions = useSelector(selectPrescriptions);
-  const today = useToday();
-  const prescription = useMemo(
-    () => currentPrescription(prescriptions, {profileId: profile.id, kind: 'glasses'}, today),
-    [prescriptions, profile.id, today],
-  );
-  return pdVerdict({measurement, prescription, profile, today});
+/**
+ * The verdict on a person's PD for their current glasses, as it will be once this unsaved `draft` has joined their
+ * records; or null. Its `kept` is the record that stays their PD, when the draft is the rougher.
+ */
+export function usePdVerdict(draft, profile) {
+  const {measurements, prescriptions, readingDistanceMm, today} = usePersonRecords(profile);
+  return useMemo(() => {
+    if (!draft) {
+      return null;
+    }
+    const pd = draft.sample ? weighedPd(draft, [], profile, today) : currentPd([draft, ...measurements], profile, today);
+    const prescription = prescriptions.find(({kind}) => kind === 'glasses');
+    const {verdict} = buildOrder({profile, pd, prescription, readingDistanceMm, today});
+    // What a prescription lacks is for the order sheet to say.
+    const aboutPd = verdict?.kind === 'missing' ? null : verdict;
+    const kept = pd.record === draft || pd.rival ? null : pd.record;
+    return aboutPd || kept ? {advice: null, ...aboutPd, kept} : null;
+  }, [draft, measurements, prescriptions, profile, readingDistanceMm, today]);
 }

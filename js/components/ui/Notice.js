@@ -12,7 +12,7 @@ const ICONS = {
 };
 
 /** A message in the page, with any buttons as its children. A `danger` one is read out when it appears. */
-export function Notice({text, tone = 'info', icon = ICONS[tone], children, testID}) {
+export function Notice({text, tone = 'info', icon = ICONS[tone], variant, children, testID}) {
   useEffect(() => {
     if (tone === 'danger') {
       AccessibilityInfo.announceForAccessibility(text);
@@ -22,7 +22,7 @@ export function Notice({text, tone = 'info', icon = ICONS[tone], children, testI
     <View style={[styles.notice, {backgroundColor: tones[tone].wash}]}>
       <View style={styles.line}>
         <Icon name={icon} color={tone === 'info' ? 'primary' : tone} />
-        <Txt role={tone === 'danger' ? 'alert' : undefined} testID={testID}>
+        <Txt variant={variant} role={tone === 'danger' ? 'alert' : undefined} testID={testID}>
           {text}
         </Txt>
       </View>

@@ -1,53 +1,79 @@
-import {addYears, dayOf} from '../calendar/Days';
-import {lacksOwnScale, usesScaleOf} from './ScaleMethods';
+// The one rule for a person's PD, which every screen uses. docs/ordering.md states it.
+import {disagree, evidenceOf, outvotedIn, yearsBetween} from './Evidence';
+import {eyePdsOf} from './EyePds';
+import {dayOfPd, isTypedPd} from './PdRecord';
+import {isEvidenceOfTotal, isPrecise} from './TotalSource';
 
-const ADULT_YEARS = 18;
-/** With no date of birth, a PD under this is taken for a child's. Few adults have one. */
-const SMALL_PD_MM = 55;
-/** Nearer than this, two PDs round to the same half millimetre. */
-const SAME_PD_MM = 0.25;
+export {dayOfPd, hasEyePds, isTypedPd} from './PdRecord';
 
-export const isTypedPd = (measurement) => measurement.source === 'optician';
+/** Errors within this ratio are equal. A scan's is a share of its PD, so the smallest reading would always win. */
+const EQUAL_ERRORS = 1.15;
 
-export const hasEyePds = ({rightPdMm, leftPdMm}) => Number.isFinite(rightPdMm) && Number.isFinite(leftPdMm);
+/** The evidence with the smallest error; among equals the first, which is the newest. */
+export function mostExact(evidence) {
+  const smallest = evidence.reduce((least, {errorMm}) => Math.min(least, errorMm), Infinity);
+  return evidence.find(({errorMm}) => errorMm <= smallest * EQUAL_ERRORS);
+}
 
-/** The day on which a PD was measured. */
-export const dayOfPd = (measurement) => measurement.measuredOn ?? dayOf(measurement.takenAt);
+/** A person's real records up to today as evidence: `all` of it, what is still `standing`, and of that the `totals`. */
+function historyOf(measurements, profile, today) {
+  const real = measurements.filter((one) => one.profileId === profile.id && !one.sample && dayOfPd(one) <= today);
+  const all = evidenceOf(real, profile, today);
+  const outvoted = outvotedIn(all);
+  const standing = all.filter((one) => !one.record.markedWrong && !outvoted.has(one));
+  return {all, standing, totals: standing.filter(({record}) => isEvidenceOfTotal(record))};
+}
 
-const isOverAYearNewer = (newer, older) => dayOfPd(newer) > addYears(dayOfPd(older), 1);
+const findEvidence = (record, {all}, profile, today) =>
+  all.find((one) => one.record === record) ?? evidenceOf([record], profile, today)[0];
 
-/** Whether a later scan gives an optician's total, and each eye's PD that the paper lacks. */
-const completes = (scan, typed) =>
-  hasEyePds(scan) &&
-  !hasEyePds(typed) &&
-  dayOfPd(scan) >= dayOfPd(typed) &&
-  Math.abs(scan.farPdMm - typed.farPdMm) < SAME_PD_MM;
+function pdFrom(total, {all, standing, totals}, today) {
+  const {record, day, errorMm, growthYears} = total;
+  const rival = mostExact(totals.filter((one) => yearsBetween(one.day, day) < 1 && disagree(one, total)));
+  const thisYear = totals.filter((one) => yearsBetween(one.day, today) <= 1);
+  const lastScan = all.find((one) => !isTypedPd(one.record));
+  return {
+    ...record,
+    ...eyePdsOf(total, standing.includes(total) ? standing : [total]),
+    record,
+    errorMm,
+    rival: rival?.record ?? null,
+    outgrown: growthYears > 1 && thisYear.length === 0,
+    preciseTries: thisYear.filter((one) => isPrecise(one.record)).length,
+    lastScanWrong: Boolean(lastScan?.record.markedWrong),
+  };
+}
 
-const wasGrowing = (measurement, {birthDate}) =>
-  birthDate ? dayOfPd(measurement) < addYears(birthDate, ADULT_YEARS) : measurement.farPdMm < SMALL_PD_MM;
-
-/** Whether a PD was measured on someone who was still growing, over a year ago. */
-export const isOutgrown = (measurement, profile, today) =>
-  wasGrowing(measurement, profile) && addYears(dayOfPd(measurement), 1) < today;
+/** One record taken as the total, and weighed against the person's others. It has the shape of `currentPd`'s result. */
+export function weighedPd(record, measurements, profile, today) {
+  const history = historyOf(record.sample ? [] : measurements, profile, today);
+  return pdFrom(findEvidence(record, history, profile, today), history, today);
+}
 
 /**
- * The PD that every screen takes as this person's, or null; `measurements` run newest first.
+ * A person's PD, or null: the fields of the `record` with the smallest error today, with
+ * - `errorMm`, the total's unrounded error, which widens while the person grows;
+ * - `rightPdMm`, `leftPdMm`, `eyeErrorMm`, `eyesFrom` and `scanCount`, from all their records (see `eyePdsOf`);
+ * - `rival`, a later or recent record that disagrees, or null;
+ * - `outgrown`, for a child who has not been measured for a year;
+ * - `preciseTries` in the last year, and `lastScanWrong`, from which the advice follows.
  *
- * An optician's PD comes before a scan on the person's own scale, unless that scan completes it or is over a year
- * newer. Either comes before any other scan, unless the person was still growing and that scan is over a year newer. A
- * record dated after today, and then a sample, count only when there is nothing else.
+ * A known-PD scan, a record dated after today, and then a sample count only when there is nothing else.
  */
 export function currentPd(measurements, profile, today) {
-  const own = measurements.filter(({profileId}) => profileId === profile.id);
-  const real = own.filter(({sample}) => !sample);
-  const newestOf = (isWanted) => real.find((one) => isWanted(one) && dayOfPd(one) <= today);
-  const newest = newestOf(() => true);
-  const typed = newestOf(isTypedPd);
-  const calibrated = lacksOwnScale(profile) ? undefined : newestOf((one) => usesScaleOf(one, profile));
-  const replacesTyped = typed && calibrated && (completes(calibrated, typed) || isOverAYearNewer(calibrated, typed));
-  const best = !typed || replacesTyped ? calibrated : typed;
-  if (best && !(wasGrowing(best, profile) && isOverAYearNewer(newest, best))) {
-    return best;
+  const history = historyOf(measurements, profile, today);
+  const total = mostExact(history.totals) ?? history.standing[0];
+  if (total) {
+    return pdFrom(total, history, today);
   }
-  return newest ?? real[0] ?? own[0] ?? null;
+  const own = measurements.filter((one) => one.profileId === profile.id && !one.markedWrong);
+  const record = own.find(({sample}) => !sample) ?? own[0];
+  return record ? weighedPd(record, [], profile, today) : null;
+}
+
+/** The records that fall when the user says that `wrong`, and not `right`, is wrong: it, and all that side with it. */
+export function recordsSidingWith({wrong, right}, measurements, profile, today) {
+  const history = historyOf(measurements, profile, today);
+  const [loser, winner] = [wrong, right].map((record) => findEvidence(record, history, profile, today));
+  return history.totals.filter((one) => disagree(one, winner) && !disagree(one, loser)).map(({record}) => record);
 }

@@ -37,11 +37,11 @@ export function eyeEntries(lenses, t) {
   }));
 }
 
-/** The PDs to order with. Reading glasses get only the near ones, so that the far PD cannot be copied by mistake. */
-export function pdEntries({pds: {far, near}, lenses}, {t, mm}) {
-  const nearPd = ['nearPd', t('pd.near'), near.both];
-  const rows =
-    lenses?.purpose === 'reading'
+/** The PDs to order with. Glasses for near work get only the near ones, so that the far PD is not copied by mistake. */
+export function pdEntries({pds: {far, near, readingDistanceMm}, usesNearPd}, {t, mm}) {
+  const nearLabel = readingDistanceMm ? t('pd.nearAt', {distance: mm(readingDistanceMm, 0)}) : t('pd.near');
+  const nearPd = ['nearPd', nearLabel, near.both];
+  const rows = usesNearPd
       ? [nearPd, ['rightNearPd', t('order.rightNear'), near.right], ['leftNearPd', t('order.leftNear'), near.left]]
       : [
           ['farPd', t('pd.far'), far.both],

@@ -8,17 +8,9 @@ const withEyes = (prescription, change) => ({
   ...Object.fromEntries(EYES.map((eye) => [eye, change(prescription[eye])])),
 });
 
-export const hasAdd = (prescription) => EYES.some((eye) => prescription[eye].add !== null);
-
-/** Papers often write one add for both eyes, and it may then have been typed for only one. */
-export const lacksAnAdd = (prescription) =>
-  hasAdd(prescription) && EYES.some((eye) => prescription[eye].add === null && !prescription[eye].balance);
+const eitherHas = (prescription, field) => EYES.some((eye) => prescription[eye][field] !== null);
 
 export const hasCylinder = (prescription) => EYES.some((eye) => prescription[eye].cyl);
-
-/** An add with no stated purpose counts too, since progressives are the usual lens for one and ask the most. */
-export const isProgressive = (prescription) =>
-  prescription.purpose === 'progressive' || (!prescription.purpose && hasAdd(prescription));
 
 /** The same lenses written with the other cylinder sign. */
 export const transposed = (prescription) =>
@@ -26,14 +18,58 @@ export const transposed = (prescription) =>
     eye.cyl ? {...eye, sph: sum(eye.sph, eye.cyl), cyl: -eye.cyl, axis: eye.axis + (eye.axis > 90 ? -90 : 90)} : eye,
   );
 
-const NO_ADD = {add: null, intermediateAdd: null};
+/** The glasses that a prescription can make, the likeliest first. Contact lenses make none. */
+export function glassesChoices(prescription) {
+  if (prescription?.kind !== 'glasses') {
+    return [];
+  }
+  const {purpose} = prescription;
+  const [hasAdd, hasIntermediateAdd] = ['add', 'intermediateAdd'].map((field) => eitherHas(prescription, field));
+  // With no add, a paper for reading or the computer has that power in its sphere. The lone add on a paper for the
+  // computer is the one for the screen.
+  const hasNearAdd = hasAdd && (purpose !== 'computer' || hasIntermediateAdd);
+  const canMake = {
+    progressive: hasNearAdd,
+    distance: hasAdd || hasIntermediateAdd || !purpose || purpose === 'progressive',
+    reading: hasNearAdd,
+    computer: hasIntermediateAdd,
+  };
+  return [...new Set([purpose, ...Object.keys(canMake).filter((glasses) => canMake[glasses])])].filter(Boolean);
+}
 
-/** Single vision glasses from a prescription with an add. `purpose` is 'distance' or 'reading'. */
-export const singleVision = (prescription, purpose) => ({
-  ...withEyes(prescription, (eye) => ({
+/** The field that holds the add which these glasses need, or null. */
+export function addFieldOf(prescription, glasses) {
+  if (glasses === 'computer' && eitherHas(prescription, 'intermediateAdd')) {
+    return 'intermediateAdd';
+  }
+  return glasses === 'progressive' || (glasses !== 'distance' && eitherHas(prescription, 'add')) ? 'add' : null;
+}
+
+/** The prescription as it is ordered for one of `glassesChoices`. Single vision lenses take their add into the sphere. */
+export function lensesFor(prescription, glasses) {
+  if (glasses === 'progressive') {
+    return {...prescription, purpose: glasses};
+  }
+  const field = addFieldOf(prescription, glasses);
+  const singleVision = (eye) => ({
     ...eye,
-    ...NO_ADD,
-    sph: purpose === 'reading' && eye.add !== null && !eye.balance ? sum(eye.sph, eye.add) : eye.sph,
-  })),
-  purpose,
-});
+    add: null,
+    intermediateAdd: null,
+    sph: field && eye[field] !== null && !eye.balance ? sum(eye.sph, eye[field]) : eye.sph,
+  });
+  return {...withEyes(prescription, singleVision), purpose: glasses};
+}
+
+/** What a lab would ask for before it made these glasses: 'rightEye', 'leftEye', 'add', 'oneAdd' or null. */
+export function missingValue(prescription, glasses) {
+  const seeing = EYES.filter((eye) => !prescription[eye].balance);
+  const lacking = (...fields) => seeing.filter((eye) => fields.every((field) => prescription[eye][field] === null));
+  const [blankEye] = lacking('sph', 'cyl', 'add', 'intermediateAdd');
+  const field = addFieldOf(prescription, glasses);
+  const withoutAdd = field ? lacking(field).length : 0;
+  if (blankEye || withoutAdd === 0) {
+    return blankEye ?? null;
+  }
+  // Papers often write one add for both eyes, and it may then have been typed for only one.
+  return withoutAdd < seeing.length ? 'oneAdd' : 'add';
+}

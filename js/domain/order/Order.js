@@ -1,16 +1,8 @@
 import {expiryStatus} from '../prescription/Expiry';
 import {hasEyeValues} from '../prescription/Format';
-import {hasAdd, lacksAnAdd, singleVision, transposed} from './Lenses';
-import {orderPds} from './PdValues';
-import {pdVerdict} from './Verdict';
-
-/** The glasses that can be ordered from a prescription, the likeliest first. 'written' is the paper as it stands. */
-export function lensChoices(prescription) {
-  if (prescription?.kind !== 'glasses' || !hasAdd(prescription)) {
-    return ['written'];
-  }
-  return prescription.purpose === 'reading' ? ['reading', 'distance', 'written'] : ['written', 'distance', 'reading'];
-}
+import {addFieldOf, glassesChoices, lensesFor, missingValue, transposed} from './Lenses';
+import {checkPd} from './PdCheck';
+import {orderPds, screenPds} from './PdValues';
 
 /** Why a prescription should not be ordered from: 'expired', 'replaced' or null. */
 export function faultOf(prescription, today) {
@@ -20,29 +12,46 @@ export function faultOf(prescription, today) {
   return prescription.replaced ? 'replaced' : null;
 }
 
+/** The `glasses` chosen for a prescription, or else the likeliest, with their `lenses` and what they change or lack. */
+function chosenLenses(prescription) {
+  const choices = glassesChoices(prescription);
+  const glasses = choices.includes(prescription?.chosenGlasses) ? prescription.chosenGlasses : (choices[0] ?? null);
+  if (!glasses || !hasEyeValues(prescription)) {
+    return {glasses, lenses: prescription ?? null, change: null, missing: null};
+  }
+  const missing = missingValue(prescription, glasses);
+  if (choices.length === 1) {
+    return {glasses, lenses: prescription, change: null, missing};
+  }
+  const change = addFieldOf(prescription, glasses) ? 'reading' : 'distance';
+  return {glasses, lenses: lensesFor(prescription, glasses), change: glasses === 'progressive' ? null : change, missing};
+}
+
 /**
- * What a shop's form asks for, from a person's PD and prescription, of which either may be null.
- * `lenses` is the prescription as ordered: for one of `lensChoices`, and with the other cylinder sign if asked.
- * `changes` names what makes it differ from the paper. Contact lenses have no `measurement` and no `pds`.
+ * What a shop's form asks for, from a person's `pd` (see `currentPd`) and prescription, of which either may be null.
+ * `glasses` is 'progressive', 'distance', 'reading', 'computer' or null, and `lenses` is the prescription as ordered for
+ * them, with the other cylinder sign if asked. `changes` names what makes it differ from the paper. `pds.ordered` are
+ * the PDs that they are cut to. Contact lenses have no `pd` and no `pds`.
  */
-export function buildOrder({profile, measurement, prescription, readingDistanceMm, today, lensChoice, otherSign}) {
-  const choice = lensChoice ?? lensChoices(prescription)[0];
-  const chosen = choice === 'written' ? prescription : singleVision(prescription, choice);
-  const lenses = otherSign ? transposed(chosen) : chosen;
-  const pd = prescription?.kind === 'contacts' ? null : measurement;
-  const verdict = pdVerdict({measurement: pd, prescription: lenses, profile, today});
-  const oneAdd = choice === 'reading' && lacksAnAdd(prescription);
-  const changes = [choice !== 'written' && choice, oneAdd && 'oneAdd', otherSign && 'otherSign'];
-  const lacksPd = prescription?.kind !== 'contacts' && (!pd || pd.sample);
+export function buildOrder({profile, pd: personPd, prescription, readingDistanceMm, today, otherSign}) {
+  const needsPd = prescription?.kind !== 'contacts';
+  const pd = needsPd ? personPd : null;
+  const {glasses, lenses, change, missing} = chosenLenses(prescription);
+  const hasPowers = Boolean(lenses && hasEyeValues(lenses));
+  const verdict = checkPd({pd, lenses: hasPowers ? lenses : null, missing});
+  const usesNearPd = glasses === 'reading' || glasses === 'computer';
+  const pds = pd && (glasses === 'computer' ? screenPds(pd) : orderPds(pd, readingDistanceMm));
   return {
     profile,
-    measurement: pd,
-    lenses,
-    hasPowers: Boolean(lenses && hasEyeValues(lenses)),
-    changes: changes.filter(Boolean),
+    pd,
+    glasses,
+    lenses: otherSign ? transposed(lenses) : lenses,
+    hasPowers,
+    changes: [change, otherSign && 'otherSign'].filter(Boolean),
     fault: prescription && faultOf(prescription, today),
-    pds: pd && orderPds(pd, readingDistanceMm),
+    pds: pds && {...pds, ordered: usesNearPd ? pds.near : pds.far},
+    usesNearPd,
     verdict,
-    remedy: lacksPd ? 'measure' : (verdict?.remedy ?? null),
+    advice: verdict?.advice ?? (needsPd && (!pd || pd.sample) ? 'measure' : null),
   };
 }

@@ -1,4 +1,4 @@
-import {hasEyePds} from '../optics/CurrentPd';
+import {hasEyePds} from '../optics/PdRecord';
 import {nearPdMm, roundToTenth} from '../optics/Pd';
 
 /** Rounds a total, and shares it between two eyes that are `difference` apart so that they add up to it. */
@@ -30,3 +30,10 @@ export const exactPds = (measurement, usualDistanceMm) => valuesOf(measurement, 
 /** The same in half millimetres, as order forms take them. */
 export const orderPds = (measurement, usualDistanceMm) =>
   valuesOf(measurement, usualDistanceMm, (mm) => Math.round(mm * 2) / 2);
+
+/** A desk's screen stands about an arm's length away. */
+const SCREEN_DISTANCE_MM = 600;
+
+/** The same for computer glasses, whose near PD is for a screen's distance. */
+export const screenPds = (measurement) =>
+  orderPds({...measurement, nearPdMm: null, readingDistanceMm: SCREEN_DISTANCE_MM});

@@ -3,7 +3,7 @@ import {EYES} from '../prescription/Format';
 
 // The limits to which lenses are made, from ANSI Z80.1.
 const UNWANTED_PRISM = 0.67;
-const NARROWEST_MM = 2.5;
+export const MIN_TOLERANCE_MM = 2.5;
 export const PROGRESSIVE_EYE_MM = 1;
 
 /** A lens's power from side to side, which is the only one that a wrong PD turns into prism. */
@@ -20,5 +20,5 @@ export function singleVisionToleranceMm(prescription) {
   }
   const power = eyes.reduce((sum, eye) => sum + Math.abs(horizontalPower(eye)), 0) / eyes.length;
   // Prentice's rule: a dioptre, 10 mm off centre, makes one prism dioptre.
-  return power < 0.01 ? Infinity : roundToTenth(Math.max(NARROWEST_MM, (10 * UNWANTED_PRISM) / power));
+  return power < 0.01 ? Infinity : roundToTenth(Math.max(MIN_TOLERANCE_MM, (10 * UNWANTED_PRISM) / power));
 }

@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {RemedyButton} from '../../components/order/RemedyButton';
+import {AdviceButton} from '../../components/order/AdviceButton';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {PillButton} from '../../components/ui/PillButton';
 
+// As the next step, the order sheet's button moves here from among the tiles.
 const ONWARD = {
-  addPrescription: {route: 'prescriptionEditor', params: {returnTo: 'home'}, label: 'vault.add'},
-  order: {route: 'order', label: 'home.order'},
+  addPrescription: {route: 'prescriptionEditor', params: {returnTo: 'home'}, label: 'vault.add', testID: 'home.next'},
+  order: {route: 'order', label: 'home.order', testID: 'home.order'},
 };
 
 /** Home's footer: the one thing to do next, filled, and Measure, which is always there. */
@@ -27,11 +28,11 @@ export function NextActions({step, profileId}) {
         <PillButton
           label={t(onward.label)}
           onPress={() => navigation.navigate(onward.route, onward.params)}
-          testID="home.next"
+          testID={onward.testID}
         />
       ) : null}
       {onward || step === 'measure' ? null : (
-        <RemedyButton remedy={step} profileId={profileId} icon={null} testID="home.next" />
+        <AdviceButton advice={step} profileId={profileId} icon={null} testID="home.next" />
       )}
     </ButtonRow>
   );

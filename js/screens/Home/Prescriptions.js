@@ -4,68 +4,60 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ExpiryBadge} from '../../components/prescription/ExpiryBadge';
 import {PrescriptionSummary} from '../../components/prescription/PrescriptionSummary';
-import {Icon} from '../../components/ui/Icon';
 import {Touch} from '../../components/ui/Touch';
-import {Txt} from '../../components/ui/Txt';
+import {UserText} from '../../components/ui/UserText';
 import {titleOf} from '../../domain/prescription/Format';
+import {findById} from '../../domain/records/Records';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
-import {selectProfileById} from '../../state';
+import {selectProfiles} from '../../state';
 import {border, colors, radius, space} from '../../theme';
 
-function PrescriptionCard({prescription, heading, children, testID}) {
+function PrescriptionRow({prescription, heading, children, testID}) {
   const navigation = useNavigation();
   const {id, expiryDate, replaced} = prescription;
   return (
-    <Touch onPress={() => navigation.navigate('prescription', {id})} style={styles.card} testID={testID}>
-      <View style={styles.text}>
-        <Txt bold>{heading}</Txt>
-        {children}
+    <Touch onPress={() => navigation.navigate('prescription', {id})} style={styles.row} testID={testID}>
+      <View style={styles.head}>
+        <UserText bold>{heading}</UserText>
         <ExpiryBadge expiryDate={expiryDate} replaced={replaced} />
       </View>
-      <Icon name="chevron-right" color="secondary" points />
+      {children}
     </Touch>
   );
 }
 
-/** The person's current prescription, their next expiry if that is another's, and anyone else's that is near. */
-export function Prescriptions({current, expiries: {own, other}}) {
+/** The person's current prescription with its powers, and a line for each other expiry of `expiryWarnings`. */
+export function Prescriptions({current, expiries: {own, others}}) {
   const {t} = useTranslation();
   const {isPremium} = usePremiumGate();
-  const otherName = useSelector((state) => other && selectProfileById(state, other.profileId)?.name);
-  return (
-    <>
-      {current ? (
-        <PrescriptionCard
-          prescription={current}
-          heading={titleOf(t, current)}
-          testID={current === own ? 'home.expiry' : 'home.prescription'}>
-          {isPremium ? <PrescriptionSummary hideTitle prescription={current} testID="home.powers" /> : null}
-        </PrescriptionCard>
-      ) : null}
-      {own && own !== current ? (
-        <PrescriptionCard prescription={own} heading={titleOf(t, own)} testID="home.expiry" />
-      ) : null}
-      {other ? (
-        <PrescriptionCard
-          prescription={other}
-          heading={t('reminder.title', {name: otherName})}
+  const profiles = useSelector(selectProfiles);
+  const mine = [...new Set([current, ...own])].filter(Boolean);
+  const soonest = own[0] ?? current;
+  return mine.length + others.length > 0 ? (
+    <View style={styles.card}>
+      {mine.map((one) => (
+        <PrescriptionRow
+          key={one.id}
+          prescription={one}
+          heading={titleOf(t, one)}
+          testID={one === soonest ? 'home.expiry' : 'home.prescription'}>
+          {isPremium && one === current ? <PrescriptionSummary hideTitle prescription={one} testID="home.powers" /> : null}
+        </PrescriptionRow>
+      ))}
+      {others.map((one) => (
+        <PrescriptionRow
+          key={one.id}
+          prescription={one}
+          heading={findById(profiles, one.profileId).name}
           testID="home.otherExpiry"
         />
-      ) : null}
-    </>
-  );
+      ))}
+    </View>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.panel,
-    borderWidth: border.panel,
-    borderColor: colors.hairline,
-  },
-  text: {flex: 1, gap: space.xs},
+  card: {paddingHorizontal: space.md, borderRadius: radius.panel, borderWidth: border.panel, borderColor: colors.hairline},
+  row: {justifyContent: 'center', gap: space.xxs, paddingVertical: space.sm},
+  head: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.sm},
 });

@@ -1,28 +1,27 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import {usePdVerdict} from '../../components/order/usePdVerdict';
-import {currentPd} from '../../domain/optics/CurrentPd';
+import {usePersonRecords} from '../../components/order/usePersonRecords';
 import {nextStep} from '../../domain/order/NextStep';
-import {currentPrescription} from '../../domain/prescription/Current';
-import {expiriesToShow} from '../../domain/prescription/Expiry';
-import {useToday} from '../../hooks/useToday';
-import {selectActiveProfile, selectMeasurements, selectPrescriptions} from '../../state';
+import {buildOrder} from '../../domain/order/Order';
+import {expiryWarnings} from '../../domain/prescription/ExpiryWarnings';
+import {hasChange} from '../../domain/trends/Series';
+import {selectActiveProfile, selectPrescriptions} from '../../state';
 
 /** Where the active person stands today. `reason` is the verdict on their PD, when the next `step` comes from it. */
 export function useOverview() {
-  const today = useToday();
   const profile = useSelector(selectActiveProfile);
-  const measurements = useSelector(selectMeasurements);
-  const prescriptions = useSelector(selectPrescriptions);
-  const pd = useMemo(() => currentPd(measurements, profile, today), [measurements, profile, today]);
-  const {prescription, expiries} = useMemo(
-    () => ({
-      prescription: currentPrescription(prescriptions, {profileId: profile.id}, today),
-      expiries: expiriesToShow(prescriptions, profile.id, today),
-    }),
-    [prescriptions, profile.id, today],
+  const everyones = useSelector(selectPrescriptions);
+  const {pd, measurements, prescriptions, readingDistanceMm, today} = usePersonRecords(profile);
+  const [prescription = null] = prescriptions;
+  const glasses = prescriptions.find(({kind}) => kind === 'glasses');
+  const {verdict} = buildOrder({profile, pd, prescription: glasses, readingDistanceMm, today});
+  const step = nextStep({pd, prescription, verdict, today});
+  const expiries = useMemo(() => expiryWarnings(everyones, profile.id, today), [everyones, profile.id, today]);
+  const hasChanged = useMemo(
+    () => hasChange({measurements, prescriptions}, profile, today),
+    [measurements, prescriptions, profile, today],
   );
-  const verdict = usePdVerdict(pd, profile);
-  const step = nextStep({pd, prescription, verdict, profile, today});
-  return {profile, pd, prescription, expiries, step, reason: verdict?.remedy === step && !pd.sample ? verdict : null};
+  // A PD in doubt is named even when the next step, such as ordering contact lenses, does not need it.
+  const isReason = verdict && !pd?.sample && (verdict.advice === step || verdict.advice === 'measureAgain');
+  return {profile, pd, prescription, expiries, step, hasChanged, reason: isReason ? verdict : null};
 }

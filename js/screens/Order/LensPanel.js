@@ -41,7 +41,6 @@ export function LensPanel({order: {lenses, changes}, onOtherSign}) {
       {changes.map((change) => (
         <Notice
           key={change}
-          tone={change === 'oneAdd' ? 'warning' : 'info'}
           text={t(`order.changed.${change}`)}
           testID={`order.changed.${change}`}
         />

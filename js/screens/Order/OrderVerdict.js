@@ -1,16 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {PdVerdict} from '../../components/order/PdVerdict';
+import {WhichIsWrong} from '../../components/order/WhichIsWrong';
 import {Notice} from '../../components/ui/Notice';
 
 /** The tone and the string for an order whose PD cannot be judged. */
-function reasonOf({lenses, measurement}) {
+function reasonOf({lenses, pd}) {
   if (lenses?.kind === 'contacts') {
     return ['info', 'order.contacts'];
   }
-  if (!measurement) {
+  if (!pd) {
     return ['warning', 'order.noPd'];
   }
-  return measurement.sample ? ['danger', 'pd.sample'] : ['info', 'order.noPowers'];
+  return pd.sample ? ['danger', 'pd.sample'] : ['info', 'order.noPowers'];
 }
 
 /** Whether the PD will do for these lenses, or why that cannot be said. */
@@ -19,8 +20,10 @@ export function OrderVerdict({order}) {
   if (order.verdict) {
     return (
       <>
-        {order.measurement.sample ? <Notice tone="danger" text={t('pd.sample')} testID="order.sample" /> : null}
-        <PdVerdict verdict={order.verdict} testID="order.verdict" />
+        {order.pd?.sample ? <Notice tone="danger" text={t('pd.sample')} testID="order.sample" /> : null}
+        <PdVerdict verdict={order.verdict} testID="order.verdict">
+          {order.verdict.records ? <WhichIsWrong records={order.verdict.records} profile={order.profile} testID="order.whichIsWrong" /> : null}
+        </PdVerdict>
       </>
     );
   }

@@ -9,17 +9,21 @@ import {ValueTiles} from './ValueTiles';
 
 const isOneEye = ({id}) => /^(right|left)/.test(id);
 
-/** The PD to order with, above the two eyes' that add up to it. */
-export function PdPanel({order}) {
+/** The PD to order with, above the two eyes' that add up to it. Its children say whether it will do. */
+export function PdPanel({order, children}) {
   const {t, format} = useLanguage();
   const [single, ...others] = pdEntries(order, {t, mm: format.mm});
   return (
-    <Panel title={t('pd.title')}>
+    <Panel style={styles.panel} testID="order.pd">
       <View style={styles.values}>
-        <ValueTiles entries={[single]} across={1} />
+        <ValueTiles entries={[single]} across={1} variant="display" />
         <ValueTiles entries={others.filter(isOneEye)} across={2} />
         <ValueTiles entries={others.filter((entry) => !isOneEye(entry))} across={1} />
+        <Txt variant="small" color="secondary" center>
+          {t('order.hint')}
+        </Txt>
       </View>
+      {children}
       <Txt variant="small" color="secondary" testID="order.origin">
         {describeOrigin(order, {t, format})}
       </Txt>
@@ -27,4 +31,4 @@ export function PdPanel({order}) {
   );
 }
 
-const styles = StyleSheet.create({values: {gap: space.xs}});
+const styles = StyleSheet.create({panel: {padding: space.md}, values: {gap: space.xs}});

@@ -8,7 +8,7 @@ import {asTyped} from '../../domain/text/Bidi';
 import {copyText} from '../../platform/Clipboard';
 import {border, colors, radius, space} from '../../theme';
 
-function ValueTile({entry: {id, label, text, copy}, owner, style}) {
+function ValueTile({entry: {id, label, text, copy}, owner, variant, style}) {
   const {t} = useTranslation();
   const name = owner ? `${owner}, ${label}` : label;
   const words = (
@@ -16,7 +16,7 @@ function ValueTile({entry: {id, label, text, copy}, owner, style}) {
       <Txt variant="small" color="secondary" center>
         {label}
       </Txt>
-      <Txt bold center testID={`order.${id}`}>
+      <Txt bold center variant={variant} testID={`order.${id}`}>
         {asTyped(text || '—')}
       </Txt>
     </>
@@ -44,12 +44,12 @@ function ValueTile({entry: {id, label, text, copy}, owner, style}) {
  * Boxes that each copy their value when tapped, left to right as on a prescription. `across` is how many share a line
  * while their text fits, and `owner` names their eye for a screen reader.
  */
-export function ValueTiles({entries, across, owner}) {
+export function ValueTiles({entries, across, owner, variant}) {
   const width = {minWidth: `${Math.floor(100 / across) - 3}%`};
   return entries.length > 0 ? (
     <Direction style={styles.tiles}>
       {entries.map((entry) => (
-        <ValueTile key={entry.id} entry={entry} owner={owner} style={width} />
+        <ValueTile key={entry.id} entry={entry} owner={owner} variant={variant} style={width} />
       ))}
     </Direction>
   ) : null;

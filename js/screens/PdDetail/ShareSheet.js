@@ -8,6 +8,7 @@ import {usePhotoUri} from '../../components/record/StoredPhoto';
 import {showToast} from '../../components/ui/Toasts';
 import {ToggleRow} from '../../components/ui/ToggleRow';
 import {Txt} from '../../components/ui/Txt';
+import {weighedPd} from '../../domain/optics/CurrentPd';
 import {buildOrder} from '../../domain/order/Order';
 import {hasEyeValues} from '../../domain/prescription/Format';
 import {shareTextOf} from '../../domain/wording/ShareText';
@@ -19,7 +20,7 @@ export function ShareSheet({measurement, onClose}) {
   const language = useLanguage();
   const {t} = language;
   const profile = useProfile(measurement.profileId);
-  const {prescriptions, readingDistanceMm, today} = usePersonRecords(profile);
+  const {measurements, prescriptions, readingDistanceMm, today} = usePersonRecords(profile);
   const uri = usePhotoUri(measurement.photoUri);
   const [withPhoto, setWithPhoto] = useState(false);
   const [withGlasses, setWithGlasses] = useState(true);
@@ -27,7 +28,8 @@ export function ShareSheet({measurement, onClose}) {
   const glasses = prescriptions.find(({kind}) => kind === 'glasses');
   const hasPowers = glasses && hasEyeValues(glasses);
   const prescription = hasPowers && withGlasses ? glasses : null;
-  const message = shareTextOf(buildOrder({profile, measurement, prescription, readingDistanceMm, today}), language);
+  const pd = weighedPd(measurement, measurements, profile, today);
+  const message = shareTextOf(buildOrder({profile, pd, prescription, readingDistanceMm, today}), language);
 
   const send = async () => {
     setFailed(false);

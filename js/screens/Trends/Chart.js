@@ -6,7 +6,7 @@ import {scaleBetween, ticksFor} from '../../domain/trends/Axis';
 import {useFormat} from '../../i18n';
 import {border, colors, fonts, size} from '../../theme';
 
-const BOX = {width: 320, height: 180, left: 52, inset: 12, fontSize: 13};
+const BOX = {width: 320, height: 180, left: 52, inset: 12, bar: 8, fontSize: 13};
 
 /**
  * Values over time, from left to right in every language. Each of `lines` is {color, dashed, points}, and a point is
@@ -55,7 +55,7 @@ export function Chart({lines, unit, formatTick, testID}) {
                     x2={xOf(day)}
                     y1={yOf(value - error)}
                     y2={yOf(value + error)}
-                    strokeWidth={8}
+                    strokeWidth={Math.min(BOX.bar, (BOX.width - BOX.left) / own.length / 1.5)}
                     strokeOpacity={0.25}
                   />
                 ) : null}

@@ -42,7 +42,7 @@ function PdTrend({points}) {
   );
 }
 
-function SphereTrend({kind, points}) {
+function SphereTrend({kind, byExpiry, points}) {
   const {t} = useTranslation();
   const lines = EYES.map((eye) => ({
     ...EYE_LOOKS[eye],
@@ -56,6 +56,11 @@ function SphereTrend({kind, points}) {
   return (
     <Panel title={`${t(`prescription.kind.${kind}`)} · ${fieldName(t, kind, 'sph')}`}>
       <Chart lines={lines} unit={0.5} formatTick={formatPower} testID="trends.sphereChart" />
+      {byExpiry ? (
+        <Txt variant="small" color="secondary" testID="trends.byExpiry">
+          {t('trends.byExpiry')}
+        </Txt>
+      ) : null}
       <Table columns={columns} points={points} testID="trends.sphere" />
     </Panel>
   );
