@@ -36,7 +36,9 @@ export function WhichIsWrong({records, profile, testID}) {
             key={record.id}
             icon="close-circle-outline"
             label={t('order.wrong.choice', datedPd(record, {mm: format.unbrokenMm, format, isPremium}))}
-            detail={t(isTypedPd(record) ? 'typedPd.measuredOn' : 'home.measuredOn', {date: format.date(dayOfPd(record))})}
+            detail={t(isTypedPd(record) ? 'typedPd.measuredOn' : 'home.measuredOn', {
+              date: format.date(dayOfPd(record)),
+            })}
             trailing={false}
             onPress={() => choose(record)}
             testID={`wrongPd.${record.id}`}

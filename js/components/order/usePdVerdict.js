@@ -13,7 +13,9 @@ export function usePdVerdict(draft, profile) {
     if (!draft) {
       return null;
     }
-    const pd = draft.sample ? weighedPd(draft, [], profile, today) : currentPd([draft, ...measurements], profile, today);
+    const pd = draft.sample
+      ? weighedPd(draft, [], profile, today)
+      : currentPd([draft, ...measurements], profile, today);
     const prescription = prescriptions.find(({kind}) => kind === 'glasses');
     const {verdict} = buildOrder({profile, pd, prescription, readingDistanceMm, today});
     // What a prescription lacks is for the order sheet to say.

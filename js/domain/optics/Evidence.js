@@ -24,7 +24,9 @@ export function evidenceOf(records, profile, today) {
     const growthYears = mayGrow ? Math.max(0, yearsBetween(day, growsUntil)) : 0;
     return {record, day, growthYears, errorMm: totalErrorMm(record, profile) + GROWTH_MM_A_YEAR * growthYears};
   };
-  return records.map(weigh).sort((a, b) => compareText(b.day, a.day) || compareText(b.record.takenAt, a.record.takenAt));
+  return records
+    .map(weigh)
+    .sort((a, b) => compareText(b.day, a.day) || compareText(b.record.takenAt, a.record.takenAt));
 }
 
 /** Whether two records' ranges do not overlap. */

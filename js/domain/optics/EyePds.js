@@ -38,7 +38,13 @@ export function eyePdsOf(total, evidence) {
   )?.record;
   if (typed) {
     const {rightPdMm, leftPdMm} = typed.farPdMm === record.farPdMm ? typed : splitAs([typed], record.farPdMm);
-    return {rightPdMm, leftPdMm, eyeErrorMm: eyeErrorOf(errorMm, MIN_SPLIT_ERROR_MM), eyesFrom: 'optician', scanCount: 0};
+    return {
+      rightPdMm,
+      leftPdMm,
+      eyeErrorMm: eyeErrorOf(errorMm, MIN_SPLIT_ERROR_MM),
+      eyesFrom: 'optician',
+      scanCount: 0,
+    };
   }
   const scans = withEyes
     .map((one) => one.record)

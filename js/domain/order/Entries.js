@@ -42,13 +42,13 @@ export function pdEntries({pds: {far, near, readingDistanceMm}, usesNearPd}, {t,
   const nearLabel = readingDistanceMm ? t('pd.nearAt', {distance: mm(readingDistanceMm, 0)}) : t('pd.near');
   const nearPd = ['nearPd', nearLabel, near.both];
   const rows = usesNearPd
-      ? [nearPd, ['rightNearPd', t('order.rightNear'), near.right], ['leftNearPd', t('order.leftNear'), near.left]]
-      : [
-          ['farPd', t('pd.far'), far.both],
-          ['rightPd', t('pd.right'), far.right],
-          ['leftPd', t('pd.left'), far.left],
-          nearPd,
-        ];
+    ? [nearPd, ['rightNearPd', t('order.rightNear'), near.right], ['leftNearPd', t('order.leftNear'), near.left]]
+    : [
+        ['farPd', t('pd.far'), far.both],
+        ['rightPd', t('pd.right'), far.right],
+        ['leftPd', t('pd.left'), far.left],
+        nearPd,
+      ];
   return rows
     .filter(([, , value]) => value !== null)
     .map(([id, label, value]) => ({id, label, text: mm(value), copy: String(value)}));

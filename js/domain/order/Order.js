@@ -24,7 +24,12 @@ function chosenLenses(prescription) {
     return {glasses, lenses: prescription, change: null, missing};
   }
   const change = addFieldOf(prescription, glasses) ? 'reading' : 'distance';
-  return {glasses, lenses: lensesFor(prescription, glasses), change: glasses === 'progressive' ? null : change, missing};
+  return {
+    glasses,
+    lenses: lensesFor(prescription, glasses),
+    change: glasses === 'progressive' ? null : change,
+    missing,
+  };
 }
 
 /**

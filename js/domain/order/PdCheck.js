@@ -27,7 +27,9 @@ function forSingleVision(pd, lenses) {
   if (figures.toleranceMm === null) {
     return null;
   }
-  return pd.errorMm <= figures.toleranceMm ? passes('closeEnough', figures) : fails('tooRough', betterTotal(pd), figures);
+  return pd.errorMm <= figures.toleranceMm
+    ? passes('closeEnough', figures)
+    : fails('tooRough', betterTotal(pd), figures);
 }
 
 function doubtAbout({record, rival, outgrown}) {

@@ -58,7 +58,11 @@ export function sphereSeries(prescriptions, profile, today) {
   const charted = own.filter((one) => one.kind === kind);
   const byExpiry = charted.some(({issueDate}) => !issueDate);
   const points = charted
-    .map((one) => ({day: byExpiry ? one.expiryDate : one.issueDate, rightEye: one.rightEye.sph, leftEye: one.leftEye.sph}))
+    .map((one) => ({
+      day: byExpiry ? one.expiryDate : one.issueDate,
+      rightEye: one.rightEye.sph,
+      leftEye: one.leftEye.sph,
+    }))
     .sort((a, b) => compareText(b.day, a.day));
   return {kind, byExpiry, points: thinned(points, ([newest]) => newest)};
 }

@@ -33,7 +33,9 @@ export function HomeScreen({navigation}) {
       <View style={styles.page}>
         <PdCard pd={pd} profile={profile} />
         <PdVerdict verdict={reason} variant="small" testID="home.verdict">
-          {reason?.records ? <WhichIsWrong records={reason.records} profile={profile} testID="home.whichIsWrong" /> : null}
+          {reason?.records ? (
+            <WhichIsWrong records={reason.records} profile={profile} testID="home.whichIsWrong" />
+          ) : null}
         </PdVerdict>
         <Prescriptions current={prescription} expiries={expiries} />
         <Places hidden={{order: step === 'order', trends: !hasChanged}} />

@@ -41,7 +41,9 @@ export function Prescriptions({current, expiries: {own, others}}) {
           prescription={one}
           heading={titleOf(t, one)}
           testID={one === soonest ? 'home.expiry' : 'home.prescription'}>
-          {isPremium && one === current ? <PrescriptionSummary hideTitle prescription={one} testID="home.powers" /> : null}
+          {isPremium && one === current ? (
+            <PrescriptionSummary hideTitle prescription={one} testID="home.powers" />
+          ) : null}
         </PrescriptionRow>
       ))}
       {others.map((one) => (
@@ -57,7 +59,18 @@ export function Prescriptions({current, expiries: {own, others}}) {
 }
 
 const styles = StyleSheet.create({
-  card: {paddingHorizontal: space.md, borderRadius: radius.panel, borderWidth: border.panel, borderColor: colors.hairline},
+  card: {
+    paddingHorizontal: space.md,
+    borderRadius: radius.panel,
+    borderWidth: border.panel,
+    borderColor: colors.hairline,
+  },
   row: {justifyContent: 'center', gap: space.xxs, paddingVertical: space.sm},
-  head: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.sm},
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

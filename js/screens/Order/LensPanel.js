@@ -39,11 +39,7 @@ export function LensPanel({order: {lenses, changes}, onOtherSign}) {
         />
       ) : null}
       {changes.map((change) => (
-        <Notice
-          key={change}
-          text={t(`order.changed.${change}`)}
-          testID={`order.changed.${change}`}
-        />
+        <Notice key={change} text={t(`order.changed.${change}`)} testID={`order.changed.${change}`} />
       ))}
     </Panel>
   );

@@ -73,11 +73,11 @@ export function OrderScreen({navigation, route}) {
   const verdict = <OrderVerdict order={order} />;
   return (
     <Screen title={t('order.title')} footer={<Actions order={order} />} testID="order.screen">
-    <WhoIsMeasured
-      profileId={profile.id}
-      onChange={(profileId) => navigation.setParams({profileId, prescriptionId: null})}
-      testID="order.profile"
-    />
+      <WhoIsMeasured
+        profileId={profile.id}
+        onChange={(profileId) => navigation.setParams({profileId, prescriptionId: null})}
+        testID="order.profile"
+      />
       {fault ? <Notice tone="danger" text={describeFault(order, language)} testID="order.fault" /> : null}
       <GlassesChoice prescription={prescription} value={order.glasses} />
       {order.pds ? <PdPanel order={order}>{verdict}</PdPanel> : verdict}

@@ -22,7 +22,9 @@ export function OrderVerdict({order}) {
       <>
         {order.pd?.sample ? <Notice tone="danger" text={t('pd.sample')} testID="order.sample" /> : null}
         <PdVerdict verdict={order.verdict} testID="order.verdict">
-          {order.verdict.records ? <WhichIsWrong records={order.verdict.records} profile={order.profile} testID="order.whichIsWrong" /> : null}
+          {order.verdict.records ? (
+            <WhichIsWrong records={order.verdict.records} profile={order.profile} testID="order.whichIsWrong" />
+          ) : null}
         </PdVerdict>
       </>
     );

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {makeMeasurement, makePrescription, makeTypedPd} from '../../../../test/records';
-import {singleVision, transposed} from '../Lenses';
+import {glassesChoices, lensesFor, missingValue, transposed} from '../Lenses';
 import {exactPds, orderPds} from '../PdValues';
 import {singleVisionToleranceMm} from '../Tolerance';
 
@@ -45,7 +45,42 @@ test.each([
   [{add: 2.5}, 2.5],
   [{balance: true, add: 2}, null],
 ])('reading glasses for %j have a sphere of %s and no add', (eye, sph) => {
-  expect(singleVision(glasses(eye), 'reading').rightEye).toMatchObject({...eye, sph, add: null});
+  expect(lensesFor(glasses(eye), 'reading').rightEye).toMatchObject({...eye, sph, add: null});
+});
+
+test.each([
+  [null, {sph: -1}, ['distance']],
+  ['reading', {sph: 2}, ['reading']],
+  ['computer', {sph: 1}, ['computer']],
+  ['progressive', {sph: -1}, ['progressive', 'distance']],
+  [null, {sph: -1, add: 2}, ['progressive', 'distance', 'reading']],
+  ['reading', {sph: -1, add: 2}, ['reading', 'progressive', 'distance']],
+  ['computer', {sph: -1, add: 1}, ['computer', 'distance']],
+  [null, {sph: -1, add: 2, intermediateAdd: 1}, ['progressive', 'distance', 'reading', 'computer']],
+])('a prescription for %s with %j can make %j', (purpose, rightEye, choices) => {
+  expect(glassesChoices(makePrescription({purpose, rightEye}))).toEqual(choices);
+});
+
+test.each([
+  [{sph: -2, add: 2.25, intermediateAdd: 1.25}, -0.75],
+  [{sph: -2, add: 1}, -1],
+])('computer glasses for %j have a sphere of %s', (eye, sph) => {
+  expect(lensesFor(glasses(eye), 'computer').rightEye).toMatchObject({sph, add: null, intermediateAdd: null});
+});
+
+test.each([
+  ['progressive', {sph: 1, add: 2}, {sph: 1}, 'oneAdd'],
+  ['progressive', {sph: 1}, {sph: 1}, 'add'],
+  ['progressive', {sph: 1, add: 2}, {balance: true}, null],
+  ['progressive', {add: 2}, {add: 2}, null],
+  ['computer', {sph: 1, add: 2, intermediateAdd: 1}, {sph: 1, add: 2}, 'oneAdd'],
+  ['reading', {sph: 2}, {sph: 2}, null],
+  ['distance', {sph: 1, add: 2}, {sph: 1}, null],
+  ['distance', {sph: -1}, {}, 'leftEye'],
+  ['distance', {}, {sph: -1}, 'rightEye'],
+  ['distance', {sph: 0}, {sph: -1}, null],
+])('%s glasses for %j and %j lack %s', (kind, rightEye, leftEye, missing) => {
+  expect(missingValue(makePrescription({rightEye, leftEye}), kind)).toBe(missing);
 });
 
 describe('PDs', () => {

@@ -1,6 +1,7 @@
 import bidiFactory from 'bidi-js';
 import {makeMeasurement, makePrescription, makeProfile} from '../../../../test/records';
 import {reportLanguage} from '../../../../tools/report/language';
+import {currentPd} from '../../optics/CurrentPd';
 import {buildOrder} from '../../order/Order';
 import {shareTextOf} from '../ShareText';
 
@@ -10,7 +11,9 @@ const seen = (line, page) =>
 
 describe.each(['ar', 'he', 'fa', 'ur'])('text shared in %s', (tag) => {
   test.each(['ltr', 'rtl'])("keeps each eye's signs ahead of its numbers in an app that runs %s", (page) => {
-    const records = {profile: makeProfile(), measurement: makeMeasurement(), prescription: makePrescription()};
+    const profile = makeProfile();
+    const pd = currentPd([makeMeasurement()], profile, '2026-04-01');
+    const records = {profile, pd, prescription: makePrescription()};
     const lines = shareTextOf(buildOrder({...records, today: '2026-04-01'}), reportLanguage(tag)).split('\n');
     const [right, left] = ['(OD)', '(OS)'].map((eye) => lines.find((line) => line.includes(eye)));
     for (const value of ['-1.25', '-0.50', '90°', '(OD)']) {

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {resetDisk} from '../../../../test/fakeDisk';
-import {makeMeasurement, makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
+import {makeMeasurement, makePrecisePd, makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
 import {find, press, renderApp} from '../../../../test/renderApp';
 import {seedPhone} from '../../../../test/seedPhone';
 
@@ -27,7 +27,7 @@ afterEach(() => jest.useRealTimers());
 test('shows the PD with its error, and each eye’s powers under its own label', async () => {
   await openHome({measurements: [makeMeasurement()], prescriptions: [makePrescription(strong)]});
   expect(await find('home.farPd')).toHaveTextContent('62.8 mm');
-  expect(screen.getByTestId('home.error')).toHaveTextContent(/within 4\.5 mm/);
+  expect(screen.getByTestId('home.error')).toHaveTextContent('±6.4 mm');
   expect(screen.getByTestId('home.powers.rightEye')).toHaveTextContent('Right (OD)−7.00');
   expect(screen.getByTestId('home.powers.leftEye')).toHaveTextContent('Left (OS)−6.50');
 });
@@ -68,18 +68,10 @@ test.each([
     {measurements: [makeTypedPd()], prescriptions: [makePrescription({expiryDate: '2026-12-01'})]},
     'Add prescription',
   ],
-  [
-    'an optician’s PD that lacks each eye’s, for progressives',
-    {
-      measurements: [makeTypedPd({rightPdMm: null, leftPdMm: null})],
-      prescriptions: [makePrescription({purpose: 'progressive', rightEye: {sph: 1, add: 2}})],
-    },
-    'Order lenses',
-  ],
   ['contacts and no PD', {prescriptions: [makePrescription({kind: 'contacts'})]}, 'Order lenses'],
 ])('with %s the next step is right', async (_, records, label) => {
   await openHome(records);
-  expect(await find('home.next')).toHaveAccessibleName(label);
+  expect(await find(label === 'Order lenses' ? 'home.order' : 'home.next')).toHaveAccessibleName(label);
 });
 
 test('says why a better PD is the next step', async () => {
@@ -99,12 +91,40 @@ test('with only a sample, the one step is to measure', async () => {
   expect(screen.getByTestId('home.measure')).toBeEnabled();
 });
 
-test('after a night in the background it shows the next expiry, and not the one that passed', async () => {
+test('after a night in the background it says that one has expired, though another is valid', async () => {
   await openHome({prescriptions: ['2027-01-10', '2027-02-10'].map((expiryDate) => makePrescription({expiryDate}))});
   expect(await find('home.expiry')).toHaveTextContent(/Last day/);
   jest.setSystemTime(new Date(2027, 0, 11, 8));
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-  expect(screen.getByTestId('home.expiry')).toHaveTextContent(/Expiring soon · 30 days left/);
+  expect(screen.getByTestId('home.expiry')).toHaveTextContent(/Expired/);
+  expect(screen.getByTestId('home.prescription')).toHaveTextContent(/Expiring soon · 30 days left/);
+});
+
+test.each([
+  ['yesterday', {expiryDate: '2027-01-09'}, 1],
+  ['yesterday and was replaced', {expiryDate: '2027-01-09', replaced: true}, 0],
+  ['last summer', {expiryDate: '2026-07-01'}, 0],
+])("a child's prescription that expired %s", async (_, values, warnings) => {
+  const kim = makeProfile({name: 'Kim'});
+  await openHome({profiles: [makeProfile(), kim], prescriptions: [makePrescription({profileId: kim.id, ...values})]});
+  expect(screen.queryAllByText('Expired')).toHaveLength(warnings);
+  expect(screen.queryAllByText('Kim')).toHaveLength(warnings);
+});
+
+test("Type an optician's PD shows once, also as the next step", async () => {
+  await openHome({
+    measurements: [3, 3].map((solvedErrorMm) => makePrecisePd({solvedErrorMm})),
+    prescriptions: [makePrescription(strong)],
+  });
+  expect(screen.getAllByRole('button', {name: "Type an optician's PD"})).toEqual([await find('home.next')]);
+});
+
+test.each([
+  ['one day', ['2026-03-14', '2026-03-14'], 0],
+  ['two days', ['2025-03-14', '2026-03-14'], 1],
+])('Changes shows only once there is a change: PDs of %s', async (_, days, buttons) => {
+  await openHome({measurements: days.map((measuredOn) => makeTypedPd({measuredOn}))});
+  expect(screen.queryAllByTestId('home.trends')).toHaveLength(buttons);
 });
 
 test('names another person whose prescription is about to expire, and opens it', async () => {

@@ -6,7 +6,7 @@ import {resetDisk} from '../../../../test/fakeDisk';
 import {makeMeasurement, makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
 import {find, press, renderApp, storedState} from '../../../../test/renderApp';
 import {seedPhone} from '../../../../test/seedPhone';
-import {selectActiveProfile} from '../../../state';
+import {selectActiveProfile, selectPrescriptions} from '../../../state';
 
 const scan = (values) => makeMeasurement({farPdMm: 62.6, nearPdMm: 58.6, rightPdMm: 30.1, leftPdMm: 32.5, ...values});
 const glasses = (values) => makePrescription({expiryDate: '2999-03-01', ...values});
@@ -48,6 +48,10 @@ describePhones('The order sheet', () => {
   test("lists the values in a shop's order, and copies each as a form takes it", async () => {
     await openOrder({measurements: [scan()], prescriptions: [progressives()]});
     expect(boxes()).toEqual([
+      'Far PD: 62.5 mm',
+      'Right eye PD (OD): 30.0 mm',
+      'Left eye PD (OS): 32.5 mm',
+      'Near PD at 400 mm: 58.5 mm',
       'Right (OD), Sph: −2.25',
       'Right (OD), Cyl: −0.50',
       'Right (OD), Axis: 90°',
@@ -55,10 +59,6 @@ describePhones('The order sheet', () => {
       'Right (OD), Horizontal prism: 1.50Δ base in',
       'Left (OS), Sph: +0.75',
       'Left (OS), Add: +1.75',
-      'Far PD: 62.5 mm',
-      'Right eye PD (OD): 30.0 mm',
-      'Left eye PD (OS): 32.5 mm',
-      'Near PD: 58.5 mm',
     ]);
     const copied = {rightSph: '-2.25', rightAxis: '90', rightHorizontalPrism: '1.50', farPd: '62.5', rightPd: '30'};
     for (const [id, text] of Object.entries(copied)) {
@@ -85,8 +85,8 @@ describePhones('The order sheet', () => {
       'Far PD: 62.0 mm',
       'Right eye PD (OD): 30.5 mm',
       'Left eye PD (OS): 31.5 mm',
-      'Near PD: 58.0 mm',
-      'To the nearest half millimetre, from a far PD of 62.0 mm (±1.0 mm) measured on Mar 14, 2026. The near PD is worked out from the far PD.',
+      'Near PD at 400 mm: 58.0 mm',
+      "To the nearest half millimetre, from a far PD of 62.0 mm (±1.0 mm) measured on Mar 14, 2026. Each eye's PD (±0.8 mm) follows the optician's values. The near PD is worked out from the far PD.",
       'An optician measured this PD. It was typed in from their paper.',
     ]);
   });
@@ -94,18 +94,19 @@ describePhones('The order sheet', () => {
 
 test('reading glasses take sphere plus add and only the near PD, in either cylinder sign', async () => {
   await openOrder({measurements: [scan()], prescriptions: [progressives()]});
-  expect(await find('order.verdict')).toHaveTextContent(/each eye's PD within 1.0 mm, and a fitting height/);
+  expect(await find('order.verdict')).toHaveTextContent(/progressive lenses allow 1.0\smm/);
   await press('order.lenses.reading');
+  await find('order.changed.reading');
   await press('order.otherSign');
   expect(boxes()).toEqual([
+    'Near PD at 400 mm: 58.5 mm',
+    'Right near PD (OD): 28.0 mm',
+    'Left near PD (OS): 30.5 mm',
     'Right (OD), Sph: −1.25',
     'Right (OD), Cyl: +0.50',
     'Right (OD), Axis: 180°',
     'Right (OD), Horizontal prism: 1.50Δ base in',
     'Left (OS), Sph: +2.50',
-    'Near PD: 58.5 mm',
-    'Right near PD (OD): 28.0 mm',
-    'Left near PD (OS): 30.5 mm',
   ]);
   expect(await find('order.verdict')).toHaveTextContent(/they allow 3.6 mm/);
   expect(await sharedText()).toMatch(
@@ -116,8 +117,45 @@ test('reading glasses take sphere plus add and only the near PD, in either cylin
 test('a prescription for reading opens on its reading power, and an add for one eye alone is pointed out', async () => {
   const prescription = glasses({purpose: 'reading', rightEye: {sph: 0.5, add: 2}, leftEye: {sph: 0.5}});
   await openOrder({measurements: [makeMeasurement()], prescriptions: [prescription]});
-  expect(boxes()).toEqual(['Right (OD), Sph: +2.50', 'Left (OS), Sph: +0.50', 'Near PD: 59.0 mm']);
-  expect(await find('order.changed.oneAdd')).toBeVisible();
+  expect(boxes()).toEqual(['Near PD at 400 mm: 59.0 mm', 'Right (OD), Sph: +2.50', 'Left (OS), Sph: +0.50']);
+  expect(await find('order.verdict')).toHaveTextContent(/Only one eye has an add/);
+});
+
+test('computer glasses take sphere plus intermediate add and the PD for a screen, and the choice is kept', async () => {
+  const eye = {sph: -2, add: 2.25, intermediateAdd: 1.25};
+  await openOrder({
+    measurements: [makeTypedPd({nearPdMm: 58})],
+    prescriptions: [glasses({rightEye: eye, leftEye: eye})],
+  });
+  const choices = screen.getAllByTestId(/^order\.lenses\./);
+  ['Progressive', 'Distance', 'Reading', 'Computer'].forEach((name, index) =>
+    expect(choices[index]).toHaveAccessibleName(name),
+  );
+  await press('order.lenses.computer');
+  await find('order.changed.reading');
+  // 62 × 600 / 627 is 59.3.
+  expect(boxes()).toEqual([
+    'Near PD at 600 mm: 59.5 mm',
+    'Right near PD (OD): 29.5 mm',
+    'Left near PD (OS): 30.0 mm',
+    'Right (OD), Sph: −0.75',
+    'Left (OS), Sph: −0.75',
+  ]);
+  expect(await sharedText()).toMatch(/Computer glasses.*near PD is worked out/s);
+  expect(selectPrescriptions(await storedState())[0].chosenGlasses).toBe('computer');
+});
+
+test.each([
+  ['one add', {purpose: 'progressive', rightEye: {sph: 1, add: 2}, leftEye: {sph: 1}}, /Only one eye has an add/],
+  ['no add', {purpose: 'progressive'}, /need an add/],
+  ['a blank eye', {leftEye: {}}, /The left eye has no values/],
+])('a prescription with %s does not pass, and leads to the editor', async (_, values, sentence) => {
+  await openOrder({measurements: [makeTypedPd()], prescriptions: [glasses(values)]});
+  expect(await find('order.verdict')).toHaveTextContent(sentence);
+  expect(screen.queryByTestId('order.verdict.pass')).toBeNull();
+  expect(await sharedText()).toMatch(sentence);
+  await press('order.editor');
+  expect(await find('editor.save')).toBeVisible();
 });
 
 test("each eye's powers stand under that eye's name", async () => {
@@ -128,13 +166,14 @@ test("each eye's powers stand under that eye's name", async () => {
 test("an optician's far PD gives a near PD for the reading distance in Settings", async () => {
   await openOrder({measurements: [makeTypedPd()], settings: {readingDistanceMm: 300}});
   // 62 × 300 / 327 is 56.9.
-  expect(boxes()).toContain('Near PD: 57.0 mm');
+  expect(boxes()).toContain('Near PD at 300 mm: 57.0 mm');
 });
 
 test('a scan will do for −1.00', async () => {
   const eye = {sph: -1};
   await openOrder({measurements: [scan()], prescriptions: [glasses({rightEye: eye, leftEye: eye})]});
   expect(await find('order.verdict')).toHaveTextContent(/is close enough for these lenses/);
+  expect(screen.getByTestId('order.verdict.pass')).toBeVisible();
   expect(screen.queryByTestId('order.remedy')).toBeNull();
 });
 
@@ -186,7 +225,7 @@ test('the sample face and an expired prescription are named, on the sheet and in
   });
   expect(await find('order.verdict')).toHaveTextContent(/Do not order/);
   expect(await find('order.fault')).toHaveTextContent(/expired on Feb 3, 2021/);
-  expect(await find('order.remedy')).toHaveTextContent(/Measure now/);
+  expect(await find('order.editor')).toHaveTextContent(/Add prescription/);
   expect(await sharedText()).toMatch(/^Me\n.*Do not order.*\n.*expired on Feb 3, 2021/);
 });
 
