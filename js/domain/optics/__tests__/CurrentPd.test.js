@@ -27,7 +27,7 @@ test.each(
     ["an optician's PD before the scan that copies it", typed('2026-05-01'), own(TODAY, {totalFrom: 'knownPd'})],
     ['a calibrated scan before a newer average one', own('2024-05-01'), scan(TODAY)],
     ['a scan before a typed PD that is marked wrong', scan('2026-05-01'), typed(TODAY, {markedWrong: true})],
-    ["a child's recent typed PD before a scan", typed('2026-09-01'), own(TODAY), child],
+    ["a child's recent typed PD before a scan", typed('2026-09-01'), scan(TODAY), child],
     ["a child's new scan before an outgrown typed PD", own(TODAY), typed('2024-09-01'), child],
     ['a new scan before a small, old PD, with no birth date', own(TODAY), total('2024-09-01', 49)],
     ["an adult's small, old PD", total('2024-09-01', 54), own(TODAY), {birthDate: '1980-01-01'}],
