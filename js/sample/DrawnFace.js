@@ -1,6 +1,7 @@
 import {TYPICAL_EYE} from './Anatomy';
 import {drawCard} from './DrawnCard';
 import {drawEye} from './DrawnEye';
+import {drawFrame} from './DrawnFrame';
 import {drawHead} from './DrawnHead';
 import {createPinhole, createPose, toDegrees} from './Projection';
 import {gradient, lit, shade, svgDocument, tag} from './Svg';
@@ -44,6 +45,8 @@ export const FACE_DEFAULTS = {
   secondFace: null,
   /** True, or any of CARD_DEFAULTS. */
   card: null,
+  /** True, or any of FRAME_DEFAULTS. */
+  frame: null,
 };
 
 const SECOND_FACE = {
@@ -66,9 +69,10 @@ function drawPerson(id, pinhole, focalPx, options) {
   const head = drawHead(id, view, look);
   const eyes = [drawEye(`${id}-right`, -rightPdMm, view, look), drawEye(`${id}-left`, leftPdMm, view, look)];
   const card = options.card ? drawCard({...options.card}, view, options.skin) : null;
+  const frame = options.frame ? drawFrame({...options.frame}, view) : null;
   const open = Math.max(0.02, 0.99 - look.blink);
   return {
-    svg: [head.under, ...eyes.map((eye) => eye.svg), head.over, card?.svg].join(''),
+    svg: [head.under, ...eyes.map((eye) => eye.svg), head.over, card?.svg, frame?.svg].join(''),
     truth: {
       pdMm: rightPdMm + leftPdMm,
       rightPdMm,
@@ -78,6 +82,7 @@ function drawPerson(id, pinhole, focalPx, options) {
       pupils: eyes.map((eye) => eye.pupil),
       irisPx: (eyes[0].irisPx + eyes[1].irisPx) / 2,
       card: card?.truth ?? null,
+      frame: frame?.truth ?? null,
     },
     face: {
       bounds: head.bounds,

@@ -9,7 +9,7 @@ const MIN_BASE_CURVE = 0.5;
 const DIRECTIONS = 72;
 const RINGS = 8;
 /** The back surface depends a little on the thickness, which depends on it in turn. */
-const PASSES = 3;
+const PASSES = 4;
 
 /** How far a surface of this power has fallen away at `radiusMm`, or NaN where its sphere ends before that. */
 export function sagMm(power, index, radiusMm) {

@@ -7,7 +7,7 @@ export const READING_DISTANCE_MM = {min: 300, max: 500, standard: 400};
 /** How far the pupil lies ahead of the eye's centre of rotation. */
 export const PUPIL_AHEAD_MM = 10.5;
 /** From the spectacle lens back to the eye's centre of rotation. */
-const LENS_TO_ROTATION_MM = 27;
+export const LENS_TO_ROTATION_MM = 27;
 
 export const roundToTenth = (mm) => Math.round(mm * 10) / 10;
 

@@ -12,7 +12,7 @@ const frame = z.object({
 
 /** Heights hold only for the frame that they were taken in, whose `frameSize` is such as "52-18". */
 const fittingHeights = z.object({
-  source: z.enum(['typed', 'measured']),
+  source: z.enum(['typed', 'measured', 'sample']),
   rightMm: within(FITTING_HEIGHT_MM),
   leftMm: within(FITTING_HEIGHT_MM),
   errorMm: orNull(positive),
