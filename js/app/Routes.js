@@ -28,6 +28,8 @@ const PREMIUM = {
   trends: async () => (await import('../screens/Trends/TrendsScreen')).TrendsScreen,
   report: async () => (await import('../screens/Report/ReportScreen')).ReportScreen,
   order: async () => (await import('../screens/Order/OrderScreen')).OrderScreen,
+  frame: async () => (await import('../screens/Frame/FrameScreen')).FrameScreen,
+  fittingHeight: async () => (await import('../screens/FittingHeight/FittingHeightScreen')).FittingHeightScreen,
 };
 const onboarding = async () => (await import('../screens/Onboarding/OnboardingScreen')).OnboardingScreen;
 

@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import {ShallowNotice} from '../../components/frame/ShallowNotice';
+import {MarkerEditor} from '../../components/measurement/MarkerEditor/MarkerEditor';
+import {MarkerPath, markerWeight, PupilMarkers} from '../../components/measurement/Markers';
+import {SaveOrRetake} from '../../components/measurement/SaveOrRetake';
+import {useLanguage} from '../../components/order/useLanguage';
+import {Screen} from '../../components/ui/Screen';
+import {Txt} from '../../components/ui/Txt';
+import {BOTTOMS, bottomLine, frameRegionOf, guessBottoms, judgeMarkers} from '../../domain/fitting/LensBottoms';
+import {describeHeightError, describeHeights} from '../../domain/frame/FrameText';
+import {movedPoint, nudgePx, PUPILS} from '../../domain/optics/MarkerEdits';
+
+const LOUPE_IN_IRISES = 1.6;
+/** A lens's bottom is found to a few tenths of a millimetre, and starts far from its place. */
+const BOTTOM_STEPS = 3;
+
+function Outcome({outcome: {heights, problem, next}, order, labelOf}) {
+  const language = useLanguage();
+  const {t} = language;
+  if (!heights) {
+    const texts = {unplaced: t('markers.place', {marker: next && labelOf(next)}), stray: t('markers.stray')};
+    return (
+      <Txt role="status" bold center color={next ? 'text' : 'danger'} testID="fitting.instruction">
+        {texts[problem] ?? t('fitting.checkLines')}
+      </Txt>
+    );
+  }
+  return (
+    <>
+      <Txt role="status" bold center testID="fitting.measured">
+        {describeHeights(heights, language)}
+      </Txt>
+      <Txt variant="small" color="secondary" center testID="fitting.error">
+        {describeHeightError(heights, language)}
+      </Txt>
+      <ShallowNotice order={order} heights={heights} testID="fitting.shallow" />
+    </>
+  );
+}
+
+/** The photo with the frame on, where the user sets the bottom of each lens under the loupe. */
+export function HeightsReview({capture, order, saving, onSave, onRetake, children}) {
+  const {t} = useLanguage();
+  const [edits, setEdits] = useState({});
+  const [active, setActive] = useState(BOTTOMS[0]);
+  const markers = {...capture, ...guessBottoms(capture), ...edits};
+  const outcome = judgeMarkers(capture, edits, order);
+  const region = frameRegionOf(capture);
+  const labelOf = (name) => (BOTTOMS.includes(name) ? t(`fitting.tool.${name}`) : t(`markers.tool.${name}`));
+
+  const tools = [...BOTTOMS, ...PUPILS].map((name) => ({
+    name,
+    motion: 'free',
+    label: labelOf(name),
+    hint: PUPILS.includes(name) ? t('markers.pupilHint') : null,
+    focus: markers[name],
+    step: BOTTOMS.includes(name) ? BOTTOM_STEPS * nudgePx({irisPx: capture.irisPx}) : nudgePx(capture),
+    change: (by) => setEdits({...edits, [name]: movedPoint(markers[name], by, region)}),
+  }));
+  const draw = (zoom) => {
+    const weight = markerWeight(capture) / zoom;
+    return (
+      <>
+        <PupilMarkers markers={{...markers, noseBridge: null}} active={active} weight={weight} />
+        {BOTTOMS.map((name) => (
+          <MarkerPath key={name} d={bottomLine(markers, name)} weight={weight} active={name === active} />
+        ))}
+      </>
+    );
+  };
+  const footer = (
+    <>
+      <Outcome outcome={outcome} order={order} labelOf={labelOf} />
+      <SaveOrRetake
+        canSave={Boolean(outcome.heights)}
+        saving={saving}
+        onSave={() => onSave(outcome.heights)}
+        onRetake={onRetake}
+        testID="fitting.review"
+      />
+    </>
+  );
+  return (
+    <Screen title={t('fitting.title')} footer={footer} testID="fitting.review">
+      <Txt center>{t('fitting.bottomHint')}</Txt>
+      <MarkerEditor
+        open
+        photo={capture.photo}
+        label={t('pd.photo')}
+        region={region}
+        loupePx={capture.irisPx * LOUPE_IN_IRISES}
+        tools={tools}
+        grips={tools.map((tool) => ({name: tool.name, at: tool.focus, tool}))}
+        active={active}
+        onActivate={setActive}
+        renderMarkers={draw}
+        onReset={Object.keys(edits).length > 0 ? () => setEdits({}) : undefined}
+        testID="fitting.markers"
+      />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,139 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {FrameDrawing} from '../../components/frame/FrameDrawing';
+import {ShallowNotice} from '../../components/frame/ShallowNotice';
+import {useFrameOrder} from '../../components/frame/useFrameOrder';
+import {AdviceButton} from '../../components/order/AdviceButton';
+import {useLanguage} from '../../components/order/useLanguage';
+import {Field} from '../../components/ui/Field';
+import {Notice} from '../../components/ui/Notice';
+import {PillButton} from '../../components/ui/PillButton';
+import {Row} from '../../components/ui/Row';
+import {Screen} from '../../components/ui/Screen';
+import {showSaveError} from '../../components/ui/Toasts';
+import {Txt} from '../../components/ui/Txt';
+import {fittingHeightsOf} from '../../domain/fitting/KeptHeights';
+import {adviseOnFrame} from '../../domain/frame/FrameAdvice';
+import {FRAME_LIMITS} from '../../domain/frame/FrameLimits';
+import {describeHeights} from '../../domain/frame/FrameText';
+import {markingOf} from '../../domain/frame/Marking';
+import {asTyped} from '../../domain/text/Bidi';
+import {saveOrderChoices} from '../../state';
+import {space} from '../../theme';
+import {LensTable} from './LensTable';
+import {useTypedFrame} from './useTypedFrame';
+
+const EXAMPLE = '52-18-140';
+const TONES = {suits: 'success', tooWide: 'warning', tooNarrow: 'warning'};
+
+function SizeFields({typed: {texts, isWrong, change, finish}}) {
+  const {t, direction} = useLanguage();
+  const shared = (field) => ({
+    value: texts[field],
+    onChangeText: (text) => change(field, text),
+    onBlur: finish,
+    testID: `frame.${field}`,
+  });
+  return (
+    <View style={styles.fields}>
+      <Field
+        {...shared('size')}
+        label={t('frame.size')}
+        placeholder={EXAMPLE}
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        error={isWrong.size ? asTyped(t('frame.sizeWrong', {example: EXAMPLE}), direction) : null}
+      />
+      {texts.size ? (
+        <Field
+          {...shared('lensHeight')}
+          label={t('frame.lensHeightIfKnown')}
+          inputMode="decimal"
+          error={isWrong.lensHeight ? t('frame.lengthWrong', FRAME_LIMITS.lensHeightMm) : null}
+        />
+      ) : (
+        <Txt variant="small" color="secondary">
+          {t('frame.sizeHint')}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+/** Whether the frame suits, and unless it does, the sizes that would. */
+function Fit({advice: {fit, sizes}}) {
+  const {t, format, direction} = useLanguage();
+  const lookFor = t('frame.lookFor', {
+    min: sizes.minMm,
+    max: format.unbrokenMm(sizes.maxMm, 0),
+    example: markingOf(sizes.example),
+  });
+  const text = [fit && t(`frame.fit.${fit}`), fit !== 'suits' && lookFor].filter(Boolean).join(' ');
+  return <Notice tone={TONES[fit]} text={asTyped(text, direction)} testID="frame.verdict" />;
+}
+
+/** A frame against a person's PD and powers. What is typed or chosen is kept with the prescription at once. */
+export function FrameScreen({navigation, route}) {
+  const language = useLanguage();
+  const {t} = language;
+  const dispatch = useDispatch();
+  const order = useFrameOrder(route.params);
+  const {profile, lenses} = order;
+  const [hasFailed, setFailed] = useState(false);
+  const keep = (changes) =>
+    lenses &&
+    dispatch(saveOrderChoices(lenses.id, changes)).then(
+      () => setFailed(false),
+      (error) => {
+        setFailed(true);
+        showSaveError(error);
+      },
+    );
+  const typed = useTypedFrame(lenses?.frame, (frame) => keep({frame}));
+  const {frame} = typed;
+  const advice = adviseOnFrame(order, frame);
+  const heights = lenses && fittingHeightsOf({...lenses, frame});
+
+  const footer = hasFailed ? (
+    <PillButton label={t('common.retry')} onPress={() => keep({frame})} testID="frame.retry" />
+  ) : (
+    <PillButton icon="check" label={t('measure.status.done')} onPress={navigation.goBack} testID="frame.done" />
+  );
+  return (
+    <Screen title={t('frame.title')} footer={footer} testID="frame.screen">
+      <SizeFields typed={typed} />
+      {advice ? (
+        <>
+          <FrameDrawing frame={frame ?? advice.sizes.example} eyePds={advice.eyePds} heights={heights} faint={!frame} />
+          <Fit advice={advice} />
+        </>
+      ) : (
+        <Notice text={t('order.noPd')} testID="frame.noPd">
+          <AdviceButton advice="measure" profileId={profile.id} kind="secondary" testID="frame.measure" />
+        </Notice>
+      )}
+      {order.pd?.sample ? <Notice tone="warning" text={t('pd.sample')} testID="frame.sample" /> : null}
+      <ShallowNotice order={order} frame={frame} heights={heights} testID="frame.shallow" />
+      {advice?.offsets ? (
+        <LensTable advice={advice} index={lenses?.lensIndex} onIndex={(lensIndex) => keep({lensIndex})} />
+      ) : null}
+      {order.hasPowers ? null : (
+        <Txt color="secondary" testID="frame.noPowers">
+          {t('frame.noPowers')}
+        </Txt>
+      )}
+      {lenses ? (
+        <Row
+          icon="arrow-expand-vertical"
+          label={t('fitting.title')}
+          detail={heights ? describeHeights(heights, language) : t('fitting.none')}
+          onPress={() => navigation.navigate('fittingHeight', {profileId: profile.id, prescriptionId: lenses.id})}
+          testID="frame.fitting"
+        />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({fields: {gap: space.sm}});
