@@ -1,60 +1,33 @@
-// As much of a release build as needs neither Xcode nor the Android SDK.
-import {execFileSync} from 'node:child_process';
-import fs from 'node:fs';
+// As much of a release as needs neither Xcode nor the Android SDK: link, generate, bundle, compile and start it.
 import path from 'node:path';
-import {bundleProblems, linkingProblems, nativeLibraries, PLATFORMS, workletProblems} from './native/checks';
-import hermesc from './native/hermesc';
+import {buildBundle, checkCodegen, checkLinking, compileBundle, ROOT} from './bundle/build';
+import {writeInputs} from './bundle/inputs';
+import {launch, LAUNCHES} from './bundle/launch';
+import {PLATFORMS} from './native/checks';
+import {namedHermes} from './native/namedHermes';
 
-const ROOT = path.resolve(__dirname, '..');
-const BUNDLE_NAMES = {ios: 'main.jsbundle', android: 'index.android.bundle'};
-
-const run = (file, args) =>
-  execFileSync(file, args, {cwd: ROOT, encoding: 'utf8', maxBuffer: 2 ** 26, stdio: ['ignore', 'pipe', 'inherit']});
-const reactNative = (...args) => run(process.execPath, ['node_modules/react-native/cli.js', ...args]);
-
-function check(subject, problems) {
-  if (problems.length > 0) {
-    throw new Error(problems.map((problem) => `${subject}: ${problem}`).join('\n'));
+async function checkPlatform(platform, hermes) {
+  const folder = path.join(ROOT, 'build', platform);
+  const bundle = await buildBundle(platform, 'index.js', folder);
+  console.log(`${platform}: ${await compileBundle(bundle)}`);
+  const inputs = await writeInputs(bundle);
+  for (const vm of hermes ? [null, hermes] : [null]) {
+    for (const name of LAUNCHES) {
+      console.log(`${platform} on ${vm ? 'Hermes' : 'Node'}: ${await launch(name, inputs, vm)}`);
+    }
   }
 }
 
-function checkLinking() {
-  const libraries = nativeLibraries(ROOT);
-  check('autolinking', linkingProblems(JSON.parse(reactNative('config')), libraries));
-  console.log(`autolinking: ${libraries.length} native libraries, each on both platforms`);
-}
-
-function bundle(platform) {
-  const folder = path.join(ROOT, 'build', platform);
-  const bytecode = path.join(folder, BUNDLE_NAMES[platform]);
-  const source = `${bytecode}.js`;
-  fs.rmSync(folder, {recursive: true, force: true});
-  fs.mkdirSync(folder, {recursive: true});
-
-  // Unminified, as Xcode and Gradle hand it to Hermes.
-  reactNative(
-    'bundle',
-    ...['--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false'],
-    ...['--bundle-output', source, '--sourcemap-output', `${source}.map`, '--assets-dest', folder],
-  );
-  const {sections} = JSON.parse(fs.readFileSync(`${source}.map`, 'utf8'));
-  const sources = sections.flatMap(({map}) => map.sources);
-  const assets = fs.readdirSync(folder, {recursive: true}).map((file) => path.join(folder, file));
-  const fromRoot = (file) => path.relative(ROOT, path.resolve(ROOT, file)).split(path.sep).join('/');
-  // A source map lists no assets, so fonts are looked for among the files that Metro copied.
-  const fonts = assets.filter((file) => file.endsWith('.ttf'));
-  check(platform, bundleProblems([...sources, ...fonts].map(fromRoot)));
-  check(platform, workletProblems(fs.readFileSync(source, 'utf8')));
-
-  run(hermesc, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, source]);
-  const megabytes = (fs.statSync(bytecode).size / 1e6).toFixed(1);
-  console.log(`${platform}: ${sources.length} modules, ${megabytes} MB of bytecode in ${fromRoot(bytecode)}`);
-}
-
-try {
-  checkLinking();
-  PLATFORMS.forEach(bundle);
-} catch (error) {
+function report(error) {
   console.error(error.message);
   process.exitCode = 1;
 }
+
+async function main() {
+  const hermes = namedHermes();
+  console.log(`autolinking: ${await checkLinking()}`);
+  console.log(`codegen: ${await checkCodegen()}`);
+  await Promise.all(PLATFORMS.map((platform) => checkPlatform(platform, hermes).catch(report)));
+}
+
+main().catch(report);

@@ -1,5 +1,11 @@
 import {transformSync} from '@babel/core';
-import {bundleProblems, linkingProblems, nativeLibraries, workletProblems} from '../../tools/native/checks';
+import {
+  bundleProblems,
+  codegenProblems,
+  linkingProblems,
+  nativeLibraries,
+  workletProblems,
+} from '../../tools/native/checks';
 import {ROOT} from './project';
 
 test.each([
@@ -33,6 +39,11 @@ test('a native library that is not linked on both platforms is refused', () => {
     'half is not linked on android',
     'none is not linked on android',
   ]);
+});
+
+test('a library for which codegen wrote nothing is refused', () => {
+  expect(codegenProblems(ROOT, [])).toContain('nothing for react-native-svg');
+  expect(codegenProblems(ROOT, ['ios/rnsvg/rnsvg.h'])).not.toContain('nothing for react-native-svg');
 });
 
 test('native libraries are told from plain ones', () => {

@@ -44,3 +44,14 @@ export function linkingProblems(config, libraries) {
       .map((name) => `${name} is not linked on ${platform}`),
   ]);
 }
+
+/** Codegen skips a library that it cannot read. `files` are those that it wrote for a platform. */
+export function codegenProblems(root, files) {
+  return nativeLibraries(root).flatMap((library) => {
+    const {codegenConfig} = JSON.parse(
+      fs.readFileSync(path.join(root, 'node_modules', library, 'package.json'), 'utf8'),
+    );
+    const isExpected = codegenConfig?.name && !codegenConfig.includesGeneratedCode;
+    return isExpected && !files.some((file) => file.includes(codegenConfig.name)) ? [`nothing for ${library}`] : [];
+  });
+}
