@@ -4,14 +4,14 @@ import {space} from '../../theme';
 import {Chip} from '../ui/Chip';
 import {Txt} from '../ui/Txt';
 
-/** Where the eyes looked, under the question or, when there is one, the `correction` that the answer led to. */
-export function GazeChoice({value, onChange, correction, testID}) {
+/** Where the eyes looked. While the value is 'unsure', the question is large and says why it is asked. */
+export function GazeChoice({value, onChange, testID}) {
   const {t} = useTranslation();
   const isAsking = value === 'unsure';
   return (
     <View style={[styles.choice, isAsking && styles.asking]}>
-      <Txt variant={isAsking ? 'heading' : 'small'} center testID={correction ? `${testID}Correction` : undefined}>
-        {correction ?? t('result.gazeQuestion')}
+      <Txt variant={isAsking ? 'heading' : 'small'} center>
+        {t('result.gazeQuestion')}
       </Txt>
       <View role="radiogroup" aria-label={t('result.gazeQuestion')} style={styles.chips}>
         {['far', 'phone'].map((gaze) => (

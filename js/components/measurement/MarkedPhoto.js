@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {G} from 'react-native-svg';
 import {Direction} from '../ui/Direction';
 import {Icon} from '../ui/Icon';
 import {PupilMarkers} from './Markers';
@@ -9,18 +10,27 @@ import {PhotoPlaceholder} from '../record/StoredPhoto';
 import {Touch} from '../ui/Touch';
 import {ZoomViewer} from '../ui/ZoomViewer';
 import {eyeStripOf} from '../../domain/optics/EyeStrip';
+import {isPrecise} from '../../domain/optics/TotalSource';
 import {colors, radius, size, space} from '../../theme';
 
-/** A scan's photo and eye strip, with markers that cannot be moved. A tap opens the photo to zoom; a null `uri` is missing. */
-export function MarkedPhoto({measurement, uri, testID}) {
+/**
+ * A scan's photo and eye strip, with markers that cannot be moved. A tap opens the photo to zoom; a null `uri` is
+ * missing. A precise PD's photo is only a strip; until that is saved, `uncropped` is the whole {photo} and its {crop}.
+ */
+export function MarkedPhoto({measurement, uri, uncropped, testID}) {
   const {t} = useTranslation();
   const [zoomed, setZoomed] = useState(false);
   if (uri === null) {
     return <PhotoPlaceholder style={[styles.rounded, styles.placeholder]} />;
   }
-  const photo = {uri, width: measurement.photoWidth, height: measurement.photoHeight};
-  const strip = eyeStripOf(measurement);
-  const markers = <PupilMarkers markers={measurement.rightPdMm ? measurement : {...measurement, noseBridge: null}} />;
+  const photo = uncropped?.photo ?? {uri, width: measurement.photoWidth, height: measurement.photoHeight};
+  const kept = uncropped?.crop ?? {x: 0, y: 0, width: photo.width, height: photo.height};
+  const regions = isPrecise(measurement) ? [kept] : [kept, eyeStripOf(measurement)];
+  const markers = (
+    <G transform={`translate(${kept.x} ${kept.y})`}>
+      <PupilMarkers markers={measurement.rightPdMm ? measurement : {...measurement, noseBridge: null}} />
+    </G>
+  );
   return (
     <>
       <Touch
@@ -28,12 +38,11 @@ export function MarkedPhoto({measurement, uri, testID}) {
         onPress={() => setZoomed(true)}
         testID={`${testID}.photo`}>
         <Direction aria-hidden style={styles.pair}>
-          <View style={{flex: photo.width / photo.height}}>
-            <PhotoRegion photo={photo} drawing={markers} style={styles.rounded} />
-          </View>
-          <View style={{flex: strip.width / strip.height}}>
-            <PhotoRegion photo={photo} region={strip} drawing={markers} style={styles.rounded} />
-          </View>
+          {regions.map((region, index) => (
+            <View key={index} style={{flex: region.width / region.height}}>
+              <PhotoRegion photo={photo} region={region} drawing={markers} style={styles.rounded} />
+            </View>
+          ))}
           <View style={styles.hint}>
             <Icon name="magnify-plus-outline" size={size.iconSmall} />
           </View>
@@ -42,9 +51,9 @@ export function MarkedPhoto({measurement, uri, testID}) {
       <ZoomViewer
         visible={zoomed}
         label={t('pd.photo')}
-        aspectRatio={photo.width / photo.height}
+        aspectRatio={kept.width / kept.height}
         onClose={() => setZoomed(false)}>
-        <PhotoRegion photo={photo} label={t('pd.photo')} drawing={markers} />
+        <PhotoRegion photo={photo} region={kept} label={t('pd.photo')} drawing={markers} />
       </ZoomViewer>
     </>
   );

@@ -1,40 +1,44 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {shownErrorMm} from '../../domain/optics/ExpectedError';
 import {pdText, showsExactPd} from '../../domain/wording/PdText';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useFormat} from '../../i18n';
-import {border, colors, space} from '../../theme';
+import {border, colors, size, space, type} from '../../theme';
 import {Direction} from '../ui/Direction';
-import {Icon} from '../ui/Icon';
+import {IconButton} from '../ui/IconButton';
 import {PillButton} from '../ui/PillButton';
 import {Txt} from '../ui/Txt';
 
-/** A label with its value, which screen readers say together. */
-function Figure({label, text, variant = 'title', lockID, style, testID}) {
+/** The tenths of a PD with a wider error than this are not worth paying for, so they are not advertised. */
+const MAX_UNLOCK_ERROR_MM = 2;
+
+/** A label with its value and any error, which screen readers say together. */
+function Figure({label, text, errorMm, errorID, isMain, style, testID}) {
+  const {t} = useTranslation();
+  const format = useFormat();
   return (
     <View accessible style={[styles.figure, style]} testID={`${testID}.figure`}>
-      <Txt variant="small" color="secondary" center>
+      <Txt variant="small" color="secondary" center style={styles.label}>
         {label}
       </Txt>
-      <View style={styles.value}>
-        <Txt variant={variant} center testID={testID}>
-          {text}
+      <Txt variant={isMain ? 'figure' : 'title'} center testID={testID}>
+        {text}
+      </Txt>
+      {errorMm ? (
+        <Txt variant={isMain ? 'title' : 'small'} color="secondary" center testID={errorID}>
+          {t('pd.plusMinus', {error: format.unbrokenMm(shownErrorMm(errorMm))})}
         </Txt>
-        {lockID ? (
-          <View testID={lockID}>
-            <Icon name="lock" color="secondary" />
-          </View>
-        ) : null}
-      </View>
+      ) : null}
     </View>
   );
 }
 
 /**
- * A scan's or a typed PD's values behind the Premium gate, with test ids `<testID>.farPd`, `.nearPd`, `.lock` and so
- * on. Children stand right under the far PD.
+ * A scan's or a typed PD's values behind the Premium gate, with test ids `<testID>.farPd`, `.error`, `.lock` and so on.
+ * The errors are unrounded. Children stand right under the far PD.
  */
-export function PdFigures({measurement, children, testID}) {
+export function PdFigures({measurement, errorMm, eyeErrorMm, children, testID}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {isPremium, openPaywall} = usePremiumGate();
@@ -44,25 +48,38 @@ export function PdFigures({measurement, children, testID}) {
   const nearLabel = readingDistanceMm
     ? t('pd.nearAt', {distance: format.unbrokenMm(readingDistanceMm, 0)})
     : t('pd.near');
-  const side = (name, label, valueMm) => (
-    <Figure label={label} text={pdText(valueMm, isExact, format)} style={styles.side} testID={`${testID}.${name}`} />
+  const side = (name, label, valueMm, sideErrorMm) => (
+    <Figure
+      label={label}
+      text={pdText(valueMm, isExact, format)}
+      errorMm={sideErrorMm}
+      errorID={`${testID}.${name}Error`}
+      style={[styles.side, hasEyes && eyeErrorMm && !sideErrorMm && styles.withoutError]}
+      testID={`${testID}.${name}`}
+    />
   );
   return (
     <View style={styles.figures}>
-      <Figure
-        label={t('pd.far')}
-        text={pdText(farPdMm, isExact, format)}
-        variant="figure"
-        lockID={isExact ? null : `${testID}.lock`}
-        testID={`${testID}.farPd`}
-      />
+      <View style={[styles.main, !isExact && styles.locked]}>
+        <Figure
+          isMain
+          label={t('pd.far')}
+          text={pdText(farPdMm, isExact, format)}
+          errorMm={errorMm}
+          errorID={`${testID}.error`}
+          testID={`${testID}.farPd`}
+        />
+        {isExact ? null : (
+          <IconButton icon="lock" color="secondary" label={t('pd.unlock')} onPress={openPaywall} testID={`${testID}.lock`} />
+        )}
+      </View>
       {children}
       {nearPdMm !== null || hasEyes ? (
         <Direction style={styles.others}>
-          {hasEyes ? side('rightPd', t('pd.right'), rightPdMm) : null}
-          {hasEyes ? side('leftPd', t('pd.left'), leftPdMm) : null}
+          {hasEyes ? side('rightPd', t('pd.right'), rightPdMm, eyeErrorMm) : null}
+          {hasEyes ? side('leftPd', t('pd.left'), leftPdMm, eyeErrorMm) : null}
           {nearPdMm === null ? null : side('nearPd', nearLabel, nearPdMm)}
-          {isExact ? null : (
+          {!isExact && errorMm <= MAX_UNLOCK_ERROR_MM ? (
             <PillButton
               kind="link"
               label={t('pd.unlock')}
@@ -70,7 +87,7 @@ export function PdFigures({measurement, children, testID}) {
               style={styles.unlock}
               testID={`${testID}.unlock`}
             />
-          )}
+          ) : null}
         </Direction>
       ) : null}
     </View>
@@ -79,8 +96,11 @@ export function PdFigures({measurement, children, testID}) {
 
 const styles = StyleSheet.create({
   figures: {gap: space.sm},
+  main: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
+  // Half the lock's width: the number stays near the middle, and still fits a small phone.
+  locked: {paddingStart: size.touch / 2},
   figure: {flexShrink: 1, alignItems: 'center'},
-  value: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  label: {flexGrow: 1},
   unlock: {flexGrow: 1, flexBasis: '25%', minWidth: 'auto', paddingVertical: 0},
   others: {
     flexDirection: 'row',
@@ -90,5 +110,6 @@ const styles = StyleSheet.create({
     borderTopWidth: border.thin,
     borderColor: colors.hairline,
   },
-  side: {flexGrow: 1, flexBasis: '30%', minWidth: 'auto', justifyContent: 'space-between'},
+  side: {flexGrow: 1, flexBasis: '30%', minWidth: 'auto'},
+  withoutError: {paddingBottom: type.small.lineHeight},
 });

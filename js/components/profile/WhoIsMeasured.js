@@ -13,19 +13,24 @@ const ONE_LINE = {numberOfLines: 1, maxFontSizeMultiplier: 1.4};
 /**
  * One line that names the person, and opens the list of profiles. It never changes the active profile.
  * The line has `testID`, and each choice `<testID>.<profile id>`. `onBar` it is white and keeps to one line, so
- * that a long name leaves room for the page.
+ * that a long name leaves room for the page. A null `profileId` names nobody, and asks. `onChoosing` is told while the
+ * list is open.
  */
-export function WhoIsMeasured({profileId, onChange, disabled, onBar, testID = 'who'}) {
+export function WhoIsMeasured({profileId, onChange, onChoosing, onBar, testID = 'who'}) {
   const {t} = useTranslation();
-  const {id, name} = useProfile(profileId);
+  const profile = useProfile(profileId);
+  const {id, name} = profileId === null ? {id: null, name: t('result.whoQuestion')} : profile;
   const [open, setOpen] = useState(false);
+  const show = (isOpen) => {
+    setOpen(isOpen);
+    onChoosing?.(isOpen);
+  };
   const color = onBar ? 'onPrimary' : 'primary';
   return (
     <>
       <Touch
-        aria-label={t('common.switchProfile', {name})}
-        disabled={disabled}
-        onPress={() => setOpen(true)}
+        aria-label={id ? t('common.switchProfile', {name}) : name}
+        onPress={() => show(true)}
         style={styles.line}
         testID={testID}>
         <Icon name="account-circle-outline" color={color} />
@@ -38,7 +43,7 @@ export function WhoIsMeasured({profileId, onChange, disabled, onBar, testID = 'w
         visible={open}
         profileId={id}
         onChoose={onChange}
-        onClose={() => setOpen(false)}
+        onClose={() => show(false)}
         rowID={(each) => `${testID}.${each}`}
       />
     </>

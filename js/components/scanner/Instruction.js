@@ -1,14 +1,17 @@
-function hintOf(t, {status, prompt}) {
-  const looksFar = prompt === 'lookFar';
+function hintOf(t, {status, prompt}, {words, isBack}) {
+  if (words[status]) {
+    return t(words[status]);
+  }
   switch (status) {
     case 'starting':
     case 'done':
       return '';
     // The countdown leaves little time to read, so this says what comes next.
     case 'ready':
-      return t(looksFar ? 'measure.readyHint.far' : 'measure.readyHint.lens');
+      return t(prompt === 'lookFar' ? 'measure.readyHint.far' : 'measure.readyHint.lens');
+    // Behind the phone there is no screen to watch.
     case 'holdStill':
-      return t(looksFar ? 'measure.hint.holdStill' : 'measure.hint.lookAtLens');
+      return t(prompt === 'lookFar' && !isBack ? 'measure.hint.holdStill' : 'measure.hint.lookAtLens');
     case 'offCentre':
       return t('measure.hint.noFace');
     default:
@@ -16,9 +19,14 @@ function hintOf(t, {status, prompt}) {
   }
 }
 
-/** What a scan tells the user, to be shown or spoken: a short `text`, and a `hint` on how. Neither names anyone. */
-export function instructionOf(t, scan) {
-  return scan.status === 'failed'
-    ? {text: t('common.unreliable'), hint: t(`measure.hint.${scan.failure}`)}
-    : {text: t(`measure.status.${scan.status}`), hint: hintOf(t, scan)};
+/**
+ * What a scan tells the user, to be shown or spoken: a short `text`, and a `hint` on how. Neither names anyone.
+ * `setting` is {words, isBack}: its kind's own words, and whether it uses the back camera.
+ */
+export function instructionOf(t, scan, setting) {
+  if (scan.status === 'failed') {
+    return {text: t('common.unreliable'), hint: t(`measure.hint.${scan.failure}`)};
+  }
+  const status = scan.status === 'cardUnderNose' ? 'cardLow' : scan.status;
+  return {text: t(`measure.status.${status}`), hint: hintOf(t, {...scan, status}, setting)};
 }

@@ -1,42 +1,17 @@
-import {
-  addReading,
-  heldPhotos,
-  isCapturing,
-  isReady,
-  secondsLeft,
-  startAgain,
-  startByHand,
-  startCountdown,
-  startSession,
-} from '../../domain/scan/Session';
+import {addReading, hapticBetween, heldPhotos, isCapturing, startAgain, startSession} from '../../domain/scan/Session';
+import {startByHand, startCountdown} from '../../domain/scan/Tapped';
 import {playHaptic} from '../../platform/Haptics';
 import {discardTemporaryPhoto} from '../../platform/Photos';
 
 /** A session keeps time by its frames, so only a timer can tell that they have stopped. */
 export const STALL_MS = 5000;
 
-function hapticFor(before, after) {
-  if (after.phase === 'done') {
-    return before.phase === 'done' ? null : 'done';
-  }
-  if (after.kind.step) {
-    return after.kind.stepOf(after.state) === after.kind.stepOf(before.state) ? null : 'ready';
-  }
-  if (isCapturing(after)) {
-    return secondsLeft(after) !== null && secondsLeft(after) !== secondsLeft(before) ? 'tick' : null;
-  }
-  if (isCapturing(before)) {
-    return 'failed';
-  }
-  return isReady(after) && !isReady(before) ? 'ready' : null;
-}
-
 /**
  * Runs one session after another, outside React, and does what they call for: haptics, saving the chosen photo and
  * releasing every other one. `onChange(session, reading, isRunning)` follows every step.
  */
-export function createScanRunner(kind, {onChange, onCapture}) {
-  let session = startSession(kind);
+export function createScanRunner(rules, {onChange, onCapture}) {
+  let session = startSession(rules);
   let isRunning = false;
   let stallTimer;
   let lastSource;
@@ -50,7 +25,7 @@ export function createScanRunner(kind, {onChange, onCapture}) {
         photo.release();
       }
     }
-    const haptic = isRunning && hapticFor(before, next);
+    const haptic = isRunning && hapticBetween(before, next);
     if (haptic) {
       playHaptic(haptic);
     }
@@ -79,7 +54,7 @@ export function createScanRunner(kind, {onChange, onCapture}) {
     /** Nothing carries over to a new `source` of frames, such as another camera or person. */
     start(source) {
       isRunning = true;
-      moveTo(source === lastSource ? session : startSession(kind));
+      moveTo(source === lastSource ? session : startSession(rules));
       lastSource = source;
     },
     stop() {

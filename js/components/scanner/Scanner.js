@@ -1,18 +1,16 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {WhoIsMeasured} from '../profile/WhoIsMeasured';
 import {IconButton} from '../ui/IconButton';
 import {PillButton} from '../ui/PillButton';
 import {Screen} from '../ui/Screen';
 import {Touch} from '../ui/Touch';
-import {depthScan} from '../../domain/precise/depth/DepthScan';
-import {cardSweep} from '../../domain/precise/CardSweep';
-import {faceScan} from '../../domain/scan/FaceScan';
+import {useProfile} from '../../hooks/useProfile';
 import {useSetting} from '../../hooks/useSetting';
-import {CameraView, hasSampleFace, useCameraAccess} from '../../platform/Camera';
-import {DepthCameraView} from '../../platform/DepthCamera';
+import {hasSampleFace, useCameraAccess} from '../../platform/Camera';
 import {keepAwake} from '../../platform/KeepAwake';
+import {space} from '../../theme';
 import {CameraTrouble} from './CameraTrouble';
 import {CaptureRow} from './CaptureRow';
 import {StatusText} from './StatusText';
@@ -23,37 +21,42 @@ import {useOnStage} from './useOnStage';
 import {useScan} from './useScan';
 import {useVoice} from './useVoice';
 
-const KINDS = {face: faceScan, card: () => cardSweep, depth: () => depthScan};
-
 /**
- * A whole screen that guides a scan of a 'face', or a hands-free one with a 'card' or the 'depth' camera, and hands
- * `onCapture` the outcome with its `photo`, `takenAt` and whether it is of the `sample` face. The top bar names the
- * person, and another `profileId` starts the scan afresh. `irisMm` is as for faceScan. `withByHand` offers a capture
- * whose markers the user must place. `onCameraFailure` takes the place of the page that offers to retry.
+ * A whole screen that guides one `kind` of scan, and hands `onCapture` the outcome with its `photo`, `takenAt`, whether
+ * it is of the `sample` face and whether the person `saidNoGlasses`. The top bar names the person, and another
+ * `profileId` starts the scan afresh. `link({isSample})` gives the props of a link in the footer.
+ *
+ * A kind describes itself, in a file of its own (see kinds/):
+ * - `rulesFor(calibration)`: what to measure (see scan/Session.js). The rules may also give the `ovalShare`.
+ * - `Camera`, and any `cameraProps` for it.
+ * - `words`: string keys for the `tip`, and optionally for a `backTip`, which offers the back camera, and for the hint
+ *   under any status, such as `ready` or `done`.
+ * - `hasSample`: whether the drawn face can play it.
+ * - `failedCapture`: what to hand over if the camera fails, in place of the page that offers to retry.
  */
-export function Scanner({mode, profileId, irisMm, withSample, withByHand, onProfile, onCapture, onCameraFailure}) {
+export function Scanner({kind, profileId, startsWithSample, link, onProfile, onCapture}) {
   const {t} = useTranslation();
   const access = useCameraAccess();
   const isOnStage = useOnStage();
+  const {id, calibration} = useProfile(profileId);
   const [voiceOn, setVoiceOn] = useSetting('voiceOn');
   // 'front', 'back' or 'sample'.
-  const [feed, setFeed] = useState('front');
+  const [feed, setFeed] = useState(startsWithSample && kind.hasSample ? 'sample' : 'front');
   const [bareFaces, setBareFaces] = useState([]);
+  // A scan that went on under the list of names would end as the wrong person's.
+  const [isChoosing, setIsChoosing] = useState(false);
   const [errorCode, setErrorCode] = useState(null);
   const trouble = access.status === 'denied' ? 'denied' : errorCode;
-  const active = isOnStage && access.status === 'granted' && !trouble;
-  const [isBack, isSample] = [feed === 'back', feed === 'sample'];
+  const active = isOnStage && access.status === 'granted' && !trouble && !isChoosing;
+  const [isBack, isSample, saidNoGlasses] = [feed === 'back', feed === 'sample', bareFaces.includes(id)];
 
-  const kind = useMemo(() => {
-    const whole = KINDS[mode](irisMm, {atLens: isBack});
-    return withByHand ? whole : {...whole, byHand: null};
-  }, [mode, irisMm, isBack, withByHand]);
-  const scan = useScan(kind, {
+  const rules = useMemo(() => kind.rulesFor(calibration), [kind, calibration]);
+  const scan = useScan(rules, {
     active,
-    source: `${feed} ${profileId}`,
+    source: `${feed} ${id}`,
     isMirrored: !isBack,
-    onWords: useVoice(active && voiceOn),
-    onCapture: (capture) => onCapture({...capture, sample: isSample}),
+    onWords: useVoice(active && voiceOn, {words: kind.words, isBack}),
+    onCapture: (capture) => onCapture({...capture, sample: isSample, saidNoGlasses}),
   });
 
   useEffect(() => (active ? keepAwake() : undefined), [active]);
@@ -64,36 +67,44 @@ export function Scanner({mode, profileId, irisMm, withSample, withByHand, onProf
     }
   }, [isOnStage, feed]);
 
-  const Camera = mode === 'depth' ? DepthCameraView : CameraView;
-  const hasControls = !trouble && (mode === 'face' || scan.status === 'glasses');
-  const controls = hasControls && (
+  const sampleLink = {
+    label: isSample ? t('measure.useCamera') : t('measure.trySample'),
+    onPress: () => setFeed(isSample ? 'front' : 'sample'),
+    testID: isSample ? 'measure.camera' : 'measure.sample',
+  };
+  const links = [link?.({isSample}), hasSampleFace && kind.hasSample && sampleLink].filter(Boolean);
+  const hasCapture = !trouble && rules.machine?.needsTap;
+  const hasWayOn = !trouble && (hasCapture || scan.status === 'glasses');
+  const footer = (hasWayOn || links.length > 0) && (
     <>
-      <WayOn scan={scan} onNoGlasses={() => setBareFaces([...bareFaces, profileId])} />
-      {mode === 'face' ? (
+      {hasWayOn ? (
+        <WayOn
+          key={id}
+          scan={scan}
+          profileId={id}
+          saidNoGlasses={saidNoGlasses}
+          onNoGlasses={() => setBareFaces([...bareFaces, id])}
+        />
+      ) : null}
+      {hasCapture ? (
         <CaptureRow
           scan={scan}
           isBack={isBack}
-          onSwitchCamera={isSample ? null : () => setFeed(isBack ? 'front' : 'back')}
+          onSwitchCamera={kind.words.backTip && !isSample ? () => setFeed(isBack ? 'front' : 'back') : null}
         />
+      ) : null}
+      {links.length > 0 ? (
+        <View style={styles.links}>
+          {links.map((props) => (
+            <PillButton key={props.testID} kind="link" style={styles.link} {...props} />
+          ))}
+        </View>
       ) : null}
     </>
   );
-  const sampleButton =
-    hasSampleFace && withSample ? (
-      <PillButton
-        kind={trouble ? 'secondary' : 'link'}
-        label={isSample ? t('measure.useCamera') : t('measure.trySample')}
-        onPress={() => setFeed(isSample ? 'front' : 'sample')}
-        testID={isSample ? 'measure.camera' : 'measure.sample'}
-      />
-    ) : null;
-  const footer = (controls || sampleButton) && (
-    <>
-      {controls}
-      {sampleButton}
-    </>
+  const who = (
+    <WhoIsMeasured profileId={id} onChange={onProfile} onChoosing={setIsChoosing} onBar testID="measure.who" />
   );
-  const who = <WhoIsMeasured profileId={profileId} onChange={onProfile} onBar testID="measure.who" />;
   const muteButton = (
     <IconButton
       icon={voiceOn ? 'volume-high' : 'volume-off'}
@@ -112,24 +123,24 @@ export function Scanner({mode, profileId, irisMm, withSample, withByHand, onProf
         <CameraTrouble code={trouble} access={access} onRetry={retry} />
       ) : (
         <>
-          <StatusText scan={scan} />
+          <StatusText scan={scan} words={kind.words} isBack={isBack} />
           <Viewfinder scan={scan}>
             {access.status === 'granted' ? (
-              <Camera
+              <kind.Camera
                 active={active}
                 facing={isBack ? 'back' : 'front'}
                 withPhotos={scan.phase === 'burst'}
                 byHand={scan.isByHand}
-                withCard={mode === 'card'}
-                noGlasses={bareFaces.includes(profileId)}
+                noGlasses={saidNoGlasses}
+                {...kind.cameraProps}
                 sample={isSample ? {lookFar: scan.status === 'lookFar', step: scan.step} : null}
                 onReading={scan.read}
-                onError={onCameraFailure ?? (({code}) => setErrorCode(code))}
+                onError={({code}) => (kind.failedCapture ? onCapture(kind.failedCapture) : setErrorCode(code))}
                 style={StyleSheet.absoluteFill}
               />
             ) : null}
           </Viewfinder>
-          <Tip scan={scan} mode={mode} feed={feed} />
+          <Tip scan={scan} words={kind.words} feed={feed} />
           {/* For those who cannot see Capture without their glasses. Screen readers and keyboards have the button. */}
           {scan.status === 'ready' ? (
             <Touch
@@ -145,3 +156,8 @@ export function Scanner({mode, profileId, irisMm, withSample, withByHand, onProf
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: -space.sm},
+  link: {flexGrow: 1, flexBasis: '45%', minWidth: 'auto', paddingVertical: 0},
+});

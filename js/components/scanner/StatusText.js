@@ -15,9 +15,9 @@ const LOOKS = {ready: GOOD, done: GOOD, failed: FAILED};
 const PLAIN = {variant: 'display', color: 'text', hint: 'large'};
 
 /** The one instruction, large enough to read without glasses and right under the lens, with a line on how. */
-export function StatusText({scan}) {
+export function StatusText({scan, words, isBack}) {
   const {t} = useTranslation();
-  const {text, hint} = instructionOf(t, scan);
+  const {text, hint} = instructionOf(t, scan, {words, isBack});
   const look = LOOKS[scan.status] ?? PLAIN;
   const downloaded = useDetectorProgress();
   const hasFailed = look === FAILED;
@@ -40,7 +40,7 @@ export function StatusText({scan}) {
       </View>
       <Txt
         variant={look.hint}
-        color="secondary"
+        bold={look === GOOD}
         center
         maxFontSizeMultiplier={1.4}
         testID={hasFailed ? 'measure.reason' : 'measure.hint'}>

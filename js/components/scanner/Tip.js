@@ -1,25 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {Txt} from '../ui/Txt';
 
-function tipOf(t, {scan, mode, feed}) {
+function tipKeyOf({scan, words, feed}) {
   if (feed === 'sample') {
-    return t('pd.sample');
+    return 'pd.sample';
   }
   if (scan.offersByHand) {
-    return t('measure.byHandOffer');
+    return 'measure.byHandOffer';
   }
-  if (feed === 'back') {
-    return t('measure.tip.back');
-  }
-  return mode === 'card' ? t('measure.tip.card') : t('measure.tip.face');
+  return feed === 'back' ? words.backTip : words.tip;
 }
 
 /** The line under the viewfinder. With glasses in view the status says it all, and the button needs the room. */
 export function Tip(props) {
   const {t} = useTranslation();
   return props.scan.status === 'glasses' ? null : (
-    <Txt variant="small" color="secondary" center testID="measure.tip">
-      {tipOf(t, props)}
+    <Txt bold center maxFontSizeMultiplier={1.4} testID="measure.tip">
+      {t(tipKeyOf(props))}
     </Txt>
   );
 }

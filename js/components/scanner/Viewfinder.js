@@ -52,7 +52,7 @@ export function Viewfinder({scan, children}) {
 const styles = StyleSheet.create({
   room: {
     flexGrow: 1,
-    minHeight: 3 * size.thumbnail,
+    minHeight: size.loupe,
     alignItems: 'center',
     justifyContent: 'flex-end',
     overflow: 'hidden',

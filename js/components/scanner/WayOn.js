@@ -1,15 +1,45 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {GlassesQuestion} from '../measurement/GlassesQuestion';
+import {RemedyButton} from '../order/RemedyButton';
 import {PillButton} from '../ui/PillButton';
+import {Sheet} from '../ui/Sheet';
 
 /** The way on for someone whom the scan refuses, or nothing. */
-export function WayOn({scan, onNoGlasses}) {
+export function WayOn({scan, profileId, saidNoGlasses, onNoGlasses}) {
   const {t} = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
+  // The failure shows for a few seconds, and the way on stays.
+  const [wasTooSmall, setWasTooSmall] = useState(false);
+  if (scan.failure === 'smallPd' && !wasTooSmall) {
+    setWasTooSmall(true);
+  }
+
   if (scan.status === 'glasses') {
     return (
       <PillButton kind="secondary" label={t('measure.noGlasses')} onPress={onNoGlasses} testID="measure.noGlasses" />
     );
   }
-  return scan.offersByHand ? (
-    <PillButton kind="secondary" label={t('measure.byHand')} onPress={scan.captureByHand} testID="measure.byHand" />
-  ) : null;
+  if (!scan.offersByHand) {
+    return wasTooSmall ? (
+      <RemedyButton kind="secondary" remedy="typedPd" profileId={profileId} testID="measure.typePd" />
+    ) : null;
+  }
+  const captureByHand = () => {
+    setIsAsking(false);
+    scan.captureByHand();
+  };
+  return (
+    <>
+      <PillButton
+        kind="secondary"
+        label={t('measure.byHand')}
+        onPress={saidNoGlasses ? captureByHand : () => setIsAsking(true)}
+        testID="measure.byHand"
+      />
+      <Sheet visible={isAsking} title={t('measure.byHand')} onClose={() => setIsAsking(false)} testID="confirm">
+        <GlassesQuestion onNoGlasses={captureByHand} testID="confirm.yes" />
+      </Sheet>
+    </>
+  );
 }

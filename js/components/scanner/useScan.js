@@ -2,7 +2,8 @@ import {useEffect, useMemo, useState} from 'react';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {arrowFor} from '../../domain/scan/Arrow';
 import {UNIT_PREVIEW, isOutOfView, layOutGuide, pupilMarks} from '../../domain/scan/Preview';
-import {canCaptureByHand, ringProgress, secondsLeft, startSession, statusOf} from '../../domain/scan/Session';
+import {ringProgress, startSession, statusOf} from '../../domain/scan/Session';
+import {canCaptureByHand, secondsLeft} from '../../domain/scan/Tapped';
 import {useLatest} from '../../platform/useLatest';
 import {size, space} from '../../theme';
 import {createScanRunner} from './ScanRunner';
@@ -12,9 +13,9 @@ const RING_MS = 150;
 const FIRST_ROOM = {width: 2 * size.loupe, height: 2 * size.loupe};
 
 const shownOf = (session, lens) => ({
-  ovalShare: session.kind.ovalShare(lens, session.state),
-  step: session.kind.stepOf?.(session.state),
-  prompt: session.kind.prompt,
+  ovalShare: session.rules.ovalShare(lens, session.state),
+  step: session.rules.stepOf?.(session.state),
+  prompt: session.rules.prompt,
   phase: session.phase,
   status: statusOf(session),
   seconds: secondsLeft(session),
@@ -28,8 +29,8 @@ const shownOf = (session, lens) => ({
  * renders only when its words change. `onWords` is given them at every step of an active scan.
  * A new `source` of frames starts a new scan.
  */
-export function useScan(kind, {active, source, ...options}) {
-  const [shown, setShown] = useState(() => shownOf(startSession(kind)));
+export function useScan(rules, {active, source, ...options}) {
+  const [shown, setShown] = useState(() => shownOf(startSession(rules)));
   const [room, setRoom] = useState(FIRST_ROOM);
   const guide = layOutGuide(room, shown.ovalShare, space.md);
   const progress = useSharedValue(0);
@@ -39,7 +40,7 @@ export function useScan(kind, {active, source, ...options}) {
   const runner = useMemo(() => {
     let last = null;
     let lens = null;
-    return createScanRunner(kind, {
+    return createScanRunner(rules, {
       onChange(session, reading, isRunning) {
         const {isMirrored, onWords} = latest.current;
         progress.set(withTiming(ringProgress(session), {duration: RING_MS}));
@@ -59,7 +60,7 @@ export function useScan(kind, {active, source, ...options}) {
       },
       onCapture: (capture) => latest.current.onCapture(capture),
     });
-  }, [kind, latest, marks, progress]);
+  }, [rules, latest, marks, progress]);
 
   useEffect(() => {
     if (!active) {

@@ -5,11 +5,11 @@ import {speak, stopSpeaking} from '../../platform/Speech';
 import {instructionOf} from './Instruction';
 
 /** What to say on going from one step of a scan to the next. A new instruction `interrupts` the last. */
-function speechFor(t, before, now) {
+function speechFor(t, before, now, setting) {
   const interrupts = now.status !== before?.status;
   const lines = [];
   if (interrupts) {
-    const {text, hint} = instructionOf(t, now);
+    const {text, hint} = instructionOf(t, now, setting);
     // The countdown has no time for a hint, and "Hold still" is over in a second.
     lines.push(text, !now.seconds && now.status !== 'holdStill' && hint);
   }
@@ -22,8 +22,8 @@ function speechFor(t, before, now) {
   return {lines: lines.filter(Boolean), interrupts};
 }
 
-/** Gives the function that speaks a scan's words as they change, for as long as it `isOn`. */
-export function useVoice(isOn) {
+/** Gives the function that speaks a scan's words as they change, for as long as it `isOn`. See instructionOf for `setting`. */
+export function useVoice(isOn, setting) {
   const {t, i18n} = useTranslation();
   const last = useRef(null);
 
@@ -44,7 +44,7 @@ export function useVoice(isOn) {
     if (!isOn || now.status === 'starting' || now === last.current) {
       return;
     }
-    const {lines, interrupts} = speechFor(t, last.current, now);
+    const {lines, interrupts} = speechFor(t, last.current, now, setting);
     last.current = now;
     if (interrupts) {
       stopSpeaking();

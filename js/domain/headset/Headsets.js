@@ -14,17 +14,20 @@ export const HEADSETS = {
 
 /**
  * A headset's setting for a far PD, from its whole millimetres alone: `best`, a position or millimetres on the scale;
- * `from` and `to`, the settings at the ends of the PD's error; and whether the headset is made for that PD.
+ * `from` and `to`, the settings at the ends of the PD's error; whether that `spansAll` of them; and whether the
+ * headset is made for that PD.
  */
 export function headsetSetting({steps, scale, fits = scale}, farPdMm, errorMm) {
   const pd = Math.round(farPdMm);
   const settingFor = (mm) =>
     steps ? 1 + steps.findIndex((widest) => mm <= widest) : clamp(Math.round(mm), scale.min, scale.max);
   const reach = Math.ceil(errorMm);
+  const [from, to] = [settingFor(pd - reach), settingFor(pd + reach)];
   return {
     best: settingFor(pd),
-    from: settingFor(pd - reach),
-    to: settingFor(pd + reach),
+    from,
+    to,
+    spansAll: from === settingFor(0) && to === settingFor(Infinity),
     fits: pd >= fits.min && pd <= fits.max,
   };
 }

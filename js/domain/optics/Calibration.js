@@ -1,5 +1,7 @@
-import {farPdOf} from './Pd';
+import {COVERAGE, errorWithAnswer} from './ExpectedError';
+import {farPdOf, gazeCorrectionMm} from './Pd';
 import {SCALE_METHODS} from './ScaleMethods';
+import {isQuickScan} from './TotalSource';
 
 export const IRIS_RANGE_MM = {min: 10.2, max: 13.2};
 
@@ -22,9 +24,14 @@ export function irisThatReads(capture, farPdMm) {
   return 1 + (farPdMm - atOne) / (atTwo - atOne);
 }
 
-/** The calibration from an ordinary capture of someone whose PD is known. It is also refused as 'gazeUnsure'. */
-export function irisFromKnownPd(capture, farPdMm) {
-  return capture.gaze === 'unsure'
-    ? {refused: 'gazeUnsure'}
-    : calibrationOf(irisThatReads(capture, farPdMm), SCALE_METHODS.knownPd.error);
+/** The calibration from a quick scan of someone whose PD is known. A wrong answer about the gaze would be stored in it. */
+export function irisFromKnownPd(scan, farPdMm) {
+  const irisMm = irisThatReads(scan, farPdMm);
+  const spread = Math.hypot(SCALE_METHODS.knownPd.error, scan.fitError ?? 0);
+  const shift = scan.gazeAnswered ? gazeCorrectionMm({...scan, irisMm}) / farPdMm : 0;
+  return calibrationOf(irisMm, shift ? errorWithAnswer(spread, shift) / COVERAGE : spread);
 }
+
+/** Whether a profile's calibration is the one that was saved with this record. */
+export const wasCalibratedBy = ({calibration}, record) =>
+  !isQuickScan(record) && calibration?.calibratedAt === record.takenAt;

@@ -31,9 +31,6 @@ export function hasStrayPupil(capture, edits) {
 export const unplacedMarkers = (capture, edits) =>
   capture.placedByHand ? [...PUPILS, 'irisPx'].filter((name) => !(name in edits)) : [];
 
-export const areMarkersUsable = (capture, edits) =>
-  !hasStrayPupil(capture, edits) && unplacedMarkers(capture, edits).length === 0;
-
 /** A point moved by {x, y}, kept inside a region. */
 export const movedPoint = (point, by, region) => ({
   x: clamp(point.x + by.x, region.x, region.x + region.width),

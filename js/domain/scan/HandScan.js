@@ -24,9 +24,9 @@ function firstGuess({contours}) {
 
 /**
  * The burst for eyes that the scan cannot measure: it only picks a photo, on which the user places the markers.
- * The gaze cannot be checked, so the capture has the `gaze` that is given here.
+ * The gaze cannot be checked, so the Result asks.
  */
-export const handScan = (gaze) => ({
+export const HAND_SCAN = {
   problem(reading) {
     const problem = eyesProblem(reading);
     return problem === 'glasses' || problem === 'sideways' ? problem : null;
@@ -39,6 +39,6 @@ export const handScan = (gaze) => ({
       return null;
     }
     const {photo, face, focalPx} = widestOpen;
-    return {capture: {...firstGuess(face), photo, focalPx, gaze, yaw: face.yaw, noseBridge: null, placedByHand: true}};
+    return {capture: {...firstGuess(face), photo, focalPx, gaze: 'unsure', yaw: face.yaw, noseBridge: null, placedByHand: true}};
   },
-});
+};

@@ -1,22 +1,32 @@
 import {guide, startGuidance} from './Guidance';
 
-/**
- * One reading of a scan that needs no Capture tap, since a hand may be holding a card. Such a kind keeps its own state:
- * from `start`, `step(state, reading)` gives {state, problem?, isNewStep?, capture?}. With no problem the user hears
- * its `prompt`. The phase is 'burst' only while it `wantsPhoto`.
- */
-export function followHandsFree(session, reading) {
-  const {kind} = session;
-  const {state, problem, isNewStep, capture} = kind.step(session.state, reading);
+function add(session, reading) {
+  const {rules} = session;
+  const {state, problem, isNewStep, capture} = rules.step(session.state, reading);
   if (capture) {
     return {...session, state, phase: 'done', capture};
   }
-  const frame = {timeMs: reading.timeMs, problem: problem ?? kind.prompt, breaksRule: true};
+  const frame = {timeMs: reading.timeMs, problem: problem ?? rules.prompt, breaksRule: true};
   return {
     ...session,
     state,
-    phase: kind.wantsPhoto(state) ? 'burst' : 'aligning',
+    phase: rules.wantsPhoto(state) ? 'burst' : 'aligning',
     guidance: guide(isNewStep ? startGuidance() : session.guidance, frame),
     failure: problem ? session.failure : null,
   };
 }
+
+const stepOf = ({rules, state}) => rules.stepOf(state);
+
+/**
+ * The machine (see Session.js) for a scan that needs no tap, since a hand may be holding a card. Its rules keep their
+ * own state: from `start`, `step(state, reading)` gives {state, problem?, isNewStep?, capture?}. With no problem the
+ * user hears their `prompt`. `stepOf`, `progress` and `wantsPhoto` each take the state.
+ */
+export const HANDS_FREE = {
+  needsTap: false,
+  start: (rules) => ({state: rules.start}),
+  add,
+  progress: ({rules, state}) => rules.progress(state),
+  haptic: (before, after) => (stepOf(after) === stepOf(before) ? null : 'ready'),
+};

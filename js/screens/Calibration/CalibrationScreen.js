@@ -1,87 +1,108 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {View} from 'react-native';
+import {FaceDiagram} from '../../components/measurement/FaceDiagram';
+import {useKnownPd} from '../../components/measurement/useKnownPd';
 import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
-import {IconLine} from '../../components/ui/IconLine';
-import {Panel} from '../../components/ui/Panel';
+import {Notice} from '../../components/ui/Notice';
 import {PillButton} from '../../components/ui/PillButton';
+import {Row} from '../../components/ui/Row';
 import {Screen} from '../../components/ui/Screen';
 import {Txt} from '../../components/ui/Txt';
-import {knownPdOf} from '../../domain/optics/KnownPdOf';
 import {useProfile} from '../../hooks/useProfile';
-import {useToday} from '../../hooks/useToday';
+import {useFormat} from '../../i18n';
 import {findDepthCamera} from '../../platform/DepthCamera';
-import {selectMeasurements} from '../../state';
-import {CardSteps} from './CardSteps';
+import {CardDemo} from './CardDemo';
 import {CurrentCalibration} from './CurrentCalibration';
-import {KnownPdPanel} from './KnownPdPanel';
 
-/** Null until it is known. */
-function useHasDepthCamera() {
-  const [hasOne, setHasOne] = useState(null);
+const METHODS = {
+  depth: {
+    icon: 'face-recognition',
+    Picture: FaceDiagram,
+    title: 'calibration.depthTitle',
+    first: 'measure.status.glasses',
+    then: 'calibration.depthText',
+  },
+  card: {
+    icon: 'credit-card-outline',
+    Picture: CardDemo,
+    title: 'calibration.cardTitle',
+    first: 'precise.cardFirst',
+    then: 'precise.cardThen',
+  },
+};
+
+/** The methods that this phone has, the best first; none until that is known. */
+function useMethods() {
+  const [methods, setMethods] = useState([]);
   useEffect(() => {
-    findDepthCamera().then(
-      (camera) => setHasOne(Boolean(camera)),
-      () => setHasOne(false),
-    );
+    findDepthCamera()
+      .catch(() => null)
+      .then((camera) => setMethods(camera ? ['depth', 'card'] : ['card']));
   }, []);
-  return hasOne;
+  return methods;
 }
 
-function DepthPanel({kind, onStart}) {
-  const {t} = useTranslation();
-  return (
-    <Panel title={t('calibration.depthTitle')} quiet={kind !== 'primary'}>
-      <IconLine icon="face-recognition" text={t('calibration.depthText')} />
-      <PillButton kind={kind} label={t('calibration.scan')} onPress={() => onStart()} testID="calibration.scanDepth" />
-    </Panel>
-  );
-}
-
-function CardPanel({kind, onStart}) {
-  const {t} = useTranslation();
-  return (
-    <Panel title={t('calibration.cardTitle')} quiet={kind !== 'primary'}>
-      <CardSteps />
-      <PillButton
-        kind={kind}
-        label={t('calibration.scanCard')}
-        onPress={() => onStart()}
-        testID="calibration.scanCard"
-      />
-    </Panel>
-  );
-}
-
-const PANELS = {depth: DepthPanel, card: CardPanel, knownPd: KnownPdPanel};
-
-/** The ways to measure a person's iris, the best for this person and phone first. */
+/** How to measure precisely, by the best method at hand, with the others below it. */
 export function CalibrationScreen({navigation, route}) {
   const {t} = useTranslation();
-  const [profileId, setProfileId] = useState(route.params?.profileId);
+  const format = useFormat();
+  const {profileId, returnTo, note, sample, depthRefusal, method: chosen} = route.params ?? {};
   const profile = useProfile(profileId);
-  const today = useToday();
-  const knownPdMm = useSelector((state) => knownPdOf(selectMeasurements(state), profile, today));
-  const hasDepthCamera = useHasDepthCamera();
+  const knownPdMm = useKnownPd(profile);
+  const methods = useMethods();
+  const method = depthRefusal ? 'card' : (chosen ?? methods[0]);
+  if (!method) {
+    return <Screen title={t('precise.title')} />;
+  }
 
-  const measured = hasDepthCamera ? ['depth', 'card'] : ['card'];
-  const methods = knownPdMm ? ['knownPd', ...measured] : [...measured, 'knownPd'];
-  const panelOf = (method, index) => {
-    const MethodPanel = PANELS[method];
-    return (
-      <MethodPanel
-        key={`${method} ${profile.id}`}
-        kind={index === 0 ? 'primary' : 'secondary'}
-        knownPdMm={knownPdMm}
-        onStart={(params) => navigation.navigate('calibrationScan', {profileId: profile.id, method, ...params})}
-      />
-    );
-  };
+  const {Picture, first, then} = METHODS[method];
+  const start = (kind) => navigation.navigate('calibrationScan', {kind, profileId: profile.id, returnTo, note, sample});
+  const typePd = () => navigation.navigate('typedPd', {profileId: profile.id});
+  const footer = <PillButton label={t('precise.start')} onPress={() => start(method)} testID="precise.start" />;
+  const who = (
+    <WhoIsMeasured
+      onBar
+      profileId={profile.id}
+      onChange={(id) => navigation.setParams({profileId: id})}
+      testID="calibration.who"
+    />
+  );
   return (
-    <Screen title={t('calibration.title')}>
-      <WhoIsMeasured profileId={profile.id} onChange={setProfileId} testID="calibration.who" />
-      {profile.calibration ? <CurrentCalibration profile={profile} /> : <Txt center>{t('calibration.intro')}</Txt>}
-      {hasDepthCamera === null ? null : methods.map(panelOf)}
+    <Screen title={who} footer={footer}>
+      {depthRefusal ? (
+        <Notice
+          tone="warning"
+          text={depthRefusal === 'outOfRange' ? t('measure.hint.outOfRange') : t('calibration.depthFailed')}
+          testID="precise.depthFailed"
+        />
+      ) : null}
+      <Picture />
+      <Txt variant="heading" center testID="precise.instruction">
+        {t(first)}
+      </Txt>
+      <Txt center>{t(then)}</Txt>
+      <View>
+        {methods
+          .filter((other) => other !== method)
+          .map((other) => (
+            <Row
+              key={other}
+              icon={METHODS[other].icon}
+              label={t(METHODS[other].title)}
+              onPress={() => navigation.setParams({method: other, depthRefusal: null})}
+              testID={`precise.method.${other}`}
+            />
+          ))}
+        <Row
+          icon="ruler"
+          label={t('calibration.knownTitle')}
+          detail={knownPdMm && t('calibration.knownUsed', {value: format.unbrokenMm(knownPdMm)})}
+          onPress={knownPdMm ? () => start('knownPd') : typePd}
+          testID="precise.method.knownPd"
+        />
+      </View>
+      {profile.calibration ? <CurrentCalibration profile={profile} /> : null}
     </Screen>
   );
 }

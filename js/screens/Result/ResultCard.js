@@ -1,35 +1,52 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {GazeChoice} from '../../components/measurement/GazeChoice';
-import {MarkerProblem} from '../../components/measurement/MarkerEditor/MarkerProblem';
+import {GlassesQuestion} from '../../components/measurement/GlassesQuestion';
 import {PdSummary} from '../../components/measurement/PdSummary';
 import {RemedyButton} from '../../components/order/RemedyButton';
 import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
 import {Notice} from '../../components/ui/Notice';
 import {Panel} from '../../components/ui/Panel';
 import {space} from '../../theme';
+import {Refusal} from './Refusal';
+
+/** What stands in the way of a value: a question, or a refusal with its way on. */
+function Obstacle({draft, profile, gaze, onAnswer}) {
+  const {t} = useTranslation();
+  if (draft.refused === 'noPerson') {
+    return <Notice tone="warning" text={t('result.personGone')} testID="result.personGone" />;
+  }
+  if (draft.refused === 'glassesUnsure') {
+    return <GlassesQuestion onNoGlasses={() => onAnswer({saidNoGlasses: true})} testID="result.noGlasses" />;
+  }
+  return (
+    <>
+      <Refusal draft={draft} />
+      {/* A small child's PD can lie below what a scan may read. */}
+      {draft.refused === 'outOfRange' ? (
+        <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="result.typePd" />
+      ) : null}
+      {gaze ? <GazeChoice value={gaze} onChange={(chosen) => onAnswer({gaze: chosen})} testID="result.gaze" /> : null}
+    </>
+  );
+}
 
 /** Whose PD it is, and then its value and error, or what stands in the way of one. */
-export function ResultCard({capture, edits, draft, isOutOfRange, gaze, onGaze, showsGaze, profile, onProfile}) {
-  const {t} = useTranslation();
+export function ResultCard({onProfile, onPrecise, ...props}) {
+  const {draft, profile} = props;
   return (
-    <Panel style={styles.card} testID="result.card">
-      <WhoIsMeasured profileId={profile.id} onChange={onProfile} testID="result.profile" />
-      {draft ? (
-        <PdSummary measurement={draft} profile={profile} onGaze={showsGaze ? onGaze : null} testID="result" />
+    <Panel style={[styles.card, draft.measurement && styles.withValue]} testID="result.card">
+      <WhoIsMeasured profileId={profile?.id ?? null} onChange={onProfile} testID="result.profile" />
+      {draft.measurement ? (
+        <PdSummary measurement={draft.measurement} profile={profile} onPrecise={onPrecise} testID="result" />
       ) : (
-        <>
-          <MarkerProblem capture={capture} edits={edits} testID="result" />
-          {isOutOfRange ? <Notice tone="danger" text={t('common.unreliable')} testID="result.unreliable" /> : null}
-          {/* A small child's PD can lie below what a scan may read. */}
-          {isOutOfRange ? (
-            <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="result.typePd" />
-          ) : null}
-          <GazeChoice value={gaze} onChange={onGaze} testID="result.gaze" />
-        </>
+        <Obstacle {...props} />
       )}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({card: {gap: space.xs, padding: space.md, paddingTop: 0}});
+const styles = StyleSheet.create({
+  card: {gap: space.sm, padding: space.md, paddingTop: 0},
+  withValue: {gap: 0, paddingBottom: 0},
+});

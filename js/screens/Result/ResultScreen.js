@@ -1,80 +1,86 @@
-import {usePreventRemove} from '@react-navigation/native';
+import {useIsFocused, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
-import {AccuracyPanel} from '../../components/measurement/AccuracyPanel';
-import {GazeChoice} from '../../components/measurement/GazeChoice';
-import {HeadsetCard} from '../../components/measurement/HeadsetCard';
+import {useDispatch} from 'react-redux';
+import {AccuracyFold} from '../../components/measurement/AccuracyFold';
 import {ImproveButton} from '../../components/measurement/ImproveButton';
-import {MarkedPhoto} from '../../components/measurement/MarkedPhoto';
-import {AdjustButton} from '../../components/measurement/MarkerEditor/AdjustButton';
-import {SaveOrRetake} from '../../components/measurement/SaveOrRetake';
+import {NoteFold} from '../../components/measurement/NoteFold';
 import {PdVerdict} from '../../components/order/PdVerdict';
 import {usePdVerdict} from '../../components/order/usePdVerdict';
-import {Field} from '../../components/ui/Field';
+import {PD_SCANS} from '../../components/scanner/kinds';
 import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
 import {saveErrorText} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
-import {draftMeasurement} from '../../domain/optics/Draft';
-import {areMarkersUsable} from '../../domain/optics/MarkerEdits';
 import {isStraightEnough} from '../../domain/optics/Monocular';
 import {lacksOwnScale} from '../../domain/optics/ScaleMethods';
-import {NOTE_LIMIT} from '../../domain/text/Text';
+import {isQuickScan} from '../../domain/optics/TotalSource';
+import {cropInFractions} from '../../domain/photos/PhotoFiles';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
+import {useProfile} from '../../hooks/useProfile';
 import {useTemporaryPhoto} from '../../hooks/useTemporaryPhoto';
 import {useBrowserBack} from '../../platform/BackButton';
-import {newId, saveMeasurement, selectSettings} from '../../state';
+import {newId, saveMeasurement} from '../../state';
 import {space} from '../../theme';
 import {AdjustPage} from './AdjustPage';
+import {needsMarkers} from './Refusal';
 import {ResultCard} from './ResultCard';
+import {ResultPhoto} from './ResultPhoto';
+import {SaveOrRetake} from './SaveOrRetake';
+import {useDraft} from './useDraft';
 import {useResultRoute} from './useResultRoute';
+
+/** Whether the precise measurement, and not Save, is the next thing to do. */
+function shouldImprove({measurement, refused}, verdict, profile) {
+  // A scan out of range may be in range on the person's own scale.
+  const isRough = measurement ? isQuickScan(measurement) && !measurement.sample : refused === 'outOfRange';
+  return isRough && (verdict ? verdict.advice === 'precise' : lacksOwnScale(profile));
+}
 
 export function ResultScreen({navigation, route}) {
   const {capture} = route.params;
-  const {photo, sample} = capture;
+  const kind = PD_SCANS[route.params.kind];
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {isPremium} = usePremiumGate();
-  const {profile, chooseProfile, leaveSaved} = useResultRoute(navigation, route);
-  const {readingDistanceMm} = useSelector(selectSettings);
+  const {profile, chooseProfile, measurePrecisely, leaveSaved} = useResultRoute(navigation, route);
+  const {draft, edits, setEdits, gaze, answer} = useDraft(kind, capture, profile);
+  const {measurement} = draft;
+  const verdict = usePdVerdict(measurement, useProfile(profile?.id));
   const [id] = useState(newId);
-  const [edits, setEdits] = useState({});
-  const [adjusting, setAdjusting] = useState(Boolean(capture.placedByHand));
-  const [answer, setAnswer] = useState(null);
-  const [note, setNote] = useState('');
+  const [adjusting, setAdjusting] = useState(needsMarkers(draft));
+  const [note, setNote] = useState(route.params.note ?? '');
   const [saving, setSaving] = useState(false);
   const [problem, setProblem] = useState(null);
-  const [openedAt] = useState(() => new Date().toISOString());
   const page = useRef();
-  useTemporaryPhoto(photo.uri);
+  useTemporaryPhoto(capture.photo.uri);
 
-  // "Calibration saved" is easily taken to mean that this PD was saved too.
-  const wasCalibrated = profile.calibration?.calibratedAt >= openedAt;
-  // Back first closes the markers, keeping the corrections, and only then asks about leaving.
-  const hasWork = saving || wasCalibrated || note.trim() !== '' || Object.keys(edits).length > 0;
-  const {dialog, allowLeaving} = useLeaveGuard(hasWork && !adjusting);
+  // Back first closes the markers, keeping the corrections, and only then asks about leaving. A precise measurement
+  // that was started from here takes this Result's place and its note, so saving that one asks nothing.
+  const hasWork = saving || note.trim() !== '' || Object.keys(edits).length > 0;
+  const {dialog, allowLeaving} = useLeaveGuard(useIsFocused() && hasWork && !adjusting);
   const stopAdjusting = () => setAdjusting(false);
   usePreventRemove(adjusting, stopAdjusting);
   useBrowserBack(Number(adjusting), stopAdjusting);
 
-  const gaze = answer ?? capture.gaze;
-  const draft = draftMeasurement(capture, {edits, gaze, profile, readingDistanceMm});
-  const verdict = usePdVerdict(draft, profile);
-  const isOutOfRange = !draft && gaze !== 'unsure' && areMarkersUsable(capture, edits);
   const hasBridge = Boolean(capture.noseBridge) && isStraightEnough(capture.yaw);
-  const shared = {capture, edits, draft, isOutOfRange};
   if (adjusting) {
-    return <AdjustPage {...shared} onEdit={setEdits} withBridge={isPremium && hasBridge} onDone={stopAdjusting} />;
+    return (
+      <AdjustPage draft={draft} onDone={stopAdjusting}>
+        <kind.Editor capture={capture} edits={edits} onEdit={setEdits} withBridge={isPremium && hasBridge} testID="result" />
+      </AdjustPage>
+    );
   }
 
   const save = async () => {
     setSaving(true);
     setProblem(null);
     try {
-      await dispatch(saveMeasurement({...draft, id, note: note.trim()}, photo.uri));
+      const {photo} = capture;
+      const extras = {calibration: draft.calibration, crop: draft.crop && cropInFractions(photo, draft.crop)};
+      await dispatch(saveMeasurement({...measurement, id, note: note.trim()}, photo.uri, extras));
       allowLeaving();
       leaveSaved();
     } catch (error) {
@@ -82,69 +88,64 @@ export function ResultScreen({navigation, route}) {
       setSaving(false);
     }
   };
-  // A scan out of range may be in range on the person's own scale, so the offer stands then too.
-  const improvingLeads = !sample && lacksOwnScale(profile) && (Boolean(draft) || isOutOfRange);
-  const showsGaze = capture.gaze !== 'far' || answer !== null;
-  const answerBelow = (chosen) => {
-    setAnswer(chosen);
+  const improve = () => measurePrecisely(note);
+  const improvingLeads = shouldImprove(draft, verdict, profile);
+  const changeGaze = (chosen) => {
+    answer({gaze: chosen});
     page.current.scrollTo({y: 0});
   };
-  const markers = draft ?? {...capture, ...edits, photoWidth: photo.width, photoHeight: photo.height};
+  const lacksEyes = isPremium && measurement?.rightPdMm === null && !capture.placedByHand;
 
   const footer = (
     <SaveOrRetake
       problem={problem}
-      canSave={Boolean(draft)}
+      canSave={Boolean(measurement)}
       saveKind={improvingLeads ? 'secondary' : 'primary'}
       saving={saving}
       onSave={save}
       onRetake={() => navigation.goBack()}
-      testID="result"
     />
   );
   return (
     <Screen title={t('result.title')} footer={footer} scrollRef={page}>
-      {sample ? <Notice tone="warning" text={t('pd.sample')} testID="result.sample" /> : null}
       <View style={styles.first}>
+        {capture.sample ? (
+          <Notice tone="warning" text={t('pd.sample')} testID="result.sample" />
+        ) : (
+          draft.refused !== 'glassesUnsure' && (
+            <Txt variant="title" center testID="result.glassesOn">
+              {t('measure.glassesOn')}
+            </Txt>
+          )
+        )}
         <ResultCard
-          {...shared}
-          gaze={gaze}
-          onGaze={setAnswer}
-          showsGaze={showsGaze}
+          draft={draft}
           profile={profile}
+          gaze={gaze}
+          onAnswer={answer}
           onProfile={chooseProfile}
+          onPrecise={improve}
         />
-        {improvingLeads ? (
-          <ImproveButton kind="primary" explained={!verdict} profile={profile} testID="result" />
-        ) : null}
+        {improvingLeads ? <ImproveButton onPress={improve} testID="result" /> : null}
+        {draft.widenedBy ? <Notice text={t(`result.widened.${draft.widenedBy}`)} testID="result.widened" /> : null}
         <PdVerdict verdict={verdict} testID="result.verdict" />
-      </View>
-      <View>
-        <MarkedPhoto measurement={markers} uri={photo.uri} testID="result" />
-        <AdjustButton onPress={() => setAdjusting(true)} testID="result" />
-        {isPremium && draft?.rightPdMm === null && !capture.placedByHand ? (
+        <ResultPhoto capture={capture} edits={edits} draft={draft} onAdjust={kind.Editor && (() => setAdjusting(true))} />
+        {lacksEyes ? (
           <Txt variant="small" color="secondary" center testID="result.noMonocular">
-            {hasBridge ? t('result.checkBridge') : t('result.noMonocular')}
+            {hasBridge && kind.Editor ? t('result.checkBridge') : t('result.noMonocular')}
           </Txt>
         ) : null}
+        <View>
+          <NoteFold value={note} onChange={setNote} testID="result.note" />
+          {measurement ? (
+            <AccuracyFold measurement={measurement} profile={profile} onGaze={changeGaze} testID="result">
+              {improvingLeads || !isQuickScan(measurement) ? null : (
+                <ImproveButton kind="secondary" onPress={improve} testID="result" />
+              )}
+            </AccuracyFold>
+          ) : null}
+        </View>
       </View>
-      <Field
-        multiline
-        label={t('common.note')}
-        value={note}
-        onChangeText={setNote}
-        limit={NOTE_LIMIT}
-        testID="result.note"
-      />
-      {draft ? (
-        <>
-          <HeadsetCard measurement={draft} profile={profile} testID="result" />
-          <AccuracyPanel measurement={draft} profile={profile} testID="result">
-            {showsGaze ? null : <GazeChoice value={gaze} onChange={answerBelow} testID="result.gaze" />}
-            {sample || improvingLeads ? null : <ImproveButton profile={profile} testID="result" />}
-          </AccuracyPanel>
-        </>
-      ) : null}
       <Txt variant="small" color="secondary" center>
         {t('common.disclaimer')}
       </Txt>

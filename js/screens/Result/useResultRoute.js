@@ -1,16 +1,19 @@
 import {CommonActions} from '@react-navigation/native';
-import {useProfile} from '../../hooks/useProfile';
+import {useSelector} from 'react-redux';
+import {selectProfileById} from '../../state';
 
-/** Who the Result is for, and where it leads once saved. */
-export function useResultRoute(navigation, {params: {profileId, returnTo}}) {
-  const profile = useProfile(profileId);
+/** Who the Result is for, which is nobody once that profile is deleted, and where it leads. */
+export function useResultRoute(navigation, {key, params: {profileId, returnTo}}) {
+  const profile = useSelector((state) => selectProfileById(state, profileId));
 
-  // Measure, which lies under the Result, is told too, so that Retake and Back keep the choice.
+  // The scan, which lies under the Result, is told too, so that Retake and Back keep the choice.
   const chooseProfile = (id) => {
-    const measure = navigation.getState().routes.find(({name}) => name === 'measure');
+    const {routes} = navigation.getState();
+    const scan = routes[routes.findIndex((route) => route.key === key) - 1];
     navigation.setParams({profileId: id});
-    navigation.dispatch({...CommonActions.setParams({profileId: id}), source: measure.key});
+    navigation.dispatch({...CommonActions.setParams({profileId: id}), source: scan.key});
   };
+  const measurePrecisely = (note) => navigation.navigate('calibration', {profileId, returnTo, note});
   const leaveSaved = () => {
     const {routes} = navigation.getState();
     if (routes.some(({name}) => name === returnTo)) {
@@ -19,5 +22,5 @@ export function useResultRoute(navigation, {params: {profileId, returnTo}}) {
       navigation.reset({index: 1, routes: [routes[0], {name: 'history'}]});
     }
   };
-  return {profile, chooseProfile, leaveSaved};
+  return {profile, chooseProfile, measurePrecisely, leaveSaved};
 }

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {border, colors, radius, size, space} from '../../../theme';
@@ -7,7 +7,6 @@ import {Direction} from '../../ui/Direction';
 import {PhotoRegion} from '../PhotoRegion';
 import {PillButton} from '../../ui/PillButton';
 import {Txt} from '../../ui/Txt';
-import {AdjustButton} from './AdjustButton';
 import {DragHandle} from './DragHandle';
 import {NudgeButtons} from './NudgeButtons';
 
@@ -15,7 +14,6 @@ import {NudgeButtons} from './NudgeButtons';
  * The photo, a loupe on the chosen marker, and under them a zoomed `region` with markers to drag. The loupe is above
  * the region so that the finger never hides it. All lengths are in photo pixels.
  *
- * Until the user chooses to adjust, unless it starts `open`, only the region shows, so that a scroll moves no marker.
  * The tools' chips stand two to a row and never flip, so the first two lie under the photo's left and right.
  *
  * A tool is {name, label, hint?, motion, focus, step, change(by)}: `motion` picks its nudge buttons, `focus` is where the
@@ -33,12 +31,9 @@ export function MarkerEditor({
   onActivate,
   renderMarkers,
   onReset,
-  open = false,
-  onOpen,
   testID,
 }) {
   const {t} = useTranslation();
-  const [adjusting, setAdjusting] = useState(open);
   const shownWidth = useRef(0);
   const tool = tools.find(({name}) => name === active);
   const loupe = {x: tool.focus.x - loupePx / 2, y: tool.focus.y - loupePx / 2, width: loupePx, height: loupePx};
@@ -48,25 +43,6 @@ export function MarkerEditor({
     const scale = region.width / shownWidth.current;
     return ({x, y}) => (x || y) && (grip.change ?? grip.tool.change)({x: x * scale, y: y * scale});
   };
-  const startAdjusting = () => {
-    setAdjusting(true);
-    onOpen?.();
-  };
-  if (!adjusting) {
-    return (
-      <View style={styles.editor}>
-        <PhotoRegion
-          photo={photo}
-          label={label}
-          region={region}
-          drawing={renderMarkers(1)}
-          style={styles.rounded}
-          testID={`${testID}.strip`}
-        />
-        <AdjustButton onPress={startAdjusting} testID={testID} />
-      </View>
-    );
-  }
   return (
     <View style={styles.editor}>
       <Direction style={styles.views}>

@@ -8,10 +8,9 @@ import {MarkerEditor} from './MarkerEditor';
 const LOUPE_IN_IRISES = 1.6;
 
 /**
- * Corrects a capture's pupils, iris rings and, `withBridge`, its nose bridge. `edits` holds only what was changed;
- * use them only while `areMarkersUsable`, and show `MarkerProblem` otherwise.
+ * Corrects a capture's pupils, iris rings and, `withBridge`, its nose bridge. `edits` holds only what was changed.
  */
-export function PupilEditor({capture, edits, onEdit, withBridge, open, testID}) {
+export function PupilEditor({capture, edits, onEdit, withBridge, testID}) {
   const {t} = useTranslation();
   const [active, setActive] = useState('rightPupil');
   const {photo} = capture;
@@ -62,7 +61,6 @@ export function PupilEditor({capture, edits, onEdit, withBridge, open, testID}) 
       onActivate={setActive}
       renderMarkers={(zoom) => <PupilMarkers markers={shown} active={active} weight={markerWeight(capture) / zoom} />}
       onReset={Object.keys(edits).length > 0 ? () => onEdit({}) : undefined}
-      open={open}
       testID={testID}
     />
   );

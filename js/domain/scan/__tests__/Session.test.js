@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {distanceBetween, farPdOf} from '../../optics/Pd';
 import {faceScan} from '../FaceScan';
-import {addReading, heldPhotos, canCaptureByHand, secondsLeft, startByHand, startCountdown, statusOf} from '../Session';
+import {addReading, heldPhotos, statusOf} from '../Session';
+import {canCaptureByHand, secondsLeft, startByHand, startCountdown} from '../Tapped';
 import {createPlayer, readingOf} from './readings';
 
 const watching = readingOf();
@@ -114,15 +115,15 @@ describe('the capture', () => {
     expect(ready().capture(readingOf({gaze: 'far'}, {noseBridge: null})).capture.noseBridge).toBeNull();
   });
 
-  test.each([44, 81])('is refused for a PD of %i mm', (pdMm) => {
+  test.each([[44, 'smallPd'], [81, 'outOfRange']])('is refused for a PD of %i mm', (pdMm, failure) => {
     const outcome = ready({}, readingOf({pdMm})).capture(readingOf({pdMm, gaze: 'far'}));
-    expect(outcome).toMatchObject({phase: 'aligning', failure: 'outOfRange'});
+    expect(outcome).toMatchObject({phase: 'aligning', failure});
   });
 
   test("is checked for range with the person's own iris", () => {
     const child = {pdMm: 46, irisMm: 12.4};
     const scan = (kind) => ready({kind}, readingOf(child)).capture(readingOf({...child, gaze: 'far'}));
-    expect(scan(faceScan()).failure).toBe('outOfRange');
+    expect(scan(faceScan()).failure).toBe('smallPd');
     expect(farPdOf(scan(faceScan(12.4)).capture, 12.4)).toBeCloseTo(46, 1);
   });
 });
@@ -192,12 +193,9 @@ describe('capturing anyway', () => {
     return player.showFor(reading, 7100).session;
   }
 
-  test.each([
-    [faceScan(), 'unsure'],
-    [faceScan(undefined, {atLens: true}), 'phone'],
-  ])('gives markers near the pupils, to be placed by hand (%#)', (kind, gaze) => {
-    const {capture} = byHand(kind, refused);
-    expect(capture).toMatchObject({placedByHand: true, gaze, noseBridge: null});
+  test('gives markers near the pupils, to be placed by hand', () => {
+    const {capture} = byHand(faceScan(), refused);
+    expect(capture).toMatchObject({placedByHand: true, gaze: 'unsure', noseBridge: null});
     expect(distanceBetween(capture.rightPupil, watching.eyes.pupils[0])).toBeLessThan(watching.eyes.irisPx / 2);
     expect(distanceBetween(capture.leftPupil, watching.eyes.pupils[1])).toBeLessThan(watching.eyes.irisPx / 2);
     expect(Math.abs(capture.irisPx / watching.eyes.irisPx - 1)).toBeLessThan(0.2);

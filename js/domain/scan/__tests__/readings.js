@@ -1,7 +1,8 @@
 import {drawFace} from '../../../sample/DrawnFace';
 import {createRandom} from '../../../../tools/face/Random';
 import {bridgePoint} from '../../optics/Monocular';
-import {addReading, isReady, startCountdown, startSession} from '../Session';
+import {addReading, startSession} from '../Session';
+import {isReady, startCountdown} from '../Tapped';
 import {faceScan} from '../FaceScan';
 
 const LIGHT = {acceptable: true, level: 180};

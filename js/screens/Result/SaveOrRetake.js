@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {ButtonRow} from '../ui/ButtonRow';
-import {Notice} from '../ui/Notice';
-import {PillButton} from '../ui/PillButton';
+import {ButtonRow} from '../../components/ui/ButtonRow';
+import {Notice} from '../../components/ui/Notice';
+import {PillButton} from '../../components/ui/PillButton';
 
 /** The footer under a capture: any `problem`, then Retake and Save. */
-export function SaveOrRetake({problem, canSave, saveKind, saving, onSave, onRetake, testID}) {
+export function SaveOrRetake({problem, canSave, saveKind, saving, onSave, onRetake}) {
   const {t} = useTranslation();
   return (
     <>
-      {problem ? <Notice tone="danger" text={problem} testID={`${testID}.problem`} /> : null}
+      {problem ? <Notice tone="danger" text={problem} testID="result.problem" /> : null}
       <ButtonRow>
         <PillButton
           kind="secondary"
@@ -16,7 +16,7 @@ export function SaveOrRetake({problem, canSave, saveKind, saving, onSave, onReta
           label={t('result.retake')}
           disabled={saving}
           onPress={onRetake}
-          testID={`${testID}.retake`}
+          testID="result.retake"
         />
         <PillButton
           kind={saveKind}
@@ -25,7 +25,7 @@ export function SaveOrRetake({problem, canSave, saveKind, saving, onSave, onReta
           busy={saving}
           disabled={!canSave}
           onPress={onSave}
-          testID={`${testID}.save`}
+          testID="result.save"
         />
       </ButtonRow>
     </>
