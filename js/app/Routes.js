@@ -18,7 +18,6 @@ const FREE = {
   settings: async () => (await import('../screens/Settings/SettingsScreen')).SettingsScreen,
   profiles: async () => (await import('../screens/Profiles/ProfilesScreen')).ProfilesScreen,
   calibration: async () => (await import('../screens/Calibration/CalibrationScreen')).CalibrationScreen,
-  calibrationScan: async () => (await import('../screens/Calibration/CalibrationScanScreen')).CalibrationScanScreen,
 };
 const PREMIUM = {
   vault: async () => (await import('../screens/Vault/VaultScreen')).VaultScreen,

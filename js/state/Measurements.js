@@ -1,4 +1,7 @@
+import {wasCalibratedBy} from '../domain/optics/Calibration';
 import {recomputed} from '../domain/optics/Recompute';
+import {lacksOwnScale} from '../domain/optics/ScaleMethods';
+import {isPrecise} from '../domain/optics/TotalSource';
 import {timeOfTypedPd} from '../domain/optics/TypedPd';
 import {withEdits} from '../domain/records/Edits';
 import {RecordsError} from '../domain/records/Errors';
@@ -15,19 +18,25 @@ const withMarkChecked = (after, before) => ({
   markedWrong: Boolean(before?.markedWrong) && after.farPdMm === before.farPdMm && after.profileId === before.profileId,
 });
 
-/** Saving an id that is already stored does nothing. The temporary photo is kept after a failure, for another try. */
-export const saveMeasurement = (draft, temporaryPhotoUri) =>
+/**
+ * Stores a scan with its photo, or only the `crop` of it, and any `calibration` for its person: all of them, or none.
+ * Saving an id that is already stored does nothing. The temporary photo is kept after a failure, for another try.
+ */
+export const saveMeasurement = (draft, temporaryPhotoUri, {calibration, crop} = {}) =>
   transaction(async ({records, commit, claim}) => {
     let record = findById(records.measurements, draft.id);
     if (!record) {
-      mustFind(records.profiles, draft.profileId);
+      const profile = mustFind(records.profiles, draft.profileId);
       record = checkedRecord('measurements', {
         ...draft,
         takenAt: storedTime(draft.takenAt),
         note: checkedNote(draft.note),
-        photoUri: await keepNewPhoto(temporaryPhotoUri, claim),
+        photoUri: await keepNewPhoto(temporaryPhotoUri, claim, crop),
       });
-      await commit({measurements: {add: [record]}});
+      await commit({
+        measurements: {add: [record]},
+        ...(calibration && {profiles: {update: [checkedRecord('profiles', {...profile, calibration})]}}),
+      });
     }
     await discardTemporaryPhoto(temporaryPhotoUri);
     return record;
@@ -53,6 +62,16 @@ export const saveTypedPd = ({id = newId(), ...typed}, base) =>
     await commit({measurements: {[before ? 'update' : 'add']: [record]}});
     return record;
   });
+
+/** A record that changes owner was of another face, and so was the iris that it gave. That iris goes with it. */
+function profilesAfterMove(profiles, before, after) {
+  const [from, to] = [before, after].map(({profileId}) => mustFind(profiles, profileId));
+  if (from === to || !wasCalibratedBy(from, before)) {
+    return [];
+  }
+  const takesIris = isPrecise(before) && lacksOwnScale(to);
+  return [{...from, calibration: null}, ...(takesIris ? [{...to, calibration: from.calibration}] : [])];
+}
 
 /**
  * Changes any of `note`, `gaze` and `profileId`. A scan given a profile is worked out again on that person's scale.

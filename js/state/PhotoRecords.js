@@ -11,10 +11,10 @@ import {dropPhotos, mustFind, transaction, withCode} from './Transaction';
 const LAST_DELETED = 'lastDeleted';
 const THUMBNAILS_FOR_ROOM = 50;
 
-export async function keepNewPhoto(temporaryUri, claim) {
+export async function keepNewPhoto(temporaryUri, claim, crop) {
   const name = newPhotoName();
   claim(name);
-  await keepPhoto(temporaryUri, name);
+  await keepPhoto(temporaryUri, name, crop);
   return name;
 }
 

@@ -13,7 +13,6 @@ export {
   updateSettings,
 } from './Profiles';
 export {undoDelete} from './PhotoRecords';
-export {rescaleLatestScan} from './Rescale';
 export {entitlementChanged} from './Reducers';
 export {restoreBackup} from './RestoreBackup';
 export {saveOrderChoices} from './SaveOrderChoices';

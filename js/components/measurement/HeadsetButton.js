@@ -59,7 +59,13 @@ export function HeadsetButton({measurement, profile, onPrecise, testID}) {
   );
   return (
     <>
-      <PillButton kind="link" icon="virtual-reality" label={t('headset.title')} onPress={() => setOpen(true)} testID={testID} />
+      <PillButton
+        kind="link"
+        icon="virtual-reality"
+        label={t('headset.title')}
+        onPress={() => setOpen(true)}
+        testID={testID}
+      />
       <Sheet visible={open} title={t('headset.title')} footer={footer} onClose={() => setOpen(false)} testID="headsets">
         {rows.map((row) => (
           <Setting key={row.testID} {...row} />
@@ -70,5 +76,11 @@ export function HeadsetButton({measurement, profile, onPrecise, testID}) {
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: space.md},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
 });

@@ -25,7 +25,9 @@ export function PupilMarkers({markers, active, weight = markerWeight(markers)}) 
     <G>
       {['rightPupil', 'leftPupil'].map((name) => (
         <G key={name}>
-          {isPrecise(markers) ? null : <MarkerPath d={ring(markers[name], irisPx / 2)} weight={weight} active={active === 'irisPx'} />}
+          {isPrecise(markers) ? null : (
+            <MarkerPath d={ring(markers[name], irisPx / 2)} weight={weight} active={active === 'irisPx'} />
+          )}
           <MarkerPath d={cross(markers[name], irisPx / 6)} weight={weight} active={active === name} />
         </G>
       ))}

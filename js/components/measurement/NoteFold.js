@@ -8,7 +8,14 @@ export function NoteFold({value, onChange, testID}) {
   const {t} = useTranslation();
   return (
     <Fold icon="note-text-outline" label={t('common.note')} startsOpen={value !== ''} testID={`${testID}Fold`}>
-      <Field multiline label={t('common.note')} value={value} onChangeText={onChange} limit={NOTE_LIMIT} testID={testID} />
+      <Field
+        multiline
+        label={t('common.note')}
+        value={value}
+        onChangeText={onChange}
+        limit={NOTE_LIMIT}
+        testID={testID}
+      />
     </Fold>
   );
 }

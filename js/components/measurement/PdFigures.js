@@ -70,7 +70,13 @@ export function PdFigures({measurement, errorMm, eyeErrorMm, children, testID}) 
           testID={`${testID}.farPd`}
         />
         {isExact ? null : (
-          <IconButton icon="lock" color="secondary" label={t('pd.unlock')} onPress={openPaywall} testID={`${testID}.lock`} />
+          <IconButton
+            icon="lock"
+            color="secondary"
+            label={t('pd.unlock')}
+            onPress={openPaywall}
+            testID={`${testID}.lock`}
+          />
         )}
       </View>
       {children}

@@ -23,7 +23,7 @@ export function ProfileSheet({visible, profileId, onChoose, onClose, rowID}) {
   };
   if (adding) {
     const add = async (name) => onChoose((await dispatch(addProfile(name))).id);
-    return <NameSheet title={t('profiles.add')} onSave={add} onClose={() => setAdding(false)} />;
+    return <NameSheet title={t('profiles.add')} onSave={add} onClose={closeAnd(() => setAdding(false))} />;
   }
   return (
     <Sheet visible={visible} title={t('common.profile')} onClose={onClose} testID="switcher">
@@ -43,7 +43,7 @@ export function ProfileSheet({visible, profileId, onChoose, onClose, rowID}) {
         kind="secondary"
         icon="plus"
         label={t('profiles.add')}
-        onPress={closeAnd(() => setAdding(true))}
+        onPress={() => setAdding(true)}
         testID="switcher.add"
       />
       <PillButton

@@ -23,8 +23,9 @@ import {useVoice} from './useVoice';
 
 /**
  * A whole screen that guides one `kind` of scan, and hands `onCapture` the outcome with its `photo`, `takenAt`, whether
- * it is of the `sample` face and whether the person `saidNoGlasses`. The top bar names the person, and another
- * `profileId` starts the scan afresh. `link({isSample})` gives the props of a link in the footer.
+ * it is of the `sample` face and whether the person `saidNoGlasses`. The top bar names the person, whom `onProfile`
+ * lets the user change; that starts the scan afresh.
+ * `link({isSample})` gives the props of a link in the footer.
  *
  * A kind describes itself, in a file of its own (see kinds/):
  * - `rulesFor(calibration)`: what to measure (see scan/Session.js). The rules may also give the `ovalShare`.
@@ -38,7 +39,7 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
   const {t} = useTranslation();
   const access = useCameraAccess();
   const isOnStage = useOnStage();
-  const {id, calibration} = useProfile(profileId);
+  const {id, name, calibration} = useProfile(profileId);
   const [voiceOn, setVoiceOn] = useSetting('voiceOn');
   // 'front', 'back' or 'sample'.
   const [feed, setFeed] = useState(startsWithSample && kind.hasSample ? 'sample' : 'front');
@@ -73,7 +74,7 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
     testID: isSample ? 'measure.camera' : 'measure.sample',
   };
   const links = [link?.({isSample}), hasSampleFace && kind.hasSample && sampleLink].filter(Boolean);
-  const hasCapture = !trouble && rules.machine?.needsTap;
+  const hasCapture = !trouble && rules.machine.needsTap;
   const hasWayOn = !trouble && (hasCapture || scan.status === 'glasses');
   const footer = (hasWayOn || links.length > 0) && (
     <>
@@ -102,8 +103,10 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
       ) : null}
     </>
   );
-  const who = (
+  const who = onProfile ? (
     <WhoIsMeasured profileId={id} onChange={onProfile} onChoosing={setIsChoosing} onBar testID="measure.who" />
+  ) : (
+    name
   );
   const muteButton = (
     <IconButton

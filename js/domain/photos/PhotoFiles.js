@@ -47,3 +47,10 @@ export function cropInPixels(size, crop = {x: 0, y: 0, width: 1, height: 1}) {
   const [y, height] = span(crop.y, crop.height, size.height);
   return {x, y, width, height};
 }
+
+export const cropInFractions = (size, {x, y, width, height}) => ({
+  x: x / size.width,
+  y: y / size.height,
+  width: width / size.width,
+  height: height / size.height,
+});

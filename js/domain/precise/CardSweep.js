@@ -1,4 +1,5 @@
 import {cameraDistanceMm} from '../optics/Pd';
+import {HANDS_FREE} from '../scan/HandsFree';
 import {assumedFocalPx} from '../scan/ReadFrame';
 import {outlineProblem, viewOfCard} from './CardView';
 import {
@@ -123,6 +124,7 @@ function step(before, reading) {
  * with the eyes on the lens. Its capture goes to pdFromSweep; `corners` is null when no card was found.
  */
 export const cardSweep = {
+  machine: HANDS_FREE,
   prompt: 'lookAtLens',
   start: {...startStage(), refusedMs: 0, lastMs: null},
   step,

@@ -39,6 +39,16 @@ export const HAND_SCAN = {
       return null;
     }
     const {photo, face, focalPx} = widestOpen;
-    return {capture: {...firstGuess(face), photo, focalPx, gaze: 'unsure', yaw: face.yaw, noseBridge: null, placedByHand: true}};
+    return {
+      capture: {
+        ...firstGuess(face),
+        photo,
+        focalPx,
+        gaze: 'unsure',
+        yaw: face.yaw,
+        noseBridge: null,
+        placedByHand: true,
+      },
+    };
   },
 };

@@ -24,7 +24,8 @@ export function pupilMarks(reading, view, isMirrored = true) {
   if (!eyes?.pupils) {
     return null;
   }
-  const radius = (eyes.irisPx / 2) * coverScale(reading, view);
+  // Irises too doubtful to give a scale still have rough circles.
+  const radius = ((eyes.irisPx ?? eyes.irises[0].radius + eyes.irises[1].radius) / 2) * coverScale(reading, view);
   return eyes.pupils.map((pupil) => ({...toPreview(pupil, reading, view, isMirrored), radius}));
 }
 

@@ -43,7 +43,8 @@ function describeFace(face, frameWidth) {
  * For the card step the image also has `chroma`, {cb, cr, stride, step}: the colour of pixel (x, y) is at
  * floor(y / 2) × stride + floor(x / 2) × step in both arrays.
  *
- * `options` holds `timeMs`, and may hold `focalPx`, `withCard` and `noGlasses` (the person says that they wear none).
+ * `options` holds `timeMs`, and may hold `focalPx`, `withCard`, `pupilsOnly` (see findEyes) and
+ * `noGlasses` (the person says that they wear none).
  *
  * Pixels are scanned only when exactly one face is in view: with two, the contours could be the wrong person's.
  */

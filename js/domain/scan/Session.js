@@ -1,5 +1,4 @@
 import {startGuidance} from './Guidance';
-import {HANDS_FREE} from './HandsFree';
 
 /** How long the reason for a failure stands in place of the guidance: time to look back and read it. */
 export const FAILURE_MS = 4000;
@@ -9,7 +8,7 @@ export const FAILURE_MS = 4000;
  * name the `machine` that runs them: Tapped.js or HandsFree.js. Photos are wanted in the phase 'burst', and there is a
  * `capture` in 'done'. `failure` says why the last try gave nothing.
  */
-export const startSession = (given, rules = {machine: HANDS_FREE, ...given}) => ({
+export const startSession = (rules) => ({
   rules,
   phase: 'aligning',
   guidance: startGuidance(),

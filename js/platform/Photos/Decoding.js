@@ -35,3 +35,9 @@ export async function loadUpright(path, hold) {
   }
   return image;
 }
+
+/** A camera frame, already upright, from its JPEG data URI. The library reads only the bytes, and finds the size itself. */
+export function loadFrame(dataUri) {
+  const {buffer} = asBytes(decode(dataUri.slice(dataUri.indexOf(',') + 1)));
+  return Images.loadFromEncodedImageDataAsync({buffer, width: 0, height: 0, imageFormat: 'jpg'});
+}

@@ -2,12 +2,13 @@ import {DocumentDirectoryPath, exists, mkdir, readDir, readdir, readFile, writeF
 import {Images} from 'react-native-nitro-image';
 import {cropInPixels, filesToShow, PHOTO, THUMBNAIL, thumbnailOf} from '../../domain/photos/PhotoFiles';
 import {decode, encode, pathOf, removeIfPresent} from '../Files';
-import {loadUpright, shrink, withImages} from './Decoding';
+import {loadFrame, loadUpright, shrink, withImages} from './Decoding';
 
 export {sweepTemporaryFiles} from './TemporaryFiles';
 
 const folder = () => `${DocumentDirectoryPath}/photos`;
 const pathTo = (file) => `${folder()}/${file}`;
+const isInMemory = (uri) => uri.startsWith('data:');
 const makeFolder = () => mkdir(folder(), {NSURLIsExcludedFromBackupKey: true});
 
 async function saveThumbnail(photo, name, hold) {
@@ -15,11 +16,22 @@ async function saveThumbnail(photo, name, hold) {
   await thumbnail.saveToFileAsync(pathTo(thumbnailOf(name)), 'jpg', THUMBNAIL.quality);
 }
 
-/** Stores a picture and its thumbnail under a name. Both are encoded anew from pixels, so no metadata survives. */
-export function keepPhoto(temporaryUri, name) {
+function cropped(photo, crop) {
+  const {x, y, width, height} = cropInPixels(photo, crop);
+  return photo.cropAsync(x, y, x + width, y + height);
+}
+
+/**
+ * Stores a picture, or only its `crop` in fractions, and a thumbnail under a name. Both are encoded anew from pixels,
+ * so no metadata survives.
+ */
+export function keepPhoto(temporaryUri, name, crop) {
   return withImages(async (hold) => {
     await makeFolder();
-    const photo = await loadUpright(pathOf(temporaryUri), hold);
+    const whole = await (isInMemory(temporaryUri)
+      ? hold(loadFrame(temporaryUri))
+      : loadUpright(pathOf(temporaryUri), hold));
+    const photo = crop ? await hold(cropped(whole, crop)) : whole;
     await photo.saveToFileAsync(pathTo(name), 'jpg', PHOTO.quality);
     await saveThumbnail(photo, name, hold);
   });
@@ -52,8 +64,7 @@ export async function readPhotoDataUri(name, {maxSide = PHOTO.maxSide, crop} = {
   }
   return withImages(async (hold) => {
     const photo = await hold(Images.loadFromFileAsync(pathTo(name)));
-    const {x, y, width, height} = cropInPixels(photo, crop);
-    const part = await hold(shrink(await hold(photo.cropAsync(x, y, x + width, y + height)), maxSide));
+    const part = await hold(shrink(await hold(cropped(photo, crop)), maxSide));
     const {buffer} = await part.toEncodedImageDataAsync('jpg', PHOTO.quality);
     const uri = `data:image/jpeg;base64,${encode(new Uint8Array(buffer))}`;
     return {uri, width: part.width, height: part.height};
@@ -62,7 +73,7 @@ export async function readPhotoDataUri(name, {maxSide = PHOTO.maxSide, crop} = {
 
 /** Never rejects: whatever cannot be removed now goes at the next launch. */
 export async function discardTemporaryPhoto(uri) {
-  if (uri && !uri.startsWith('data:')) {
+  if (uri && !isInMemory(uri)) {
     await removeIfPresent(pathOf(uri)).catch(() => {});
   }
 }

@@ -32,11 +32,14 @@ async function toJpeg(bitmap, {maxSide, quality, crop}) {
   return {blob, width, height};
 }
 
-/** Stores a picture and its thumbnail under a name. Both are encoded anew from pixels, so no metadata survives. */
-export async function keepPhoto(temporaryUri, name) {
+/**
+ * Stores a picture, or only its `crop` in fractions, and a thumbnail under a name. Both are encoded anew from pixels,
+ * so no metadata survives.
+ */
+export async function keepPhoto(temporaryUri, name, crop) {
   const source = await (await fetch(temporaryUri)).blob();
   const [photo, thumbnail] = await withBitmap(source, (bitmap) =>
-    Promise.all([toJpeg(bitmap, PHOTO), toJpeg(bitmap, THUMBNAIL)]),
+    Promise.all([PHOTO, THUMBNAIL].map((size) => toJpeg(bitmap, {...size, crop}))),
   );
   await setMany(
     [

@@ -57,7 +57,7 @@ export function CalibrationScreen({navigation, route}) {
   }
 
   const {Picture, first, then} = METHODS[method];
-  const start = (kind) => navigation.navigate('calibrationScan', {kind, profileId: profile.id, returnTo, note, sample});
+  const start = (kind) => navigation.push('measure', {kind, profileId: profile.id, returnTo, note, sample});
   const typePd = () => navigation.navigate('typedPd', {profileId: profile.id});
   const footer = <PillButton label={t('precise.start')} onPress={() => start(method)} testID="precise.start" />;
   const who = (

@@ -11,6 +11,7 @@ import {Txt} from '../../components/ui/Txt';
 import {UserText} from '../../components/ui/UserText';
 import {dayShown, isPrescription} from '../../domain/history';
 import {lacksOwnScale, usesScaleOf} from '../../domain/optics/ScaleMethods';
+import {isPrecise} from '../../domain/optics/TotalSource';
 import {titleOf} from '../../domain/prescription/Format';
 import {useFormat} from '../../i18n';
 import {border, colors, radius, size, space} from '../../theme';
@@ -19,8 +20,7 @@ import {SwipeToDelete} from './SwipeToDelete';
 function PdValues({record, profile, linesOf}) {
   const {t} = useTranslation();
   const {title, near, badge} = linesOf(record);
-  // A calibration saves the latest scan again, and nothing else tells the two rows apart.
-  const isCalibrated = !lacksOwnScale(profile) && usesScaleOf(record, profile);
+  const isCalibrated = isPrecise(record) || (!lacksOwnScale(profile) && usesScaleOf(record, profile));
   const label = badge || (isCalibrated && t('profiles.calibrated'));
   return (
     <>

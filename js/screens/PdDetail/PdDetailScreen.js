@@ -1,14 +1,12 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {AccuracyPanel} from '../../components/measurement/AccuracyPanel';
-import {GazeChoice} from '../../components/measurement/GazeChoice';
-import {HeadsetCard} from '../../components/measurement/HeadsetCard';
+import {AccuracyFold} from '../../components/measurement/AccuracyFold';
+import {NoteFold} from '../../components/measurement/NoteFold';
 import {RemedyButton} from '../../components/order/RemedyButton';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {DeleteRecordDialog} from '../../components/record/DeleteRecordDialog';
-import {Field} from '../../components/ui/Field';
-import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {ProfileChoice} from '../../components/profile/ProfileChoice';
 import {Screen} from '../../components/ui/Screen';
@@ -18,8 +16,8 @@ import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {isTypedPd} from '../../domain/optics/CurrentPd';
 import {recomputed} from '../../domain/optics/Recompute';
 import {lacksOwnScale} from '../../domain/optics/ScaleMethods';
+import {isQuickScan} from '../../domain/optics/TotalSource';
 import {findById} from '../../domain/records/Records';
-import {NOTE_LIMIT} from '../../domain/text/Text';
 import {selectMeasurementById, selectProfiles, updateMeasurement} from '../../state';
 import {MoveSheet} from './MoveSheet';
 import {ShareSheet} from './ShareSheet';
@@ -37,7 +35,6 @@ export function PdDetailScreen({navigation, route}) {
   const note = useNoteDraft(measurement);
   const [asked, setAsked] = useState(null);
   const [movingTo, setMovingTo] = useState(null);
-  const [gazeChanged, setGazeChanged] = useState(false);
   const page = useRef();
   const noteChanged = note.unsaved !== undefined;
   const {dialog, allowLeaving} = useLeaveGuard(noteChanged);
@@ -67,13 +64,11 @@ export function PdDetailScreen({navigation, route}) {
       setMovingTo(to);
     }
   };
-  const showsGaze = measurement.gaze === 'phone' || gazeChanged;
   const changeGaze = (gaze) => {
-    // The switch moves up to the value, and stays there so that the change can be undone.
-    setGazeChanged(true);
     page.current.scrollTo({y: 0});
     return recomputed(measurement, {gaze}) ? update({gaze}) : showToast(t('measurement.outOfRange'));
   };
+  const measurePrecisely = () => navigation.navigate('calibration', {profileId: profile.id});
   const leave = () => {
     allowLeaving();
     navigation.goBack();
@@ -108,7 +103,7 @@ export function PdDetailScreen({navigation, route}) {
       <StoredPd
         measurement={measurement}
         profile={profile}
-        onGaze={showsGaze ? changeGaze : null}
+        onPrecise={measurePrecisely}
         onRescale={() => setMovingTo(profile)}
       />
       {isTypedPd(measurement) ? (
@@ -120,35 +115,28 @@ export function PdDetailScreen({navigation, route}) {
           testID="measurement.edit"
         />
       ) : null}
-      <Panel quiet>
-        <Field
-          multiline
-          label={t('common.note')}
-          value={note.text}
-          onChangeText={note.type}
-          limit={NOTE_LIMIT}
-          testID="measurement.note"
-        />
-        <ProfileChoice value={profile.id} onChange={move} testID="measurement.profile" />
-      </Panel>
-      <HeadsetCard measurement={measurement} profile={profile} testID="measurement" />
-      <AccuracyPanel measurement={measurement} profile={profile} testID="measurement">
-        {measurement.focalPx && !showsGaze ? (
-          <GazeChoice value={measurement.gaze} onChange={changeGaze} testID="measurement.gaze" />
-        ) : null}
-        {isTypedPd(measurement) ? null : (
-          <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="measurement.typePd" />
-        )}
-        {isTypedPd(measurement) && lacksOwnScale(profile) ? (
-          <PillButton
-            kind="secondary"
-            icon="target"
-            label={t('typedPd.calibrate')}
-            onPress={() => navigation.navigate('calibration', {profileId: profile.id})}
-            testID="measurement.calibrate"
-          />
-        ) : null}
-      </AccuracyPanel>
+      {profiles.length > 1 ? <ProfileChoice value={profile.id} onChange={move} testID="measurement.profile" /> : null}
+      <View>
+        <NoteFold value={note.text} onChange={note.type} testID="measurement.note" />
+        <AccuracyFold
+          measurement={measurement}
+          profile={profile}
+          onGaze={isQuickScan(measurement) ? changeGaze : null}
+          testID="measurement">
+          {isTypedPd(measurement) ? null : (
+            <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="measurement.typePd" />
+          )}
+          {isTypedPd(measurement) && lacksOwnScale(profile) ? (
+            <PillButton
+              kind="secondary"
+              icon="target"
+              label={t('typedPd.calibrate')}
+              onPress={measurePrecisely}
+              testID="measurement.calibrate"
+            />
+          ) : null}
+        </AccuracyFold>
+      </View>
       <PillButton
         kind="danger"
         icon="delete-outline"

@@ -10,6 +10,7 @@ import {PillButton} from '../../components/ui/PillButton';
 import {Txt} from '../../components/ui/Txt';
 import {isTypedPd} from '../../domain/optics/CurrentPd';
 import {lacksOwnScale, usesScaleOf} from '../../domain/optics/ScaleMethods';
+import {isQuickScan} from '../../domain/optics/TotalSource';
 import {useFormat} from '../../i18n';
 import {space} from '../../theme';
 
@@ -18,23 +19,25 @@ function ScanPhoto({measurement}) {
 }
 
 /** The top of Detail: the values, the ways to make a scan more exact, and its photo. */
-export function StoredPd({measurement, profile, onGaze, onRescale}) {
+export function StoredPd({measurement, profile, onPrecise, onRescale}) {
   const {t} = useTranslation();
   const format = useFormat();
   const isTyped = isTypedPd(measurement);
-  const isRealScan = !isTyped && !measurement.sample;
+  const isRealScan = isQuickScan(measurement) && !measurement.sample;
   return (
     <>
       {measurement.sample ? <Notice tone="warning" text={t('pd.sample')} testID="measurement.sample" /> : null}
       <Panel title={profile.name} style={styles.card} testID="measurement.card">
-        <PdSummary measurement={measurement} profile={profile} onGaze={onGaze} testID="measurement" />
         <Txt variant="small" color="secondary" center testID="measurement.date">
           {isTyped
             ? t('typedPd.measuredOn', {date: format.date(measurement.measuredOn)})
             : format.dateTime(measurement.takenAt)}
         </Txt>
+        <PdSummary measurement={measurement} profile={profile} onPrecise={onPrecise} testID="measurement" />
       </Panel>
-      {isRealScan && lacksOwnScale(profile) ? <ImproveButton profile={profile} testID="measurement" /> : null}
+      {isRealScan && lacksOwnScale(profile) ? (
+        <ImproveButton kind="secondary" onPress={onPrecise} testID="measurement" />
+      ) : null}
       {isRealScan && !usesScaleOf(measurement, profile) ? (
         <PillButton
           kind="secondary"
@@ -49,4 +52,4 @@ export function StoredPd({measurement, profile, onGaze, onRescale}) {
   );
 }
 
-const styles = StyleSheet.create({card: {gap: space.sm, padding: space.md}});
+const styles = StyleSheet.create({card: {gap: space.xxs, padding: space.md, paddingBottom: 0}});

@@ -7,15 +7,27 @@ import {PillButton} from '../../components/ui/PillButton';
 export function ResultPhoto({capture, edits, draft, onAdjust}) {
   const {t} = useTranslation();
   const {photo} = capture;
-  const scanned = capture.irisPx && !capture.eyeBand && {...capture, ...edits, photoWidth: photo.width, photoHeight: photo.height};
+  const scanned = capture.irisPx &&
+    !capture.eyeBand && {...capture, ...edits, photoWidth: photo.width, photoHeight: photo.height};
   const markers = draft.measurement ?? scanned;
   return (
     <View>
       {markers ? (
-        <MarkedPhoto measurement={markers} uri={photo.uri} uncropped={draft.crop && {photo, crop: draft.crop}} testID="result" />
+        <MarkedPhoto
+          measurement={markers}
+          uri={photo.uri}
+          uncropped={draft.crop && {photo, crop: draft.crop}}
+          testID="result"
+        />
       ) : null}
       {onAdjust ? (
-        <PillButton kind="link" icon="crosshairs" label={t('markers.adjust')} onPress={onAdjust} testID="result.adjust" />
+        <PillButton
+          kind="link"
+          icon="crosshairs"
+          label={t('markers.adjust')}
+          onPress={onAdjust}
+          testID="result.adjust"
+        />
       ) : null}
     </View>
   );

@@ -69,7 +69,13 @@ export function ResultScreen({navigation, route}) {
   if (adjusting) {
     return (
       <AdjustPage draft={draft} onDone={stopAdjusting}>
-        <kind.Editor capture={capture} edits={edits} onEdit={setEdits} withBridge={isPremium && hasBridge} testID="result" />
+        <kind.Editor
+          capture={capture}
+          edits={edits}
+          onEdit={setEdits}
+          withBridge={isPremium && hasBridge}
+          testID="result"
+        />
       </AdjustPage>
     );
   }
@@ -129,7 +135,12 @@ export function ResultScreen({navigation, route}) {
         {improvingLeads ? <ImproveButton onPress={improve} testID="result" /> : null}
         {draft.widenedBy ? <Notice text={t(`result.widened.${draft.widenedBy}`)} testID="result.widened" /> : null}
         <PdVerdict verdict={verdict} testID="result.verdict" />
-        <ResultPhoto capture={capture} edits={edits} draft={draft} onAdjust={kind.Editor && (() => setAdjusting(true))} />
+        <ResultPhoto
+          capture={capture}
+          edits={edits}
+          draft={draft}
+          onAdjust={kind.Editor && (() => setAdjusting(true))}
+        />
         {lacksEyes ? (
           <Txt variant="small" color="secondary" center testID="result.noMonocular">
             {hasBridge && kind.Editor ? t('result.checkBridge') : t('result.noMonocular')}

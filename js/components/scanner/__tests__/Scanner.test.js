@@ -15,6 +15,7 @@ import {alignFace, cameraStarted, captureFace, scanFace, scanStatus} from '../..
 import {distanceBetween, farPdOf} from '../../../domain/optics/Pd';
 import {applyLanguage} from '../../../i18n';
 import {finishOnboarding, openStore} from '../../../state';
+import {QUICK_SCAN} from '../kinds/QuickScan';
 import {STALL_MS} from '../ScanRunner';
 import {Scanner} from '../Scanner';
 
@@ -32,7 +33,7 @@ const haptics = () => trigger.mock.calls.map(([effect]) => effect);
 const setAppState = (state) => act(async () => [...appStateListeners].forEach((listener) => listener(state)));
 const press = (testID) => fireEvent.press(screen.getByTestId(testID));
 
-async function open(mode = 'face') {
+async function open() {
   const navigation = createNavigationContainerRef();
   const [onCapture, onRender] = [jest.fn(), jest.fn()];
   const store = await openStore();
@@ -44,11 +45,11 @@ async function open(mode = 'face') {
           <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
             <Stack.Screen name="home" component={Blank} />
             <Stack.Screen name="other" component={Blank} />
-            <Stack.Screen name="secondScan">{() => <Scanner mode="face" />}</Stack.Screen>
+            <Stack.Screen name="secondScan">{() => <Scanner kind={QUICK_SCAN} />}</Stack.Screen>
             <Stack.Screen name="scan">
               {() => (
                 <Profiler id="scan" onRender={onRender}>
-                  <Scanner mode={mode} onCapture={onCapture} />
+                  <Scanner kind={QUICK_SCAN} onCapture={onCapture} />
                 </Profiler>
               )}
             </Stack.Screen>

@@ -1,3 +1,4 @@
+import {HANDS_FREE} from '../../scan/HandsFree';
 import {FACE_WIDTH} from '../../scan/Readiness';
 import {
   addToHold,
@@ -65,6 +66,7 @@ function step(before, reading) {
  * PreciseResult.js, or {refused: 'noDepth'}.
  */
 export const depthScan = {
+  machine: HANDS_FREE,
   prompt: 'lookAtLens',
   start: {refusedMs: 0, frames: [], agreed: null, waitedMs: 0, noDepthMs: 0, lastMs: null},
   step,

@@ -115,7 +115,10 @@ describe('the capture', () => {
     expect(ready().capture(readingOf({gaze: 'far'}, {noseBridge: null})).capture.noseBridge).toBeNull();
   });
 
-  test.each([[44, 'smallPd'], [81, 'outOfRange']])('is refused for a PD of %i mm', (pdMm, failure) => {
+  test.each([
+    [44, 'smallPd'],
+    [81, 'outOfRange'],
+  ])('is refused for a PD of %i mm', (pdMm, failure) => {
     const outcome = ready({}, readingOf({pdMm})).capture(readingOf({pdMm, gaze: 'far'}));
     expect(outcome).toMatchObject({phase: 'aligning', failure});
   });

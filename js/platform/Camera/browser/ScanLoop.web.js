@@ -35,7 +35,7 @@ export async function scanFeed({feed, detector, signal, props, onFrameSize}) {
       return;
     }
 
-    const {withCard, noGlasses, onReading} = props.current;
+    const {withCard, noGlasses, pupilsOnly, onReading} = props.current;
     const pixels = context.getImageData(0, 0, width, height);
     chroma = withCard ? chromaPlanes(pixels, chroma) : null;
     const reading = readFrame(tracker, {...lumaImage(pixels, luma), chroma}, detection, {
@@ -43,6 +43,7 @@ export async function scanFeed({feed, detector, signal, props, onFrameSize}) {
       focalPx: picture.focalPx,
       withCard,
       noGlasses,
+      pupilsOnly,
     });
     if (wantsPhoto(reading, props.current)) {
       reading.photo = holdCanvasPhoto(pixels, {inMemory: withCard});

@@ -73,6 +73,7 @@ function scanFrame(frame, settings) {
     focalPx: lensFocalPx,
     withCard: settings.withCard,
     noGlasses: settings.noGlasses,
+    pupilsOnly: settings.pupilsOnly,
   });
   const timing = {detectMs: detectedMs - startMs, scanMs: Date.now() - detectedMs};
   const image = photoOf(frame, reading, settings);
@@ -83,12 +84,20 @@ function scanFrame(frame, settings) {
  * The worklet that the camera thread calls with each frame. `receive` runs on the React Native thread with
  * `{shape, timing, reading, image, withCard}` or `{shape?, fault}`, and owns the image.
  */
-export function createFrameWorklet({withPhotos = false, byHand = false, withCard = false, noGlasses = false, receive}) {
+export function createFrameWorklet({
+  withPhotos = false,
+  byHand = false,
+  withCard = false,
+  noGlasses = false,
+  pupilsOnly = false,
+  receive,
+}) {
   const settings = {
     withPhotos,
     byHand,
     withCard,
     noGlasses,
+    pupilsOnly,
     detectors: faceDetectors(),
     msPerTick: MS_PER_TICK[Platform.OS],
   };

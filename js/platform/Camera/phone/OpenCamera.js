@@ -45,6 +45,7 @@ export function OpenCamera({
   byHand,
   withCard,
   noGlasses,
+  pupilsOnly,
   onReading,
   onFailure,
 }) {
@@ -72,8 +73,8 @@ export function OpenCamera({
   );
 
   const onFrame = useMemo(
-    () => createFrameWorklet({withPhotos, byHand, withCard, noGlasses, receive}),
-    [withPhotos, byHand, withCard, noGlasses, receive],
+    () => createFrameWorklet({withPhotos, byHand, withCard, noGlasses, pupilsOnly, receive}),
+    [withPhotos, byHand, withCard, noGlasses, pupilsOnly, receive],
   );
   const frameOutput = useFrameOutput({...FRAME_OUTPUT, onFrame});
   const outputs = useMemo(() => [frameOutput, extraOutput].filter(Boolean), [frameOutput, extraOutput]);

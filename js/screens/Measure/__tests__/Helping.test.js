@@ -75,8 +75,9 @@ describePhones('the voice', () => {
       '2',
       '1',
       'Done',
+      'Glasses can go back on.',
     ]);
-    expect(fakeSpeaker.queued).toEqual(['Done']);
+    expect(fakeSpeaker.queued).toEqual(['Done', 'Glasses can go back on.']);
     for (const line of fakeSpeaker.heard) {
       expect(line).toMatchObject({language: 'en-US', isOnDevice: true, speed: 1});
     }
@@ -158,8 +159,10 @@ describePhones('capturing anyway', () => {
     expect(heard().at(-1)).toMatch(/capture anyway/);
     expect(screen.getByTestId('measure.capture')).toBeDisabled();
 
-    await captureFace(scene, 'measure.byHand');
-    expect(heard().slice(-4)).toEqual(['Look far away', '2', '1', 'Done']);
+    await press('measure.byHand');
+    expect(await find('confirm')).toHaveTextContent(/Are your glasses off\?/);
+    await captureFace(scene, 'confirm.yes');
+    expect(heard().slice(-5, -1)).toEqual(['Look far away', '2', '1', 'Done']);
     expect(await find('result.unplaced')).toBeVisible();
     expect(screen.queryAllByTestId('result.farPd').length).toBe(0);
     expect(fakeCamera.undisposed()).toEqual({frames: 0, images: 0});

@@ -62,6 +62,30 @@ test('Measure names the person, and a switch there holds through Retake and Save
   expect(selectActiveProfile(after).id).toBe(active.id);
 });
 
+test('a name picked during the countdown stops the scan, and the next is that person’s', async () => {
+  await renderApp({seed: (store) => store.dispatch(addProfile('Ada'))});
+  const ada = selectProfiles(await storedState()).find(({name}) => name === 'Ada');
+  await press('home.measure');
+  await alignFace();
+  await press('measure.capture');
+  await press('measure.who');
+  expect(fakeCamera.isRunning()).toBe(false);
+  await press(`measure.who.${ada.id}`);
+  await scanFace();
+  expect(await find('result.profile.name')).toHaveTextContent('Ada');
+});
+
+test('a PD under 45 mm points to typing one in, for longer than the reason shows', async () => {
+  await renderApp();
+  await press('home.measure');
+  const child = {pdMm: 43, distanceMm: 200};
+  await scanFace(child);
+  expect(screen.getByTestId('measure.reason')).toHaveTextContent(/under 45 mm/);
+  await alignFace(child);
+  await press('measure.typePd');
+  expect(await find('typedPd.save')).toBeVisible();
+});
+
 test('a scan that another screen asked for is saved and returns there', async () => {
   await renderApp({premium: true});
   await press('home.report');
@@ -72,9 +96,12 @@ test('a scan that another screen asked for is saved and returns there', async ()
   expect(screen.queryAllByTestId(/^(history.row|measure.screen)$/, {includeHiddenElements: true}).length).toBe(0);
 });
 
-test('a child who looks into the distance all along is asked, and reads true', async () => {
+test.each(['front', 'back'])('on the %s camera, a child who looks far all along is asked, and reads true', async (camera) => {
   await renderApp({premium: true});
   await press('home.measure');
+  if (camera === 'back') {
+ await press('measure.switchCamera');
+}
   await alignFace({pdMm: 54, distanceMm: 220, gaze: 'far'});
   await captureFace({pdMm: 54, distanceMm: 220, gaze: 'far'});
   expect(await find('result.gaze.phone')).not.toBeChecked();
@@ -109,17 +136,13 @@ describePhones('right and left', () => {
     await expectSides();
   });
 
-  test('hold on the back camera, which converts without a question', async () => {
+  test('hold on the back camera', async () => {
     await renderApp({premium: true});
     await press('home.measure');
     await press('measure.switchCamera');
     await cameraStarted();
     expect([fakeCamera.position(), fakeCamera.isPreviewMirrored()]).toEqual(['back', false]);
     await scanFace({...SIDES, gaze: 'far'});
-    expect(screen.getByTestId('measure.reason')).toHaveTextContent(/Look into the camera/);
-
-    await scanFace({...SIDES, gaze: 'phone'});
-    expect(await find('result.gaze.phone')).toBeChecked();
     expect(Math.abs((await shownFarMm()) - 63)).toBeLessThanOrEqual(0.5);
     await expectSides();
   });
