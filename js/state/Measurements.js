@@ -85,6 +85,7 @@ export const updateMeasurement = (id, {note, gaze, profileId}, base) =>
       throw new RecordsError('invalid');
     }
     return commit({
+      profiles: {update: profilesAfterMove(records.profiles, before, after)},
       measurements: {
         update: [{...withMarkChecked(after, before), note: checkedNote(withEdits(before, {note}, base).note)}],
       },

@@ -7,7 +7,12 @@ import {Fold} from '../ui/Fold';
 export function NoteFold({value, onChange, testID}) {
   const {t} = useTranslation();
   return (
-    <Fold icon="note-text-outline" label={t('common.note')} startsOpen={value !== ''} testID={`${testID}Fold`}>
+    <Fold
+      icon="note-text-outline"
+      label={t('common.note')}
+      detail={value}
+      startsOpen={value !== ''}
+      testID={`${testID}Fold`}>
       <Field
         multiline
         label={t('common.note')}

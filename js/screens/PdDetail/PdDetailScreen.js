@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AccuracyFold} from '../../components/measurement/AccuracyFold';
 import {NoteFold} from '../../components/measurement/NoteFold';
+import {useKnownPd} from '../../components/measurement/useKnownPd';
 import {RemedyButton} from '../../components/order/RemedyButton';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {DeleteRecordDialog} from '../../components/record/DeleteRecordDialog';
@@ -32,6 +33,7 @@ export function PdDetailScreen({navigation, route}) {
   const measurement = useSelector((state) => selectMeasurementById(state, id));
   const profiles = useSelector(selectProfiles);
   const profile = findById(profiles, measurement?.profileId);
+  const knownPdMm = useKnownPd(profile);
   const note = useNoteDraft(measurement);
   const [asked, setAsked] = useState(null);
   const [movingTo, setMovingTo] = useState(null);
@@ -126,12 +128,12 @@ export function PdDetailScreen({navigation, route}) {
           {isTypedPd(measurement) ? null : (
             <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="measurement.typePd" />
           )}
-          {isTypedPd(measurement) && lacksOwnScale(profile) ? (
+          {isTypedPd(measurement) && measurement.farPdMm === knownPdMm && lacksOwnScale(profile) ? (
             <PillButton
               kind="secondary"
               icon="target"
               label={t('typedPd.calibrate')}
-              onPress={measurePrecisely}
+              onPress={() => navigation.navigate('measure', {kind: 'knownPd', profileId: profile.id})}
               testID="measurement.calibrate"
             />
           ) : null}

@@ -96,19 +96,22 @@ test('a scan that another screen asked for is saved and returns there', async ()
   expect(screen.queryAllByTestId(/^(history.row|measure.screen)$/, {includeHiddenElements: true}).length).toBe(0);
 });
 
-test.each(['front', 'back'])('on the %s camera, a child who looks far all along is asked, and reads true', async (camera) => {
-  await renderApp({premium: true});
-  await press('home.measure');
-  if (camera === 'back') {
- await press('measure.switchCamera');
-}
-  await alignFace({pdMm: 54, distanceMm: 220, gaze: 'far'});
-  await captureFace({pdMm: 54, distanceMm: 220, gaze: 'far'});
-  expect(await find('result.gaze.phone')).not.toBeChecked();
-  expect(screen.queryByTestId('result.farPd')).toBeNull();
-  await press('result.gaze.far');
-  expect(Math.abs((await shownFarMm()) - 54)).toBeLessThanOrEqual(0.5);
-});
+test.each(['front', 'back'])(
+  'on the %s camera, a child who looks far all along is asked, and reads true',
+  async (camera) => {
+    await renderApp({premium: true});
+    await press('home.measure');
+    if (camera === 'back') {
+      await press('measure.switchCamera');
+    }
+    await alignFace({pdMm: 54, distanceMm: 220, gaze: 'far'});
+    await captureFace({pdMm: 54, distanceMm: 220, gaze: 'far'});
+    expect(await find('result.gaze.phone')).not.toBeChecked();
+    expect(screen.queryByTestId('result.farPd')).toBeNull();
+    await press('result.gaze.far');
+    expect(Math.abs((await shownFarMm()) - 54)).toBeLessThanOrEqual(0.5);
+  },
+);
 
 test('eyes outside the part of the preview that shows are never Ready', async () => {
   await renderApp();

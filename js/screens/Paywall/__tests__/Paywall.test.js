@@ -13,7 +13,7 @@ const daysFromNow = (days) => new Date(Date.now() + days * 24 * 60 * 60 * 1000).
 async function openPaywall(store) {
   await changeLocalStore(store);
   await renderApp();
-  await press('home.unlock');
+  await press('home.lock');
   await find('paywall.monthly');
 }
 

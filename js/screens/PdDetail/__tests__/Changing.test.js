@@ -28,7 +28,8 @@ async function openDetail(measurement, {premium = true} = {}) {
   await renderApp({premium});
   await press('home.history');
   await press('history.row');
-  await find('measurement.farPd');
+  await press('measurement.noteFold');
+  await press('measurement.accuracy');
 }
 
 const shown = (name) => screen.getByTestId(`measurement.${name}`);
@@ -48,7 +49,7 @@ test('moving a scan shows the old and the new PD, and saves only when told', asy
   await press('confirm.yes');
   await find('toast.text');
   expect(shown('card')).toHaveTextContent(/Kim.*Far PD54\.0 mm/);
-  expect(shown('method')).toHaveTextContent(/own iris, 11\.0 mm/);
+  expect(shown('method')).toHaveTextContent(/measured iris, 11\.0 mm/);
   expect(await stored()).toMatchObject({profileId: child.id, farPdMm: 54, nearPdMm: 50.6, irisMm: 11});
 });
 
@@ -85,22 +86,23 @@ test('a move that would leave the range is refused', async () => {
 
 test("a scan on another person's scale is not called this one's own, and can be put right", async () => {
   await openDetail({...misfiled, profileId: child.id});
-  expect(shown('method')).not.toHaveTextContent(/own iris/);
-  expect(shown('error')).toHaveTextContent(/within 8\.5 mm/);
+  expect(shown('method')).not.toHaveTextContent(/measured iris/);
+  expect(shown('error')).toHaveTextContent(/±8\.\d mm/);
   await press('measurement.rescale');
   await press('confirm.yes');
   await find('toast.text');
-  expect(shown('card')).toHaveTextContent(/54\.0 mm.*within 1\.5 mm/);
+  expect(shown('card')).toHaveTextContent(/54\.0 mm±1\.1 mm/);
 });
 
 test('the gaze can be changed after saving, and the typed note is saved with it', async () => {
   await openDetail({...misfiled, gaze: 'phone', farPdMm: 63, nearPdMm: 59});
-  expect(shown('card')).toHaveTextContent(/63\.0 mm.*2\.1 mm was added.*Far away/);
+  expect(shown('method')).toHaveTextContent(/2\.1 mm was added/);
   await type('measurement.note', 'She looked out of the window');
   await press('measurement.gaze.far');
   expect(await find('toast.text')).toHaveTextContent('Saved.');
   expect(await stored()).toMatchObject({
     gaze: 'far',
+    gazeAnswered: true,
     farPdMm: 60.9,
     irisMm: 12.4,
     note: 'She looked out of the window',

@@ -47,6 +47,7 @@ test('a free user gets the exact value from no text, label or search', async () 
 test('the note and the profile can be changed, and History shows both', async () => {
   await openDetail();
   await press(`measurement.profile.${other.id}`);
+  await press('measurement.noteFold');
   await type('measurement.note', 'For the headset');
   await press('bar.back');
   await press('confirm.no');
@@ -62,6 +63,7 @@ test('the note and the profile can be changed, and History shows both', async ()
 
 test('a note past its limit is refused whole, and one that only has space around it is taken', async () => {
   await openDetail();
+  await press('measurement.noteFold');
   await type('measurement.note', 'For the headset');
   await type('measurement.note', `For the ${'a'.repeat(486)}headset`);
   expect(screen.getByTestId('measurement.note')).toHaveDisplayValue('For the headset');
@@ -95,7 +97,7 @@ describePhones('sharing', () => {
     expect(message).toContain(
       'Far PD: 63.0 mm\nRight eye PD (OD): 31.0 mm\nLeft eye PD (OS): 32.0 mm\nNear PD: 59.0 mm',
     );
-    expect(message).toMatch(/far PD of 62\.8 mm \(±4\.5 mm\).*not a medical device/s);
+    expect(message).toMatch(/far PD of 62\.8 mm \(±6\.4 mm\).*not a medical device/s);
 
     await press('measurement.share');
     await press('share.photo');

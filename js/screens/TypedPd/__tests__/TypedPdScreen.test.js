@@ -19,6 +19,7 @@ async function openDetail(measurement) {
 
 async function openForm() {
   await openDetail(makeMeasurement());
+  await press('measurement.accuracy');
   await press('measurement.typePd');
 }
 
@@ -130,6 +131,7 @@ test('a typed PD moves to another profile as it is', async () => {
 
 test('a typed PD leads to a calibration that needs no retyping', async () => {
   await openDetail(makeTypedPd({measuredOn: dayOf(Date.now())}));
+  await press('measurement.accuracy');
   await press('measurement.calibrate');
-  expect(await find('calibration.knownPd')).toHaveDisplayValue(/^62/);
+  expect(await find('measure.capture')).toBeVisible();
 });
