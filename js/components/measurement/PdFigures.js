@@ -36,9 +36,9 @@ function Figure({label, text, errorMm, errorID, isMain, style, testID}) {
 
 /**
  * A scan's or a typed PD's values behind the Premium gate, with test ids `<testID>.farPd`, `.error`, `.lock` and so on.
- * The errors are unrounded. Children stand right under the far PD.
+ * The errors are unrounded.
  */
-export function PdFigures({measurement, errorMm, eyeErrorMm, children, testID}) {
+export function PdFigures({measurement, errorMm, eyeErrorMm, testID}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {isPremium, openPaywall} = usePremiumGate();
@@ -79,7 +79,6 @@ export function PdFigures({measurement, errorMm, eyeErrorMm, children, testID}) 
           />
         )}
       </View>
-      {children}
       {nearPdMm !== null || hasEyes ? (
         <Direction style={styles.others}>
           {hasEyes ? side('rightPd', t('pd.right'), rightPdMm, eyeErrorMm) : null}

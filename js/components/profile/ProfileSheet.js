@@ -22,7 +22,7 @@ export function ProfileSheet({visible, profileId, onChoose, onClose, rowID}) {
     action();
   };
   if (adding) {
-    const add = async (name) => onChoose((await dispatch(addProfile(name))).id);
+    const add = async (name, details) => onChoose((await dispatch(addProfile(name, details))).id);
     return <NameSheet title={t('profiles.add')} onSave={add} onClose={closeAnd(() => setAdding(false))} />;
   }
   return (

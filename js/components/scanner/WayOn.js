@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {GlassesQuestion} from '../measurement/GlassesQuestion';
-import {RemedyButton} from '../order/RemedyButton';
+import {AdviceButton} from '../order/AdviceButton';
 import {PillButton} from '../ui/PillButton';
 import {Sheet} from '../ui/Sheet';
 
@@ -22,7 +22,7 @@ export function WayOn({scan, profileId, saidNoGlasses, onNoGlasses}) {
   }
   if (!scan.offersByHand) {
     return wasTooSmall ? (
-      <RemedyButton kind="secondary" remedy="typedPd" profileId={profileId} testID="measure.typePd" />
+      <AdviceButton kind="secondary" advice="typedPd" profileId={profileId} testID="measure.typePd" />
     ) : null;
   }
   const captureByHand = () => {

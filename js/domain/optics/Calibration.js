@@ -25,9 +25,9 @@ export function irisThatReads(capture, farPdMm) {
 }
 
 /** The calibration from a quick scan of someone whose PD is known. A wrong answer about the gaze would be stored in it. */
-export function irisFromKnownPd(scan, farPdMm) {
+export function irisFromKnownPd(scan, farPdMm, growthMm = 0) {
   const irisMm = irisThatReads(scan, farPdMm);
-  const spread = Math.hypot(SCALE_METHODS.knownPd.error, scan.fitError ?? 0);
+  const spread = Math.hypot(SCALE_METHODS.knownPd.error, scan.fitError ?? 0) + growthMm / farPdMm / COVERAGE;
   const shift = scan.gazeAnswered ? gazeCorrectionMm({...scan, irisMm}) / farPdMm : 0;
   return calibrationOf(irisMm, shift ? errorWithAnswer(spread, shift) / COVERAGE : spread);
 }

@@ -2,7 +2,7 @@ import {irisFromKnownPd} from './Calibration';
 import {hasStrayPupil, unplacedMarkers} from './MarkerEdits';
 import {measurementValues} from './Measurement';
 
-// A draft is what a capture gives with the user's `choices`: {edits, gaze, profile, readingDistanceMm, knownPdMm,
+// A draft is what a capture gives with the user's `choices`: {edits, gaze, profile, readingDistanceMm, knownPd,
 // saidNoGlasses}. It is {measurement}, less its id and note, and may have a `calibration` to store with it, a `crop` of
 // the photo, and the cause that `widenedBy` its error. Or else it is {refused}, with the `marker` to place next, if any.
 
@@ -46,11 +46,11 @@ export function draftQuickScan(capture, choices) {
 
 /** The known PD is the chosen person's own. For someone who has none, the capture is a quick scan. */
 export function draftKnownPdScan(capture, choices) {
-  if (!choices.knownPdMm || refusalOf(capture, choices)) {
+  if (!choices.knownPd || refusalOf(capture, choices)) {
     return draftQuickScan(capture, choices);
   }
   const scan = {...correctedOf(capture, choices), totalFrom: 'knownPd'};
-  const {refused, ...scale} = irisFromKnownPd(scan, choices.knownPdMm);
+  const {refused, ...scale} = irisFromKnownPd(scan, choices.knownPd.farPdMm, choices.knownPd.growthMm);
   if (refused) {
     return {refused: 'knownPdMisfit'};
   }

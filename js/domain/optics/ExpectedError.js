@@ -1,4 +1,3 @@
-import {MIN_SPLIT_ERROR_MM, SPLIT_ERROR_MM} from './Monocular';
 import {PUPIL_AHEAD_MM, gazeCorrectionMm} from './Pd';
 import {AVERAGE_SCALE, hasStrayScale, scaleErrorOf, scaleOfScan} from './ScaleMethods';
 import {scanErrorShare} from './ScanError';
@@ -37,12 +36,6 @@ export function totalErrorMm(measurement, profile) {
     return quickScanErrorMm(measurement, profile);
   }
   return isPrecise(measurement) ? measurement.solvedErrorMm : OPTICIAN_ERROR_MM;
-}
-
-/** The same for each eye's PD, which carries half of the total's error, and that of the split. */
-export function eyeErrorMm(measurement, profile) {
-  const splitMm = measurement.source === 'optician' ? MIN_SPLIT_ERROR_MM : SPLIT_ERROR_MM;
-  return Math.hypot(totalErrorMm(measurement, profile) / 2, splitMm);
 }
 
 /** The ± of what a card's or a depth camera's solver gives. */

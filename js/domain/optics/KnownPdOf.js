@@ -1,8 +1,13 @@
-import {currentPd, isTypedPd} from './CurrentPd';
+import {currentPd} from './CurrentPd';
+import {totalErrorMm} from './ExpectedError';
+import {isTypedPd} from './PdRecord';
 
-/** The person's current PD in millimetres if an optician measured it and they cannot have outgrown it, or null. */
+/**
+ * The person's PD if an optician measured it and it still holds, or null: {farPdMm, growthMm}, the second being how
+ * much a child's may have grown since.
+ */
 export function knownPdOf(measurements, profile, today) {
   const pd = currentPd(measurements, profile, today);
   const stillHolds = pd && isTypedPd(pd) && !pd.outgrown && !pd.rival;
-  return stillHolds ? pd.farPdMm : null;
+  return stillHolds ? {farPdMm: pd.farPdMm, growthMm: pd.errorMm - totalErrorMm(pd.record, profile)} : null;
 }

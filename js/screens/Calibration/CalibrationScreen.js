@@ -49,7 +49,7 @@ export function CalibrationScreen({navigation, route}) {
   const format = useFormat();
   const {profileId, returnTo, note, sample, depthRefusal, method: chosen} = route.params ?? {};
   const profile = useProfile(profileId);
-  const knownPdMm = useKnownPd(profile);
+  const knownPd = useKnownPd(profile);
   const methods = useMethods();
   const method = depthRefusal ? 'card' : (chosen ?? methods[0]);
   if (!method) {
@@ -97,8 +97,8 @@ export function CalibrationScreen({navigation, route}) {
         <Row
           icon="ruler"
           label={t('calibration.knownTitle')}
-          detail={knownPdMm && t('calibration.knownUsed', {value: format.unbrokenMm(knownPdMm)})}
-          onPress={knownPdMm ? () => start('knownPd') : typePd}
+          detail={knownPd && t('calibration.knownUsed', {value: format.unbrokenMm(knownPd.farPdMm)})}
+          onPress={knownPd ? () => start('knownPd') : typePd}
           testID="precise.method.knownPd"
         />
       </View>

@@ -5,7 +5,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {AccuracyFold} from '../../components/measurement/AccuracyFold';
 import {NoteFold} from '../../components/measurement/NoteFold';
 import {useKnownPd} from '../../components/measurement/useKnownPd';
-import {RemedyButton} from '../../components/order/RemedyButton';
+import {AdviceButton} from '../../components/order/AdviceButton';
+import {MarkedWrongNotice} from '../../components/order/MarkedWrongNotice';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {DeleteRecordDialog} from '../../components/record/DeleteRecordDialog';
 import {PillButton} from '../../components/ui/PillButton';
@@ -14,7 +15,7 @@ import {Screen} from '../../components/ui/Screen';
 import {showSaveError, showToast} from '../../components/ui/Toasts';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
-import {isTypedPd} from '../../domain/optics/CurrentPd';
+import {isTypedPd} from '../../domain/optics/PdRecord';
 import {recomputed} from '../../domain/optics/Recompute';
 import {lacksOwnScale} from '../../domain/optics/ScaleMethods';
 import {isQuickScan} from '../../domain/optics/TotalSource';
@@ -33,7 +34,7 @@ export function PdDetailScreen({navigation, route}) {
   const measurement = useSelector((state) => selectMeasurementById(state, id));
   const profiles = useSelector(selectProfiles);
   const profile = findById(profiles, measurement?.profileId);
-  const knownPdMm = useKnownPd(profile);
+  const knownPd = useKnownPd(profile);
   const note = useNoteDraft(measurement);
   const [asked, setAsked] = useState(null);
   const [movingTo, setMovingTo] = useState(null);
@@ -102,6 +103,7 @@ export function PdDetailScreen({navigation, route}) {
   );
   return (
     <Screen title={t('measurement.title')} footer={footer} scrollRef={page}>
+      <MarkedWrongNotice measurement={measurement} />
       <StoredPd
         measurement={measurement}
         profile={profile}
@@ -126,9 +128,9 @@ export function PdDetailScreen({navigation, route}) {
           onGaze={isQuickScan(measurement) ? changeGaze : null}
           testID="measurement">
           {isTypedPd(measurement) ? null : (
-            <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="measurement.typePd" />
+            <AdviceButton kind="link" advice="typedPd" profileId={profile.id} testID="measurement.typePd" />
           )}
-          {isTypedPd(measurement) && measurement.farPdMm === knownPdMm && lacksOwnScale(profile) ? (
+          {isTypedPd(measurement) && measurement.farPdMm === knownPd?.farPdMm && lacksOwnScale(profile) ? (
             <PillButton
               kind="secondary"
               icon="target"

@@ -8,7 +8,7 @@ import {Notice} from '../../components/ui/Notice';
 import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {Txt} from '../../components/ui/Txt';
-import {isTypedPd} from '../../domain/optics/CurrentPd';
+import {isTypedPd} from '../../domain/optics/PdRecord';
 import {lacksOwnScale, usesScaleOf} from '../../domain/optics/ScaleMethods';
 import {isQuickScan} from '../../domain/optics/TotalSource';
 import {useFormat} from '../../i18n';

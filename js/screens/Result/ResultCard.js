@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {GazeChoice} from '../../components/measurement/GazeChoice';
 import {GlassesQuestion} from '../../components/measurement/GlassesQuestion';
 import {PdSummary} from '../../components/measurement/PdSummary';
-import {RemedyButton} from '../../components/order/RemedyButton';
+import {AdviceButton} from '../../components/order/AdviceButton';
 import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
 import {Notice} from '../../components/ui/Notice';
 import {Panel} from '../../components/ui/Panel';
@@ -24,7 +24,7 @@ function Obstacle({draft, profile, gaze, onAnswer}) {
       <Refusal draft={draft} />
       {/* A small child's PD can lie below what a scan may read. */}
       {draft.refused === 'outOfRange' ? (
-        <RemedyButton kind="link" remedy="typedPd" profileId={profile.id} testID="result.typePd" />
+        <AdviceButton kind="link" advice="typedPd" profileId={profile.id} testID="result.typePd" />
       ) : null}
       {gaze ? <GazeChoice value={gaze} onChange={(chosen) => onAnswer({gaze: chosen})} testID="result.gaze" /> : null}
     </>

@@ -228,7 +228,7 @@ describe('with a calibrated profile', () => {
     await choose(kim);
     await press('result.profile');
     await press('switcher.manage');
-    await fireEvent.press((await screen.findAllByTestId('profiles.delete'))[1]);
+    await fireEvent.press((await screen.findAllByTestId('profiles.delete'))[0]);
     await press('confirm.yes');
     await waitFor(() => expect(screen.getAllByTestId('profiles.row')).toHaveLength(2));
     await press('bar.back');

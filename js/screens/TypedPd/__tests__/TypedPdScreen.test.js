@@ -53,8 +53,8 @@ test('30.5/31.5 is read back, stored with no photo, and shown in full ahead of a
   expect(await find('home.farPd')).toHaveTextContent('62.0 mm');
   await press('home.latest');
   await find('measurement.edit');
-  expect(figure('rightPd')).toHaveTextContent('Right eye PD (OD)30.5 mm');
-  expect(figure('leftPd')).toHaveTextContent('Left eye PD (OS)31.5 mm');
+  expect(figure('rightPd')).toHaveTextContent('Right eye PD (OD)30.5 mm±0.8 mm');
+  expect(figure('leftPd')).toHaveTextContent('Left eye PD (OS)31.5 mm±0.8 mm');
   expect(figure('nearPd')).toHaveTextContent('Near PD58.5 mm');
   expect(screen.getByTestId('measurement.date')).toHaveTextContent('Measured by an optician on Mar 1, 2024');
   expect(screen.queryByTestId('measurement.lock')).toBeNull();
