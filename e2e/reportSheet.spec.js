@@ -62,10 +62,12 @@ test('report:sample writes a small PDF with the values as text and three photos'
   expect(pages.map(({images}) => images.length)).toEqual([1, 2]);
   for (const words of [
     'Name Alex Sample Date of birth May 23, 1974',
-    'Both eyes (OU) 62.8 mm 58.8 mm Right (OD) 30.8 mm 28.8 mm Left (OS) 32.0 mm 30.0 mm',
+    'Both eyes (OU) 62.8 mm measured by the app 58.8 mm worked out 63.0 mm',
+    'Left (OS) 32.0 mm measured by the app 30.0 mm worked out 32.0 mm',
     'Progressive glasses Prescriber Example Eye Care Vertex distance 12.0 mm',
     'Right (OD) −2.25 −0.50 90° +1.50 +0.75 1.50Δ base in',
-    'fitting height',
+    'Frame size 51-18-140',
+    'Fitting height · Right (OD) 21.4 mm',
     'Do not order',
   ]) {
     expect(pages[0].text).toContain(words);

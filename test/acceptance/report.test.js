@@ -25,7 +25,7 @@ async function expectSharedReport() {
   const {path, type, text, photos} = await shareReport();
   expect(type).toBe('application/pdf');
   expect(path).toMatch(/\/Report for an optician Me \d{4}-\d\d-\d\d\.pdf$/);
-  expect(text).toContain('62.8 mm 58.8 mm');
+  expect(text).toContain('62.8 mm measured by the app 58.8 mm worked out');
   expect(text).toContain('Right (OD) −1.25 −0.50 90° — Left (OS) −1.50');
   expect(photos.slice(1)).toMatchObject([FRONT, BACK]);
 }

@@ -1,4 +1,5 @@
-import {makeEye} from '../../test/records';
+import {dayOf} from '../../js/domain/calendar/Days';
+import {makeEye, makeTypedPd} from '../../test/records';
 import {CONTACTS} from './sampleReport';
 
 const fill = (text, length) => Array.from(text.repeat(length)).slice(0, length).join('');
@@ -25,7 +26,7 @@ function fullest(name, text, noteLength = 120) {
   const note = `${fill(text, noteLength - 3)}END`;
   return {
     profile: {fullName: fill(name, 80)},
-    measurement: {note, sample: true, gaze: 'phone', manuallyAdjusted: true},
+    measurement: {note, sample: true, gaze: 'phone', gazeAnswered: true, manuallyAdjusted: true},
     prescription: {
       note,
       prescriber: fill(name, 80),
@@ -33,10 +34,12 @@ function fullest(name, text, noteLength = 120) {
       expiryDate: '2021-09-28',
       rightEye: STRONGEST_EYE,
       leftEye: STRONGEST_EYE,
+      frame: {lensWidthMm: 51, bridgeMm: 18, armMm: 140, lensHeightMm: 26.5},
     },
   };
 }
 
+const JAPANESE_TEXT = fullest('東京都千代田区', JAPANESE);
 const LONG_BRAND = {...CONTACTS.rightEye, brand: fill('Example Oxygen Daily ', 80)};
 const BLANK_EYE = makeEye();
 const TWELVE_MEGAPIXELS = 4120;
@@ -45,9 +48,16 @@ const TWELVE_MEGAPIXELS = 4120;
 export const HARD_CASES = {
   'long names and two notes': fullest('Maximiliana Wolfeschlegel-', PROSE),
   'Arabic text': fullest('مريم عبد الرحمن ', ARABIC),
-  'Japanese text': fullest('東京都千代田区', JAPANESE),
+  'Japanese text': JAPANESE_TEXT,
   'one long word': fullest('W', 'W'),
   emoji: fullest('👓', '👓'),
+  'reading glasses that lack an add, and PDs that disagree': {
+    ...JAPANESE_TEXT,
+    measurement: {...JAPANESE_TEXT.measurement, sample: false},
+    measurements: [makeTypedPd({farPdMm: 48, rightPdMm: null, leftPdMm: null, measuredOn: dayOf(new Date())})],
+    prescription: {...JAPANESE_TEXT.prescription, chosenGlasses: 'reading', leftEye: {...STRONGEST_EYE, add: null}},
+    sheets: {front: {portrait: true}, back: {portrait: true}},
+  },
   'contact lenses with a long brand': {
     ...fullest('Maximiliana ', PROSE),
     prescription: {...CONTACTS, rightEye: LONG_BRAND, leftEye: LONG_BRAND},
@@ -87,11 +97,12 @@ export const LONG_NOTES = {
 };
 
 /** Applies a case to the sample records, as a real measurement unless it says otherwise. */
-export function withCase(records, {profile, measurement, prescription, missing = []}) {
+export function withCase(records, {profile, measurement, measurements, prescription, missing = []}) {
   return {
     ...records,
     profile: {...records.profile, ...profile},
     measurement: {...records.measurement, sample: false, ...measurement},
+    measurements,
     prescription: {...records.prescription, ...prescription},
     files: {...records.files, ...Object.fromEntries(missing.map((name) => [name, null]))},
   };

@@ -33,6 +33,8 @@ const GLASSES = {
   rightEye: {sph: -2.25, cyl: -0.5, axis: 90, ...ADDS, horizontalPrism: 1.5, horizontalBase: 'in'},
   leftEye: {sph: -1.75, ...ADDS, verticalPrism: 0.5, verticalBase: 'up'},
   note: 'With an anti-reflective coating.',
+  frame: {lensWidthMm: 51, bridgeMm: 18, armMm: 140, lensHeightMm: 38},
+  fittingHeights: {source: 'measured', rightMm: 21.4, leftMm: 22.1, errorMm: 2.2, frameSize: '51-18'},
 };
 
 const LENS = {brand: 'Example Monthly Toric Multifocal', baseCurve: 8.6, diameter: 14.5};

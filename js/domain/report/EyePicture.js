@@ -1,5 +1,6 @@
 import {eyeStripOf} from '../optics/EyeStrip';
-import {hasEyePds} from '../optics/CurrentPd';
+import {hasEyePds} from '../optics/PdRecord';
+import {isPrecise} from '../optics/TotalSource';
 import {markup} from './Html';
 import {box, picture} from './Parts';
 import {STRIP_WIDTH} from './Style';
@@ -16,7 +17,8 @@ function markers(measurement, strip) {
   const scale = STRIP_WIDTH / strip.width;
   const iris = Math.round(measurement.irisPx * scale);
   const shapes = [measurement.rightPupil, measurement.leftPupil].flatMap((at) => [
-    {at, width: iris, height: iris, kind: 'ring'},
+    // A ring shows what gave the scale, so a card's or a depth camera's PD has none.
+    ...(isPrecise(measurement) ? [] : [{at, width: iris, height: iris, kind: 'ring'}]),
     {at, width: CROSS - 1, height: 0},
     {at, width: 0, height: CROSS - 1},
   ]);

@@ -32,12 +32,26 @@ export function typedLine(line) {
 // Unicode sets this character aside for a program's own use, so no translation holds it.
 const FENCE = '\ufdd2';
 
-/** A formatter of lengths for sentences that go through `sentence`. */
-export const fencedMm = (format) => (value, decimals) => `${FENCE}${format.mm(value, decimals)}${FENCE}`;
+/** A language for wording that goes through `sentence`. Its `mm` and `format.mm` mark off each length. */
+export function withFencedMm({t, format}) {
+  const mm = (value, decimals) => `${FENCE}${format.mm(value, decimals)}${FENCE}`;
+  return {t, mm, format: {...format, mm}};
+}
 
-/** Text in which each length from `fencedMm` stays on one line with its unit. */
-export const sentence = (text) =>
-  text.split(FENCE).map((part, index) => (index % 2 ? markup`<span class="whole">${part}</span>` : part));
+export const unbroken = (content) => markup`<span class="whole">${content}</span>`;
+
+/** The sentences that apply, with each length from `withFencedMm` on one line with its unit. */
+export const sentence = (...texts) =>
+  texts
+    .filter(Boolean)
+    .join(' ')
+    .split(FENCE)
+    .map((part, index) => (index % 2 ? unbroken(part) : part));
+
+/** Says under a figure where it is from: the 'optician', 'measured' or 'workedOut'. */
+export const originOf = (origin, t) => markup`<p class="origin">${t(`report.sheet.origin.${origin}`)}</p>`;
+
+export const warning = (text) => text && markup`<p class="warning">${text}</p>`;
 
 /** A length for a table, with the number larger than its unit, which is a word or two in some languages. */
 export function length(value, format) {

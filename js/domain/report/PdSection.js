@@ -1,45 +1,45 @@
-import {dayOfPd, isTypedPd} from '../optics/CurrentPd';
-import {exactPds} from '../order/PdValues';
-import {describeVerdict, pdVerdict} from '../order/Verdict';
+import {shownErrorMm} from '../optics/ExpectedError';
+import {dayOfPd, isTypedPd} from '../optics/PdRecord';
 import {describeMeasurement} from '../wording/DescribeMeasurement';
+import {describeEyeError, describeVerdict} from '../wording/VerdictText';
 import {eyePicture} from './EyePicture';
 import {markup} from './Html';
-import {band, fact, fencedMm, GAP, length, sentence} from './Parts';
+import {band, fact, GAP, length, originOf, sentence, warning, withFencedMm} from './Parts';
+import {pdRows} from './PdRows';
 
-function pdTable({measurement, readingDistanceMm: usualDistanceMm}, {t, format}) {
-  const {far, near, readingDistanceMm} = exactPds(measurement, usualDistanceMm);
-  const row = (side, label) =>
-    far[side] !== null &&
-    markup`<tr class="${side}"><th>${label}</th><td>${length(far[side], format)}</td><td>${length(near[side], format)}</td></tr>`;
+function pdTable(order, language) {
+  const {t, format} = language;
+  const {rows, readingDistanceMm} = pdRows(order);
   const nearLabel = readingDistanceMm
-    ? sentence(t('pd.nearAt', {distance: fencedMm(format)(readingDistanceMm, 0)}))
+    ? sentence(t('pd.nearAt', {distance: withFencedMm(language).mm(readingDistanceMm, 0)}))
     : t('pd.near');
-  return markup`<table><thead><tr><th></th><th>${t('pd.far')}</th><th>${nearLabel}</th></tr></thead><tbody>
-${row('both', t('report.sheet.bothEyes'))}
-${row('right', t('prescription.eye.rightEye'))}
-${row('left', t('prescription.eye.leftEye'))}</tbody></table>`;
+  const cell = ({mm, origin}) => markup`<td>${length(mm, format)}${originOf(origin, t)}</td>`;
+  const body = rows.map(
+    ({side, far, near, ordered}) => markup`<tr>
+<th>${side === 'both' ? t('report.sheet.bothEyes') : t(`prescription.eye.${side}Eye`)}</th>
+${cell(far)}${cell(near)}<td class="ordered">${length(ordered, format)}</td></tr>`,
+  );
+  return markup`<table class="pds"><thead><tr><th></th><th>${t('pd.far')}</th><th>${nearLabel}</th>
+<th class="ordered">${t('report.sheet.toOrder')}<p class="origin">${order.usesNearPd ? t('pd.near') : t('pd.far')}</p></th>
+</tr></thead><tbody>${body}</tbody></table>`;
 }
 
-/** The PD, where it came from, how far to trust it, and whether that will do for the report's lenses. */
-export function pdSection(report, language) {
+/** An order's PD, where each figure came from, how far to trust it, and whether that will do for the lenses. */
+export function pdSection(order, eyesPhoto, language) {
   const {t, format} = language;
-  const {profile, measurement, photos} = report;
-  const wording = {t, mm: fencedMm(format), profile};
-  const {sample, error, method, gaze, adjusted} = describeMeasurement(measurement, wording);
-  const isScan = !isTypedPd(measurement);
-  const source = [
-    isScan && !sample && t('report.sheet.camera'),
-    method,
-    gaze,
-    adjusted,
-    (isScan || !measurement.nearPdMm) && t('report.sheet.nearWorkedOut'),
-  ];
-  const verdict = pdVerdict(report);
-  const accuracy = markup`<div><p><b>${sentence(error)}</b></p>
-${verdict && markup`<p>${sentence(describeVerdict(verdict, wording))}</p>`}</div>`;
-  return markup`${band(t('pd.title'), t('report.sheet.measured', {date: format.date(dayOfPd(measurement))}))}
-${sample && markup`<p class="warning">${sample}</p>`}
-${GAP}<div class="split block">${pdTable(report, language)}${isScan && eyePicture(measurement, photos.eyes, language)}</div>
+  const {profile, pd, verdict} = order;
+  const wording = {...withFencedMm(language), profile};
+  const {sample, method, gaze, adjusted} = describeMeasurement(pd.record, wording);
+  const isScan = !isTypedPd(pd);
+  // A value that the prescription lacks is told beside it.
+  const judgement = verdict && !verdict.missing && describeVerdict({...verdict, moreScans: null}, wording);
+  const error = sentence(t('pd.error', {error: wording.mm(shownErrorMm(pd.errorMm))}));
+  const accuracy = markup`<div><b>${error}</b> ${sentence(describeEyeError(pd, wording))}
+${judgement && (verdict.closeEnough ? sentence(judgement) : markup`<b>${sentence(judgement)}</b>`)}</div>`;
+  const source = sentence(isScan && !sample && t('report.sheet.camera'), method, gaze, adjusted);
+  return markup`${band(t('pd.title'), t('report.sheet.measured', {date: format.date(dayOfPd(pd))}))}
+${warning(sample ?? (pd.markedWrong && t('order.wrong.marked')))}
+${GAP}<div class="split block">${pdTable(order, language)}${isScan && eyePicture(pd.record, eyesPhoto, language)}</div>
 ${GAP}${fact(t('pd.accuracy'), accuracy)}
-${fact(t('report.sheet.source'), markup`<div>${sentence(source.filter(Boolean).join(' '))}</div>`)}`;
+${fact(t('report.sheet.source'), markup`<div>${source}</div>`)}`;
 }

@@ -1,4 +1,3 @@
-import {faultOf} from '../order/Order';
 import {FIELDS} from '../prescription/FieldTable';
 import {
   BASE_OF,
@@ -8,17 +7,16 @@ import {
   filledFields,
   formatEyeValue,
   formatValue,
-  hasEyeValues,
   paperFacts,
   titleOf,
 } from '../prescription/Format';
+import {describeVerdict} from '../wording/VerdictText';
 import {markup} from './Html';
-import {band, BLANK_CELL, detail, fact, GAP, typedWords} from './Parts';
+import {band, BLANK_CELL, detail, fact, GAP, typedWords, unbroken} from './Parts';
 
 const isWords = (field) => FIELDS[field].type === 'text';
 
-const paperDetail = ({field, label, text}) =>
-  detail(label, isWords(field) ? typedWords(text) : markup`<span class="whole">${text}</span>`);
+const paperDetail = ({field, label, text}) => detail(label, isWords(field) ? typedWords(text) : unbroken(text));
 
 /** A figure, above any word that goes with it. */
 function cell(eye, field, t) {
@@ -35,7 +33,7 @@ ${base && markup`<p>${typedWords(t(`prescription.base.${base}`))}</p>`}</td>`;
 }
 
 // Left to right in every language, so that a sign stays ahead of its number and sphere ahead of cylinder.
-function powerTable(prescription, t) {
+export function powerTable(prescription, t) {
   const fields = [...new Set([...COLUMNS, ...filledFields(prescription)])];
   const headings = fields.map((field) => markup`<th>${typedWords(columnName(t, prescription.kind, field))}</th>`);
   const rows = EYES.map(
@@ -45,25 +43,31 @@ ${fields.map((field) => cell(prescription[eye], field, t))}</tr>`,
   return markup`<table class="block powers" dir="ltr"><thead><tr><th></th>${headings}</tr></thead><tbody>${rows}</tbody></table>`;
 }
 
-/** Every stored value of a prescription for glasses or contact lenses. */
-export function prescriptionSection({prescription, today}, {t, format}) {
-  if (!prescription) {
+/** Where the powers are from, and what a lab would have to ask. */
+function source({lenses, hasPowers, changes, verdict}, t) {
+  const origin = changes.length > 0 ? t('report.sheet.changed') : t('report.sheet.typed');
+  const stressed = [
+    lenses.kind === 'contacts' && t('report.sheet.contacts'),
+    ...changes.map((change) => t(`order.changed.${change}`)),
+    verdict && describeVerdict(verdict, {t}),
+  ].filter(Boolean);
+  return markup`<div>${stressed.length > 0 && markup`<b>${stressed.join(' ')}</b> `}${hasPowers ? origin : t('report.sheet.notTyped')}</div>`;
+}
+
+/** The prescription as it is ordered. Only these powers are on the first page, so that a lab cannot take the wrong ones. */
+export function prescriptionSection(order, {t, format}) {
+  const {lenses, fault, hasPowers} = order;
+  if (!lenses) {
     return markup`${band(t('prescription.title'))}<p class="fact">${t('report.noPrescription')}</p>`;
   }
-  const {kind, issueDate, expiryDate} = prescription;
-  const fault = faultOf(prescription, today);
+  const {issueDate, expiryDate} = lenses;
   const stamp = fault && markup` <span class="stamp">${t(`prescription.status.${fault}`)}</span>`;
-  const typed = hasEyeValues(prescription);
-  return markup`${band(t('prescription.title'), markup`<div class="value">${titleOf(t, prescription)}${stamp}</div>`)}
+  return markup`${band(t('prescription.title'), markup`<div class="value">${titleOf(t, lenses)}${stamp}</div>`)}
 ${GAP}<div class="details">
-${paperFacts(prescription, {t, format}).map(paperDetail)}
+${paperFacts(lenses, {t, format}).map(paperDetail)}
 ${detail(t('prescription.issueDate'), issueDate ? format.date(issueDate) : '—')}
 ${detail(t('prescription.expiryDate'), format.date(expiryDate))}
 </div>
-${typed && [GAP, powerTable(prescription, t)]}${GAP}
-${fact(
-  t('report.sheet.source'),
-  markup`<div>${kind === 'contacts' && markup`<p><b>${t('report.sheet.contacts')}</b></p>`}
-<p>${typed ? t('report.sheet.typed') : t('report.sheet.notTyped')}</p></div>`,
-)}`;
+${hasPowers && [GAP, powerTable(lenses, t)]}${GAP}
+${fact(t('report.sheet.source'), source(order, t))}`;
 }

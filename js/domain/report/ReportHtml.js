@@ -1,5 +1,9 @@
+import {weighedPd} from '../optics/CurrentPd';
+import {buildOrder} from '../order/Order';
 import {countCharacters, NAME_LIMIT} from '../text/Text';
 import {printedName} from '../wording/PrintedName';
+import {isCrowded} from './Crowding';
+import {frameSection} from './FrameSection';
 import {markup} from './Html';
 import {noteBeside, notesPage} from './Notes';
 import {pageBox} from './Paper';
@@ -22,30 +26,37 @@ ${detail(t('report.sheet.date'), format.date(today))}
 
 function pagesOf(report, content, language) {
   const {t} = language;
-  const {measurement, prescription} = report;
-  const photos = prescription && photoPage(report, content, language);
+  const {profile, measurement, measurements = [], prescription, today} = report;
+  const pd = measurement && weighedPd(measurement, [...new Set([measurement, ...measurements])], profile, today);
+  const order = buildOrder({...report, pd});
+  // An order for contact lenses has no PD, but their report may carry one.
+  const pdOrder = order.pd ? order : buildOrder({...report, pd, prescription: null});
+  // With no PD to judge, the verdict is on the prescription alone, so a doubtful PD cannot hide a missing value.
+  const lensOrder = buildOrder({...report, pd: null});
+  const photos = prescription && photoPage(report, {content, changed: order.changes.length > 0}, language);
   const notesPageNumber = photos ? 3 : 2;
   const first = [
     heading(report, language),
-    measurement && [GAP, GAP, pdSection(report, language)],
+    measurement && [GAP, GAP, pdSection(pdOrder, report.photos.eyes, language)],
     noteBeside(measurement, notesPageNumber, t),
-    [GAP, GAP, prescriptionSection(report, language)],
+    [GAP, GAP, prescriptionSection(lensOrder, language)],
     noteBeside(prescription, notesPageNumber, t),
+    frameSection(order, language),
   ];
   return [first, photos, notesPage(report, t)].filter(Boolean);
 }
 
 /**
  * The whole report as one HTML document that loads nothing and runs nothing.
- * `report` is {profile, measurement, prescription, photos: {eyes, front, back}, paper, today, readingDistanceMm}.
- * Either record may be null. A photo is {uri: a data URI, width, height}, or null when missing. `language` is
- * {t, format, direction}.
+ * `report` is {profile, measurement, prescription, photos: {eyes, front, back}, paper, today, readingDistanceMm}, and
+ * the person's `measurements`, against which that one is weighed. Either record may be null. A photo is
+ * {uri: a data URI, width, height}, or null when missing. `language` is {t, format, direction}.
  */
 export function buildReportHtml(report, language) {
   const {t, format, direction} = language;
   const {page, content} = pageBox(report.paper);
   const pages = pagesOf(report, content, language).map(
-    (body, index, all) => markup`<div class="page">${body}
+    (body, index, all) => markup`<div class="page${index === 0 && isCrowded(body) && ' crowded'}">${body}
 <div class="footer"><p><b>${t('common.disclaimer')}</b></p>
 <p>${t('common.appName')} · ${t('report.sheet.page', {page: index + 1, total: all.length})}</p></div></div>`,
   );

@@ -7,7 +7,7 @@ const GREY = '#5d6975';
 const RULE = '#c1ced9';
 const BAND = '#f5f5f5';
 
-export const STRIP_WIDTH = 250;
+export const STRIP_WIDTH = 210;
 
 /**
  * Pages have a fixed width in pixels, which Chromium prints at 96 an inch and WebKit shrinks to the same size.
@@ -36,13 +36,16 @@ export function reportStyle(page, direction) {
 .report .whole { white-space: nowrap; }
 .report .split { display: flex; justify-content: space-between; align-items: center; }
 .report .aside { flex: none; max-width: 55%; margin-${start}: 20px; text-align: ${end}; }
-.report .band { margin-top: 18px; padding: 3px 10px; border: solid ${RULE}; border-width: 1px 0; background: ${BAND}; }
+.report .band { margin-top: 10px; padding: 3px 10px; border: solid ${RULE}; border-width: 1px 0; background: ${BAND}; }
 .report .band:first-child { margin-top: 0; }
 .report .label { color: ${GREY}; font-size: 10.5px; }
 .report .value { font-size: 13px; font-weight: bold; }
 .report .details { display: flex; margin-top: 8px; padding: 0 10px; }
 .report .details > div { flex: none; max-width: 24%; margin-${start}: 24px; }
 .report .details > div:first-child { flex: 1; max-width: none; margin: 0; }
+.report .details.even > div, .report .details.even > div:first-child { flex: 0 1 auto; max-width: none; }
+.report .details.even { justify-content: space-between; }
+.report .figure { font-size: 16px; }
 .report .name { font-size: 20px; line-height: 1.2; }
 .report .name.long { font-size: 13px; }
 .report .warning { margin-top: 8px; padding: 3px 10px; border: 3px solid ${INK}; font-size: 13px; font-weight: bold;
@@ -51,11 +54,17 @@ export function reportStyle(page, direction) {
   font-size: 13px; text-transform: uppercase; }
 
 .report table { width: 100%; border-spacing: 0; }
-.report th, .report td { padding: 5px; border-bottom: 1px solid ${RULE}; text-align: center; }
+.report th, .report td { padding: 3px 5px; border-bottom: 1px solid ${RULE}; text-align: center; }
 .report thead th { padding: 3px 5px; border-color: ${GREY}; color: ${GREY}; font-size: 11px; vertical-align: bottom; }
 .report tbody th { padding-${start}: 10px; font-size: 13px; text-align: ${start}; }
+.report td { line-height: 1.15; }
 .report td b { font-size: 18px; }
-.report .both b { font-size: 24px; }
+.report .pds td b { font-size: 16px; font-weight: normal; }
+.report .pds .ordered { border: solid ${INK}; border-width: 0 2px; border-bottom: 1px solid ${RULE}; color: ${INK}; }
+.report .pds thead .ordered { border-top-width: 2px; }
+.report .pds tbody tr:last-child .ordered { border-bottom: 2px solid ${INK}; }
+.report .pds .ordered b { font-size: 21px; font-weight: bold; }
+.report .origin { color: ${GREY}; font-size: 10px; font-weight: normal; }
 .report td.blank { color: ${GREY}; font-size: 18px; }
 .report .powers tbody th { padding-left: 10px; text-align: left; }
 .report .powers .words b { font-size: 12px; }
@@ -66,6 +75,12 @@ export function reportStyle(page, direction) {
 .report .fact > div:last-child { flex: 1; }
 .report .note { text-align: start; }
 .report .page > .note { margin: 10px 10px 0; font-size: 13px; }
+.report .crowded { font-size: 10.5px; line-height: 1.2; }
+.report .crowded h1 { font-size: 18px; }
+.report .crowded h2, .report .crowded .figure { font-size: 14px; }
+.report .crowded .value, .report .crowded .warning, .report .crowded tbody th { font-size: 12px; }
+.report .crowded .band { margin-top: 6px; }
+.report .crowded .details, .report .crowded .block, .report .crowded .fact, .report .crowded .warning { margin-top: 4px; }
 
 .report img { display: block; width: 100%; height: 100%; }
 .report .strip { flex: none; width: ${STRIP_WIDTH}px; margin-${start}: 20px; }

@@ -5,7 +5,7 @@ import {NONE, Picker} from '../../components/order/Picker';
 import {PrescriptionPicker} from '../../components/order/PrescriptionPicker';
 import {Panel} from '../../components/ui/Panel';
 import {Row} from '../../components/ui/Row';
-import {isTypedPd} from '../../domain/optics/CurrentPd';
+import {isTypedPd} from '../../domain/optics/PdRecord';
 import {useFormat} from '../../i18n';
 import {selectProfiles} from '../../state';
 import {space} from '../../theme';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {RemedyButton} from '../../components/order/RemedyButton';
+import {AdviceButton} from '../../components/order/AdviceButton';
 import {useLanguage} from '../../components/order/useLanguage';
 import {ProfileDetailsSheet} from '../../components/profile/ProfileDetailsSheet';
 import {EmptyState} from '../../components/ui/EmptyState';
@@ -27,8 +27,8 @@ function NoMeasurement({profile}) {
       title={t('report.emptyTitle', {name: profile.name})}
       text={t('report.empty')}
       testID="report.empty">
-      <RemedyButton remedy="measure" profileId={profile.id} testID="report.measure" />
-      <RemedyButton remedy="typedPd" profileId={profile.id} kind="link" testID="report.typePd" />
+      <AdviceButton advice="measure" profileId={profile.id} testID="report.measure" />
+      <AdviceButton advice="typedPd" profileId={profile.id} kind="link" testID="report.typePd" />
     </EmptyState>
   );
 }

@@ -13,7 +13,8 @@ export function useReportChoice({profileId, measurementId, prescriptionId} = {})
     (state) => selectMeasurementById(state, measurementId) ?? selectPrescriptionById(state, prescriptionId),
   );
   const profile = useProfile(named?.profileId ?? profileId);
-  const {pd, measurements, prescriptions, ...context} = usePersonRecords(profile);
+  const {pd: current, measurements, prescriptions, ...context} = usePersonRecords(profile);
+  const pd = current?.record ?? null;
   const prescription = chosenOf(prescriptions, prescriptionId, prescriptions[0]);
   const needsPd = prescription?.kind !== 'contacts';
   const usual = needsPd || !pd?.sample ? pd : null;

@@ -8,13 +8,19 @@ import {makeReport} from './MakeReport';
  * Keeps a PDF of the chosen records with today's date, and removes each one that is no longer shown.
  * `pdf` is null while it is being made, so an earlier choice's PDF can never be shared.
  */
-export function useReportPdf({profile, measurement, prescription, readingDistanceMm, today, isWhole}, paper) {
+export function useReportPdf(choice, paper) {
+  const {profile, measurement, measurements, prescription, readingDistanceMm, today, isWhole} = choice;
   const language = useLanguage();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState({});
   const job = useMemo(
-    () => isWhole && {report: {profile, measurement, prescription, readingDistanceMm, today, paper}, language, attempt},
-    [isWhole, profile, measurement, prescription, readingDistanceMm, today, paper, language, attempt],
+    () =>
+      isWhole && {
+        report: {profile, measurement, measurements, prescription, readingDistanceMm, today, paper},
+        language,
+        attempt,
+      },
+    [isWhole, profile, measurement, measurements, prescription, readingDistanceMm, today, paper, language, attempt],
   );
 
   useEffect(() => {

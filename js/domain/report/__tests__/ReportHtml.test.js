@@ -10,11 +10,12 @@ import {readReportPhotos} from '../ReportPhotos';
 const PHOTO = {uri: 'data:image/jpeg;base64,AAAA', width: 400, height: 300};
 const ENGLISH = reportLanguage('en');
 
-const build = ({profile, typed, measurement, prescription} = {}) =>
+const build = ({profile, typed, measurement, measurements, prescription} = {}) =>
   buildReportHtml(
     {
       profile: makeProfile(profile),
       measurement: measurement === null ? null : typed ? makeTypedPd(typed) : makeMeasurement(measurement),
+      measurements,
       prescription: makePrescription(prescription),
       photos: {eyes: PHOTO, front: PHOTO, back: PHOTO},
       paper: A4,
@@ -29,7 +30,11 @@ const wordsOf = (html) =>
     .replace(/<style>[^]*<\/style>|<[^>]+>/g, ' ')
     .replace(/\s+/g, ' ');
 const textOf = (changes) => wordsOf(build(changes));
-const pagesOf = (changes) => build(changes).split('<div class="page">').slice(1).map(wordsOf);
+const pagesOf = (changes) =>
+  build(changes)
+    .split(/<div class="page[^"]*">/)
+    .slice(1)
+    .map(wordsOf);
 
 test('the person is named in full, with their date of birth', () => {
   const text = textOf({profile: {fullName: 'Maria del Sol', birthDate: '1974-05-23'}});
@@ -37,24 +42,90 @@ test('the person is named in full, with their date of birth', () => {
   expect(text).not.toMatch(/\bMe\b/);
 });
 
-test('PD has one decimal, its unit and the reading distance', () => {
-  const text = textOf({measurement: {farPdMm: 63, nearPdMm: 58.5, readingDistanceMm: 350}});
-  expect(text).toContain('Far PD Near PD at 350 mm Both eyes (OU) 63.0 mm 58.5 mm');
-});
+const [GIVEN, MEASURED, WORKED] = ['from an optician', 'measured by the app', 'worked out'];
+const bothEyes = (eye, more) => ({rightEye: eye, leftEye: eye, ...more});
 
-test('each eye has a far and a near PD, only when it was measured', () => {
-  expect(textOf({measurement: {rightPdMm: 30, leftPdMm: 32.8}})).toContain(
-    'Right (OD) 30.0 mm 28.1 mm Left (OS) 32.8 mm 30.7 mm',
+test('the exact PD stands beside the one to order, and the near one names its distance', () => {
+  const text = textOf({measurement: {farPdMm: 62.8, nearPdMm: 58.3, readingDistanceMm: 350}});
+  expect(text).toContain(
+    `Far PD Near PD at 350 mm To order Far PD Both eyes (OU) 62.8 mm ${MEASURED} 58.3 mm ${WORKED} 63.0 mm`,
   );
-  expect(textOf()).not.toMatch(/\(O[DS]\) [\d.]+ mm/);
 });
 
-test("an optician's PD says so, has no picture, and tells a given near PD from a worked one", () => {
+test('each eye has its PDs and its error, only when it was measured', () => {
+  const text = textOf({measurement: {rightPdMm: 30, leftPdMm: 32.8}});
+  expect(text).toContain(`Right (OD) 30.0 mm ${MEASURED} 28.1 mm ${WORKED} 30.0 mm Left (OS) 32.8 mm`);
+  expect(text).toMatch(/Each eye&#39;s PD \(±3\.\d mm\)/);
+  expect(textOf()).not.toMatch(/\(O[DS]\) [\d.]+ mm|Each eye/);
+});
+
+test('an optician is credited with only what they gave, and their PD has no picture', () => {
   const [worked, given] = [{}, {nearPdMm: 59}].map((typed) => textOf({typed}));
-  expect(worked).toMatch(/Near PD at 400 mm Both eyes \(OU\) 62.0 mm 58.1 mm.*An optician measured.*worked out/);
-  expect(given).toContain('Far PD Near PD Both eyes (OU) 62.0 mm 59.0 mm Right (OD) 30.5 mm 29.0 mm');
-  expect(given).not.toMatch(/worked out|front camera/);
+  expect(worked).toContain(`Near PD at 400 mm To order Far PD Both eyes (OU) 62.0 mm ${GIVEN} 58.1 mm ${WORKED}`);
+  expect(given).toContain(`62.0 mm ${GIVEN} 59.0 mm ${GIVEN} 62.0 mm Right (OD) 30.5 mm ${GIVEN} 29.0 mm ${WORKED}`);
+  expect(given).not.toMatch(/camera|Near PD at/);
   expect(build({typed: {}}).match(/<img/g)).toHaveLength(2);
+});
+
+test("an optician's 31.75 is 31.8 for both eyes, as its own page shows it", () => {
+  expect(textOf({typed: {farPdMm: 63.5, rightPdMm: 31.75, leftPdMm: 31.75}})).toMatch(/\(OD\) 31.8 mm.*\(OS\) 31.8 mm/);
+});
+
+test("an optician's total that scans have split says which is which", () => {
+  const measurements = [makeMeasurement({farPdMm: 62, rightPdMm: 30, leftPdMm: 32})];
+  const text = textOf({typed: {rightPdMm: null, leftPdMm: null}, measurements});
+  expect(text).toMatch(new RegExp(`\\(OU\\) 62.0 mm ${GIVEN}.*\\(OD\\) 30.0 mm ${MEASURED}`));
+});
+
+test('a PD that disagrees with another names both, and hides no other fault', () => {
+  const measurements = [makeTypedPd({farPdMm: 68, rightPdMm: null, leftPdMm: null, measuredOn: '2026-09-01'})];
+  expect(textOf({typed: {}, measurements})).toContain('62.0 mm from Mar 14, 2026, and 68.0 mm from Sep 1, 2026');
+  expect(textOf({typed: {}, measurements, prescription: {leftEye: {}}})).toMatch(/disagree.*left eye has no values/);
+});
+
+test('a precise measurement has its own error, and no word or ring of an iris', () => {
+  const html = build({measurement: {totalFrom: 'card', solvedErrorMm: 1.1}});
+  expect(wordsOf(html)).toMatch(/within 1.1 mm.*card/);
+  expect(html).not.toMatch(/iris|line ring/);
+});
+
+test.each([
+  ['reading', 'Reading glasses', '+1.00', 'Near PD at 400 mm To order Near PD', '58.0'],
+  ['computer', 'Computer glasses', '+0.25', 'Near PD at 600 mm To order Near PD', '59.5'],
+  ['distance', 'Distance glasses', '−1.00', 'Near PD at 400 mm To order Far PD', '62.0'],
+])('%s glasses are on page 1 as ordered, and on page 2 as written', (chosenGlasses, title, sph, heading, pd) => {
+  const prescription = bothEyes({sph: -1, add: 2, intermediateAdd: 1.25}, {chosenGlasses});
+  const [first, second] = pagesOf({typed: {}, prescription});
+  expect(first).toContain(`Prescription ${title}`);
+  expect(first).toContain(`Right (OD) ${sph} — — — Left`);
+  expect(first).toContain(heading);
+  expect(first).toContain(`${WORKED} ${pd} mm Right (OD)`);
+  expect(second).toMatch(/As written.*Right \(OD\) −1.00 — — \+2.00 \+1.25/);
+});
+
+describe('the frame', () => {
+  const frame = {lensWidthMm: 50, bridgeMm: 18, armMm: 140, lensHeightMm: 36};
+  const fittingHeights = {source: 'measured', rightMm: 21, leftMm: 21.5, errorMm: 2.2, frameSize: '50-18'};
+  const textWith = (choices) => textOf({typed: {}, prescription: bothEyes({sph: -4, add: 2}, choices)});
+
+  test('is printed with its index and its fitting heights', () => {
+    expect(textWith({frame, fittingHeights})).toContain(
+      `Frame size 50-18-140 Lens height 36 mm Lens index 1.60 ${WORKED} Fitting height · Right (OD) 21.0 mm ` +
+        'Fitting height · Left (OS) 21.5 mm Fitting height Measured from a photo, very likely within 2.2 mm.',
+    );
+    expect(textWith({frame, lensIndex: 1.74})).toContain('Lens index 1.74 Fitting');
+    expect(textOf()).not.toContain('Frame');
+  });
+
+  test.each([
+    [{}, 'also need a fitting height'],
+    [{frame: {...frame, lensWidthMm: 52}, fittingHeights}, 'also need a fitting height'],
+    [{frame, fittingHeights: {...fittingHeights, rightMm: 13}}, 'too shallow'],
+    [{frame, fittingHeights: {...fittingHeights, source: 'sample'}}, 'Do not order'],
+  ])('with %j says "%s"', (choices, words) => {
+    expect(textWith(choices)).toContain(words);
+    expect(textWith({frame, fittingHeights})).not.toContain(words);
+  });
 });
 
 test('the PD is judged against the lenses', () => {
@@ -129,12 +200,15 @@ test.each([
   expect(text).toMatch(wording);
   expect(text).toContain(`within ${expectedErrorMm(makeMeasurement(measurement)).toFixed(1)} mm`);
   expect(textOf({measurement})).not.toMatch(wording);
-  expect(textOf()).toMatch(/Source Measured with a front camera.*assumes an average iris/);
+  expect(textOf()).toMatch(/Source Measured with a camera.*assumes an average iris/);
 });
 
 test.each([
   [{measurement: {manuallyAdjusted: true}}, 'adjusted by hand'],
   [{measurement: {gaze: 'phone'}}, 'Eyes on the phone'],
+  [{measurement: {gazeAnswered: true}}, escapeHtml(ENGLISH.t('pd.gazeAnswered'))],
+  [{measurement: {markedWrong: true}}, 'marked as wrong'],
+  [{prescription: {leftEye: {}}}, 'The left eye has no values'],
   [{measurement: {sample: true}}, 'Do not order lenses'],
   [{prescription: {kind: 'contacts'}}, 'contact lens prescription'],
   [{prescription: {backPhotoUri: null}}, 'The back was not photographed'],

@@ -146,7 +146,7 @@ test("an optician's PD and contact lenses need no scan", async () => {
     measurements: [makeTypedPd()],
     prescriptions: [makePrescription({kind: 'contacts', profileId: kim.id})],
   });
-  expect((await shareReport()).text).toContain('Right (OD) 30.5 mm 28.6 mm Left (OS) 31.5 mm 29.5 mm');
+  expect((await shareReport()).text).toContain('Right (OD) 30.5 mm from an optician 28.6 mm worked out');
   expect(screen.queryByTestId('report.missingPhoto')).toBeNull();
   await choose('report.profile', /Kim/);
   expect((await shareReport()).text).toMatch(/Name Kim.*Contacts.*Power Cyl Axis Add Right \(OD\) −1\.25/);
