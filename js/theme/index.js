@@ -31,6 +31,9 @@ export const colors = {
   transparent: 'transparent',
 };
 
+/** Behind each profile's initials, in the order that they were added. */
+export const profileTints = ['#c9ffff', '#ffe0a3', '#e3d7ff', '#ffd3dc', '#cdf0b8', '#cfe3ff'];
+
 export const space = {xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 export const radius = {field: 8, tile: 12, panel: 22, pill: 28};
 export const border = {thin: 1, panel: 1.5, thick: 2.5};

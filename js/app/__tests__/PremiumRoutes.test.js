@@ -16,7 +16,7 @@ test.each([
   ['home.next', 'editor.save'],
 ])('a free user who taps %s meets the Paywall, and sees %s only after buying', async (control, content) => {
   seedPhone({
-    measurements: [makeTypedPd()],
+    measurements: [makeTypedPd(), makeTypedPd({measuredOn: '2025-03-14'})],
     prescriptions: [makePrescription({issueDate: '2019-01-01', expiryDate: '2021-01-01'})],
   });
   await renderApp();

@@ -1,16 +1,21 @@
 import {StyleSheet, View} from 'react-native';
-import {initialsOf} from '../../domain/text/Text';
-import {colors, size, space} from '../../theme';
+import {useSelector} from 'react-redux';
+import {distinctInitials} from '../../domain/text/Text';
+import {selectProfiles} from '../../state';
+import {profileTints, size, space} from '../../theme';
 import {Txt} from '../ui/Txt';
 
 const DIAMETER = size.touch - space.xs;
 
-/** A profile's disc: white on the top bar, tinted on a page. */
-export function Initials({name, onBar}) {
+/** A profile's disc, in a tint and with letters of its own. */
+export function Initials({name}) {
+  const names = useSelector(selectProfiles).map((profile) => profile.name);
+  const others = names.filter((other) => other !== name);
+  const backgroundColor = profileTints.at(names.indexOf(name) % profileTints.length);
   return (
-    <View aria-hidden style={[styles.disc, onBar && styles.onBar]}>
-      <Txt bold color="primary" numberOfLines={1} allowFontScaling={false}>
-        {initialsOf(name)}
+    <View aria-hidden style={[styles.disc, {backgroundColor}]}>
+      <Txt bold numberOfLines={1} allowFontScaling={false}>
+        {distinctInitials(name, others)}
       </Txt>
     </View>
   );
@@ -23,7 +28,5 @@ const styles = StyleSheet.create({
     borderRadius: DIAMETER / 2,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.selected,
   },
-  onBar: {backgroundColor: colors.page},
 });

@@ -1,10 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isDay} from '../../domain/calendar/Days';
 import {NAME_LIMIT} from '../../domain/text/Text';
+import {DayField} from '../ui/DayField';
 import {Field} from '../ui/Field';
 import {PillButton} from '../ui/PillButton';
 import {Sheet} from '../ui/Sheet';
 import {saveErrorText} from '../ui/Toasts';
+import {Txt} from '../ui/Txt';
 
 function nameErrorText(t, {code}) {
   if (code === 'nameTaken') {
@@ -13,13 +16,22 @@ function nameErrorText(t, {code}) {
   return code?.startsWith('name') ? t('profiles.nameRule', {limit: NAME_LIMIT}) : null;
 }
 
-/** Asks for a profile's name, and stays open with the reason if `onSave` rejects. */
+/**
+ * Asks for a profile's name, and offers a date of birth for a new one, which has no `initialName`. It stays open with the
+ * reason if `onSave(name, {birthDate})` rejects.
+ */
 export function NameSheet({title, initialName = '', onSave, onClose}) {
   const {t} = useTranslation();
   const [name, setName] = useState(initialName);
-  const [error, setError] = useState(null);
+  const [birthDate, setBirthDate] = useState('');
+  const [errors, setErrors] = useState({});
+  const badDate = {birthDate: t('profiles.birthDateRule')};
+  const showFailure = (failure) =>
+    setErrors(
+      failure.code === 'birthDateInvalid' ? badDate : {name: nameErrorText(t, failure) ?? saveErrorText(failure)},
+    );
   const save = () =>
-    onSave(name).then(onClose, (failure) => setError(nameErrorText(t, failure) ?? saveErrorText(failure)));
+    birthDate && !isDay(birthDate) ? setErrors(badDate) : onSave(name, {birthDate}).then(onClose, showFailure);
   return (
     <Sheet visible title={title} onClose={onClose} testID="name">
       <Field
@@ -29,12 +41,25 @@ export function NameSheet({title, initialName = '', onSave, onClose}) {
         onChangeText={setName}
         onSubmitEditing={save}
         limit={NAME_LIMIT}
-        error={error}
+        error={errors.name}
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
         testID="name.field"
       />
+      {initialName ? null : (
+        <DayField
+          clearable
+          label={t('profiles.birthDate')}
+          value={birthDate}
+          onChange={setBirthDate}
+          error={errors.birthDate}
+          testID="name.birthDate">
+          <Txt variant="small" color="secondary">
+            {t('profiles.birthDateWhy')}
+          </Txt>
+        </DayField>
+      )}
       <PillButton label={t('common.save')} onPress={save} testID="name.save" />
     </Sheet>
   );

@@ -23,7 +23,7 @@ export function ProfileSwitcher({testID}) {
         onPress={() => setOpen(true)}
         style={styles.disc}
         testID={testID}>
-        <Initials name={active.name} onBar />
+        <Initials name={active.name} />
       </Touch>
       <ProfileSheet
         visible={open}

@@ -1,24 +1,17 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {border, colors, radius, shadows, size, space} from '../../theme';
 import {Icon} from './Icon';
 import {Touch} from './Touch';
 import {Txt} from './Txt';
 
-/** A raised tile. With `selected` true or false it is one choice among several; `corner` is a small icon. */
-export function Tile({label, icon, corner, selected, style, children, ...props}) {
-  const choice = selected === undefined ? {} : {role: 'radio', 'aria-checked': selected};
+/** A raised tile that leads to another screen. */
+export function Tile({label, icon, style, ...props}) {
   return (
-    <Touch {...choice} {...props} style={[styles.tile, selected && styles.selected, style]}>
-      {icon ? <Icon name={icon} size={size.iconLarge} /> : null}
-      <Txt center bold={selected || Boolean(icon)} color={selected ? 'primary' : 'text'}>
+    <Touch {...props} style={[styles.tile, style]}>
+      <Icon name={icon} />
+      <Txt variant="small" bold center>
         {label}
       </Txt>
-      {children}
-      {corner ? (
-        <View style={styles.corner}>
-          <Icon name={corner} color="secondary" size={size.iconSmall} />
-        </View>
-      ) : null}
     </Touch>
   );
 }
@@ -26,15 +19,13 @@ export function Tile({label, icon, corner, selected, style, children, ...props})
 const styles = StyleSheet.create({
   tile: {
     ...shadows.tile,
+    minHeight: size.bar,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
-    padding: space.sm,
+    padding: space.xs,
     borderRadius: radius.tile,
     borderWidth: border.panel,
     borderColor: colors.grouped,
     backgroundColor: colors.page,
   },
-  selected: {borderColor: colors.primary, backgroundColor: colors.selected},
-  corner: {position: 'absolute', top: space.sm, end: space.sm},
 });

@@ -35,8 +35,8 @@ function chosenLenses(prescription) {
 /**
  * What a shop's form asks for, from a person's `pd` (see `currentPd`) and prescription, of which either may be null.
  * `glasses` is 'progressive', 'distance', 'reading', 'computer' or null, and `lenses` is the prescription as ordered for
- * them, with the other cylinder sign if asked. `changes` names what makes it differ from the paper. `pds.ordered` are
- * the PDs that they are cut to. Contact lenses have no `pd` and no `pds`.
+ * them, with the other cylinder sign if asked. `changes` names what makes it differ from the paper. Contact lenses have
+ * no `pd` and no `pds`.
  */
 export function buildOrder({profile, pd: personPd, prescription, readingDistanceMm, today, otherSign}) {
   const needsPd = prescription?.kind !== 'contacts';
@@ -54,7 +54,7 @@ export function buildOrder({profile, pd: personPd, prescription, readingDistance
     hasPowers,
     changes: [change, otherSign && 'otherSign'].filter(Boolean),
     fault: prescription && faultOf(prescription, today),
-    pds: pds && {...pds, ordered: usesNearPd ? pds.near : pds.far},
+    pds,
     usesNearPd,
     verdict,
     advice: verdict?.advice ?? (needsPd && (!pd || pd.sample) ? 'measure' : null),

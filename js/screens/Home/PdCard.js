@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {FaceDiagram} from '../../components/measurement/FaceDiagram';
 import {Badge} from '../../components/ui/Badge';
 import {Direction} from '../../components/ui/Direction';
+import {IconButton} from '../../components/ui/IconButton';
 import {Panel} from '../../components/ui/Panel';
 import {Touch} from '../../components/ui/Touch';
 import {Txt} from '../../components/ui/Txt';
@@ -13,7 +14,7 @@ import {dayOfPd, isTypedPd} from '../../domain/optics/PdRecord';
 import {pdText, showsExactPd} from '../../domain/wording/PdText';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useFormat} from '../../i18n';
-import {space} from '../../theme';
+import {size, space} from '../../theme';
 
 function Eyes({pd}) {
   const {t} = useTranslation();
@@ -65,9 +66,10 @@ function Figures({pd}) {
 /** A person's PD with its error, or the invitation to get one. */
 export function PdCard({pd, profile}) {
   const {t} = useTranslation();
+  const {isPremium, openPaywall} = usePremiumGate();
   return (
     <Panel style={styles.card} testID="home.profile">
-      <View style={styles.line}>
+      <View style={[styles.line, styles.head]}>
         <UserText role="heading" aria-level={2} variant="title" color="primary" center>
           {profile.name}
         </UserText>
@@ -88,6 +90,11 @@ export function PdCard({pd, profile}) {
           </Txt>
         </>
       )}
+      {pd && !showsExactPd(pd, isPremium) ? (
+        <View style={styles.lock}>
+          <IconButton icon="lock" color="secondary" label={t('pd.unlock')} onPress={openPaywall} testID="home.unlock" />
+        </View>
+      ) : null}
     </Panel>
   );
 }
@@ -95,6 +102,8 @@ export function PdCard({pd, profile}) {
 const styles = StyleSheet.create({
   card: {gap: 0, paddingHorizontal: space.sm, paddingVertical: space.sm},
   line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'center', columnGap: space.md},
+  head: {paddingHorizontal: size.touch - space.sm},
+  lock: {position: 'absolute', top: 0, end: 0},
   number: {columnGap: space.sm},
   empty: {paddingVertical: space.sm},
 });

@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/ui/Icon';
-import {Touch} from '../../components/ui/Touch';
-import {Txt} from '../../components/ui/Txt';
-import {colors, radius, size, space} from '../../theme';
+import {Tile} from '../../components/ui/Tile';
+import {space} from '../../theme';
 
 const ICONS = {
   history: 'history',
@@ -23,12 +21,14 @@ export function Places({hidden}) {
   return (
     <View style={styles.places}>
       {routes.map((route) => (
-        <Touch key={route} onPress={() => navigation.navigate(route)} style={styles.place} testID={`home.${route}`}>
-          <Icon name={ICONS[route]} />
-          <Txt variant="small" bold center>
-            {t(`home.tile.${route}`)}
-          </Txt>
-        </Touch>
+        <Tile
+          key={route}
+          icon={ICONS[route]}
+          label={t(`home.tile.${route}`)}
+          onPress={() => navigation.navigate(route)}
+          style={styles.place}
+          testID={`home.${route}`}
+        />
       ))}
     </View>
   );
@@ -36,15 +36,5 @@ export function Places({hidden}) {
 
 const styles = StyleSheet.create({
   places: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-  place: {
-    flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
-    minHeight: size.bar,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.xs,
-    borderRadius: radius.tile,
-    backgroundColor: colors.wash,
-  },
+  place: {flexGrow: 1, minWidth: '30%', maxWidth: '100%'},
 });

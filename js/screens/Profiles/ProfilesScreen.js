@@ -92,7 +92,11 @@ export function ProfilesScreen({navigation}) {
         </Txt>
       ) : null}
       {task === 'add' ? (
-        <NameSheet title={t('profiles.add')} onSave={(name) => dispatch(addProfile(name))} onClose={close} />
+        <NameSheet
+          title={t('profiles.add')}
+          onSave={(name, details) => dispatch(addProfile(name, details))}
+          onClose={close}
+        />
       ) : null}
       {task === 'rename' ? (
         <NameSheet

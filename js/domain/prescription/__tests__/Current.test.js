@@ -1,6 +1,6 @@
 import {makePrescription, PROFILE_ID} from '../../../../test/records';
 import {currentFirst, currentPrescription} from '../Current';
-import {expiriesToShow} from '../Expiry';
+import {expiryWarnings} from '../ExpiryWarnings';
 
 const TODAY = '2027-01-10';
 const issued = (id, issueDate, expiryDate, rest) => makePrescription({id, issueDate, expiryDate, ...rest});
@@ -36,6 +36,6 @@ test('Home warns of no replaced prescription, and of another person’s only whe
     issued('expired', null, '2026-01-01', {profileId: 'child'}),
     issued('soon', null, '2027-03-11', {profileId: 'child'}),
   ];
-  expect(expiriesToShow(all, PROFILE_ID, TODAY)).toMatchObject({own: {id: 'own'}, other: {id: 'soon'}});
-  expect(expiriesToShow(all, PROFILE_ID, '2027-01-09').other).toBeNull();
+  expect(expiryWarnings(all, PROFILE_ID, TODAY)).toMatchObject({own: [{id: 'own'}], others: [{id: 'soon'}]});
+  expect(expiryWarnings(all, PROFILE_ID, '2027-01-09').others).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {toAsciiNumberText} from '../Digits';
-import {countCharacters, fitsLimit, initialsOf, limitCharacters} from '../Text';
+import {countCharacters, distinctInitials, fitsLimit, initialsOf, limitCharacters} from '../Text';
 import {foldForSearch, patternOf, searchable} from '../Loosely';
 
 test('a limit keeps whole characters from the start, and no more than it allows', () => {
@@ -51,4 +51,19 @@ test.each([
 
 test.each(['-1,25', '−1.25', '\u200f-١٫٢٥', '－１．２５', '-१.२५', ' -۱٫۲۵\u00a0'])('%s reads as -1.25', (typed) => {
   expect(toAsciiNumberText(typed)).toBe('-1.25');
+});
+
+test.each([
+  [['Me', 'Kim'], 'M K'],
+  [['Me', 'Mia', 'Max', 'Maria'], 'Me Mi Mx Mr'],
+  [['Ann', 'Anna'], 'A Aa'],
+  [['Jo Smith', 'Jim Smith', 'Jo Brown'], 'Jo Ji JB'],
+])('%j are told apart as %s', (names, initials) => {
+  const shown = names.map((name) =>
+    distinctInitials(
+      name,
+      names.filter((other) => other !== name),
+    ),
+  );
+  expect(shown.join(' ')).toBe(initials);
 });

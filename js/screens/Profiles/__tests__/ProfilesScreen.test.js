@@ -70,3 +70,15 @@ test('a profile takes a full name for the report, and keeps it after a restart',
   expect(await screen.findByText('Alex Example')).toBeVisible();
   expect(selectProfiles(await storedState())[0]).toMatchObject({name: 'Me', fullName: 'Alex Example'});
 });
+
+test('a new profile can be given a date of birth, and gets initials of its own', async () => {
+  await openProfiles();
+  await press('profiles.add');
+  await type('name.field', 'Mia');
+  await press('name.birthDate');
+  await fireEvent(await find('name.birthDate.picker'), 'valueChange', {}, new Date(2019, 4, 6, 12));
+  await press('name.save');
+  await waitFor(() => expect(screen.getAllByTestId('profiles.row')).toHaveLength(2));
+  expect(selectProfiles(await storedState())[1].birthDate).toBe('2019-05-06');
+  expect(screen.getByText('Mi', {includeHiddenElements: true})).toBeOnTheScreen();
+});
