@@ -54,4 +54,4 @@ export function HomeScreen({navigation}) {
   );
 }
 
-const styles = StyleSheet.create({page: {gap: space.sm}});
+const styles = StyleSheet.create({page: {flexGrow: 1, gap: space.sm}});

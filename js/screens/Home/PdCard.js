@@ -100,7 +100,7 @@ export function PdCard({pd, profile}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0, paddingHorizontal: space.sm, paddingVertical: space.sm},
+  card: {flexGrow: 1, justifyContent: 'center', gap: 0, padding: space.sm},
   line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'center', columnGap: space.md},
   head: {paddingHorizontal: size.touch - space.sm},
   lock: {position: 'absolute', top: 0, end: 0},

@@ -50,7 +50,7 @@ export function Prescriptions({current, expiries: {own, others}}) {
         <PrescriptionRow
           key={one.id}
           prescription={one}
-          heading={findById(profiles, one.profileId).name}
+          heading={`${findById(profiles, one.profileId).name} · ${t(`prescription.kind.${one.kind}`)}`}
           testID="home.otherExpiry"
         />
       ))}

@@ -81,6 +81,11 @@ export function OrderScreen({navigation, route}) {
       {fault ? <Notice tone="danger" text={describeFault(order, language)} testID="order.fault" /> : null}
       <GlassesChoice prescription={prescription} value={order.glasses} />
       {order.pds ? <PdPanel order={order}>{verdict}</PdPanel> : verdict}
+      {hasValues(order) ? (
+        <Txt variant="small" color="secondary" center>
+          {t('order.hint')}
+        </Txt>
+      ) : null}
       {prescriptions.length > 0 ? (
         <PrescriptionPicker
           prescriptions={prescriptions}

@@ -21,7 +21,7 @@ export function OrderVerdict({order}) {
     return (
       <>
         {order.pd?.sample ? <Notice tone="danger" text={t('pd.sample')} testID="order.sample" /> : null}
-        <PdVerdict verdict={order.verdict} testID="order.verdict">
+        <PdVerdict verdict={order.verdict} variant="small" testID="order.verdict">
           {order.verdict.records ? (
             <WhichIsWrong records={order.verdict.records} profile={order.profile} testID="order.whichIsWrong" />
           ) : null}

@@ -19,9 +19,6 @@ export function PdPanel({order, children}) {
         <ValueTiles entries={[single]} across={1} variant="display" />
         <ValueTiles entries={others.filter(isOneEye)} across={2} />
         <ValueTiles entries={others.filter((entry) => !isOneEye(entry))} across={1} />
-        <Txt variant="small" color="secondary" center>
-          {t('order.hint')}
-        </Txt>
       </View>
       {children}
       <Txt variant="small" color="secondary" testID="order.origin">

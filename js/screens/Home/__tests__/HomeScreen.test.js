@@ -108,7 +108,7 @@ test.each([
   const kim = makeProfile({name: 'Kim'});
   await openHome({profiles: [makeProfile(), kim], prescriptions: [makePrescription({profileId: kim.id, ...values})]});
   expect(screen.queryAllByText('Expired')).toHaveLength(warnings);
-  expect(screen.queryAllByText('Kim')).toHaveLength(warnings);
+  expect(screen.queryAllByText(/Kim/)).toHaveLength(warnings);
 });
 
 test("Type an optician's PD shows once, also as the next step", async () => {
