@@ -2,17 +2,19 @@
 import {disagree, evidenceOf, outvotedIn, yearsBetween} from './Evidence';
 import {eyePdsOf} from './EyePds';
 import {dayOfPd, isTypedPd} from './PdRecord';
-import {isEvidenceOfTotal, isPrecise} from './TotalSource';
+import {isEvidenceOfTotal, isPrecise, isQuickScan} from './TotalSource';
 
 export {dayOfPd, hasEyePds, isTypedPd} from './PdRecord';
 
-/** Errors within this ratio are equal. A scan's is a share of its PD, so the smallest reading would always win. */
-const EQUAL_ERRORS = 1.15;
+/** Quick scans' errors are equal within this ratio. Each is a share of its PD, so the smallest reading would always win. */
+const EQUAL_SCAN_ERRORS = 1.15;
 
 /** The evidence with the smallest error; among equals the first, which is the newest. */
 export function mostExact(evidence) {
-  const smallest = evidence.reduce((least, {errorMm}) => Math.min(least, errorMm), Infinity);
-  return evidence.find(({errorMm}) => errorMm <= smallest * EQUAL_ERRORS);
+  const best = evidence.reduce((least, one) => (one.errorMm < least.errorMm ? one : least), evidence[0]);
+  const isEqual = ({record, errorMm}) =>
+    isQuickScan(record) && isQuickScan(best.record) && errorMm <= best.errorMm * EQUAL_SCAN_ERRORS;
+  return evidence.find((one) => one === best || isEqual(one));
 }
 
 /** A person's real records up to today as evidence: `all` of it, what is still `standing`, and of that the `totals`. */

@@ -38,8 +38,12 @@ export function pdSeries(measurements, profile, today) {
   const outvoted = outvotedIn(evidence);
   const points = evidence
     .filter((one) => !outvoted.has(one) || yearsBetween(one.day, outvoted.get(one).day) > 1)
-    .map(({day, record}) => ({day, farPdMm: record.farPdMm, errorMm: totalErrorMm(record, profile)}));
-  return thinned(points, mostExact).map((point) => ({...point, errorMm: shownErrorMm(point.errorMm)}));
+    .map(({day, record}) => ({day, record, errorMm: totalErrorMm(record, profile)}));
+  return thinned(points, mostExact).map(({day, record, errorMm}) => ({
+    day,
+    farPdMm: record.farPdMm,
+    errorMm: shownErrorMm(errorMm),
+  }));
 }
 
 const hasDistanceSphere = ({purpose, rightEye, leftEye}) =>

@@ -1,3 +1,5 @@
+import {fittingHeightsOf} from '../fitting/KeptHeights';
+import {describeHeightError, frameFacts} from '../frame/FrameText';
 import {shownErrorMm} from '../optics/ExpectedError';
 import {dayOfPd, isTypedPd} from '../optics/PdRecord';
 import {eyeEntries, pdEntries, withPlainMinus} from '../order/Entries';
@@ -23,6 +25,23 @@ export function describeOrigin({pd, glasses}, {t, format}) {
     (!pd.nearPdMm || glasses === 'computer') && t('report.sheet.nearWorkedOut'),
   ];
   return sentences.filter(Boolean).join(' ');
+}
+
+/** Writes "label: value". The mark keeps a label's closing "(OD)" from running on into its value. */
+const lineWriter =
+  ({t, direction}) =>
+  (label, value) =>
+    t('share.line', {label: direction === 'rtl' ? label + RLM : label, value});
+
+/** The frame, index and fitting heights of an order, a line each, or that progressives still lack the heights. */
+export function frameLines(order, language) {
+  const line = lineWriter(language);
+  const heights = order.glasses && fittingHeightsOf(order.lenses);
+  return [
+    ...frameFacts(order, language).map(({label, text}) => line(label, text)),
+    heights && heights.source !== 'typed' && describeHeightError(heights, language),
+    !heights && order.glasses === 'progressive' && language.t('order.needsHeight'),
+  ].filter(Boolean);
 }
 
 function lensLines({lenses, changes}, {t, format}, line) {
@@ -53,13 +72,13 @@ function pdLines(order, {t, format}, line) {
 export function shareTextOf(order, language) {
   const {t, direction} = language;
   const {profile, pd} = order;
-  // The mark keeps a label's closing "(OD)" from running on into its value.
-  const line = (label, value) => t('share.line', {label: direction === 'rtl' ? label + RLM : label, value});
+  const line = lineWriter(language);
   const paragraphs = [
     [printedName(profile), pd?.sample && t('pd.sample'), describeFault(order, language)],
     order.hasPowers && lensLines(order, language, line),
+    frameLines(order, language),
     pd && pdLines(order, language, line),
   ];
-  const text = paragraphs.filter(Boolean).map((lines) => lines.filter(Boolean).join('\n'));
+  const text = paragraphs.filter((lines) => lines?.length).map((lines) => lines.filter(Boolean).join('\n'));
   return asTyped(text.join('\n\n'), direction);
 }

@@ -14,6 +14,7 @@ import {describeFault, shareTextOf} from '../../domain/wording/ShareText';
 import {shareText} from '../../platform/Share';
 import {GlassesChoice} from './GlassesChoice';
 import {LensPanel} from './LensPanel';
+import {FrameAndReport} from './FrameAndReport';
 import {OrderVerdict} from './OrderVerdict';
 import {PdPanel} from './PdPanel';
 import {useOrder} from './useOrder';
@@ -96,6 +97,7 @@ export function OrderScreen({navigation, route}) {
       ) : null}
       {hasPowers ? <LensPanel order={order} onOtherSign={setOtherSign} /> : null}
       {hasPowers || fault ? null : <EditorButton order={order} />}
+      <FrameAndReport order={order} />
       <Txt variant="small" color="secondary" center>
         {t('common.disclaimer')}
       </Txt>

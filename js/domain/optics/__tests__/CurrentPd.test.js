@@ -23,6 +23,12 @@ test.each(
     ['a scan dated 2099 before a sample', scan('2099-01-01'), scan('2026-06-01', {sample: true})],
     ["one's own scan before another person's", scan('2026-05-01'), scan('2026-06-01', {profileId: 'other'})],
     ["an adult's old typed PD before a new scan", typed('2019-01-01'), own(TODAY)],
+    [
+      'a typed PD before a later one that is nearly as exact',
+      typed('2026-05-01'),
+      precise(TODAY, {solvedErrorMm: 1.05}),
+    ],
+    ['the later of two typed PDs', typed('2026-05-01'), typed('2026-04-01')],
     ['a more exact precise measurement before a typed PD', precise('2024-05-01', {solvedErrorMm: 0.6}), typed(TODAY)],
     ["an optician's PD before the scan that copies it", typed('2026-05-01'), own(TODAY, {totalFrom: 'knownPd'})],
     ['a calibrated scan before a newer average one', own('2024-05-01'), scan(TODAY)],

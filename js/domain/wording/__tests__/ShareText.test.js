@@ -13,12 +13,18 @@ describe.each(['ar', 'he', 'fa', 'ur'])('text shared in %s', (tag) => {
   test.each(['ltr', 'rtl'])("keeps each eye's signs ahead of its numbers in an app that runs %s", (page) => {
     const profile = makeProfile();
     const pd = currentPd([makeMeasurement()], profile, '2026-04-01');
-    const records = {profile, pd, prescription: makePrescription()};
+    const records = {profile, pd, prescription: makePrescription({frame: {lensWidthMm: 52, bridgeMm: 18, armMm: 140}})};
     const lines = shareTextOf(buildOrder({...records, today: '2026-04-01'}), reportLanguage(tag)).split('\n');
     const [right, left] = ['(OD)', '(OS)'].map((eye) => lines.find((line) => line.includes(eye)));
     for (const value of ['-1.25', '-0.50', '90°', '(OD)']) {
       expect(seen(right, page)).toContain(value);
     }
     expect(seen(left, page)).toContain('-1.50');
+    expect(
+      seen(
+        lines.find((line) => line.includes('140')),
+        page,
+      ),
+    ).toMatch(/52.18.140/);
   });
 });

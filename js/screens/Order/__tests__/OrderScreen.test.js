@@ -241,3 +241,23 @@ test("a contact lens's add is copied with its design letter", async () => {
   await press('order.rightAdd');
   expect(fakeClipboard.text).toBe('+2.00 N');
 });
+
+test('progressives say that they need a fitting height, and lead to the frame page', async () => {
+  await openOrder({measurements: [makeTypedPd()], prescriptions: [progressives()]});
+  expect(await find('order.frame')).toHaveTextContent(/also need a fitting height/);
+  await press('order.frame');
+  expect(await find('frame.size')).toBeVisible();
+});
+
+test('the chosen frame, index and fitting heights are shown and shared', async () => {
+  const chosen = {
+    frame: {lensWidthMm: 52, bridgeMm: 18, armMm: 140, lensHeightMm: null},
+    lensIndex: 1.67,
+    fittingHeights: {source: 'measured', rightMm: 21.5, leftMm: 22, errorMm: 2, frameSize: '52-18'},
+  };
+  await openOrder({measurements: [makeTypedPd()], prescriptions: [{...progressives(), ...chosen}]});
+  const facts = /52.18.140.*1\.67.*Right \(OD\) 21\.5 mm.*Left \(OS\) 22\.0 mm.*2\.0 mm/s;
+  expect(await find('order.frame')).toHaveTextContent(facts);
+  expect(await sharedText()).toMatch(facts);
+  expect(screen.queryByText(/also need a fitting height/)).toBeNull();
+});
