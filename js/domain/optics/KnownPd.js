@@ -54,20 +54,27 @@ function readPair(first, second) {
   return {error: asEyes.error === 'outOfRange' ? 'outOfRange' : 'pairMismatch'};
 }
 
-function readNumbers(numbers) {
-  if (numbers.length === 2 && numbers.every(({field}) => !field)) {
+/** The values that one text names, before they are checked against each other. */
+function valuesOf(text) {
+  const numbers = text.length > KNOWN_PD_LIMIT ? null : labelledNumbers(text);
+  if (numbers?.length === 2 && numbers.every(({field}) => !field)) {
     return readPair(numbers[0].mm, numbers[1].mm);
   }
-  const values = Object.fromEntries(numbers.map(({field, mm}) => [field ?? 'farPdMm', mm]));
-  return Object.keys(values).length === numbers.length ? checkKnownPd(values) : {error: 'unreadable'};
+  const values = Object.fromEntries((numbers ?? []).map(({field, mm}) => [field ?? 'farPdMm', mm]));
+  return Object.keys(values).length === numbers?.length ? values : {error: 'unreadable'};
+}
+
+/** As `parseKnownPd`, for a PD that a paper gives in several places, which must agree. */
+export function parseKnownPds(texts) {
+  const entries = texts.flatMap((text) => Object.entries(valuesOf(text))).filter(([, value]) => value !== null);
+  const values = Object.fromEntries(entries);
+  const agrees = entries.every(([field, value]) => values[field] === value);
+  const error = values.error ?? (agrees ? checkKnownPd(values).error : 'unreadable');
+  return error ? {error} : checkKnownPd(values);
 }
 
 /**
  * Reads a PD as opticians write it: one value, right/left, far/near, or values with labels. Gives {farPdMm, nearPdMm,
  * rightPdMm, leftPdMm}, the last three null where there is none, or {error}, a key of `calibration.knownError`.
  */
-export function parseKnownPd(text) {
-  const numbers = text.length > KNOWN_PD_LIMIT ? null : labelledNumbers(text);
-  const read = numbers ? readNumbers(numbers) : {error: 'unreadable'};
-  return read.error ? {error: read.error} : read;
-}
+export const parseKnownPd = (text) => parseKnownPds([text]);

@@ -1,34 +1,26 @@
-import {toAsciiNumberText} from '../text/Digits';
+import {TERM, VOCABULARY} from '../prescription/Vocabulary';
+import {plainText} from '../text/PlainText';
 
-// The words round a PD on English, French, German, Spanish, Portuguese, Japanese and Chinese papers.
-const FIELD_WORDS = {
-  rightPdMm: 'od r re ra rpd right rechts droit droite derecho direito 右 右眼 右目',
-  leftPdMm: 'os og oe oi l le la lpd left links gauche izquierdo esquerdo 左 左眼 左目',
-  farPdMm: 'far dist distance fern ferne loin vl lejos longe 远用 遠用',
-  nearPdMm: 'near reading nah nähe près pres vp cerca perto 近用',
-};
-const MILLIMETRES = 'mm мм ㎜ 毫米 公釐 ミリ مم ملم';
-const CENTIMETRES = 'cm см ㎝ 厘米 公分 センチ سم';
-const PD_WORDS =
-  'pd ipd dp dip dnp ep eip ou ao total binocular mono monocular eye de pupillendistanz pupillenabstand augenabstand ' +
-  'auge écart ecart écarts ecarts pupillaire pupillaires oeil œil ojo olho pupilar interpupilar nasopupilar ' +
-  'distancia distância 瞳距 瞳孔距離 瞳孔距离 瞳孔間距離';
-/** Names of a PD that hold a word or a number with another meaning: "distance" alone is the far PD. */
-const PD_PHRASES = /(?:inter)?pupil(?:lary)? distance|distance (?:inter)?pupillaire|(?:1\/2|demi)[ -]?(?=[ée]cart)/g;
-
-const meaning = (words, token) => words.split(' ').map((word) => [word, token]);
-const WORDS = new Map([
-  ...Object.entries(FIELD_WORDS).flatMap(([field, words]) => meaning(words, {field})),
-  ...meaning(`${MILLIMETRES} ${PD_WORDS}`, {}),
-  ...meaning(CENTIMETRES, {isCentimetres: true}),
-]);
-const LONGEST_FIRST = [...WORDS.keys()].sort((a, b) => b.length - a.length);
-// A Latin word must end where it matches. Japanese and Chinese leave no space: "遠用PD".
-const WORD = LONGEST_FIRST.map((word) => word + (/[a-z]$/.test(word) ? '(?![a-z])' : '')).join('|');
-const TOKEN = new RegExp(`\\d+(?:\\.\\d+)?|${WORD}`, 'g');
+const FIELD_OF = {rightEye: 'rightPdMm', leftEye: 'leftPdMm', far: 'farPdMm', near: 'nearPdMm'};
+/** "RA" and "LA" are the eyes here, though not everywhere on a paper. "Demi-écart" is one eye's PD. */
+const tidy = (text) =>
+  plainText(text)
+    .replace(/\b([rl])a\b/g, '$1')
+    .replace(/(?:1\/2|0\.5|demi)[ -]?(?=ecart)/g, '');
+const TOKEN = new RegExp(`\\d+(?:\\.\\d+)?|${TERM}`, 'g');
 const SEPARATORS = /^[ /\\|+;:=().、]*$/;
 /** No PD is this small in millimetres, or larger in centimetres. */
 const MAX_CENTIMETRES = 10;
+
+/** A number, a word that names a field, a word that changes nothing, or null for a word that has no place in a PD. */
+function tokenOf(text) {
+  const {type, value} = VOCABULARY.get(text) ?? {};
+  if (!type) {
+    return {value: Number(text)};
+  }
+  const belongs = type === 'filler' || value in FIELD_OF || ['pd', 'both', 'cm'].includes(value);
+  return belongs ? {field: FIELD_OF[value], isCentimetres: value === 'cm'} : null;
+}
 
 /** Labels may stand before their numbers, after them, or together as a heading: 'R/L 31/32'. */
 function labelled(tokens) {
@@ -36,6 +28,10 @@ function labelled(tokens) {
   const numbers = tokens.filter(({value}) => value !== undefined);
   if (fields.length === numbers.length) {
     return numbers.map(({value}, index) => ({value, field: fields[index].field}));
+  }
+  // "Distance PD 31/32" and "Distance PD R 31 L 32" say no more than they would without their first word.
+  if (fields[0]?.field === 'farPdMm' && tokens.indexOf(fields[0]) < tokens.indexOf(numbers[0]) && numbers.length > 1) {
+    return labelled(tokens.filter((token) => token !== fields[0]));
   }
   // A total may stand before its two halves, as "63 (31/32)".
   if (fields.length === 0 && numbers.length === 3 && numbers[0].value > Math.max(numbers[1].value, numbers[2].value)) {
@@ -48,17 +44,13 @@ function labelled(tokens) {
 
 /** The numbers in a written PD, as [{mm, field}] with `field` set where a label names it. Null for any other text. */
 export function labelledNumbers(text) {
-  const plain = toAsciiNumberText(text)
-    .toLowerCase()
-    .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
-    .replace(PD_PHRASES, ' ')
-    .replace(/·/g, '.');
+  const plain = tidy(text);
+  const tokens = (plain.match(TOKEN) ?? []).map(tokenOf);
   const isCutShort = /[/\\|+]$/.test(plain);
   const hasSplitNumber = /\d\.\d+\.\d|\d\. \d(?!\d)/.test(plain);
-  if (isCutShort || hasSplitNumber || !SEPARATORS.test(plain.replace(TOKEN, ''))) {
+  if (isCutShort || hasSplitNumber || tokens.includes(null) || !SEPARATORS.test(plain.replace(TOKEN, ''))) {
     return null;
   }
-  const tokens = (plain.match(TOKEN) ?? []).map((token) => WORDS.get(token) ?? {value: Number(token)});
   const inCentimetres = tokens.some(({isCentimetres}) => isCentimetres);
   const toMm = (value) => Math.round(value * (inCentimetres && value < MAX_CENTIMETRES ? 1000 : 100)) / 100;
   return labelled(tokens)?.map(({value, field}) => ({mm: toMm(value), field})) ?? null;

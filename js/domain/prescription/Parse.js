@@ -1,6 +1,7 @@
+import {plainText} from '../text/PlainText';
 import {FIELDS} from './FieldTable';
 import {BASE_OF} from './Format';
-import {plainText, VOCABULARY} from './paste/Vocabulary';
+import {VOCABULARY} from './Vocabulary';
 
 const MAX_VALUE_LENGTH = 40;
 

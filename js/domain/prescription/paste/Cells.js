@@ -1,143 +1,157 @@
-import {EYES} from '../Format';
-import {onlyReading, readingsOf} from './Columns';
-import {isSigned, isWhole} from './Tokens';
+import {makesLens, onlyReading, ownFieldOf, placings} from './Columns';
+import {amountOf, is, isFilled, isSigned, isWhole} from './Tokens';
 import {Unreadable} from './Unreadable';
 
-/** Values that a paper may give once for both eyes. */
+const USUAL_COLUMNS = ['sph', 'cyl', 'axis', 'add'];
+/** What a paper may give once for both eyes, and what is no eye's. */
 const SHARED = ['add', 'intermediateAdd', 'baseCurve', 'diameter', 'brand'];
-const POWERS = ['sph', 'cyl', 'axis'];
 const OF_NO_EYE = ['pd', 'nearPd', 'vertexMm', 'other'];
 
-const isFilled = ({type}) => type !== 'blank';
-const isPowerLike = (value) =>
-  isSigned(value) || ['zero', 'balance'].includes(value.type) || /\.(00|25|50|75)$/.test(value.text);
-const forEye = (cells, eye) => cells.map((cell) => ({...cell, eye}));
+const isPowerLike = (one) =>
+  isSigned(one) || ['zero', 'balance', 'level'].includes(one.type) || /^\d?\d\.(00|25|50|75)[dn]?$/.test(one.text);
 
-/** A row's values without stray numbers from the lines below it. A stray power may have lost its eye, and is refused. */
-function ownValues({values, line}) {
-  const inRow = values.filter((value) => value.type !== 'brand');
-  // A second sphere belongs to an eye whose name is missing.
-  if (inRow.filter(({field}) => field === 'sph').length > 1) {
+/** A prism, a brand, an acuity or a PD is itself under any label. For other values the label decides. */
+function fieldOf({token, label}) {
+  const own = ownFieldOf(token);
+  return ['prism', 'brand', 'pd'].includes(own) || is(token, 'acuity') ? own : (label?.value ?? own);
+}
+
+/** A number that belongs to nothing is passed over. A power may have lost its eye, and is refused. */
+function without(strays, items) {
+  if (strays.some(({token}) => isPowerLike(token) || token.value === 'prism')) {
     throw new Unreadable('noEye');
   }
-  // A sphere beside its eye may have its cylinder and axis on the next two lines.
-  const runsDown = inRow[1]?.first && inRow[2]?.first && isWhole(inRow[2]);
-  const isOneLine = !runsDown && inRow.some((value) => value.line === line && isFilled(value) && !value.label?.first);
-  const own = values.filter((value) => {
-    const at = inRow.indexOf(value);
-    const followsOwn = inRow.slice(0, at).some((other) => other.field && other.line === value.line);
-    const isBelow = value.line !== line && (isOneLine || inRow[at - 1]?.label) && !followsOwn;
-    const isStray =
-      at >= 0 &&
-      !value.field &&
-      value.type !== 'base' &&
-      (isBelow || (value.afterWord && (at > 0 || value.line !== line)));
-    if (isStray && (isPowerLike(value) || value.type === 'level')) {
-      throw new Unreadable('noEye');
-    }
-    return !isStray;
-  });
-  // Text recognition can put a prism's base on the line after its amount.
-  return own.map((value, at) =>
-    own[at + 1]?.type === 'base' && !value.field && value.type === 'number' ? {...value, field: 'prism'} : value,
-  );
+  return items.filter((item) => !strays.includes(item));
 }
 
-/** A row in which the eyes stand side by side: its first values are one eye's, and the rest the other's. */
-function cellsSideBySide({eyes, label, columns, together, values}, earlier) {
-  const field = label?.value;
-  const read = (some) => {
-    const given = some.filter(isFilled);
-    if (!label) {
-      return readingsOf(some, columns);
-    }
-    return given.length > 1 && field !== 'prism'
-      ? []
-      : [given.map((value) => ({...value, field: value.type === 'brand' ? 'brand' : field}))];
+/** A row's own items: those beside its eye or a label, or running down the page one to a line. */
+function withoutStrays({eyes: [eye], items}) {
+  const values = items.filter(({token}) => !['brand', 'pd'].includes(token.type));
+  const startsBeside = values[0]?.token.line === eye.line && isFilled(values[0].token);
+  const runsDown = !startsBeside || (values[1]?.token.line > eye.line && isWhole(values[2]?.token));
+  const isStray = ({token, label}, at) => {
+    const isBeside = token.line === eye.line || values.find((other) => other.token.line === token.line).label;
+    const isLoose = !isBeside && !is(token, 'base') && (!runsDown || values[at - 1]?.label);
+    return !label && (isLoose || is(token, 'number', 'other'));
   };
-  const own = values.filter(
-    (value) => !label || value.line === values[0].line || values[1]?.line !== values[0].line || isPowerLike(value),
-  );
-  const readings = own
-    .slice(1, 30)
-    .flatMap((_, at) =>
-      read(own.slice(0, at + 1)).flatMap((first) =>
-        read(own.slice(at + 1)).map((second) => [...forEye(first, eyes[0]), ...forEye(second, eyes[1])]),
-      ),
-    );
-  if (readings.length === 0 && (together || OF_NO_EYE.includes(field) || !own.some(isFilled))) {
-    const whole = OF_NO_EYE.includes(field) ? [own.map((value) => ({...value, field}))] : read(own);
-    return forEye(onlyReading(whole, own), 'both');
-  }
-  // A lone axis belongs to the one eye that has a cylinder, and a lone base to the one with a prism.
-  const owners = earlier.filter((cell) => cell.field === {axis: 'cyl', base: 'prism'}[field] && Number(cell.text));
-  if (own.length === 1) {
-    if (owners.length !== 1) {
-      throw new Unreadable('noEye');
-    }
-    return [{...own[0], field, eye: owners[0].eye}];
-  }
-  return onlyReading(readings, own);
+  return without(values.filter(isStray), items);
 }
 
-/** Decides the eye of a labelled value that stands apart from its eye's other values, after both eyes. */
-function eyeOf(cell, row, rows, cells) {
-  const [eye] = row.eyes;
-  const other = EYES.find((one) => one !== eye);
-  const otherRow = rows.slice(0, rows.indexOf(row)).findLast(({eyes}) => eyes[0] === other);
-  const line = cell.label?.line ?? cell.line;
-  const opener = row.values.find((value) => value.line === cell.line);
-  const isApart =
-    line !== row.line && (opener.label?.first || opener.type === 'brand') && !POWERS.includes(opener.field);
-  const otherHasIt = cells.some((one) => one.eye === other && one.field === cell.field);
+function cellsOfEye(row) {
+  const [{value: eye}] = row.eyes;
+  const columns = row.table?.columns ?? USUAL_COLUMNS;
+  const items = withoutStrays(row);
+  // A box's curve and diameter show by their size: "8.6/-2.00/14.2".
+  const sizeOf = ({token}) =>
+    /^[7-9]\.\d$/.test(token.text) ? 'baseCurve' : /^1[345]\.\d$/.test(token.text) && 'diameter';
+  const isBox = new Set(items.map(sizeOf).filter(Boolean)).size === 2;
+  const cells = items.map((item) => ({...item, eye, field: fieldOf(item) ?? (isBox && sizeOf(item))}));
+  const known = cells.filter(({field}) => field);
+  if (known.filter(({field, token}) => field === 'sph' && isFilled(token)).length > 1) {
+    throw new Unreadable('noEye');
+  }
+  const free = [...columns];
+  known.forEach(({field}) => free.includes(field) && free.splice(free.indexOf(field), 1));
+  // With no header, what follows "x 90" is no sphere or cylinder, unless the cylinder is marked and came first.
+  const axisAt = row.table || !free.includes('cyl') ? -1 : cells.findIndex(({field}) => field === 'axis');
+  const afterAxis = axisAt < 0 ? [] : cells.slice(axisAt).map(({token}) => token);
+  const slots = free.map((field) => ({eye, field}));
+  const read = (tokens) =>
+    placings(tokens, slots)
+      .filter((placed) => !placed.some(({field, token}) => ['sph', 'cyl'].includes(field) && afterAxis.includes(token)))
+      .map((placed) => [...known, ...placed])
+      .filter((lens) => makesLens(lens, columns, Boolean(row.table)));
+  const open = cells.filter(({field}) => !field).map(({token}) => token);
+  return onlyReading(open, read, Boolean(row.table) && cells.length === columns.length);
+}
+
+/** Under the two eyes' names a label has a value for each. A lone axis belongs to the one eye that has a cylinder. */
+function cellsUnderLabel({eyes, items}, earlier) {
+  const [{label, token: first}] = items;
+  const isBelow = ({token}) => first.line === label.line && token.line > label.line && !is(token, 'base');
+  const own = without(items.filter(isBelow), items).filter(({token}, at) => at < 2 || isFilled(token));
+  const needs = {axis: 'cyl', base: 'prism'}[label.value];
+  const needing = earlier.filter(({field, token}) => field === needs && amountOf(token)).map(({eye}) => eye);
+  const owners = own.length === 2 ? eyes.map(({value}) => value) : needing;
+  if (own.length !== owners.length && own.some(({token}) => isFilled(token))) {
+    throw new Unreadable('noEye');
+  }
+  return own.map((item, at) => ({...item, eye: owners[at] ?? 'both', field: fieldOf(item)}));
+}
+
+/** Both eyes' values in one run. They may go eye by eye or column by column, and must make sense in one way only. */
+function cellsInOneRun({eyes, table, items}) {
+  const columns = table?.columns ?? USUAL_COLUMNS;
+  const byEye = eyes.flatMap(({value: eye}) => columns.map((field) => ({eye, field})));
+  const byColumn = columns.flatMap((field) => byEye.filter((slot) => slot.field === field));
+  const isLens = (own) => own.length > 0 && makesLens(own, columns, Boolean(table));
+  const read = (tokens) =>
+    (table?.isTwice ? [byEye] : [byEye, byColumn])
+      .flatMap((slots) => placings(tokens, slots))
+      .filter((cells) => eyes.every(({value}) => isLens(cells.filter(({eye}) => eye === value))));
+  const tokens = items.map(({token}) => token);
+  return onlyReading(tokens.length === byEye.length ? tokens : tokens.filter(isFilled), read);
+}
+
+function cellsOfRow(row, earlier) {
+  if (row.eyes.length === 1) {
+    return cellsOfEye(row);
+  }
+  const isKnown = (item) => [...OF_NO_EYE, ...(row.eyes.length === 0 ? SHARED : [])].includes(fieldOf(item));
+  const known = row.items.filter((item) => isKnown(item) && !(is(item.token, 'number', 'other') && !item.label));
+  const items = row.items.filter((item) => !known.includes(item));
+  const read = items[0]?.label ? cellsUnderLabel : cellsInOneRun;
+  const others = row.eyes.length === 0 || items.length === 0 ? without(items, []) : read({...row, items}, earlier);
+  return [...others, ...known.map((item) => ({...item, eye: 'both', field: fieldOf(item)}))];
+}
+
+/** A value that only one eye has, and that stands apart from that eye's name and sphere, may be both eyes' or either's. */
+function eyeOf(cell, cells) {
+  const {eye, field, label, token, eyes} = cell;
+  const others = cells.filter((other) => ![eye, 'both'].includes(other.eye) && !OF_NO_EYE.includes(other.field));
+  const sphere = cells.find((other) => other.eyes === eyes && other.field === 'sph');
+  const {line} = label ?? token;
+  const isLast = cells.indexOf(others.at(-1)) < cells.indexOf(cell);
+  const endsOneLine = label && sphere && isLast && others.at(-1)?.eyes[0].line === line && SHARED.includes(field);
+  const isBeside =
+    [eyes[0]?.line, sphere?.token.line].some((own) => own === line || own === token.line) && !endsOneLine;
   if (
+    isBeside ||
+    eyes.length !== 1 ||
     eye === 'both' ||
-    !otherRow ||
-    otherHasIt ||
-    (!isApart && !(cell.label && otherRow.line === line && row.values[0].label !== cell.label))
+    others.length === 0 ||
+    others.some((other) => other.field === field)
   ) {
     return eye;
   }
-  const isList = row.values.some(({label, field}) => label?.first && field === 'sph');
-  if (cell.field === 'prism' && isApart && !isList) {
-    throw new Unreadable('noEye');
-  }
-  if (!SHARED.includes(cell.field) || row.values[0].label === cell.label) {
+  const isNamed = label || field === 'brand';
+  const isInRow = sphere?.token.line === eyes[0].line;
+  if (
+    !SHARED.includes(field)
+      ? !(label && isLast && isInRow && (field === 'prism' || !sphere.label))
+      : !isInRow && !(isLast && isNamed)
+  ) {
     return eye;
   }
-  // Each contact lens has its own add.
-  if (cell.field === 'add' && row.values.some(({field}) => field === 'baseCurve') && isList) {
-    return eye;
-  }
-  // At the end of a list of one eye's values, an add could be that eye's or both eyes'.
-  if (isList && /add$/i.test(cell.field) && !cell.label.afterGap && isFilled(cell)) {
+  // With no gap before it, an add that ends a list of one eye's labelled values may be that eye's.
+  const endsList =
+    !isInRow && sphere?.label && /add$/i.test(field) && cells.some((other) => other.token.line === line - 1);
+  if (!SHARED.includes(field) || !isLast || !isNamed || !sphere || endsList) {
     throw new Unreadable('noEye');
   }
   return 'both';
 }
 
-/** Every value of the rows with its `field`, its `section` and its `eye`, which may be 'both'. */
+/** Every value of the rows as a cell: `{token, label, field, section, eye}`, with the `eyes` that its row named. */
 export function cellsOf(rows) {
   const cells = [];
   for (const row of rows) {
-    const {eyes, section, columns} = row;
-    if (row.values.some(({type}) => type === 'damaged')) {
+    if (row.items.some(({token}) => is(token, 'damaged'))) {
       throw new Unreadable('unclear');
     }
-    if (eyes.length === 2) {
-      cells.push(...cellsSideBySide(row, cells).map((cell) => ({...cell, section})));
-    } else if (eyes.length === 0) {
-      const fieldOf = (value) => (value.type === 'brand' ? 'brand' : value.field);
-      const known = row.values.filter((value) => [...SHARED, ...OF_NO_EYE].includes(fieldOf(value)));
-      if (row.values.some((value) => !known.includes(value) && (isPowerLike(value) || value.base))) {
-        throw new Unreadable('noEye');
-      }
-      cells.push(...known.map((value) => ({...value, field: fieldOf(value), section, eye: 'both'})));
-    } else {
-      const values = ownValues(row);
-      const read = onlyReading(readingsOf(values, columns), values);
-      cells.push(...read.map((cell) => ({...cell, section, eye: eyeOf(cell, row, rows, cells)})));
-    }
+    cells.push(...cellsOfRow(row, cells).map((cell) => ({...cell, section: row.section, eyes: row.eyes})));
   }
-  return cells;
+  return cells.map((cell) =>
+    isFilled(cell.token) && !OF_NO_EYE.includes(cell.field) ? {...cell, eye: eyeOf(cell, cells)} : cell,
+  );
 }

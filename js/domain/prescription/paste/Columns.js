@@ -1,133 +1,96 @@
+import {FIELDS} from '../FieldTable';
 import {parseValue} from '../Parse';
-import {isSigned, isWhole} from './Tokens';
+import {amountOf, is, isSigned, isWhole} from './Tokens';
 import {Unreadable} from './Unreadable';
 
-const USUAL_COLUMNS = ['sph', 'cyl', 'axis', 'add'];
-const MOST_COLUMNS = 14;
-const FIELD_OF_TYPE = {level: 'add', acuity: 'other', base: 'base', brand: 'brand'};
+/** A row with more ways to be read than this is no prescription. */
+const MAX_PLACINGS = 2000;
+const FIELD_OF_TYPE = {level: 'add', acuity: 'other', base: 'base', brand: 'brand', pd: 'pd'};
 
-const isBlank = (value) => value?.type === 'blank';
-const isZero = (value) =>
-  value?.type === 'zero' || (value?.type === 'number' && Number(value.text.replace('±', '')) === 0);
-const isUnsignedIn = (value, min, max) =>
-  value.type === 'number' && !isSigned(value) && Number(value.text) >= min && Number(value.text) <= max;
+const isUnsignedIn = (one, min, max) =>
+  is(one, 'number') && !isSigned(one) && amountOf(one) >= min && amountOf(one) <= max;
 
-/** Powers are written with two decimals, and acuity with one. */
-const mayBeAcuity = ({text}) => /^\d\.\d$/.test(text ?? '');
+/** The field that a value shows by itself, wherever it stands. */
+export const ownFieldOf = (one) => FIELD_OF_TYPE[one.type] ?? (is(one, 'number') ? one.value : undefined);
 
-/** A value as the text of one cell. */
-export const textOf = ({type, text, unit}) => (type === 'blank' ? '' : text + (unit === 'du' ? '度' : ''));
-
-function fits(field, value) {
-  if (value.unit === 'degrees' || field === 'base') {
-    return field === 'axis' ? isUnsignedIn(value, 0, 180) : field === 'base' && /^(0|90|180|270)$/.test(value.text);
+function fits(field, one) {
+  if (is(one, 'blank') || ownFieldOf(one)) {
+    return is(one, 'blank') || ownFieldOf(one) === field;
   }
-  if (['pd', 'nearPd'].includes(field)) {
-    return isUnsignedIn(value, 20, 80);
+  if (!FIELDS[field]) {
+    return {
+      base: /^(0|90|180|270)$/.test(one.text),
+      prism: isUnsignedIn(one, 0, 10),
+      other: isUnsignedIn(one, 0, 60) && !/^[1-4]\.(00|25|50|75)$/.test(one.text),
+      pd: isUnsignedIn(one, 20, 80),
+      nearPd: isUnsignedIn(one, 20, 80),
+    }[field];
   }
-  if (field === 'other') {
-    return isUnsignedIn(value, 0, 60) && !/^[1-4]\.(00|25|50|75)$/.test(value.text);
-  }
-  if (field === 'prism') {
-    return isUnsignedIn(value, 0, 10);
-  }
-  const needsMark = /add$/i.test(field) && isWhole(value) && !isZero(value);
-  return !needsMark && !(field === 'axis' && isSigned(value)) && !parseValue(field, textOf(value)).error;
+  // With no label, "2" or "+2" is as likely a count as an add.
+  const isCount = /add$/i.test(field) && /^\+?[1-9]$|^[1-9]\d+$/.test(one.text);
+  return !isCount && !(field === 'axis' && isSigned(one)) && !parseValue(field, one.text, 'contacts').error;
 }
 
-/** Gives a field to the values that show theirs: a bracketed cylinder and its axis, a box's curve and diameter. */
-function withOwnFields(values) {
-  const own = values.map((value) => ({...value, field: FIELD_OF_TYPE[value.type] ?? value.field}));
-  const claim = (field, isIt) => {
-    const value = !own.some((one) => one.field === field) && own.find((one) => !one.field && isIt(one));
-    return value && Object.assign(value, {field});
-  };
-  claim(
-    'cyl',
-    (value) =>
-      value.bracketed && value.type === 'number' && (!isWhole(value) || isZero(value)) && value.unit !== 'degrees',
-  );
-  if (own.some(({field}) => field === 'cyl')) {
-    claim('axis', (value) => isWhole(value) && (value.unit === 'degrees' || value.bracketed));
-  }
-  const isCurve = (value) => isUnsignedIn(value, 7, 9.9) && !isWhole(value);
-  if (own.some(isCurve) && claim('diameter', (value) => isUnsignedIn(value, 13, 15.5) && !isWhole(value))) {
-    claim('baseCurve', isCurve);
-  }
-  return own;
-}
-
-/** Every way to put values into columns in their order. A table pasted as text has often lost its empty cells. */
-function placings([value, ...rest], columns) {
-  if (!value) {
-    return [[]];
-  }
-  return columns
-    .slice(0, isBlank(value) ? 1 : columns.length - rest.length)
-    .flatMap((field, at) =>
-      isBlank(value) || (fits(field, value) && !value.cannotBe?.includes(field))
-        ? placings(rest, columns.slice(at + 1)).map((others) => [{...value, field, placed: true}, ...others])
-        : [],
+/**
+ * Every way to put values, in their order, into slots of `{eye, field}`. A table pasted as text has often lost its
+ * empty cells, so a value may skip slots. An empty cell that is still there takes the very next.
+ */
+export function placings(tokens, slots) {
+  let ways = [{cells: [], next: 0}];
+  tokens.forEach((one, at) => {
+    const fitting = slots.map(({field}) => fits(field, one));
+    const lastSlot = slots.length - (tokens.length - at);
+    ways = ways.flatMap(({cells, next}) =>
+      slots.flatMap((slot, index) =>
+        index >= next && index <= (is(one, 'blank') ? next : lastSlot) && fitting[index]
+          ? [{cells: [...cells, {...slot, token: one}], next: index + 1}]
+          : [],
+      ),
     );
+    if (ways.length > MAX_PLACINGS) {
+      throw new Unreadable('unclear');
+    }
+  });
+  return ways.map(({cells}) => cells);
 }
 
-/** Whether placed values make a lens: a sphere first, a cylinder with its axis, and a prism with its base. */
-function makesLens(cells, columns, hasHeader, isFull) {
+/** Whether one eye's cells make a lens: a sphere first, a cylinder with its axis, and a prism with its base. */
+export function makesLens(cells, columns, hasHeader) {
   const cell = (name) => cells.find(({field}) => field === name);
-  const holds = (name) => Boolean(cell(name)) && !isBlank(cell(name)) && !isZero(cell(name));
-  const isPlaced = (name) => cell(name)?.placed && !isBlank(cell(name));
-  const hasSphere = cell('sph') && (!isBlank(cell('sph')) || holds('cyl') || isFull);
-  const needsSphere = isPlaced('cyl') || (isPlaced('add') && columns.includes('sph'));
+  const isGiven = (name) => cell(name) && !is(cell(name).token, 'blank');
+  const holds = (name) => isGiven(name) && amountOf(cell(name).token) !== 0;
+  const isPlaced = (name) => isGiven(name) && !cell(name).label && !ownFieldOf(cell(name).token);
+  const isGuess = (name) => isPlaced(name) && holds(name);
+  const hasSphere = isGiven('sph') || (cell('sph') && (holds('cyl') || cells.length === columns.length));
+  // With no header, an add follows a cylinder or its absence. Powers have two decimals, and an acuity has one.
+  const looksLikeAdd = () =>
+    cell('cyl') && (isSigned(cell('add').token) || (holds('axis') && /\.\d\d/.test(cell('add').token.text)));
   return (
-    (hasSphere || !needsSphere) &&
-    (!isPlaced('cyl') || !holds('cyl') || (cell('axis') && !isBlank(cell('axis')))) &&
-    (!isPlaced('axis') || !holds('axis') || (cell('cyl') && !isBlank(cell('cyl')))) &&
-    (!isPlaced('prism') || !holds('prism') || cells.some(({field}) => field === 'base')) &&
-    (!isPlaced('base') || !holds('base') || holds('prism')) &&
-    (hasHeader ||
-      !isPlaced('add') ||
-      (cell('cyl') && (isSigned(cell('add')) || (holds('axis') && !mayBeAcuity(cell('add'))))))
+    (hasSphere || !(isPlaced('cyl') || (isPlaced('add') && columns.includes('sph')))) &&
+    (!isGuess('cyl') || isGiven('axis')) &&
+    (!holds('axis') || isGiven('cyl') || !['sph', 'axis', 'add'].some(isPlaced)) &&
+    (!isGuess('prism') || cell('base')) &&
+    (!isGuess('base') || holds('prism')) &&
+    (!isPlaced('add') || hasHeader || looksLikeAdd())
   );
-}
-
-/** The different readings of one eye's values, each a list of values with their `field`. */
-export function readingsOf(values, header) {
-  const columns = header ?? USUAL_COLUMNS;
-  const own = withOwnFields(values);
-  const known = own.filter(({field}) => field);
-  const free = [...columns];
-  known.forEach(({field}) => free.includes(field) && free.splice(free.indexOf(field), 1));
-  // What follows "x 90" is no sphere or cylinder, unless the cylinder is marked and so may have come first.
-  const axisAt = known.some(({field}) => field === 'cyl') ? -1 : own.findIndex(({field}) => field === 'axis');
-  const open = own.flatMap((value, at) =>
-    value.field ? [] : [{...value, cannotBe: axisAt < 0 ? [] : at > axisAt ? ['sph', 'cyl'] : ['add']}],
-  );
-  const isFull = Boolean(header) && own.length === columns.length;
-  const read = (some) =>
-    some.length > free.length || free.length > MOST_COLUMNS
-      ? []
-      : placings(some, free)
-          .map((placed) => [...known, ...placed])
-          .filter((cells) => makesLens(cells, columns, Boolean(header), isFull));
-  const exact = read(open);
-  // Dashes and tabs also serve as punctuation.
-  return exact.length > 0 || (isFull && open.every(({text}) => text !== '-'))
-    ? exact
-    : read(open.filter((value) => !isBlank(value)));
 }
 
 const signatureOf = (cells) =>
   cells
-    .filter((cell) => !isBlank(cell) && cell.field !== 'other' && (!isZero(cell) || cell.field === 'sph'))
-    .map(({eye, field, text}) => `${eye} ${field} ${text}`)
+    .filter(({field, token}) => !is(token, 'blank') && field !== 'other' && (amountOf(token) !== 0 || field === 'sph'))
+    .map(({eye, field, token}) => `${eye} ${field} ${token.text}`)
     .sort()
     .join();
 
-/** The one reading of `values`. With none, or with several that differ, the text is refused. */
-export function onlyReading(readings, values) {
+/** The one reading of `tokens` that `read` finds. With none, or with several that differ, the text is refused. */
+export function onlyReading(tokens, read, isFullRow) {
+  const exact = read(tokens);
+  // Dashes and tabs also serve as punctuation, unless they fill the row's cells exactly.
+  const isSure = exact.length > 0 || (isFullRow && tokens.every(({text}) => text !== '-'));
+  const readings = isSure ? exact : read(tokens.filter((one) => !is(one, 'blank')));
   if (new Set(readings.map(signatureOf)).size === 1) {
     return readings[0];
   }
-  const lacksSign = (value) => !value.field && isUnsignedIn(value, 0.1, 20) && /\.(00|25|50?|75)$/.test(value.text);
-  throw new Unreadable(readings.length === 0 && values.some(lacksSign) ? 'sign' : 'unclear');
+  const lacksSign = (one) => isUnsignedIn(one, 0.1, 20) && !isWhole(one) && /\.(00|25|50?|75)$/.test(one.text);
+  throw new Unreadable(readings.length === 0 && tokens.some(lacksSign) ? 'sign' : 'unclear');
 }

@@ -1,89 +1,114 @@
+import TRANSLATED from '../../../../json/paperWords.json';
 import {isDay} from '../../calendar/Days';
-import {plainText} from './Vocabulary';
+import {plainText} from '../../text/PlainText';
+import {anyOf} from '../Vocabulary';
 
-const MONTHS = [
-  'jan(?:uary|vier|v|uar|eiro)?|ene(?:ro)?',
-  'feb(?:ruary|ruar|rero)?|fev(?:rier|r|ereiro)?',
-  'mar(?:ch|s|z|zo|co)?',
-  'apr(?:il)?|avr(?:il)?|abr(?:il)?',
-  'mayo?|maio?',
-  'jun(?:e|i|io|ho)?|juin',
-  'jul(?:y|i|io|ho)?|juil(?:let)?',
-  'aug(?:ust)?|aout|ago(?:sto)?',
-  'sep(?:t|tember|tembre|tiembre)?|set(?:embro)?',
-  'o[ck]t(?:ober|obre|ubre)?|out(?:ubro)?',
-  'nov(?:ember|embre|iembre|embro)?',
-  'de[cz](?:ember|embre|embro)?|dic(?:iembre)?',
-];
-const MONTH = `(${MONTHS.join('|')})`;
-const YEAR = '((?:19|20)\\d\\d)';
-const DAY = '([0-3]?\\d)';
+/** How each month's name starts. Finnish "marraskuu" is November. */
+const MONTHS =
+  'jan|ene|gen fe[bv] ma+r(?!r) a[pbv]r ma[yijg]|mei jun|juin|giu jul|juil|lug a[uo]g|aou|ago se[pt] o[ckut]t nov d[ei][cz]'.split(
+    ' ',
+  );
+const [YEAR, MONTH, DAY] = ['((?:19|20)\\d\\d)', `(?<![a-z])((?:${MONTHS.join('|')})[a-z]{0,7})`, '([0-3]?\\d)'];
 const REIWA_ERA_STARTS_AFTER = 2018;
 
-const monthOf = (name) => MONTHS.findIndex((month) => new RegExp(`^(?:${month})$`).test(name)) + 1;
-const dayFrom = (year, month, day) => `${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+const monthOf = (name) => MONTHS.findIndex((month) => new RegExp(`^(?:${month})`).test(name)) + 1;
 
-/** Each way to write a date, with the days that it can mean. */
+/** Each way to write a date, with the `[year, month, day]` that it means. Where the order does not show, month first. */
 const FORMS = [
-  [`${YEAR} ?[年./-] ?${DAY} ?[月./-] ?${DAY}日?`, (year, month, day) => [dayFrom(year, month, day)]],
+  [`${YEAR} ?[年./-] ?${DAY} ?[月./-] ?${DAY}日?`, (year, month, day) => [[year, month, day]]],
   [
     `令和 ?(\\d+) ?年 ?${DAY} ?月 ?${DAY} ?日`,
-    (year, month, day) => [dayFrom(REIWA_ERA_STARTS_AFTER + Number(year), month, day)],
+    (year, month, day) => [[REIWA_ERA_STARTS_AFTER + Number(year), month, day]],
   ],
-  [`${DAY}[./-]${DAY}[./-]${YEAR}`, (one, two, year) => [dayFrom(year, one, two), dayFrom(year, two, one)]],
+  [
+    `${DAY}(?:[/-]|\\. ?)${DAY}(?:[/-]|\\. ?)${YEAR}`,
+    (one, two, year) => [
+      [year, one, two],
+      [year, two, one],
+    ],
+  ],
   [`${DAY}(?:\\.${DAY}\\.|/${DAY}/)\\d\\d`, () => []],
   [
     `${DAY}(?:st|nd|rd|th|er|°)?[. /-]*(?:de |of )?${MONTH}[. /-]*(?:de )?${YEAR}`,
-    (day, month, year) => [dayFrom(year, monthOf(month), day)],
+    (day, month, year) => [[year, monthOf(month), day]],
   ],
-  [`${MONTH}[. ]+${DAY}(?:st|nd|rd|th)?[. ]+${YEAR}`, (month, day, year) => [dayFrom(year, monthOf(month), day)]],
+  [`${MONTH}[. ]+${DAY}(?:st|nd|rd|th)?[. ]+${YEAR}`, (month, day, year) => [[year, monthOf(month), day]]],
 ].map(([pattern, daysOf]) => [new RegExp(`(?<![\\d+-]|\\d\\.)${pattern}(?!\\d)`, 'g'), daysOf]);
 
-const words = (pattern) => new RegExp(plainText(pattern));
-const OTHER_DATE = words(
-  'birth|\\bdob\\b|d\\.o\\.b|born|naissance|\\bnee?\\b|ne\\(e|\\bgeb|nacim|nasc|生年|出生|next|recall|order|print|sent|prochain|nachst|proxim',
-);
-const EXPIRY = words('\\bexp|valid|until|valable|jusqu|gultig|ablauf|venc|caduc|有効期|使用期限|有效期|截止');
-const ISSUE = words(
-  'date|issue|exam|test|prescri|\\ble\\b|datum|ausgestellt|\\bden\\b|fecha|\\bdata\\b|emiss|発行|処方|検査|日付|日期',
-);
+const dayOf = (parts) => parts.map((part) => String(part).padStart(2, '0')).join('-');
+const markOf = (readings) =>
+  `<${readings
+    .map(dayOf)
+    .map((day) => (isDay(day) ? day.replace(/-/g, '') : ''))
+    .join('|')}>`;
 
-function fieldFor(label) {
-  if (OTHER_DATE.test(label)) {
-    return null;
-  }
-  if (EXPIRY.test(label) && !/valid from/.test(label)) {
-    return 'expiryDate';
-  }
-  return ISSUE.test(label) ? 'issueDate' : null;
+/** A line of plain text with each date replaced by the days that it can mean, as `<20260304|20260403>`. */
+export const markDates = (line) =>
+  FORMS.reduce((text, [pattern, daysOf]) => text.replace(pattern, (_, ...parts) => markOf(daysOf(...parts))), line);
+export const DATE = /<([\d|]*)>/g;
+
+const lettersOf = (text) => text.replace(/[\s.:#*=()-]/g, '');
+const words = (list) => anyOf(list.split(/,\s+/).map((one) => lettersOf(plainText(one))));
+// A label is made of these words and no others, so "Vision Express", "Retest date" and "Offer valid until" are none.
+const ISSUE = words(`${TRANSLATED.date.issueDate}, issue, issued, exam, examination, examined, test, tested, prescribed,
+  written, refraction, examen, émission, ausgestellt, ausstellungsdatum, emisión, emissão, exame, 発行, 処方日, 検査, 验光, 检查`);
+const EXPIRY = words(`${TRANSLATED.date.expiryDate}, exp, expires, expiry, expiration, expire, valid until, valid till,
+  valid to, valid through, valid thru, valable jusqu’au, ablaufdatum, validade, válida hasta, válido hasta, válida até,
+  vencimiento, vence, caducidad, scadenza, 有効期限, 使用期限, 有效期至, 有效期`);
+const BARE = words('date, dated, datum, fecha, data, дата, tarih, 日付, 日期, 年月日, 日');
+const FILLER = `(?:${BARE}|${words('this, your, the, rx, prescription, ordonnance, eye, sight, is, of, on, de, du, la, le, am')})`;
+const LABELS = Object.entries({expiryDate: EXPIRY, issueDate: ISSUE, bare: BARE});
+const patternOf = (core) => new RegExp(`^${FILLER}{0,4}${core}(?:${core}|${FILLER}){0,4}$`);
+/** What can stand before a label on its line: a sentence, or the patient's name. A letter is dated "Paris, le". */
+const BEFORE_LABEL =
+  /^.*(?:[;•]|\p{L}{4}\. )|^(?:patient|name)\b[^:]*:.*? (?=(?:next|last|previous|birth|date|exam|issue|exp|valid)\b)/u;
+const PLACE = /^(?:[\p{L} -]+, )?(?:le|den) \d/iu;
+/** What else has dates of its own: a licence, an offer, a lens box with its lot number, an email. */
+const OF_ANOTHER = /licen[cs]e|\blic\b|offer|voucher|coupon|insur|card\b/;
+const LOT = /^lot\b|\blot:? ?\w*\d/;
+const MAIL_HEADER = /^(?:from|to|subject|von|betreff|objet|asunto|assunto) ?:|^date:.*\d:\d\d/;
+
+/** A line's cells, split into labels `{line, text}` and dates `{line, days}`. */
+const piecesOf = (line) =>
+  line.text
+    .split(/[\t|]| {3}/)
+    .flatMap((cell) =>
+      markDates(plainText(cell))
+        .split(DATE)
+        .map((text, at) => (at % 2 ? {line, days: text.split('|')} : {line, text})),
+    )
+    .filter(({days, text}) => days || /\p{L}/u.test(text));
+
+function fieldOf({line, text}, lines) {
+  const label = lettersOf(text.replace(BEFORE_LABEL, ''));
+  const field = PLACE.test(line.text) ? 'bare' : LABELS.find(([, core]) => patternOf(core).test(label))?.[0];
+  const isMail =
+    field === 'bare' && lines.some(({at, plain}) => Math.abs(at - line.at) <= 2 && MAIL_HEADER.test(plain));
+  const isBox = field === 'expiryDate' && lines.some(({plain}) => LOT.test(plain));
+  return isMail || isBox || OF_ANOTHER.test(line.plain) ? undefined : field;
 }
 
-/** A line of plain text with each date replaced by `<day>`, which is empty when the date can be read in two ways. */
-export const markDates = (line) =>
-  FORMS.reduce(
-    (text, [pattern, daysOf]) =>
-      text.replace(pattern, (_, ...parts) => {
-        const days = [...new Set(daysOf(...parts).filter(isDay))];
-        return `<${days.length === 1 ? days[0].replace(/-/g, '') : ''}>`;
-      }),
-    line,
-  );
-
-export const MARKED_DATE = /<(\d{8})?>/g;
-
-/** The issue and expiry dates, where a label says which is which and the text gives only one of each. */
+/** The issue and expiry dates, as `{value, at}`, where the text gives one of each under a label of its own. */
 export function readDates(lines) {
-  const found = {issueDate: new Set(), expiryDate: new Set()};
-  const text = lines.map((line) => markDates(plainText(line))).join('\n');
-  const parts = text.split(MARKED_DATE);
-  for (let at = 1; at < parts.length; at += 2) {
-    const label = parts[at - 1].trimEnd().split('\n').pop();
-    found[fieldFor(label)]?.add(parts[at]?.replace(/(....)(..)/, '$1-$2-'));
-  }
-  const only = (days) => (days.size === 1 && [...days][0]) || null;
-  // The expiry on a box, which has a lot number, is that of the lenses in it.
-  return {
-    issueDate: only(found.issueDate),
-    expiryDate: /^lot\b|\blot:? ?\w*\d/m.test(text) ? null : only(found.expiryDate),
-  };
+  const pieces = lines.flatMap(piecesOf);
+  // One date that can only be month first, or only day first, settles the order of the others.
+  const orders = [0, 1].filter((at) => pieces.every(({days}) => days?.length !== 2 || days[at] || !days[1 - at]));
+  // Under a row or a stack of labels, the nearest is not a date's own.
+  const hasStack = pieces.some(
+    ({text}, at) => /^\D{0,12}\b(?:dob|birth|dat[aeu]|fecha|expir)\D{0,12}$/.test(text) && !pieces[at + 1]?.days,
+  );
+  const dates = pieces.flatMap(({line, days}, at) => {
+    const label = pieces[at - 1];
+    if (!days || !label?.text || (label.line !== line && (hasStack || pieces[at + 1]?.days))) {
+      return [];
+    }
+    const meant = new Set((orders.length === 1 && days.length === 2 ? [days[orders[0]]] : days).filter(Boolean));
+    const value = meant.size === 1 && [...meant][0].replace(/(....)(..)/, '$1-$2-');
+    return {field: fieldOf(label, lines), value, at: [label.line.at, line.at]};
+  });
+  const only = (name) =>
+    dates
+      .filter(({field}) => field === name)
+      .reduce((one, other) => (!one || one.value === other.value ? other : {}), null);
+  return {issueDate: only('issueDate') ?? only('bare'), expiryDate: only('expiryDate')};
 }

@@ -1,11 +1,9 @@
-import {BLANK_EYE} from '../FieldTable';
+import {BLANK_EYE, EYE_FIELDS, fieldsOf} from '../FieldTable';
 import {BASE_OF, formatPower} from '../Format';
 import {parseValue} from '../Parse';
-import {textOf} from './Columns';
-import {isSigned} from './Tokens';
+import {amountOf, is, isSigned} from './Tokens';
 import {Unreadable} from './Unreadable';
 
-const REASONS = {sign: 'sign', range: 'range'};
 // A base in degrees is counted as an axis is, from the wearer's left, so 0° points in for the right eye only.
 const BASE_AT = {
   rightEye: {0: 'in', 90: 'up', 180: 'out', 270: 'down'},
@@ -15,7 +13,7 @@ const BASE_AT = {
 function mustRead(field, text, kind) {
   const read = parseValue(field, text, kind);
   if (read.error || read.unusual) {
-    throw new Unreadable(REASONS[read.error] ?? 'unclear');
+    throw new Unreadable(['sign', 'range'].includes(read.error) ? read.error : 'unclear');
   }
   return read;
 }
@@ -31,32 +29,33 @@ function put(lens, values) {
 }
 
 function putPrisms(lens, cells, eye) {
-  const amounts = cells.filter(({field, text}) => field === 'prism' && Number(text) !== 0);
-  const bases = cells.filter(({field}) => field === 'base');
-  for (const amount of amounts) {
-    const given = amount.base ? {value: amount.base} : bases.shift();
-    const base = given?.value ?? BASE_AT[eye][given?.text];
+  const bases = cells.filter(({field}) => field === 'base').map(({token}) => token);
+  for (const {token} of cells.filter((cell) => cell.field === 'prism' && amountOf(cell.token) !== 0)) {
+    const [, beside] = / (in|out|up|down)$/.exec(token.text) ?? [];
+    const apart = beside ? null : bases.shift();
+    const base = beside ?? (is(apart, 'base') ? apart.value : BASE_AT[eye][apart?.text]);
     const field = ['in', 'out'].includes(base) ? 'horizontalPrism' : 'verticalPrism';
-    put(lens, {[field]: mustRead(field, `${amount.text.replace('+', '')} ${base}`).value, [BASE_OF[field]]: base});
+    put(lens, {[field]: mustRead(field, `${amountOf(token)} ${base}`).value, [BASE_OF[field]]: base});
   }
-  if (bases.some(({text}) => Number(text) !== 0)) {
+  if (bases.some((base) => amountOf(base) !== 0)) {
     throw new Unreadable('unclear');
   }
 }
 
-/** The sphere, cylinder and axis of one row, or null when it has none. */
-function powersOf(cells) {
+/** The sphere, cylinder and axis of one section, or null when it has none. */
+function powersOf(cells, kind) {
   const lens = {};
-  for (const cell of cells.filter(({field}) => ['sph', 'cyl', 'axis'].includes(field))) {
-    const {value, balance} = mustRead(cell.field, textOf(cell));
-    put(lens, {[cell.field]: value, balance});
+  const [spheres, cylinders, axes] = ['sph', 'cyl', 'axis'].map((name) => cells.filter(({field}) => field === name));
+  for (const {field, token} of [...spheres, ...cylinders, ...axes]) {
+    const {value, balance} = mustRead(field, token.text);
+    put(lens, {[field]: value, balance});
   }
-  const count = (name) => cells.filter(({field}) => field === name).length;
-  if (lens.cyl && count('sph') > count('cyl')) {
+  // A second row with no cylinder disagrees with the first. Before a contact lens's row, it may be the spectacles'.
+  if (spheres.length > 1 && (kind === 'contacts' || (lens.cyl && spheres.length > cylinders.length))) {
     throw new Unreadable('conflict');
   }
-  const hasLoneAxis = !('cyl' in lens) && cells.some(({field, text}) => field === 'axis' && Number(text) !== 0);
-  if ((lens.cyl && !lens.axis) || hasLoneAxis || cells.some((cell) => cell.field === 'axis' && isSigned(cell))) {
+  const hasLoneAxis = cylinders.length === 0 && axes.some(({token}) => amountOf(token) !== 0);
+  if ((lens.cyl && !lens.axis) || hasLoneAxis || axes.some(({token}) => isSigned(token))) {
     throw new Unreadable('unclear');
   }
   return 'sph' in lens || lens.cyl ? {...lens, cyl: lens.cyl ?? null, axis: lens.cyl ? lens.axis : null} : null;
@@ -64,53 +63,47 @@ function powersOf(cells) {
 
 /** The add that a near or intermediate row comes to. It must be the distance row with only the sphere changed. */
 function addBetween(far, near, field) {
-  if (far.balance && near.balance) {
+  if (!far || !near || (far.balance && near.balance)) {
     return undefined;
   }
-  if (far.cyl !== near.cyl || far.axis !== near.axis || far.balance || near.balance) {
-    throw new Unreadable('conflict');
-  }
   const {value, error} = parseValue(field, formatPower((near.sph ?? 0) - (far.sph ?? 0)));
-  if (error) {
+  if (error || far.cyl !== near.cyl || far.axis !== near.axis || far.balance || near.balance) {
     throw new Unreadable('conflict');
   }
   return value ?? undefined;
 }
 
-/** One eye's stored values from its cells, the `section` that its powers come from, and which `rows` it has. */
+/** One eye's stored values as its `lens`, the `sections` that give it powers, and the `cells` that were used. */
 export function lensOf(allCells, eye, kind) {
-  const cells = allCells.filter((cell) => [eye, 'both'].includes(cell.eye) && cell.type !== 'blank');
-  const [far, middle, near] = ['far', 'middle', 'near'].map((name) =>
-    powersOf(cells.filter(({section}) => section === name)),
+  const fields = [...fieldsOf(EYE_FIELDS, kind), ...(kind === 'glasses' ? ['prism', 'base'] : [])];
+  const cells = allCells.filter(
+    (cell) => [eye, 'both'].includes(cell.eye) && fields.includes(cell.field) && !is(cell.token, 'blank'),
+  );
+  const names = ['far', 'middle', 'near'];
+  const [far, middle, near] = names.map((name) =>
+    powersOf(
+      cells.filter(({section}) => section === name),
+      kind,
+    ),
   );
   const lens = {...(far ?? middle ?? near)};
-  for (const cell of cells) {
-    if (['add', 'intermediateAdd', 'baseCurve', 'diameter'].includes(cell.field)) {
-      const field =
-        cell.field === 'add' && cell.section === 'middle' && far && cell.placed ? 'intermediateAdd' : cell.field;
-      const {value, addLevel, addDesign} = mustRead(
-        field,
-        textOf(cell) + (field === 'add' ? (cell.letter ?? '') : ''),
-        kind,
-      );
+  for (const {field: column, section, label, token} of cells) {
+    if (['add', 'intermediateAdd', 'baseCurve', 'diameter'].includes(column)) {
+      const field = column === 'add' && section === 'middle' && far && !label ? 'intermediateAdd' : column;
+      const {value, addLevel, addDesign} = mustRead(field, token.text, kind);
       put(lens, {[field]: value ?? undefined, addLevel, addDesign});
     }
   }
-  put(lens, {
-    add: near && (far ?? middle) ? addBetween(far ?? middle, near, 'add') : undefined,
-    intermediateAdd: far && middle ? addBetween(far, middle, 'intermediateAdd') : undefined,
-  });
+  put(lens, {add: addBetween(far ?? middle, near, 'add'), intermediateAdd: addBetween(far, middle, 'intermediateAdd')});
   if (lens.add && lens.addLevel) {
     throw new Unreadable('conflict');
   }
   putPrisms(lens, cells, eye);
   const brands = cells.filter(({field}) => field === 'brand');
-  const brand = (brands.find((cell) => cell.eye === eye) ?? (brands.length === 1 ? brands[0] : null))?.name ?? null;
-  const section = (far && 'far') ?? (middle && 'middle') ?? (near && 'near');
-  return {
-    lens: {...BLANK_EYE, ...lens, brand},
-    section,
-    rows: [far, middle, near].map(Boolean).join(),
-    nearSph: far && near?.sph,
-  };
+  const brand =
+    (brands.find((cell) => cell.eye === eye) ?? (brands.length === 1 ? brands[0] : null))?.token.text ?? null;
+  const sections = names.filter((_, at) => [far, middle, near][at]);
+  return sections.length > 0
+    ? {lens: {...BLANK_EYE, ...lens, brand}, sections, cells, nearSph: far && near?.sph}
+    : {lens: BLANK_EYE, sections, cells: []};
 }

@@ -1,162 +1,157 @@
-import {isKey, isSigned, isWhole, tokensOf} from './Tokens';
+import {plainText} from '../../text/PlainText';
+import {withPhrases} from './Phrases';
+import {amountOf, is, isFilled, isKey, isSigned, isValue, isWhole, token, tokensOf} from './Tokens';
 import {Unreadable} from './Unreadable';
-import {joinValues} from './Values';
 
-const VALUES = ['number', 'zero', 'balance', 'level', 'base', 'acuity', 'damaged'];
-const SHARED_LABELS = ['add', 'intermediateAdd', 'pd', 'baseCurve', 'diameter'];
-const isValue = (token) => VALUES.includes(token?.type);
-const isWord = (token) => token.type === 'word';
-const isLabel = (token) => token.type === 'label';
-const isPower = (token) => isSigned(token) && /^.\d{0,2}\.\d\d?$/.test(token.text);
+const isWord = (one) => is(one, 'word');
+const isLabel = (one) => is(one, 'label');
+const isEye = (one) => is(one, 'eye');
+export const isPower = (one) => isSigned(one) && /^. ?\d{0,2}\.\d\d?[dn]?$/.test(one.text);
 
-// These name an eye only when the text names the other eye in the same way.
-const PARTNERS = {la: ['ra'], ra: ['la'], li: ['re']};
-const INITIAL = /^\s*([DGEI])(?=[\s:.)]+(?:[+−–(-]|pl|0|sph|esf))/i;
+/** These mean something else alone, and name the right and the left eye in a text that has both. */
+const PAIRS = ['d g', 'd i', 'd e', 'p l', 'h v', 'o v', 'п л', 'ra la', 're li', 'op ol', 'jobb bal'];
+const BEFORE_LENS = '(?=[\\s:.)|]+(?:[+−–(-]|pl|0|s\\b|s[pf]|esf))';
+const patternOf = (name) => new RegExp(name.length === 1 ? `(?<=^ *)${name}${BEFORE_LENS}` : `\\b${name}\\b`, 'gim');
+/** "Os" is the axis in five Slavic languages: between a cylinder and a whole number, or after the cylinder's heading. */
+const SLAVIC_AXIS =
+  /(?<=\bc[iy]l\w*[^a-z]{0,20}\d(?: ?d\w*)?\W{1,4})os(?=[\s:.]*\d+\b(?![.,]\d))|(?<=\bc[iy]l\w*[ \t.|]+)os\b(?![ \t:]*[+−–\d-])|(?<=\bc[iy]l\w*\s+)os(?=\s+ad)/gi;
+/** A dash can serve as a colon, as in "PD - 63". Where an axis has one, "Sph - 2.00" has no sign. */
+const COLON_DASH = /(?<=\b(?:axis|axe|achse|eje|eixo|pd|bc|dia|diameter|curve|pupillary distance)\)? ?)[-–] ?(?=\d)/gi;
 
-/** French, Spanish and Portuguese papers can name the eyes by D and G, I or E. */
-function spellOutInitials(lines) {
-  const initials = new Set(lines.map((line) => INITIAL.exec(line)?.[1].toUpperCase()).filter(Boolean));
-  return initials.has('D') && initials.size === 2 ? lines.map((line) => line.replace(INITIAL, 'O$1')) : lines;
+/** Settles what one line cannot show. It keeps every line in its place. */
+function settled(text) {
+  const [right, left] =
+    PAIRS.map((pair) => pair.split(' ').map(patternOf)).find((pair) => pair.every((name) => text.match(name))) ?? [];
+  const plain = text.replace(/\boś/gi, 'axis').replace(SLAVIC_AXIS, 'axis');
+  const named = right ? plain.replace(right, 'OD').replace(left, 'OS') : plain;
+  const hasAxisDash = /\b(?:axis|axe|achse|eje|eixo) [-–] \d/i.test(named);
+  return named.replace(COLON_DASH, ': ').replace(/(?<=\p{L}\.? )[-–] (?=\d)/gu, hasAxisDash ? ': ' : '-');
 }
 
-/** Among words, a term that is an everyday word too keeps its meaning only where a lens value follows it. */
-function settleWeakTerms(tokens, allTerms) {
-  const line = tokens.filter(({type}) => type !== 'filler');
-  const labels = line.filter(isLabel).length;
-  const hasWords = line.some(isWord) && (labels < 3 || labels <= line.filter(isWord).length);
-  const hasValues = line.some((token) => isSigned(token) || (isLabel(token) && !token.weak));
-  const meansIt = (token) => {
-    const after = line.slice(line.indexOf(token) + 1).find(({type}) => !['open', 'close', 'blank'].includes(type));
-    const before = line[line.indexOf(token) - 1];
-    const partners = PARTNERS[token.text] ?? (hasWords && {le: ['re'], re: ['le', 'li']}[token.text]);
-    if (partners && !partners.some((partner) => allTerms.has(partner))) {
-      return false;
+/** Among unknown words, a term that is an everyday word too keeps its meaning only beside a lens value. */
+function withoutEverydayWords(line) {
+  const [words, labels] = [line.filter(isWord).length, line.filter(isLabel).length];
+  if (words === 0 || (labels >= 3 && labels > words)) {
+    return line;
+  }
+  const hasValues = line.some((one) => isSigned(one) || (isLabel(one) && !one.weak));
+  const meansIt = (one, at) => {
+    const [last, next] = [line[at - 1], line.slice(at + 1).find(isFilled)];
+    if (one.value === 'pd' || !isKey(one)) {
+      return one.value === 'pd' || (hasValues && (isKey(last) || isValue(last)));
     }
-    if (!hasWords) {
-      return true;
-    }
-    if (!isKey(token)) {
-      return hasValues && (isKey(before) || isValue(before));
-    }
-    const endsValues = token.type !== 'label' && isValue(before) && !after;
-    const leadsRow = token.type === 'eye' && !before && line.some(isPower);
-    return (
-      hasValues &&
-      (isValue(after) || after?.type === 'brand' || endsValues || leadsRow || (isKey(after) && !isLabel(token)))
-    );
+    const leadsRow = isEye(one) && !last && (line.some(isPower) || (one.text.length > 3 && isEye(next)));
+    const namesRow = !isLabel(one) && (isKey(next) || is(next, 'brand') || (isValue(last) && !next));
+    return leadsRow || (hasValues && (isValue(next) || namesRow));
   };
-  return tokens.map((token) => (token.weak && !meansIt(token) ? {type: 'word'} : token));
+  return line.map((one, at) => (one.weak && !meansIt(one, at) ? token('word', one.line, one.text) : one));
 }
 
 /** Whether a label or an eye is followed by something that only a prescription would put there. */
 function isLensValue(key, value) {
-  if (!isKey(key) || !isValue(value)) {
+  if (!isKey(key) || !isValue(value) || is(value, 'acuity')) {
     return false;
   }
   if (isWhole(value)) {
-    return (
-      Boolean(value.base) ||
-      (!key.weak && ['axis', 'pd', 'nearPd', 'vertexMm', 'diameter', 'prism'].includes(key.value))
-    );
+    return !key.weak && ['axis', 'vertexMm', 'diameter', 'prism'].includes(key.value);
   }
-  if (value.type === 'number' && !isSigned(value)) {
-    return Number(value.text) <= 20 || isLabel(key);
-  }
-  return value.type !== 'acuity' && (value.type !== 'damaged' || (!key.weak && /\d/.test(value.text)));
+  return is(value, 'damaged')
+    ? !key.weak && /\d/.test(value.text)
+    : isLabel(key) || isSigned(value) || !(amountOf(value) > 20);
 }
 
-/** The part of a line that belongs to the prescription: all of it, an eye's heading, or nothing. */
+/** The part of a line that belongs to the prescription: all of it, an eye's heading, a PD, a brand, or nothing. */
 function keptOf(line) {
-  const hasLensValue = line.some((token, at) => isPower(token) || isLensValue(line[at - 1], token));
-  const [words, labels] = [line.filter(isWord), line.filter(isLabel)];
-  if (hasLensValue) {
+  const [words, labels, values] = [isWord, isLabel, isValue].map((test) => line.filter(test));
+  // No lens starts with a number that has no sign, so "Open 9.00-5.30" gives hours.
+  const isRange =
+    !isSigned(values[0]) && amountOf(values[0]) > 0 && !line.some((one) => isEye(one) || (isKey(one) && !one.weak));
+  if (line.some((one, at) => isLensValue(line[at - 1], one) || isPower(one)) && !(isRange && words.length > 0)) {
     return line;
   }
   if (words.length === 0) {
-    const isLong = (token) => /\d{4}|\d\.\d+\./.test(token.text ?? '') && !(line.length === 1 && isSigned(token));
-    const isRuler =
-      line.every(({type}) => type === 'blank') && (line.length > 1 || !/^(.|..|n\/a|none)$/.test(line[0]?.text ?? ''));
-    return line.some(isLong) || isRuler || line.filter(isWhole).length > 3 ? [] : line;
+    const isRuler = line.every((one) => is(one, 'blank')) && (line.length > 1 || /^$|^[-_]{3}/.test(line[0]?.text));
+    const isLong = ({type, text}) =>
+      type !== 'brand' && /\d{4}|\d\.\d+\./.test(text) && !(line.length === 1 && /^[+-]/.test(text));
+    return isRuler || line.some(isLong) || line.filter(isWhole).length > 3 ? [] : line;
   }
-  if (labels.length >= 2 && labels.length >= words.length && !line.some(isValue)) {
+  if (labels.length >= Math.max(2, words.length) && values.length === 0) {
     // An unknown heading in a table's header is a column to pass over.
-    return line.flatMap((token, at) =>
-      !isWord(token) ? [token] : line.slice(0, at).some(isLabel) ? [{type: 'label', value: 'other'}] : [],
-    );
+    return line.slice(line.findIndex(isKey)).map((one) => (isWord(one) ? token('label', one.line, '?', 'other') : one));
   }
-  const heading = line[0].type === 'eye' && !line[0].weak ? [{...line[0], heading: true}] : [];
-  return [...heading, ...line.filter(({type}) => type === 'brand')];
+  return line.filter((one, at) => is(one, 'pd') || (at === 0 && (is(one, 'brand') || (isEye(one) && !one.weak))));
 }
 
-/** "-2.00 OD" and "Add +2.00 OU" name the eye last. This puts each eye, or a closing section, before its values. */
-function keysFirst(tokens) {
-  const line = tokens.slice(0, tokens.findLastIndex((token) => !isWord(token)) + 1);
-  const isEye = ({type}) => type === 'eye';
-  const last = line.at(-1);
-  if (last?.type === 'section' && line.some(isPower)) {
-    return [last, ...keysFirst(line.slice(0, -1))];
+/** "-2.00 OD", "Add +2.00 OU" and "+2.00 reading" name the eye or the section last. This puts it before its values. */
+function keysFirst(line) {
+  const [last, rest] = [line.at(-1), line.slice(0, -1)];
+  if (is(last, 'section') && line.some(isPower)) {
+    return [last, ...keysFirst(rest)];
   }
-  if (!last || !isEye(last) || !isValue(line.findLast((token) => !isEye(token) && token.type !== 'blank'))) {
+  if (!isEye(last) || !isValue(line.findLast((one) => !isEye(one) && !is(one, 'blank')))) {
     return line;
   }
   if (line.findIndex(isValue) < line.findIndex(isEye)) {
     const label = isLabel(line[0]) && line.filter(isLabel).length === 1 ? line.slice(0, 1) : [];
     const parts = [[]];
-    line
-      .slice(label.length)
-      .forEach((token) =>
-        isEye(token) ? parts.at(-1).unshift(token, ...label) && parts.push([]) : parts.at(-1).push(token),
-      );
+    for (const one of line.slice(label.length)) {
+      parts.push(...(isEye(one) ? [[one, ...label, ...parts.pop()], []] : [[...parts.pop(), one]]));
+    }
     return parts.flat();
   }
-  if (line.every((token) => !isEye(token) || token.value === last.value)) {
-    return line.slice(0, -1);
+  if (rest.every((one) => !isEye(one) || one.value === last.value)) {
+    return rest;
   }
   const at = line.findLastIndex(isLabel);
-  if (last.value !== 'both' || !SHARED_LABELS.includes(line[at]?.value)) {
+  if (last.value !== 'both' || ['sph', 'cyl', 'axis', undefined].includes(line[at]?.value)) {
     throw new Unreadable('unclear');
   }
-  return [...line.slice(0, at), last, ...line.slice(at, -1)];
+  return [...rest.slice(0, at), last, ...rest.slice(at)];
 }
 
-/** Empty cells before a row's first heading, or in a header, are no values. */
+/** Empty cells before a row's first heading, between its headings or in a header are no values. */
 function withoutPadding(line) {
-  const keys = line.filter(isKey).length;
-  const firstKey = line.findIndex(isKey);
-  const isHeader = keys > 1 && !line.some(isValue) && line.every(({type, text}) => type !== 'blank' || !text);
+  const isHeader = line.filter(isKey).length > 1 && line.every((one) => isKey(one) || !one.text);
+  const partsHeadings = (last, next) => isKey(last) && !isLabel(last) && isKey(next) && next.type !== last.type;
   return line.filter(
-    ({type}, at) =>
-      type !== 'blank' ||
-      (!isHeader &&
-        at > firstKey &&
-        !(
-          isKey(line[at - 1]) &&
-          !isLabel(line[at - 1]) &&
-          isKey(line[at + 1]) &&
-          line[at + 1].type !== line[at - 1].type
-        )),
+    (one, at) =>
+      !is(one, 'blank') || (!isHeader && at > line.findIndex(isKey) && !partsHeadings(line[at - 1], line[at + 1])),
   );
 }
 
-/** A "B", "S" or "l" that follows a sphere and a cylinder, and has no value of its own, was an axis of 8, 5 or 1. */
-const isMisreadAxis = (tokens, at) =>
-  (['b', 's'].includes(tokens[at].text) || (tokens[at].text === 'l' && !tokens[at].first)) &&
-  isSigned(tokens[at - 1]) &&
-  isSigned(tokens[at - 2]) &&
-  !isValue(tokens[at + 1]);
+/** Takes the words out. A letter that looks like a digit, after a number, was one; a number after a word is unknown. */
+const withoutWords = (line) =>
+  line.flatMap((one, at) => {
+    const [last, next] = [line[at - 1], line[at + 1]];
+    if (/^[oizsbgl]$/.test(one.text) && is(last, 'number') && !isValue(next) && !(isEye(one) && next)) {
+      return token('damaged', one.line, one.text);
+    }
+    const isUnknown = isWord(last) && !isKey(line.slice(0, at).findLast((other) => !isWord(other)));
+    return isWord(one) ? [] : isUnknown && is(one, 'number') ? token('number', one.line, one.text, 'other') : one;
+  });
+
+/** The kind of prescription that a line is the heading of. It is none in a sentence, or before "N/A". */
+function headingOf(line, next = []) {
+  const [first, ...rest] = line.filter((one) => one.text !== '' && !/^[-_]/.test(one.text));
+  const isDenied = [...rest, ...(rest.length === 0 ? next.slice(0, 1) : [])].some((one) => is(one, 'blank', 'none'));
+  const isAlone = rest.every((one) => one.value === first.value) || (isKey(rest[0]) && rest.some(isPower));
+  return is(first, 'kind') && isAlone && !(isDenied && !rest.some(isPower)) ? first.value : null;
+}
 
 /**
- * The tokens that belong to the prescription, without the names, addresses and sentences around it.
- * Each knows its `line`, whether it is the `first` on it, and whether it comes `afterWord`.
+ * Each line of a text as `{text, plain, heading, tokens}`. The `tokens` are those of the prescription, so a name, an
+ * address or a sentence has none.
  */
-export function prescriptionTokens(texts) {
-  const lines = spellOutInitials(texts).map(tokensOf);
-  const allTerms = new Set(lines.flat().map(({text}) => text));
-  const kept = lines.flatMap((tokens, line) =>
-    keysFirst(withoutPadding(keptOf(joinValues(settleWeakTerms(tokens, allTerms)))))
-      .map((token, at, all) => ({...token, line, afterWord: at > 0 && isWord(all[at - 1])}))
-      .filter((token) => !isWord(token))
-      .map((token, at) => ({...token, first: at === 0, afterGap: texts[line - 1]?.trim() === ''})),
-  );
-  return kept.map((token, at) => (isMisreadAxis(kept, at) ? {...token, type: 'damaged'} : token));
+export function linesOf(text) {
+  const texts = text.split('\n');
+  const lines = settled(text).split('\n').map(tokensOf);
+  return lines.map((line, at) => {
+    const rest =
+      is(line[0], 'kind') && !line.some(isValue)
+        ? line.slice(1).filter(isFilled)
+        : line.filter((one) => !is(one, 'kind'));
+    const kept = keptOf(withPhrases(withoutEverydayWords(rest)));
+    const tokens = withoutPadding(keysFirst(withoutWords(kept)));
+    return {at, text: texts[at], plain: plainText(texts[at]), heading: headingOf(line, lines[at + 1]), tokens};
+  });
 }

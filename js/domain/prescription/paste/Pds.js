@@ -1,40 +1,28 @@
-import {OPTICIAN_PD_RANGE_MM} from '../../optics/Pd';
+import {parseKnownPds} from '../../optics/KnownPd';
+import {is} from './Tokens';
 
-const ONE_EYE_MM = {min: 20, max: 40};
-const isIn = (mm, {min, max}) => mm >= min && mm <= max;
+const NO_PD = {farPdMm: null, nearPdMm: null, rightPdMm: null, leftPdMm: null};
+const INITIALS = {rightEye: 'r', leftEye: 'l'};
 
-/** The PD as a typed PD's fields. What is missing, or can be read in two ways, is null. */
-export function pdOf(cells) {
-  const given = cells
-    .filter(({field, type}) => ['pd', 'nearPd'].includes(field) && type === 'number')
-    .map((cell) => ({
-      eye: cell.eye,
-      mm: cell.unit === 'cm' ? Math.round(cell.text * 100) / 10 : Number(cell.text),
-      isNear: cell.field === 'nearPd' || (cell.placed && cell.section === 'near'),
-    }));
-  const read = (some) => {
-    const halves = some.filter(({mm}) => isIn(mm, ONE_EYE_MM));
-    // Two halves are written right, then left, unless each names its eye.
-    const [right, left] =
-      halves[0]?.eye === 'leftEye' && halves[1]?.eye === 'rightEye' ? [halves[1], halves[0]] : halves;
-    const pair = halves.length === 2 ? [right.mm, left.mm] : [];
-    const wholes = some
-      .filter(({mm}) => mm > ONE_EYE_MM.max || (mm === ONE_EYE_MM.max && !pair.length))
-      .map(({mm}) => mm);
-    const sum = pair.length > 0 ? [Math.round((pair[0] + pair[1]) * 100) / 100] : [];
-    return {pair, totals: [...new Set([...sum, ...wholes])]};
-  };
-  const far = read(given.filter(({isNear}) => !isNear));
-  const near = read(given.filter(({isNear}) => isNear));
-  const [farPdMm, ...others] = far.totals;
-  // "62/59" is far, then near.
-  const nears = [...(far.pair.length > 0 ? [] : others), ...near.totals];
-  const agrees =
-    (far.pair.length === 0 || others.length === 0) &&
-    nears.length <= 1 &&
-    nears.every((mm) => mm <= farPdMm && farPdMm - mm <= 7);
-  if (!isIn(farPdMm, OPTICIAN_PD_RANGE_MM) || !agrees) {
-    return {farPdMm: null, nearPdMm: null, rightPdMm: null, leftPdMm: null};
-  }
-  return {farPdMm, nearPdMm: nears[0] ?? null, rightPdMm: far.pair[0] ?? null, leftPdMm: far.pair[1] ?? null};
+/** The paper's PD as the typed field reads it, with the `cells` that it comes from, or why it does not: `pdError`. */
+export function pdOf(allCells) {
+  const cells = allCells.filter(({field, token}) => ['pd', 'nearPd'].includes(field) && !is(token, 'blank'));
+  // The numbers under one label are one PD. A table's near row or near column holds the near PD.
+  const parts = [...new Set(cells.map(({label, token}) => label ?? token))].map((key) => {
+    const own = cells.filter(({label, token}) => (label ?? token) === key);
+    const [{field, section, label, token, eyes, eye}] = own;
+    const isNear = field === 'nearPd' || (section === 'near' && !label && !is(token, 'pd'));
+    const text = own.map((cell) => cell.token.text).join(' ');
+    // Under columns that put the left eye first, two bare halves could be in either order.
+    const isDoubtful = eyes[1]?.value === 'rightEye' && /^(?:pd )?[23][\d.]+ [\d.]+$/.test(text);
+    return {eye, isNear, text: isDoubtful ? '?' : text};
+  });
+  // Where each eye's row has half a PD of its own, it is that eye's.
+  const isHalf = ({text}) => /^(?:pd |dnp )?(?:[23]\d|4[0-2])(?:\.\d+)?$/.test(text);
+  const hasHalves = Object.keys(INITIALS).every((name) => parts.some((part) => part.eye === name && isHalf(part)));
+  const textOf = (part) => `${hasHalves && isHalf(part) ? INITIALS[part.eye] : ''} ${part.text}`;
+  const near = parseKnownPds(parts.filter(({isNear}) => isNear).map(textOf)).farPdMm;
+  const texts = [...parts.filter(({isNear}) => !isNear).map(textOf), ...(near ? [`near ${near}`] : [])];
+  const {error = null, ...pd} = cells.length > 0 ? parseKnownPds(texts) : {};
+  return {values: {...NO_PD, ...pd, pdError: error}, cells};
 }
