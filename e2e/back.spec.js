@@ -42,6 +42,7 @@ test("the browser's Back closes the markers, and asks each time before dropping 
   await tap(page, 'home.measure');
   await tap(page, 'measure.sample');
   await tap(page, 'measure.capture');
+  await tap(page, 'result.noteFold');
   await page.getByTestId('result.note').fill('New frames');
   await tap(page, 'result.adjust');
   await shown(page, 'result.grip.leftPupil').waitFor();

@@ -58,10 +58,7 @@ test('the camera closes when the detector fails to load, when it is unplugged, a
   await expect.poll(() => trackStates(page)).toEqual(['ended', 'ended', 'ended']);
 });
 
-test('the back camera is not mirrored, converts without a question, and keeps right and left', async ({
-  page,
-  camera,
-}) => {
+test('the back camera is not mirrored, asks about the gaze, and keeps right and left', async ({page, camera}) => {
   await camera.play(await drawnClip({rightPdMm: 29.5, leftPdMm: 33.5}));
   await buyPremium(page);
   await tap(page, 'home.measure');
@@ -71,8 +68,8 @@ test('the back camera is not mirrored, converts without a question, and keeps ri
   await expect(preview).toHaveCSS('scale', 'none');
   expect(await page.evaluate(() => window.facingMode)).toBe('environment');
 
-  await scan(page, 'result.farPd');
-  await expect(page.getByTestId('result.gaze.phone')).toBeChecked();
+  await scan(page, 'result.gaze.phone');
+  await answerGaze(page, 'phone');
   expect(Math.abs((await shownMm(page, 'result.rightPd')) - 29.5)).toBeLessThanOrEqual(1);
   expect(Math.abs((await shownMm(page, 'result.leftPd')) - 33.5)).toBeLessThanOrEqual(1);
 });

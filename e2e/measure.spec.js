@@ -47,6 +47,7 @@ test('with no camera, the sample face looks away when asked and is measured', as
   await tap(page, 'measure.sample');
   await scan(page);
 
+  await tap(page, 'result.accuracy');
   await expect(page.getByTestId('result.gaze.far')).toBeChecked();
   expect(Math.abs((await shownMm(page, 'result.farPd')) - TRUE_PD_MM)).toBeLessThanOrEqual(0.5);
 });

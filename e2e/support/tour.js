@@ -73,20 +73,23 @@ export async function tour({page, camera}, visit) {
   await tap(page, 'home.measure');
   await capture('measure', 'result-gaze', 'result.save');
   await open('result.gaze.phone', 'result-free', 'result.farPd');
-  await open('result.unlock', 'paywall', 'paywall.yearly');
+  await open('result.lock', 'paywall', 'paywall.yearly');
   await open('paywall.buy', 'result', 'result.rightPd');
-  await open('result.headset.quest2', 'result-headset', 'result.headset.setting');
+  await open('result.headset', 'result-headset', 'headsets.close');
+  await tap(page, 'headsets.close');
+  await tap(page, 'result.noteFold');
+  await open('result.accuracy', 'result-unfolded', 'result.method');
   await open('result.adjust', 'result-adjust', 'result.done');
   await tap(page, 'result.done');
-  await open('result.improve', 'calibration', 'calibration.scanCard');
+  await open('result.improve', 'calibration', 'precise.start');
   // The sweep starts by itself, so shut eyes keep it waiting for the visit.
   await camera.play(await cardClip({blink: 1}));
-  await open('calibration.scanCard', 'calibration-scan', 'measure.viewfinder');
+  await open('precise.start', 'calibration-scan', 'measure.viewfinder');
   await back();
   await camera.play(await cardClip());
-  await open('calibration.scanCard', 'calibration-card', 'review.iris');
-  await open('review.adjust', 'calibration-corners', 'review.loupe');
-  await tap(page, 'review.save');
+  await open('precise.start', 'result-precise', 'result.farPd');
+  await open('result.adjust', 'result-corners', 'result.loupe');
+  await tap(page, 'result.done');
   await open('result.save', 'history', 'history.row');
   await shown('history.row').press('Delete');
   await see('history-delete', 'confirm.no');
@@ -96,6 +99,7 @@ export async function tour({page, camera}, visit) {
   await tap(page, 'viewer.close');
   await open('measurement.share', 'share', 'share.send');
   await tap(page, 'share.close');
+  await tap(page, 'measurement.accuracy');
   await open('measurement.typePd', 'typed-pd', 'typedPd.save');
   await back();
   await page.getByTestId('typedPd.save').waitFor({state: 'detached'});

@@ -25,7 +25,9 @@ export function FaceDiagram({plain}) {
           <Circle cx={x + 1.6} cy={84.4} r={1.5} fill={colors.page} />
         </G>
       ))}
-      {plain ? null : (
+      {plain ? (
+        <Path d="M117 103q3 3 6 0" fill="none" stroke={colors.text} strokeWidth={2.5} strokeLinecap="round" />
+      ) : (
         <Path
           d="M99 95v14M141 95v14M99 104h42M104 99l-5 5l5 5M136 99l5 5l-5 5"
           fill="none"

@@ -4,7 +4,7 @@ import {shownErrorMm} from '../../domain/optics/ExpectedError';
 import {pdText, showsExactPd} from '../../domain/wording/PdText';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useFormat} from '../../i18n';
-import {border, colors, size, space, type} from '../../theme';
+import {border, colors, space, type} from '../../theme';
 import {Direction} from '../ui/Direction';
 import {IconButton} from '../ui/IconButton';
 import {PillButton} from '../ui/PillButton';
@@ -60,7 +60,7 @@ export function PdFigures({measurement, errorMm, eyeErrorMm, testID}) {
   );
   return (
     <View style={styles.figures}>
-      <View style={[styles.main, !isExact && styles.locked]}>
+      <View style={styles.main}>
         <Figure
           isMain
           label={t('pd.far')}
@@ -75,6 +75,7 @@ export function PdFigures({measurement, errorMm, eyeErrorMm, testID}) {
             color="secondary"
             label={t('pd.unlock')}
             onPress={openPaywall}
+            style={styles.lock}
             testID={`${testID}.lock`}
           />
         )}
@@ -102,8 +103,8 @@ export function PdFigures({measurement, errorMm, eyeErrorMm, testID}) {
 const styles = StyleSheet.create({
   figures: {gap: space.sm},
   main: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
-  // Half the lock's width: the number stays near the middle, and still fits a small phone.
-  locked: {paddingStart: size.touch / 2},
+  // The lock's target reaches into the panel's padding, so that the number keeps to one line on a small phone.
+  lock: {marginEnd: -space.md},
   figure: {flexShrink: 1, alignItems: 'center'},
   label: {flexGrow: 1},
   unlock: {flexGrow: 1, flexBasis: '25%', minWidth: 'auto', paddingVertical: 0},

@@ -5,8 +5,8 @@ import {Icon} from './Icon';
 import {Row} from './Row';
 
 /** A row that opens to show side matter. Its `detail` sums that up while it is closed. */
-export function Fold({icon, label, detail, startsOpen = false, children, testID}) {
-  const [open, setOpen] = useState(startsOpen);
+export function Fold({icon, label, detail, children, testID}) {
+  const [open, setOpen] = useState(false);
   return (
     <View style={styles.fold}>
       <Row

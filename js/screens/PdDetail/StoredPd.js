@@ -28,7 +28,7 @@ export function StoredPd({measurement, profile, onPrecise, onRescale}) {
     <>
       {measurement.sample ? <Notice tone="warning" text={t('pd.sample')} testID="measurement.sample" /> : null}
       <Panel title={profile.name} style={styles.card} testID="measurement.card">
-        <Txt variant="small" color="secondary" center testID="measurement.date">
+        <Txt variant="small" color="secondary" center style={styles.date} testID="measurement.date">
           {isTyped
             ? t('typedPd.measuredOn', {date: format.date(measurement.measuredOn)})
             : format.dateTime(measurement.takenAt)}
@@ -52,4 +52,7 @@ export function StoredPd({measurement, profile, onPrecise, onRescale}) {
   );
 }
 
-const styles = StyleSheet.create({card: {gap: space.xxs, padding: space.md, paddingBottom: 0}});
+const styles = StyleSheet.create({
+  card: {gap: space.xxs, padding: space.md, paddingBottom: 0},
+  date: {marginBottom: space.sm},
+});

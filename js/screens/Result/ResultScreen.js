@@ -118,7 +118,7 @@ export function ResultScreen({navigation, route}) {
         {capture.sample ? (
           <Notice tone="warning" text={t('pd.sample')} testID="result.sample" />
         ) : (
-          draft.refused !== 'glassesUnsure' && (
+          (measurement || draft.refused === 'gazeUnsure') && (
             <Txt variant="title" center testID="result.glassesOn">
               {t('measure.glassesOn')}
             </Txt>
