@@ -42,3 +42,17 @@ export async function scanFace({gaze = 'far', ...face} = {}) {
   await alignFace(face);
   await captureFace({...face, gaze});
 }
+
+/** An open, lit face whose irises have no edge to find. */
+export async function faceWithoutIrises(face) {
+  const scene = await fakeCamera.drawScene({gaze: 'phone', ...face});
+  const {pupils, irisPx} = scene.truth;
+  const luma = scene.image.luma.slice();
+  for (const {x, y} of pupils) {
+    for (let row = Math.round(y - 0.4 * irisPx); row < y + 0.5 * irisPx; row++) {
+      const at = row * scene.image.stride + x;
+      luma.fill(170, Math.round(at - irisPx), Math.round(at + irisPx));
+    }
+  }
+  return {...scene, image: {...scene.image, luma}};
+}

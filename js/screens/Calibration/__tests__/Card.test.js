@@ -4,9 +4,9 @@ import {fakeCamera} from '../../../../test/fakeCamera';
 import {disk, resetDisk} from '../../../../test/fakeDisk';
 import {makeProfile} from '../../../../test/records';
 import {find, press, renderApp, storedState, type} from '../../../../test/renderApp';
-import {cameraStarted, scanFace, scanStatus} from '../../../../test/scanFace';
+import {cameraStarted, faceWithoutIrises, scanFace, scanStatus} from '../../../../test/scanFace';
 import {seedPhone, storedPhotoFiles} from '../../../../test/seedPhone';
-import {holdCard, sweepCard} from '../../../../test/sweepCard';
+import {cardFace, holdCard, sweepCard} from '../../../../test/sweepCard';
 import {farPdOf} from '../../../domain/optics/Pd';
 import {readPhotoDataUri} from '../../../platform/Photos';
 import {selectProfileById} from '../../../state';
@@ -100,6 +100,23 @@ test('a short arm is told that another try would narrow the error', async () => 
   await holdCard('near');
   await holdCard('far', {distanceMm: 320}, 8);
   expect(await find('result.widened')).toHaveTextContent(/arm fully stretched/);
+});
+
+test('someone whose eyes the scan cannot read places the pupils, is asked about glasses, and gets a PD', async () => {
+  await startCard();
+  for (const step of ['near', 'far']) {
+    await holdCard(step, await faceWithoutIrises(cardFace(step)), 14);
+  }
+  for (const pupil of ['rightPupil', 'leftPupil']) {
+    expect(await find('result.unplaced')).toHaveTextContent(/Place this marker next/);
+    await press(`result.tool.${pupil}`);
+    await press('result.nudge.up');
+  }
+  await press('result.done');
+  expect(screen.queryByTestId('result.farPd')).toBeNull();
+  await press('result.noGlasses');
+  expect(await saved()).toMatchObject([{totalFrom: 'card', manuallyAdjusted: true}]);
+  expect(await storedCalibration()).toBeNull();
 });
 
 test('with no card found, barely nudged corners do not pass, and Back asks before dropping them', async () => {

@@ -5,7 +5,14 @@ import {describePhones} from '../../../../test/describePhones';
 import {fakeCamera} from '../../../../test/fakeCamera';
 import {resetDisk} from '../../../../test/fakeDisk';
 import {find, press, renderApp, storedState} from '../../../../test/renderApp';
-import {alignFace, cameraStarted, captureFace, scanFace, scanStatus} from '../../../../test/scanFace';
+import {
+  alignFace,
+  cameraStarted,
+  captureFace,
+  faceWithoutIrises,
+  scanFace,
+  scanStatus,
+} from '../../../../test/scanFace';
 import {selectSettings} from '../../../state';
 
 const HIDDEN = {includeHiddenElements: true};
@@ -35,20 +42,6 @@ async function faceInGlasses() {
   }
   for (let x = pupils[0].x + 1.9 * irisPx; x < pupils[1].x - 1.9 * irisPx; x++) {
     dot(x, pupils[0].y - 0.4 * irisPx);
-  }
-  return {...scene, image: {...scene.image, luma}};
-}
-
-/** An open, lit face whose irises have no edge to find. */
-async function faceThatIsRefused() {
-  const scene = await fakeCamera.drawScene({gaze: 'phone'});
-  const {pupils, irisPx} = scene.truth;
-  const luma = scene.image.luma.slice();
-  for (const {x, y} of pupils) {
-    for (let row = Math.round(y - 0.4 * irisPx); row < y + 0.5 * irisPx; row++) {
-      const at = row * scene.image.stride + x;
-      luma.fill(170, Math.round(at - irisPx), Math.round(at + irisPx));
-    }
   }
   return {...scene, image: {...scene.image, luma}};
 }
@@ -151,7 +144,7 @@ test('glasses are refused, with no capture by hand, until the person says that t
 describePhones('capturing anyway', () => {
   test('is offered after 20 seconds of refusals with the rule met, and leads to markers by hand', async () => {
     await openMeasure();
-    const scene = await faceThatIsRefused();
+    const scene = await faceWithoutIrises();
     await fakeCamera.play({yaw: 12}, {frames: 25, gapMs: 1000});
     await fakeCamera.play(scene, {frames: 19, gapMs: 1000});
     expect(screen.queryAllByTestId('measure.byHand').length).toBe(0);
