@@ -28,4 +28,4 @@ export {
   selectSettings,
 } from './Selectors';
 export {openStore} from './Store';
-export {setMarkedWrong} from './WrongPds';
+export {markWrong, unmarkWrong} from './WrongPds';

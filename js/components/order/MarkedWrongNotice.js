@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {setMarkedWrong} from '../../state';
+import {unmarkWrong} from '../../state';
 import {Notice} from '../ui/Notice';
 import {PillButton} from '../ui/PillButton';
 import {showSaveError} from '../ui/Toasts';
@@ -9,7 +9,7 @@ import {showSaveError} from '../ui/Toasts';
 export function MarkedWrongNotice({measurement: {id, markedWrong}}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const unmark = () => dispatch(setMarkedWrong([id], false)).catch(showSaveError);
+  const unmark = () => dispatch(unmarkWrong([id])).catch(showSaveError);
   return markedWrong ? (
     <Notice tone="warning" text={t('order.wrong.marked')} testID="measurement.markedWrong">
       <PillButton kind="link" label={t('history.undo')} onPress={unmark} testID="measurement.markedWrong.undo" />

@@ -4,7 +4,7 @@ import {recordsSidingWith} from '../../domain/optics/CurrentPd';
 import {dayOfPd, isTypedPd} from '../../domain/optics/PdRecord';
 import {datedPd} from '../../domain/wording/VerdictText';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
-import {setMarkedWrong} from '../../state';
+import {markWrong, unmarkWrong} from '../../state';
 import {PillButton} from '../ui/PillButton';
 import {Row} from '../ui/Row';
 import {Sheet} from '../ui/Sheet';
@@ -23,9 +23,13 @@ export function WhichIsWrong({records, profile, testID}) {
   const choose = (wrong) => {
     const right = records.find((record) => record !== wrong);
     const ids = recordsSidingWith({wrong, right}, measurements, profile, today).map(({id}) => id);
-    const undo = {label: t('history.undo'), onPress: () => dispatch(setMarkedWrong(ids, false)).catch(showSaveError)};
+    const offerUndo = (calibration) =>
+      showToast(t('order.wrong.marked'), {
+        label: t('history.undo'),
+        onPress: () => dispatch(unmarkWrong(ids, calibration)).catch(showSaveError),
+      });
     setOpen(false);
-    dispatch(setMarkedWrong(ids, true)).then(() => showToast(t('order.wrong.marked'), undo), showSaveError);
+    dispatch(markWrong(ids)).then(offerUndo, showSaveError);
   };
   return (
     <>

@@ -1,5 +1,5 @@
 import memoize from 'lodash.memoize';
-import {isTypedPd} from '../optics/CurrentPd';
+import {isTypedPd} from '../optics/PdRecord';
 import {expiryStatus} from '../prescription/Expiry';
 import {EYES, summariseEye, titleOf} from '../prescription/Format';
 import {searchable} from '../text/Loosely';

@@ -1,4 +1,4 @@
-import {dayOfPd} from '../optics/CurrentPd';
+import {dayOfPd} from '../optics/PdRecord';
 import {dayOfPrescription} from '../prescription/Current';
 import {compareText} from '../text/Compare';
 

@@ -77,5 +77,5 @@ export function currentPd(measurements, profile, today) {
 export function recordsSidingWith({wrong, right}, measurements, profile, today) {
   const history = historyOf(measurements, profile, today);
   const [loser, winner] = [wrong, right].map((record) => findEvidence(record, history, profile, today));
-  return history.totals.filter((one) => disagree(one, winner) && !disagree(one, loser)).map(({record}) => record);
+  return history.standing.filter((one) => disagree(one, winner) && !disagree(one, loser)).map(({record}) => record);
 }

@@ -1,4 +1,4 @@
-import {isTypedPd} from '../optics/CurrentPd';
+import {isTypedPd} from '../optics/PdRecord';
 
 /** Whether this user sees a record's exact values. What they typed in themselves is never locked. */
 export const showsExactPd = (measurement, isPremium) => isPremium || isTypedPd(measurement);

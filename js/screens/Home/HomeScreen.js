@@ -31,7 +31,7 @@ export function HomeScreen({navigation}) {
       action={<ProfileSwitcher testID="home.switcher" />}
       footer={<NextActions step={step} profileId={profile.id} />}>
       <View style={styles.page}>
-        <PdCard pd={pd} profile={profile} />
+        <PdCard pd={pd} profile={profile} hasRoom={!prescription && !reason && expiries.others.length === 0} />
         <PdVerdict verdict={reason} variant="small" testID="home.verdict">
           {reason?.records ? (
             <WhichIsWrong records={reason.records} profile={profile} testID="home.whichIsWrong" />

@@ -63,8 +63,8 @@ function Figures({pd}) {
   );
 }
 
-/** A person's PD with its error, or the invitation to get one. */
-export function PdCard({pd, profile}) {
+/** A person's PD with its error, or the invitation to get one. It has a picture while the page `hasRoom`. */
+export function PdCard({pd, profile, hasRoom}) {
   const {t} = useTranslation();
   const {isPremium, openPaywall} = usePremiumGate();
   return (
@@ -80,15 +80,13 @@ export function PdCard({pd, profile}) {
         ) : null}
         {pd?.sample ? <Badge tone="warning" label={t('pd.sampleBadge')} /> : null}
       </View>
+      {hasRoom ? <FaceDiagram /> : null}
       {pd ? (
         <Figures pd={pd} />
       ) : (
-        <>
-          <FaceDiagram />
-          <Txt center style={styles.empty} testID="home.empty">
-            {t('home.empty')}
-          </Txt>
-        </>
+        <Txt center style={styles.empty} testID="home.empty">
+          {t('home.empty')}
+        </Txt>
       )}
       {pd && !showsExactPd(pd, isPremium) ? (
         <View style={styles.lock}>

@@ -9,7 +9,7 @@ const me = makeProfile({calibration: {method: 'card', ...scale}});
 const noon = (day) => atLocalHour(day, 12).toISOString();
 const scan = (day, changes) => makeMeasurement({takenAt: noon(day), ...changes});
 const own = (day, changes) => scan(day, {scaleMethod: 'card', ...scale, ...changes});
-const precise = (day, changes) => makePrecisePd({takenAt: noon(day), solvedErrorMm: 1.3, ...changes});
+const precise = (day, changes) => makePrecisePd({takenAt: noon(day), solvedErrorMm: 1.1, ...changes});
 const typed = (day, changes) => makeTypedPd({measuredOn: day, takenAt: noon(day), ...changes});
 const total = (day, farPdMm) => typed(day, {farPdMm, rightPdMm: null, leftPdMm: null});
 const child = {birthDate: '2018-05-01'};

@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {resetDisk} from '../../../../test/fakeDisk';
-import {makeMeasurement, makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
+import {makeMeasurement, makePrecisePd, makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
 import {find, press, renderApp, storedState} from '../../../../test/renderApp';
 import {seedPhone} from '../../../../test/seedPhone';
 import {inDays} from '../../../../test/vaultUser';
-import {saveTypedPd, selectMeasurements} from '../../../state';
+import {saveTypedPd, selectActiveProfile, selectMeasurements} from '../../../state';
 
 const scale = {irisMm: 11.7, scaleError: 0.007};
 const calibration = {...scale, method: 'card', calibratedAt: '2019-01-01T00:00:00.000Z'};
@@ -82,4 +82,28 @@ test('an outgrown PD is named with no prescription', async () => {
   expect(await find('home.verdict')).toHaveTextContent(/over a year old/);
   await press('home.order');
   expect(await find('order.verdict')).toHaveTextContent(/over a year old/);
+});
+
+test('a precise measurement that is called wrong takes its iris width with it, until Undo', async () => {
+  const wrong = makePrecisePd({...scale, farPdMm: 55, takenAt: `${inDays(-1)}T12:00:00.000Z`});
+  const profile = makeProfile({calibration: {...calibration, calibratedAt: wrong.takenAt}});
+  await openHome([typed(63, inDays(-30)), wrong], {profiles: [profile]});
+  await press('home.whichIsWrong');
+  await press(`wrongPd.${wrong.id}`);
+  await find('toast.action');
+  expect(selectActiveProfile(await storedState()).calibration).toBeNull();
+  await press('toast.action');
+  await find('home.verdict');
+  expect(selectActiveProfile(await storedState()).calibration).toEqual(profile.calibration);
+});
+
+test("a PD's own page says that it was marked wrong, and takes the mark off", async () => {
+  await openHome([{...typed(58, inDays(-1)), markedWrong: true}]);
+  await find('home.empty');
+  await press('home.history');
+  await press('history.row');
+  await press('measurement.markedWrong.undo');
+  await press('bar.back');
+  await press('bar.back');
+  expect(await find('home.farPd')).toHaveTextContent('58.0 mm');
 });

@@ -177,7 +177,7 @@ test('a scan will do for −1.00', async () => {
   expect(screen.queryByTestId('order.remedy')).toBeNull();
 });
 
-test("for a child's −7.00 the leading action measures their own scale, and the active profile stays", async () => {
+test("for a child's −7.00 the leading action is a precise measurement, and the active profile stays", async () => {
   const kim = makeProfile({name: 'Kim'});
   const eye = {sph: -7};
   await openOrder({
@@ -192,7 +192,7 @@ test("for a child's −7.00 the leading action measures their own scale, and the
   expect(await find('order.verdict')).toHaveTextContent(/not close enough.*allow 2.5 mm/);
   expect(await sharedText()).toMatch(/^Kim.*not close enough/s);
   await press('order.remedy');
-  await find('calibration.scanCard');
+  await find('precise.start');
   expect(screen.getByText(/Kim/)).toBeOnTheScreen();
   expect(selectActiveProfile(await storedState()).name).toBe('Me');
 });
