@@ -1,6 +1,6 @@
 import {foldForSearch} from '../text/Loosely';
 
-const SHORTEST_MONTH = 3;
+const MIN_MONTH_LETTERS = 3;
 const SEPARATOR = '(?:[/-]|\\. ?)';
 const FIGURES = new RegExp(`(?:^| )(\\d{1,4})${SEPARATOR}(\\d{1,4})(?:${SEPARATOR}(\\d{1,4}))?\\.?(?= |$)`);
 const WHOLE_NUMBER = /(?<![\d+-]|\d[.,])(\d{4}|\d{1,2})(?!\d|[.,]\d)(?:(?:st|nd|rd|th|er|o)\b)?\.?/g;
@@ -32,7 +32,7 @@ function monthSpellings(monthNames) {
   const spellings = monthNames.flatMap((names, index) =>
     names.flatMap((name) => {
       const whole = foldForSearch(name).replace(/\.$/, '');
-      const cuts = /\d/.test(whole) ? 0 : Math.max(0, whole.length - SHORTEST_MONTH);
+      const cuts = /\d/.test(whole) ? 0 : Math.max(0, whole.length - MIN_MONTH_LETTERS);
       return Array.from({length: cuts + 1}, (_, cut) => ({text: whole.slice(0, whole.length - cut), month: index + 1}));
     }),
   );

@@ -2,6 +2,9 @@ import {foldForSearch, patternOf, searchable} from '../text/Loosely';
 import {createDateReader, daysPattern} from './DateQuery';
 import {dayShown} from './Timeline';
 
+/** A shorter term must start a word. A longer one is found anywhere, as "brille" is in "Lesebrille". */
+const MIN_INSIDE_WORD = 4;
+
 function oncePerRecord(work) {
   const results = new WeakMap();
   return (record) => {
@@ -21,18 +24,21 @@ function oncePerRecord(work) {
 export function createSearch(dateSpelling, shownText) {
   const readDate = createDateReader(dateSpelling);
   const noteOf = oncePerRecord(({note}) => searchable(note));
-  const daysOf = oncePerRecord((record) => `${dayShown(record)} ${record.expiryDate ?? ''}`);
+  const dayOf = oncePerRecord(dayShown);
 
   /** A test for whether a record holds a term. */
   function holds(term, profiles) {
-    const pattern = patternOf(term);
+    const isName = profiles.some(({name}) => foldForSearch(name) === term);
+    const inName = patternOf(term, {startsWord: term.length < MIN_INSIDE_WORD});
+    // "Me" is a person, and not the start of "metal".
+    const pattern = isName ? patternOf(term, {startsWord: true, endsWord: true}) : inName;
     const year = /^\d{4}$/.test(term) ? `${term}-` : null;
-    const named = new Set(profiles.filter(({name}) => pattern.test(searchable(name))).map(({id}) => id));
+    const named = new Set(profiles.filter(({name}) => inName.test(searchable(name))).map(({id}) => id));
     return (record) =>
       named.has(record.profileId) ||
       pattern.test(noteOf(record)) ||
       pattern.test(shownText(record)) ||
-      (year && daysOf(record).includes(year));
+      (year && dayOf(record).includes(year));
   }
 
   const holdingAll = (records, terms, profiles) =>
@@ -54,7 +60,7 @@ export function createSearch(dateSpelling, shownText) {
       const found = new Set(words.length > 1 ? holdingAll(withWords, [phrase], profiles) : withWords);
       if (date) {
         const days = daysPattern(date);
-        const onDate = records.filter((record) => days.test(daysOf(record)));
+        const onDate = records.filter((record) => days.test(dayOf(record)));
         holdingAll(onDate, date.rest, profiles).forEach((record) => found.add(record));
         // Taken apart, "2 Mar 2026" would find any 2 in a note.
         if (found.size > 0 || date.day) {

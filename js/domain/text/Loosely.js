@@ -31,6 +31,8 @@ export const searchable = (text) => text.normalize('NFKD').toLowerCase();
 /** A query in its plainest letters and digits. */
 export const foldForSearch = (text) => toAsciiDigits(searchable(text)).replace(FOLDED, (found) => PLAIN[found] ?? '');
 
+const LETTER = '[a-zøłđıßæœα-ωа-џ]';
+const isLetter = (character) => new RegExp(LETTER).test(character);
 const isDigit = (character) => /\d/.test(character);
 const formsOf = (plain) => Object.keys(PLAIN).filter((form) => PLAIN[form].startsWith(plain));
 
@@ -44,12 +46,22 @@ function pieceOf(plain) {
   return `[${plain.replace(/[\\\]^-]/, '\\$&')}${isDigit(plain) ? otherFormsOf(plain) : formsOf(plain).join('')}]`;
 }
 
-/** A pattern that finds a folded term in `searchable` text. It never starts or ends in the middle of a number. */
-export function patternOf(term) {
+/**
+ * A pattern that finds a folded term in `searchable` text. It never starts or ends in the middle of a number. With
+ * `startsWord` or `endsWord`, nor does it in the middle of a word, in the alphabets that put spaces between words.
+ */
+export function patternOf(term, {startsWord, endsWord} = {}) {
   const pieces = term.match(/ss|ae|oe|[^]/g).map(pieceOf);
+  // Looking back only once the first character has been found lets the engine skip ahead.
   if (isDigit(term[0])) {
-    // Looking back only once the digit has been found lets the engine skip ahead.
     pieces[0] += '(?<!\\d[.,]?.)';
+  } else if (startsWord && isLetter(term[0])) {
+    pieces[0] += `(?<!${LETTER}${ANY_MARKS}${pieces[0]})`;
   }
-  return new RegExp(pieces.join(ANY_MARKS) + (isDigit(term.at(-1)) ? '(?!\\d)' : ''));
+  if (isDigit(term.at(-1))) {
+    pieces.push(`${pieces.pop()}(?!\\d)`);
+  } else if (endsWord && isLetter(term.at(-1))) {
+    pieces.push(`${pieces.pop()}(?!${ANY_MARKS}${LETTER})`);
+  }
+  return new RegExp(pieces.join(ANY_MARKS));
 }

@@ -34,13 +34,32 @@ test.each([
   ['CAFE', ['early']],
   ['Jan 6, 2026', ['early']],
   ['2026-01-16', ['late']],
-  ['nov 30', ['paper']],
+  ['nov 30', []],
+  ['2027', []],
   ['jose  vr', ['paper']],
   ['vr inserts', ['paper']],
   ['.*', ['paper']],
   ['62.8', []],
 ])('searching "%s" finds %j', async (query, ids) => {
   expect((await searchIn('en', false))(records, query)).toEqual(ids);
+});
+
+test.each([
+  ['Me', ['mine', 'word']],
+  ['met', ['metal']],
+  ['ame', []],
+  ['brille', ['compound']],
+  ['眼鏡', ['japanese']],
+])('"%s" finds %j, and no word that merely holds its letters', async (query, ids) => {
+  const notes = {
+    frames: 'New frames',
+    metal: 'Métal',
+    word: 'Ask me',
+    compound: 'Lesebrille',
+    japanese: '新しい眼鏡です',
+  };
+  const others = Object.entries(notes).map(([id, note]) => makeMeasurement({id, note, profileId: jose.id}));
+  expect((await searchIn('en', true))([makeMeasurement({id: 'mine'}), ...others], query)).toEqual(ids);
 });
 
 const onDay = (day, more) => makeMeasurement({id: day, takenAt: new Date(`${day}T12:00`).toISOString(), ...more});
