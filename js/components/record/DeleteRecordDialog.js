@@ -8,7 +8,7 @@ import {ConfirmDialog} from '../ui/ConfirmDialog';
 import {showSaveError, showToast} from '../ui/Toasts';
 
 /** Asks before deleting a measurement or a prescription, deletes it and offers Undo. It is shown while there is a `record`. */
-export function DeleteRecordDialog({record, onClose, onDeleted}) {
+export function DeleteRecordDialog({record, onClose}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const [busy, setBusy] = useState(false);
@@ -21,7 +21,6 @@ export function DeleteRecordDialog({record, onClose, onDeleted}) {
   const offerUndo = () => {
     const undo = () => dispatch(undoDelete(record.id)).catch(showSaveError);
     showToast(t('history.deleted'), {label: t('history.undo'), onPress: undo});
-    onDeleted?.();
   };
   const confirm = async () => {
     setBusy(true);

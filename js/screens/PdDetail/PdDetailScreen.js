@@ -16,6 +16,7 @@ import {showSaveError, showToast} from '../../components/ui/Toasts';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {isTypedPd} from '../../domain/optics/PdRecord';
+import {useShownRecord} from '../../hooks/useShownRecord';
 import {recomputed} from '../../domain/optics/Recompute';
 import {lacksOwnScale} from '../../domain/optics/ScaleMethods';
 import {isQuickScan} from '../../domain/optics/TotalSource';
@@ -31,7 +32,7 @@ export function PdDetailScreen({navigation, route}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {isPremium, gated} = usePremiumGate();
-  const measurement = useSelector((state) => selectMeasurementById(state, id));
+  const {record: measurement, isDeleted} = useShownRecord(selectMeasurementById);
   const profiles = useSelector(selectProfiles);
   const profile = findById(profiles, measurement?.profileId);
   const knownPd = useKnownPd(profile);
@@ -39,10 +40,10 @@ export function PdDetailScreen({navigation, route}) {
   const [asked, setAsked] = useState(null);
   const [movingTo, setMovingTo] = useState(null);
   const page = useRef();
-  const noteChanged = note.unsaved !== undefined;
-  const {dialog, allowLeaving} = useLeaveGuard(noteChanged);
+  const noteChanged = !isDeleted && note.unsaved !== undefined;
+  const {dialog} = useLeaveGuard(noteChanged);
 
-  if (!measurement) {
+  if (!profile) {
     return <Screen title={t('measurement.title')} />;
   }
   // Every change takes the typed note along, so that "Saved." is true of the whole page.
@@ -72,10 +73,6 @@ export function PdDetailScreen({navigation, route}) {
     return recomputed(measurement, {gaze}) ? update({gaze}) : showToast(t('measurement.outOfRange'));
   };
   const measurePrecisely = () => navigation.navigate('calibration', {profileId: profile.id});
-  const leave = () => {
-    allowLeaving();
-    navigation.goBack();
-  };
 
   const footer = noteChanged ? (
     <PillButton
@@ -161,11 +158,7 @@ export function PdDetailScreen({navigation, route}) {
           onClose={() => setMovingTo(null)}
         />
       ) : null}
-      <DeleteRecordDialog
-        record={asked === 'delete' ? measurement : null}
-        onClose={() => setAsked(null)}
-        onDeleted={leave}
-      />
+      <DeleteRecordDialog record={asked === 'delete' ? measurement : null} onClose={() => setAsked(null)} />
       {dialog}
     </Screen>
   );

@@ -1,7 +1,6 @@
-import {CommonActions} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {DeleteRecordDialog} from '../../components/record/DeleteRecordDialog';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {EmptyState} from '../../components/ui/EmptyState';
@@ -9,35 +8,15 @@ import {PillButton} from '../../components/ui/PillButton';
 import {Screen} from '../../components/ui/Screen';
 import {showSaveError} from '../../components/ui/Toasts';
 import {ToggleRow} from '../../components/ui/ToggleRow';
+import {useShownRecord} from '../../hooks/useShownRecord';
 import {selectPrescriptionById, setReplaced} from '../../state';
 import {Details} from './Details';
-
-const withoutRoute = (key) => (state) => {
-  const routes = state.routes.filter((route) => route.key !== key);
-  return CommonActions.reset({...state, routes, index: routes.length - 1});
-};
-
-/** The record to show. Once it is deleted, here or on a screen above, this one leaves the stack and shows it meanwhile. */
-function useShownPrescription(navigation, {key, params: {id}}) {
-  const saved = useSelector((state) => selectPrescriptionById(state, id));
-  const [last, setLast] = useState(saved);
-  if (saved && saved !== last) {
-    setLast(saved);
-  }
-  const isDeleted = !saved && last?.id === id;
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.dispatch(withoutRoute(key));
-    }
-  }, [isDeleted, navigation, key]);
-  return isDeleted ? last : saved;
-}
 
 export function PrescriptionScreen({navigation, route}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {id} = route.params;
-  const prescription = useShownPrescription(navigation, route);
+  const {record: prescription} = useShownRecord(selectPrescriptionById);
   const [doomed, setDoomed] = useState(null);
 
   if (!prescription) {
