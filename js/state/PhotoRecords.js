@@ -2,6 +2,7 @@ import {filesOf, photoOf} from '../domain/photos/PhotoFiles';
 import {RecordsError} from '../domain/records/Errors';
 import {findById, photoNamesOf} from '../domain/records/Records';
 import {keepPhoto, listPhotoFiles, readPhotoFile, removePhotoFiles, writePhotoFile} from '../platform/Photos';
+import {forgetDamaged} from './DamagedData';
 import {newPhotoName} from './NewId';
 import {dropPhotos, mustFind, transaction, withCode} from './Transaction';
 
@@ -70,6 +71,7 @@ export const deleteFrom = (collection, id, editsAfter = () => []) =>
       await commitRemoval(commit, {[collection]: {remove: [record], update: edited(list, edits)}});
       session.set(LAST_DELETED, {collection, record, photos, files, edits: edits.map((edit) => opposite(list, edit))});
       await dropPhotos(photos);
+      await forgetDamaged([id], records);
     }
   });
 

@@ -1,8 +1,9 @@
 import {dayOf} from '../domain/calendar/Days';
 import {withEdits} from '../domain/records/Edits';
 import {RecordsError} from '../domain/records/Errors';
-import {photoNamesOf} from '../domain/records/Records';
+import {byCollection, photoNamesOf, recordsOf} from '../domain/records/Records';
 import {checkedBirthDate, checkedFullName, checkedName, checkedSettings, storedTime} from '../domain/records/Rules';
+import {forgetDamaged} from './DamagedData';
 import {newId} from './NewId';
 import {commitRemoval} from './PhotoRecords';
 import {checkedRecord, dropPhotos, mustFind, transaction} from './Transaction';
@@ -91,23 +92,23 @@ export const setCalibration = (id, calibration) =>
     return commit({profiles: {update: [profile]}});
   });
 
-/** Removes a profile with its measurements, prescriptions and photos. */
+/** Removes a profile with its measurements, prescriptions and photos. Resolves with the ids of all that went. */
 export const deleteProfile = (id) =>
   transaction(async ({records, commit}) => {
     const others = records.profiles.filter((profile) => profile.id !== id);
     if (others.length === records.profiles.length) {
-      return;
+      return [];
     }
     if (others.length === 0) {
       throw new RecordsError('lastProfile');
     }
-    const measurements = records.measurements.filter((record) => record.profileId === id);
-    const prescriptions = records.prescriptions.filter((record) => record.profileId === id);
+    const own = recordsOf(records, id);
     await commitRemoval(commit, {
-      profiles: {remove: [{id}]},
-      measurements: {remove: measurements},
-      prescriptions: {remove: prescriptions},
+      ...byCollection((name) => ({remove: own[name]})),
       settings: records.settings.activeProfileId === id && {activeProfileId: others[0].id},
     });
-    await dropPhotos(photoNamesOf({measurements, prescriptions}));
+    await dropPhotos(photoNamesOf(own));
+    const ids = Object.values(own).flatMap((list) => list.map((record) => record.id));
+    await forgetDamaged(ids, records);
+    return ids;
   });

@@ -49,16 +49,19 @@ async function inTime(loading) {
 /**
  * Loads the records. Rejects with the code 'storage', 'slow', 'unreadable' or 'newer', having changed nothing.
  * With `skipDamaged` it opens whatever can be read. Records whose profile is lost get one called `standInName`.
+ * `afterFirstScreen(task)` is given the rest of the launch's work. Damage that this finds goes to `onDamage`, and
+ * nothing is written.
  */
-export async function openStore(options) {
+export async function openStore({afterFirstScreen = (task) => task(), onDamage, ...options} = {}) {
   const launchedAt = new Date();
   const storage = createPagedStorage();
-  const store = createStore(storage, await inTime(storage.load(options)));
+  const store = createStore(storage, await inTime(storage.load({...options, isLaunch: true})));
 
   // A failed tidy-up is made up for at the next launch, a failed catch-up at the next change.
-  const inBackground = (thunk) => store.dispatch(thunk).catch(() => {});
-  inBackground(tidyUp(launchedAt));
-  if (options?.skipDamaged) {
+  const inBackground = (thunk) =>
+    store.dispatch(thunk).catch((error) => error.code === 'unreadable' && onDamage?.(error));
+  afterFirstScreen(() => inBackground(tidyUp(launchedAt)));
+  if (options.skipDamaged) {
     // This waits until the damage is set aside, so that a restart with the rest on show does not ask again.
     await inBackground(currentRecords());
   }

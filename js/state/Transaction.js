@@ -69,7 +69,7 @@ export function transaction(work) {
     return exclusively(async () => {
       try {
         if (!(await storage.isCurrent())) {
-          // Another tab has saved.
+          // Another tab has saved, or a record has failed its check.
           dispatch(recordsSettled(await storage.load()));
         }
         return await work({records: getState().saved, commit, claim: (name) => claimed.push(name), session});

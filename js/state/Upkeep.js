@@ -3,11 +3,11 @@ import {photoNamesOf} from '../domain/records/Records';
 import {unusedFiles} from '../domain/records/Recovery';
 import {listPhotoFiles, makeThumbnail, removePhotoFiles, sweepTemporaryFiles} from '../platform/Photos';
 import {isRestoreRunning} from '../platform/Storage';
-import {readKeptFiles} from './PagedStorage';
+import {readKeptFiles} from './DamagedData';
 import {transaction} from './Transaction';
 
 /** Whether the records can be trusted to name every photo that matters. */
-function accountFor(records, files) {
+function namesEveryPhoto(records, files) {
   const present = new Set(files);
   // With no profile nothing was ever saved here, or the database is lost. And where a record's photo is missing, it may
   // be the name that is damaged.
@@ -43,7 +43,7 @@ export const tidyUp =
         }
         const files = await listPhotoFiles();
         const unused = unusedFiles(files, records);
-        if (unused.length > 0 && accountFor(records, files)) {
+        if (unused.length > 0 && namesEveryPhoto(records, files)) {
           await sweepPhotos(unused);
         }
         return photosWithoutThumbnails(files, unused);

@@ -1,5 +1,6 @@
 import {chooseDocument} from '@react-native-documents/picker';
 import {act, screen} from '@testing-library/react-native';
+import german from '../../../json/locales/de.json';
 import {disk, resetDisk} from '../../../test/fakeDisk';
 import {makeMeasurement, makePrescription, makeProfile} from '../../../test/records';
 import {find, press, renderApp} from '../../../test/renderApp';
@@ -26,6 +27,26 @@ test('a torn page says what is damaged, and the rest opens', async () => {
   await renderApp({onboarded: false});
   expect(await find('startup.damaged')).toHaveTextContent('Some prescriptions cannot be read.');
   expect(screen.getByText(/Profiles: 1\. Measurements: 1\. Prescriptions: 0\./)).toBeOnTheScreen();
+  await press('startup.continue');
+  expect(await find('home.farPd')).toHaveTextContent(/63/);
+});
+
+test.each([
+  ['page', 'records/prescriptions/0', () => '[{"id":'],
+  ['root', ROOT_KEY, (text) => text.slice(0, -9)],
+])('a torn %s is reported in the chosen language', async (_, key, tear) => {
+  seed({...records, settings: {language: 'de'}});
+  storedValues().set(key, tear(storedValues().get(key)));
+  await renderApp({onboarded: false});
+  expect(await find('startup.continue')).toHaveTextContent(german.startup.continue);
+});
+
+test('damage far down a long history is reported after the first screen, and the rest opens', async () => {
+  const measurements = Array.from({length: 120}, (_, at) => makeMeasurement({farPdMm: at === 0 ? 'x' : 62.8}));
+  seed({measurements, photos: false});
+  await renderApp({onboarded: false});
+  expect(await find('startup.damaged')).toHaveTextContent('Some measurements cannot be read.');
+  expect(screen.getByText(/Measurements: 119\./)).toBeOnTheScreen();
   await press('startup.continue');
   expect(await find('home.farPd')).toHaveTextContent(/63/);
 });

@@ -12,8 +12,10 @@ export const DEFAULT_SETTINGS = {
   language: null,
   onboarded: false,
   activeProfileId: null,
-  // The profile that onboarding made, until it is renamed. While it is empty, a restore may take its place.
+  // The profile that onboarding made, until it is edited.
   starterProfileId: null,
+  // The user's own profile, once a restore has brought others. See `ownProfileOf`.
+  ownProfileId: null,
   backedUpAt: null,
   // When a PD or a prescription was first added or edited after the last backup.
   notBackedUpSince: null,
@@ -50,6 +52,10 @@ function idsOf(list) {
 export function findById(list, id) {
   return list[idsOf(list).indexOf(id)];
 }
+
+/** One person's profile, measurements and prescriptions. */
+export const recordsOf = (records, profileId) =>
+  byCollection((name) => records[name].filter((record) => (record.profileId ?? record.id) === profileId));
 
 /** The names of the photos that these measurements and prescriptions refer to. */
 export function photoNamesOf(records) {

@@ -3,9 +3,6 @@ import {byCollection, COLLECTIONS, orderOf, photoNamesOf} from './Records';
 import {soundSettings} from './Rules';
 import {lostOwnerIds, sortOut, standInProfiles} from './Soundness';
 
-const ASIDE_PREFIX = 'damaged/';
-const KEPT_PHOTOS = '/photos';
-
 /**
  * Checks loaded records one by one. Gives those that are sound, in order, and the `damage`: `torn` (see `readStored`)
  * and a `{part, text}` for each other fault. After any damage there is a profile for every record, and at least one.
@@ -42,12 +39,3 @@ export function unusedFiles(files, records) {
   const inUse = new Set(photoNamesOf(records));
   return files.filter((file) => !inUse.has(photoOf(file)));
 }
-
-/** The keys and values that keep damaged text, and list the photo files that lost records may have named. */
-export function asideEntries(damage, keptFiles, folder) {
-  const texts = damage.filter(({text}) => text).map(({part, text}, at) => [`/${part}/${at}`, text]);
-  const entries = [...texts, [KEPT_PHOTOS, keptFiles.join('\n')]];
-  return Object.fromEntries(entries.map(([key, text]) => [ASIDE_PREFIX + folder + key, text]));
-}
-
-export const isKeptPhotosKey = (key) => key.startsWith(ASIDE_PREFIX) && key.endsWith(KEPT_PHOTOS);

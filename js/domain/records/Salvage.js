@@ -10,7 +10,7 @@ export function parseJson(text) {
 }
 
 // Every record starts so. No note can hold this text, since JSON escapes a note's quotation marks.
-const RECORD_START = '{"id":"';
+export const RECORD_START = '{"id":"';
 
 function firstObjectIn(text) {
   for (let end = text.indexOf('}'); end >= 0; end = text.indexOf('}', end + 1)) {

@@ -1,10 +1,6 @@
 import {createNamer} from './Names';
-import {byCollection} from './Records';
 import {isObject} from './Salvage';
 import {SCHEMAS} from './schema';
-import {quickCheckOf} from './schema/QuickCheck';
-
-const QUICK_CHECKS = byCollection((name) => quickCheckOf(SCHEMAS[name]));
 
 /** The `createdAt` of a profile that was made to hold records whose own profile is lost. */
 export const STAND_IN_TIME = new Date(0).toISOString();
@@ -14,14 +10,18 @@ const hasKeyBeyond = (one, other) =>
   isObject(other) &&
   Object.keys(one).some((key) => other[key] === undefined || hasKeyBeyond(one[key], other[key]));
 
-/** The record as its schema gives it, or null if it is damaged. */
+/** The record as its schema gives it, which is the same object if that changes nothing; or null if it is damaged. */
 export function soundRecord(collection, record) {
-  if (QUICK_CHECKS[collection](record)) {
-    return record;
-  }
   const {data} = SCHEMAS[collection].safeParse(record);
+  if (!data) {
+    return null;
+  }
+  const [isMissing, isUnknown] = [hasKeyBeyond(data, record), hasKeyBeyond(record, data)];
   // A field that is missing, beside one that is unknown, is a damaged name: its default would hide a lost value.
-  return data && !(hasKeyBeyond(data, record) && hasKeyBeyond(record, data)) ? data : null;
+  if (isMissing && isUnknown) {
+    return null;
+  }
+  return isMissing || isUnknown ? data : record;
 }
 
 /** Parts a list into its `sound` records and the `damaged` ones. `ids` holds those that are taken, and grows. */

@@ -8,7 +8,7 @@ export const KEY_PREFIX = 'records/';
 export const ROOT_KEY = `${KEY_PREFIX}root`;
 
 // With the longest possible notes a page stays under 1 MB, half of what Android can read back.
-const RECORDS_A_PAGE = 20;
+const RECORDS_PER_PAGE = 20;
 
 const pageKey = (collection, number) => `${KEY_PREFIX}${collection}/${number}`;
 
@@ -18,11 +18,14 @@ const pageKey = (collection, number) => `${KEY_PREFIX}${collection}/${number}`;
  */
 export const EMPTY_LAYOUT = {isTidy: false, rootText: null, pages: byCollection(() => [])};
 
+/** The chosen language can be read even from a root that is torn or of a newer format, for the page that says so. */
+const languageIn = (rootText) => /"language":"([\w-]+)"/.exec(rootText)?.[1] ?? null;
+
 /** Null for one that is lost or damaged. */
 function parseRoot(text) {
   const root = parseJson(text);
   if (root?.version > FORMAT_VERSION) {
-    throw new RecordsError('newer');
+    throw Object.assign(new RecordsError('newer'), {language: languageIn(text)});
   }
   const isWhole =
     Number.isInteger(root?.version) &&
@@ -69,7 +72,10 @@ export function readStored(texts) {
   return {
     layout: {isTidy: version === FORMAT_VERSION && torn.length === 0, rootText, pages},
     version,
-    records: {settings: root?.settings ?? {}, ...byCollection((name) => pages[name].flat())},
+    records: {
+      settings: root?.settings ?? {language: languageIn(rootText)},
+      ...byCollection((name) => pages[name].flat()),
+    },
     torn,
   };
 }
@@ -81,8 +87,8 @@ function changePages(pages, {add = [], update = [], remove = []}) {
   const waiting = [...update, ...add];
   for (let number = 0; waiting.length > 0; number++) {
     const page = next[number] ?? [];
-    if (page.length < RECORDS_A_PAGE) {
-      next[number] = page.concat(waiting.splice(0, RECORDS_A_PAGE - page.length));
+    if (page.length < RECORDS_PER_PAGE) {
+      next[number] = page.concat(waiting.splice(0, RECORDS_PER_PAGE - page.length));
     }
   }
   return next;

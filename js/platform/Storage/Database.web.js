@@ -1,4 +1,4 @@
-import {createStore, get, getMany, keys, set, setMany} from 'idb-keyval';
+import {createStore, delMany, get, getMany, keys, set, setMany} from 'idb-keyval';
 import {DATABASE_NAME} from '../../domain/records/StoredFormat';
 
 // The same IndexedDB store that async-storage would use. That library never reconnects once the browser has closed the
@@ -14,4 +14,5 @@ export const database = {
   },
   setItem: (key, value) => set(key, value, store),
   setMany: (entries) => setMany(Object.entries(entries), store),
+  removeMany: (unwanted) => delMany(unwanted, store),
 };

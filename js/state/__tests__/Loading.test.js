@@ -5,7 +5,7 @@ import {photoPath, seedPhone, storedPhotoFiles, temporaryPhoto} from '../../../t
 import {filesOf} from '../../domain/photos/PhotoFiles';
 import {FORMAT_VERSION, ROOT_KEY} from '../../domain/records/StoredFormat';
 import {photoSource} from '../../platform/Photos';
-import {addProfile, finishOnboarding, openStore, saveMeasurement} from '..';
+import {addProfile, finishOnboarding, openStore, saveMeasurement, updateSettings} from '..';
 import {everythingOnDisk, failCalls, idle, launch, saved, storedValues} from './support';
 
 const LONG_AGO = new Date('2026-01-01');
@@ -137,5 +137,32 @@ describePhones('loading', (os) => {
     const {library, documents} = appFolders();
     const folders = [`${library}/Application Support/async-storage`, `${documents}/photos`];
     expect([...disk.excludedFromBackup]).toEqual(os === 'ios' ? folders : []);
+  });
+});
+
+describe('a history too long to check at launch', () => {
+  beforeEach(() => {
+    resetDisk();
+    seedPhone({measurements: Array.from({length: 120}, () => makeMeasurement())});
+  });
+
+  test('takes a save at once', async () => {
+    const store = await openStore();
+    await store.dispatch(updateSettings({remindersOn: false}));
+    expect(saved(await launch())).toMatchObject({settings: {remindersOn: false}, measurements: {length: 120}});
+  });
+
+  test.each([
+    ['an impossible value', {farPdMm: 900}],
+    ['a damaged photo name', {photoUri: 'a/b'}],
+    ['a misspelt field', {rightPdMm: undefined, rightPdMn: 31}],
+  ])('with %s in its oldest record has nothing written or swept', async (_, changes) => {
+    const [oldest, ...rest] = JSON.parse(storedValues().get('records/measurements/0'));
+    storedValues().set('records/measurements/0', JSON.stringify([{...oldest, ...changes}, ...rest]));
+    const [before, onDamage] = [everythingOnDisk(), jest.fn()];
+    const store = await openStore({onDamage});
+    await expect(store.dispatch(updateSettings({remindersOn: false}))).rejects.toMatchObject({code: 'unreadable'});
+    expect(onDamage).toHaveBeenCalledWith(expect.objectContaining({parts: ['measurements']}));
+    expect(everythingOnDisk()).toEqual(before);
   });
 });

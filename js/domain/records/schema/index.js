@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import {id, orNull, readingDistanceMm} from './Fields';
+import {flag, id, orNull, readingDistanceMm} from './Fields';
 import {measurement} from './Measurement';
 import {prescription} from './Prescription';
 import {profile} from './Profile';
@@ -12,5 +12,11 @@ export const SCHEMAS = {
   profiles: profile,
   measurements: measurement,
   prescriptions: prescription,
-  backupSettings: z.object({readingDistanceMm, remindersOn: z.boolean(), activeProfileId: orNull(id)}),
+  backupSettings: z.object({
+    readingDistanceMm,
+    remindersOn: z.boolean(),
+    activeProfileId: orNull(id),
+    ownProfileId: orNull(id),
+    isOnePerson: flag,
+  }),
 };
