@@ -47,6 +47,7 @@ test('backup, wipe and restore gives back the same records and photo bytes', asy
   await restore(page, backup.subarray(0, backup.length / 2));
   await expect(page.getByTestId('backup.message')).toContainText('damaged');
   await restore(page, backup);
+  await tap(page, 'confirm.yes');
   await expect(page.getByTestId('backup.message')).toContainText('Profiles: 2. Measurements: 2. Prescriptions: 1.');
   await tap(page, 'bar.back');
   await expect(page.getByTestId('home.latest')).toBeVisible();

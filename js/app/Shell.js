@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@rea
 import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PaperProvider} from 'react-native-paper';
+import {OwnProfileSheet} from '../components/record/OwnProfileSheet';
 import {Toasts} from '../components/ui/Toasts';
 import {useDirection} from '../i18n';
 import {useBrowserBack} from '../platform/BackButton';
@@ -50,6 +51,7 @@ export function Shell() {
           onReady={openTapped}>
           <Routes />
         </NavigationContainer>
+        <OwnProfileSheet />
       </Toasts>
     </PaperProvider>
   );

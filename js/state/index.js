@@ -1,4 +1,5 @@
-export {cancelBackupJob, dismissBackupOutcome, selectBackupJob} from './BackupJob';
+export {answerBackupJob, cancelBackupJob, dismissBackupOutcome, selectBackupJob} from './BackupJob';
+export {eraseDamagedData, hasDamagedData} from './DamagedData';
 export {exportBackup} from './ExportBackup';
 export {newId} from './NewId';
 export {deleteMeasurement, saveMeasurement, saveTypedPd, updateMeasurement} from './Measurements';

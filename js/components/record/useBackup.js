@@ -33,6 +33,7 @@ export function useBackup() {
     percent,
     message: ended && describe(ended),
     save: () => start('export', exportBackup()),
-    restore: () => start('restore', restoreBackup({standInName: t('startup.standInName')})),
+    sendOne: (profileId) => start('export', exportBackup(profileId)),
+    restore: () => start('restore', restoreBackup({standInName: t('startup.standInName'), asks: true})),
   };
 }

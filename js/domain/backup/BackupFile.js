@@ -7,12 +7,12 @@ import {createPacer} from './Pace';
 import {listEntries, readEntry} from './ZipReader';
 
 /** Android's file library cannot seek past 2 GiB. */
-export const MOST_BACKUP_BYTES = 2e9;
-export const MOST_PHOTO_BYTES = 20e6;
-const MOST_MANIFEST_BYTES = 64e6;
+export const MAX_BACKUP_BYTES = 2e9;
+export const MAX_PHOTO_BYTES = 20e6;
+const MAX_MANIFEST_BYTES = 64e6;
 
 // Records, each with ids of its own, shrink far less than this. A file built to exhaust memory shrinks a thousandfold.
-const MOST_SHRINKING = 400;
+const MAX_COMPRESSION = 400;
 
 // An entry's header, its descriptor and its line in the directory. Two of them also hold its name.
 const ENTRY_OVERHEAD_BYTES = 92;
@@ -22,7 +22,7 @@ const PHOTO_FOLDER = 'photos/';
 
 export const backupFileName = (now) => `${FORMAT}-${dayOf(now)}.zip`;
 
-function refuseOversized(bytes, limit = MOST_BACKUP_BYTES) {
+function refuseOversized(bytes, limit = MAX_BACKUP_BYTES) {
   if (bytes > limit) {
     throw new RecordsError('tooLarge');
   }
@@ -41,7 +41,7 @@ export async function writeBackup({records, sizes, readFile, write, onProgress})
   const total =
     packedSizeOf(MANIFEST, manifestBytes) + sum(Array.from(sizes, ([name, size]) => packedSizeOf(name, size)));
   // A backup that a restore would refuse is worse than none.
-  refuseOversized(manifestBytes, MOST_MANIFEST_BYTES);
+  refuseOversized(manifestBytes, MAX_MANIFEST_BYTES);
   refuseOversized(total);
 
   const ready = [];
@@ -100,7 +100,7 @@ async function indexEntries(entries) {
     await pace();
   }
   // An entry of an impossible size is never read.
-  refuseOversized(sum(Array.from(index.values(), ({size}) => (size > MOST_PHOTO_BYTES ? 0 : size))));
+  refuseOversized(sum(Array.from(index.values(), ({size}) => (size > MAX_PHOTO_BYTES ? 0 : size))));
   return index;
 }
 
@@ -108,10 +108,10 @@ function readManifest(file, entry) {
   if (entry.hasPassword) {
     throw new RecordsError('password');
   }
-  if (entry.size > entry.packedSize * MOST_SHRINKING) {
+  if (entry.size > entry.packedSize * MAX_COMPRESSION) {
     throw new RecordsError('damaged');
   }
-  return readEntry(file, entry, MOST_MANIFEST_BYTES);
+  return readEntry(file, entry, MAX_MANIFEST_BYTES);
 }
 
 /**
@@ -129,7 +129,7 @@ export async function openBackup(file) {
     async readFile(name) {
       const entry = entries.get(PHOTO_FOLDER + name);
       try {
-        return entry?.size ? await readEntry(file, entry, MOST_PHOTO_BYTES) : null;
+        return entry?.size ? await readEntry(file, entry, MAX_PHOTO_BYTES) : null;
       } catch (error) {
         if (error instanceof RecordsError) {
           return null;

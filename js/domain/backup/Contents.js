@@ -4,10 +4,10 @@ import {SCHEMAS} from '../records/schema';
 import {lostOwnerIds, sortOut, standInProfiles} from '../records/Soundness';
 import {createPacer} from './Pace';
 
-const RECORDS_A_STEP = 50;
+const RECORDS_PER_STEP = 50;
 
 // With more faults than this a file is no backup, and finding them all would take minutes.
-const MOST_DAMAGED = 1000;
+const MAX_DAMAGED = 1000;
 
 /**
  * A manifest's sound records, without any field that the app does not know, and the number of `lostRecords`.
@@ -19,8 +19,8 @@ export async function checkedContents(manifest, standInName) {
   let lostRecords = 0;
   for (const name of COLLECTIONS) {
     const ids = new Set();
-    for (let at = 0; at < manifest[name].length && lostRecords <= MOST_DAMAGED; at += RECORDS_A_STEP) {
-      const {sound, damaged} = sortOut(name, manifest[name].slice(at, at + RECORDS_A_STEP), ids);
+    for (let at = 0; at < manifest[name].length && lostRecords <= MAX_DAMAGED; at += RECORDS_PER_STEP) {
+      const {sound, damaged} = sortOut(name, manifest[name].slice(at, at + RECORDS_PER_STEP), ids);
       records[name].push(...sound);
       lostRecords += damaged.length;
       await pace();
@@ -28,7 +28,7 @@ export async function checkedContents(manifest, standInName) {
   }
   const ownerIds = lostOwnerIds(records);
   const isAllLost = lostRecords > 0 && COLLECTIONS.every((name) => records[name].length === 0);
-  if (isAllLost || lostRecords + ownerIds.length > MOST_DAMAGED) {
+  if (isAllLost || lostRecords + ownerIds.length > MAX_DAMAGED) {
     throw new RecordsError('damaged');
   }
   records.profiles.push(...standInProfiles(ownerIds, records.profiles, standInName));

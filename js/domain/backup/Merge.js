@@ -1,51 +1,49 @@
 import {differingFields} from '../records/Edits';
 import {createNamer, nameKey} from '../records/Names';
-import {COLLECTIONS, PHOTO_FIELDS} from '../records/Records';
-import {isStandIn, mergeRecord} from './MergeRecord';
+import {COLLECTIONS, findById, PHOTO_FIELDS} from '../records/Records';
+import {isStandIn, joinProfiles, mergeRecord} from './MergeRecord';
+import {ownProfileOf, realRecords, senderOf} from './OwnProfile';
 import {createPacer} from './Pace';
 
 const byId = (list) => new Map(list.map((record) => [record.id, record]));
-const ownedRecords = (records) => records.measurements.concat(records.prescriptions);
 
-/** The profile that onboarding made, if it is still as onboarding left it and the backup has others to offer. */
-function unusedStarter(local, backup, newProfiles) {
-  const starter = byId(local.profiles).get(local.settings.starterProfileId);
-  const isUnused =
-    starter &&
-    !starter.calibration &&
-    !byId(backup.profiles).has(starter.id) &&
-    !ownedRecords(local).some((record) => record.profileId === starter.id);
-  return isUnused && newProfiles.length > 0 ? starter : undefined;
+/** The backup's active profile if that has anything to show, or else the first that has. */
+function profileToShow(backup) {
+  const shown = backup.measurements.concat(backup.prescriptions).map((record) => record.profileId);
+  const candidates = shown.length > 0 ? shown : backup.profiles.map((profile) => profile.id);
+  return candidates.includes(backup.settings.activeProfileId) ? backup.settings.activeProfileId : candidates[0];
 }
 
-/** On a device with no records the backup's settings apply, and its active profile if that has anything to show. */
-function settingsAfter(local, backup, starter) {
-  const isFresh = ownedRecords(local).length === 0;
-  const shown = ownedRecords(backup).map((record) => record.profileId);
-  const candidates = shown.length > 0 ? shown : backup.profiles.map((profile) => profile.id);
-  const preferred = backup.settings.activeProfileId;
-  const switches = isFresh || starter?.id === local.settings.activeProfileId;
+/** On a device with no records, the user's own backup brings its settings. Someone else's leaves the user on show. */
+function settingsAfter(local, backup, joined) {
+  const own = joined ?? ownProfileOf(local) ?? senderOf(backup);
+  const isOwnBackup = !backup.settings.isOnePerson && own?.id === senderOf(backup)?.id;
+  const applies = isOwnBackup && realRecords(local).length === 0;
+  const {readingDistanceMm, remindersOn} = {...local.settings, ...(applies && backup.settings)};
   return {
-    ...(isFresh && backup.settings),
-    ...(starter && {starterProfileId: null}),
+    readingDistanceMm,
+    remindersOn,
     onboarded: true,
-    activeProfileId:
-      (switches && (candidates.includes(preferred) ? preferred : candidates[0])) || local.settings.activeProfileId,
+    ownProfileId: own?.id ?? null,
+    activeProfileId: (applies && profileToShow(backup)) || joined?.id || local.settings.activeProfileId,
+    ...(joined && {starterProfileId: null}),
   };
 }
 
-/** The backup's copy of a record that is here too, less a name that is taken and any photo that did not arrive. */
-function usableCopy(collection, here, theirs, {local, hasPhoto}) {
+/** The backup's copy of a record that is here too, less a name that does not suit and any photo that did not arrive. */
+function usableCopy(collection, here, theirs, {local, backup, hasPhoto}) {
   if (collection === 'profiles') {
     const isTaken = local.profiles.some((other) => other !== here && nameKey(other.name) === nameKey(theirs.name));
-    return isTaken && !isStandIn(here) ? {...theirs, name: here.name} : theirs;
+    // The sender is "Me" only on their own device.
+    const isOtherMe = theirs === senderOf(backup) && here !== ownProfileOf(local);
+    return (isTaken || isOtherMe) && !isStandIn(here) ? {...theirs, name: here.name} : theirs;
   }
   const lost = PHOTO_FIELDS[collection].filter((field) => theirs[field] && !hasPhoto(theirs[field]));
   return {...theirs, ...Object.fromEntries(lost.map((field) => [field, here[field]]))};
 }
 
 /** Two profiles called "Me" may be two people, so they stay apart, and the one that arrives is numbered. */
-function withDistinctNames({add, update, remove}, profiles) {
+function withDistinctNames({add, update, remove = []}, profiles) {
   const here = byId(profiles);
   const isRenamed = (profile) => profile.name !== here.get(profile.id)?.name;
   const freed = byId([...remove, ...update.filter(isRenamed)]);
@@ -55,13 +53,40 @@ function withDistinctNames({add, update, remove}, profiles) {
 }
 
 /**
- * How a checked backup joins the local records: nothing is deleted, and `mergeRecord` settles each record that both
- * have. Gives the `change`, or null, and how many records differ from the backup's and are `kept` as they are.
+ * Adds the user's answer to a `change`. The profile that they chose takes the place of their own here, with its records,
+ * and is returned. A sender who is someone else arrives as `senderName`, if that is given.
  */
-export async function planMerge({local, backup, hasPhoto}) {
+function applyAnswer(change, {local, backup, answer: {ownId, senderName}}) {
+  const [own, sender] = [ownProfileOf(local), senderOf(backup)];
+  const chosen = findById(backup.profiles, ownId);
+  const others = change.profiles.add
+    .filter((profile) => profile !== chosen)
+    .map((profile) => (profile === sender && senderName ? {...profile, name: senderName} : profile));
+  if (others.length === change.profiles.add.length) {
+    change.profiles.add = others;
+    return undefined;
+  }
+  const joined = joinProfiles(own, chosen, own.id === local.settings.starterProfileId ? chosen.name : own.name);
+  Object.assign(change.profiles, {add: [joined, ...others], remove: [own]});
+  for (const collection of Object.keys(PHOTO_FIELDS)) {
+    const records = byId([...local[collection], ...change[collection].update]);
+    const moved = [...records.values()].filter(({profileId}) => profileId === own.id);
+    const update = byId([...change[collection].update, ...moved.map((one) => ({...one, profileId: joined.id}))]);
+    change[collection].update = [...update.values()];
+  }
+  return joined;
+}
+
+/**
+ * How a checked backup joins the local records: no record is deleted, and `mergeRecord` settles each that both have.
+ * `answer` is the user's to `ownProfileQuestion`. Gives the `change`, or null, how many records are `updated`, and how
+ * many differ from the backup's and are `kept` as they are.
+ */
+export async function planMerge(merge) {
+  const {local, backup} = merge;
   const pace = createPacer();
   const change = {};
-  let kept = 0;
+  const counts = {updated: 0, kept: 0};
   for (const collection of COLLECTIONS) {
     const localRecords = byId(local[collection]);
     const {add, update} = (change[collection] = {add: [], update: []});
@@ -70,20 +95,21 @@ export async function planMerge({local, backup, hasPhoto}) {
       if (!here) {
         add.push(record);
       } else if (!isStandIn(record) && differingFields(here, record).length > 0) {
-        const theirs = usableCopy(collection, here, record, {local, hasPhoto});
-        const merged = mergeRecord(here, theirs);
+        const theirs = usableCopy(collection, here, record, merge);
+        const merged = mergeRecord(here, theirs, merge);
         if (differingFields(here, merged).length > 0) {
           update.push(merged);
+          counts.updated++;
         } else if (differingFields(here, theirs).length > 0) {
-          kept++;
+          counts.kept++;
         }
       }
       await pace();
     }
   }
 
-  const starter = unusedStarter(local, backup, change.profiles.add);
-  change.profiles = withDistinctNames({...change.profiles, remove: starter ? [starter] : []}, local.profiles);
+  const joined = applyAnswer(change, merge);
+  change.profiles = withDistinctNames(change.profiles, local.profiles);
   const isChanged = Object.values(change).some(({add, update}) => add.length + update.length > 0);
-  return {change: isChanged ? {...change, settings: settingsAfter(local, backup, starter)} : null, kept};
+  return {change: isChanged ? {...change, settings: settingsAfter(local, backup, joined)} : null, ...counts};
 }

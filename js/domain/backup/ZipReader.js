@@ -10,12 +10,12 @@ const DIRECTORY_ENTRY = {signature: 'PK\x01\x02', bytes: 46};
 const END = {signature: 'PK\x05\x06', bytes: 22};
 const END_64_LOCATOR = {signature: 'PK\x06\x07', bytes: 20};
 const END_64_BYTES = 56;
-const LONGEST_COMMENT = 0xffff;
+const MAX_COMMENT_BYTES = 0xffff;
 const SEE_ZIP64 = 0xffffffff;
 const ZIP64_EXTRA = 1;
 const STORED = 0;
 const DEFLATED = 8;
-const MOST_DIRECTORY_BYTES = 16e6;
+const MAX_DIRECTORY_BYTES = 16e6;
 const INFLATE_STEP_BYTES = 16384;
 
 const damaged = () => new RecordsError('damaged');
@@ -44,7 +44,7 @@ async function readRange(file, position, length) {
 const readBinary = async (file, position, length) => asBinary(await readRange(file, position, length));
 
 async function findDirectory(file) {
-  const tailLength = Math.min(file.size, END_64_LOCATOR.bytes + END.bytes + LONGEST_COMMENT);
+  const tailLength = Math.min(file.size, END_64_LOCATOR.bytes + END.bytes + MAX_COMMENT_BYTES);
   const tail = await readBinary(file, file.size - tailLength, tailLength);
   const end = tailLength < END.bytes ? -1 : tail.lastIndexOf(END.signature, tailLength - END.bytes);
   if (end < 0) {
@@ -90,7 +90,7 @@ function entryOf(line) {
 /** The entries of a `file`, which is `{size, read(position, length)}`. */
 export async function listEntries(file) {
   const {position, length} = await findDirectory(file);
-  if (length > MOST_DIRECTORY_BYTES) {
+  if (length > MAX_DIRECTORY_BYTES) {
     throw length > file.size ? damaged() : new RecordsError('tooLarge');
   }
   const directory = await readBinary(file, position, length);
@@ -133,8 +133,8 @@ async function inflate(packed, size) {
 }
 
 /** An entry's data, unpacked and checked. */
-export async function readEntry(file, entry, mostBytes) {
-  if (Math.max(entry.size, entry.packedSize) > mostBytes) {
+export async function readEntry(file, entry, maxBytes) {
+  if (Math.max(entry.size, entry.packedSize) > maxBytes) {
     throw new RecordsError('tooLarge');
   }
   const header = await readBinary(file, entry.position, LOCAL_HEADER.bytes);

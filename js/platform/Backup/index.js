@@ -1,5 +1,5 @@
 import {appendFile, CachesDirectoryPath, mkdir, read, unlink} from '@dr.pogodin/react-native-fs';
-import {MOST_BACKUP_BYTES} from '../../domain/backup/BackupFile';
+import {MAX_BACKUP_BYTES} from '../../domain/backup/BackupFile';
 import {decode, encode, removeIfPresent} from '../Files';
 import {pickDocument} from '../Files/PickDocument';
 
@@ -19,6 +19,6 @@ export async function createBackupFile(name) {
 /** Asks for a file. Resolves with `{size, read(position, length), close()}`, or null if the user backs out. */
 export async function pickBackupFile() {
   // Any type is offered, since mail and cloud apps label a zip in several ways.
-  const file = await pickDocument({fileName: 'restore.zip', mostBytes: MOST_BACKUP_BYTES});
+  const file = await pickDocument({fileName: 'restore.zip', maxBytes: MAX_BACKUP_BYTES});
   return file && {...file, read: async (position, length) => decode(await read(file.path, length, position, 'base64'))};
 }

@@ -15,14 +15,14 @@ async function pickOne(options) {
 
 /**
  * Asks for a file, and copies it into the cache as `fileName`. Resolves with `{size, path, close()}`, or null if the
- * user backs out. A file that is known to be over `mostBytes` is not copied, and has no `path`.
+ * user backs out. A file that is known to be over `maxBytes` is not copied, and has no `path`.
  */
-export async function pickDocument({fileName, mostBytes, ...options}) {
+export async function pickDocument({fileName, maxBytes, ...options}) {
   const picked = await pickOne(options);
   if (!picked) {
     return null;
   }
-  if (picked.size > mostBytes) {
+  if (picked.size > maxBytes) {
     // iOS has made a copy already, which Android has not.
     return {size: picked.size, close: async () => picked.uri.startsWith('file://') && unlink(pathOf(picked.uri))};
   }

@@ -50,7 +50,7 @@ async function open(file) {
  * @returns {Promise<{pdf?: object, refused?: 'tooLarge'|'pdfLocked'|'pdfSlow'|'notPdf'}>} empty if cancelled
  */
 export async function pickPdf() {
-  const file = await pickDocument({type: types.pdf, fileName: 'prescription.pdf', mostBytes: MAX_FILE_BYTES});
+  const file = await pickDocument({type: types.pdf, fileName: 'prescription.pdf', maxBytes: MAX_FILE_BYTES});
   if (file && isTooLarge(file.size)) {
     await file.close();
     return {refused: 'tooLarge'};

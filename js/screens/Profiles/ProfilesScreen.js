@@ -2,6 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {BackupStatus} from '../../components/record/BackupStatus';
+import {useBackup} from '../../components/record/useBackup';
 import {ConfirmDialog} from '../../components/ui/ConfirmDialog';
 import {IconButton} from '../../components/ui/IconButton';
 import {Initials} from '../../components/profile/Initials';
@@ -11,9 +13,11 @@ import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {Row} from '../../components/ui/Row';
 import {Screen} from '../../components/ui/Screen';
+import {Sheet} from '../../components/ui/Sheet';
 import {showSaveError} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
 import {lacksOwnScale} from '../../domain/optics/ScaleMethods';
+import {closeScreens} from '../../hooks/useShownRecord';
 import {useFormat} from '../../i18n';
 import {
   addProfile,
@@ -24,6 +28,12 @@ import {
   updateSettings,
 } from '../../state';
 
+/** Whether a screen was opened for one of these profiles or records. A scan that is not yet saved can go to another. */
+const isAbout =
+  (ids) =>
+  ({name, params}) =>
+    name !== 'result' && ids.includes(params?.id ?? params?.profileId);
+
 export function ProfilesScreen({navigation}) {
   const {t} = useTranslation();
   const format = useFormat();
@@ -32,14 +42,22 @@ export function ProfilesScreen({navigation}) {
   const active = useSelector(selectActiveProfile);
   const [{task, profile}, setAsked] = useState({});
   const close = () => setAsked({});
+  const {sendOne, ...backup} = useBackup();
   const isLast = profiles.length === 1;
 
   const remove = () => {
     close();
-    dispatch(deleteProfile(profile.id)).catch(showSaveError);
+    dispatch(deleteProfile(profile.id)).then((ids) => navigation.dispatch(closeScreens(isAbout(ids))), showSaveError);
+  };
+  const send = () => {
+    close();
+    sendOne(profile.id);
   };
   const footer = (
-    <PillButton icon="plus" label={t('profiles.add')} onPress={() => setAsked({task: 'add'})} testID="profiles.add" />
+    <>
+      <BackupStatus {...backup} testID="profiles.backup" />
+      <PillButton icon="plus" label={t('profiles.add')} onPress={() => setAsked({task: 'add'})} testID="profiles.add" />
+    </>
   );
   return (
     <Screen title={t('profiles.title')} footer={footer}>
@@ -68,6 +86,13 @@ export function ProfilesScreen({navigation}) {
               onPress={() => navigation.navigate('calibration', {profileId: each.id})}
               style={styles.improve}
               testID="profiles.improve"
+            />
+            <IconButton
+              icon="share-variant-outline"
+              label={t('profiles.send', {name: each.name})}
+              disabled={Boolean(backup.running)}
+              onPress={() => setAsked({task: 'send', profile: each})}
+              testID="profiles.send"
             />
             <IconButton
               icon="pencil-outline"
@@ -108,6 +133,13 @@ export function ProfilesScreen({navigation}) {
       ) : null}
       {task === 'details' ? (
         <ProfileDetailsSheet profile={profile} title={t('profiles.details')} onSaved={close} onClose={close} />
+      ) : null}
+      {task === 'send' ? (
+        <Sheet visible title={t('profiles.send', {name: profile.name})} onClose={close} testID="send">
+          <Txt>{t('profiles.sendText')}</Txt>
+          <Txt color="secondary">{t('backup.keepPrivate')}</Txt>
+          <PillButton icon="share-variant-outline" label={t('common.share')} onPress={send} testID="confirm.yes" />
+        </Sheet>
       ) : null}
       {task === 'delete' ? (
         <ConfirmDialog

@@ -1,21 +1,14 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {BackupProgress} from '../../components/record/BackupProgress';
+import {BackupStatus} from '../../components/record/BackupStatus';
 import {useBackup} from '../../components/record/useBackup';
-import {Notice} from '../../components/ui/Notice';
 import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {Txt} from '../../components/ui/Txt';
-import {dismissBackupOutcome} from '../../state';
+import {EraseDamaged} from './EraseDamaged';
 
 export function BackupPanel() {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const {running, percent, message, save, restore} = useBackup();
-  // A message that was shown here is not shown again on Home.
-  useFocusEffect(useCallback(() => () => dispatch(dismissBackupOutcome()), [dispatch]));
 
   return (
     <Panel quiet title={t('backup.title')} testID="backup.panel">
@@ -23,8 +16,7 @@ export function BackupPanel() {
       <Txt variant="small" color="secondary">
         {t('backup.keepPrivate')}
       </Txt>
-      {percent === null ? null : <BackupProgress running={running} percent={percent} testID="backup" />}
-      {message ? <Notice {...message} testID="backup.message" /> : null}
+      <BackupStatus running={running} percent={percent} message={message} testID="backup" />
       <PillButton
         kind="secondary"
         icon="tray-arrow-up"
@@ -43,6 +35,7 @@ export function BackupPanel() {
         onPress={restore}
         testID="backup.restore"
       />
+      <EraseDamaged />
     </Panel>
   );
 }

@@ -5,7 +5,7 @@ import {fakeShare} from 'react-native-share';
 import {describePhones} from '../../../test/describePhones';
 import {disk, fileBytes, putFile, resetDisk} from '../../../test/fakeDisk';
 import {drawGrid, makeJpeg} from '../../../test/fakeJpeg';
-import {makeMeasurement, makePrescription, makeProfile, PROFILE_ID} from '../../../test/records';
+import {makeMeasurement, makePrescription, makeProfile} from '../../../test/records';
 import {photoPath, seedPhone, storedPhotoFiles, temporaryPhoto} from '../../../test/seedPhone';
 import {photoNamesOf} from '../../domain/records/Records';
 import * as state from '..';
@@ -115,12 +115,13 @@ describePhones('backup', () => {
     expect(saved(store).settings).toMatchObject({activeProfileId: id, readingDistanceMm: 400});
   });
 
-  test('a first profile that was renamed stays, and the restored records are shown', async () => {
+  test('a first profile that was renamed is not taken for the sender’s, and stays on show', async () => {
     await newPhone();
-    await store.dispatch(state.renameProfile(saved(store).profiles[0].id, 'Sam'));
-    await restore(edited((manifest) => (manifest.settings.activeProfileId = PROFILE_ID)));
+    const [{id}] = saved(store).profiles;
+    await store.dispatch(state.renameProfile(id, 'Sam'));
+    await restore();
     expect(saved(store).profiles).toHaveLength(3);
-    expect(saved(store).settings.activeProfileId).toBe(PROFILE_ID);
+    expect(saved(store).settings.activeProfileId).toBe(id);
   });
 
   test('a photo with the name of a local one does not overwrite it', async () => {
@@ -189,6 +190,9 @@ describePhones('backup', () => {
     ['lists a million deep, zipped', withRecords(deep, 9), 'damaged'],
     ['lists a million deep, stored', withRecords(deep, 0), 'damaged'],
     ['one record of a million values', withRecords(`{"a":[${'0,'.repeat(1e6)}0]}`, 0), 'damaged'],
+    ['100,000 empty records, stored', withRecords(`${'{},'.repeat(1e5)}{}`, 0), 'damaged'],
+    ['lists 400,000 deep, stored', withRecords('['.repeat(4e5) + ']'.repeat(4e5), 0), 'damaged'],
+    ['ten million numbers, stored', withRecords(`${'0,'.repeat(1e7)}0`, 0), 'damaged'],
     ['a backup inside a zip', () => zipSync({'Downloads/backup.ZIP': backup}), 'nested'],
     ['a zip with a password', withPassword, 'password'],
     ['an entry above the folder', withEntry('photos/../../x.jpg'), 'unsafe'],
