@@ -77,6 +77,8 @@ module.exports = (_env, {mode}) => ({
         {from: 'assets/icon.svg'},
         {from: 'web/manifest.webmanifest'},
         ...[192, 512].map(iconOf),
+        // PDF.js's character maps, for a PDF that embeds no font.
+        {from: '*.bcmap', context: 'node_modules/pdfjs-dist/cmaps', to: 'cmaps'},
         {
           from: '*.{js,wasm,data,binarypb}',
           context: 'node_modules/@mediapipe/face_mesh',
