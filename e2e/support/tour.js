@@ -1,4 +1,4 @@
-import {makeMeasurement, makePrescription, makeProfile, makeTypedPd} from '../../test/records';
+import {makeMeasurement, makePrecisePd, makePrescription, makeProfile, makeTypedPd} from '../../test/records';
 import {tap} from './app';
 import {cardClip, drawnClip} from './feeds';
 import {seedApp} from './seed';
@@ -128,6 +128,14 @@ export async function tour({page, camera}, visit) {
   await open('settings.privacy', 'privacy', 'privacy.close');
   await tap(page, 'privacy.close');
   await open('settings.language', 'language', 'language.system');
+
+  await seedApp(page, {
+    measurements: [makeTypedPd(), makePrecisePd({farPdMm: 68})],
+    prescriptions: [makePrescription()],
+  });
+  await page.goto('');
+  await see('home-disagreement', 'home.whichIsWrong');
+  await open('home.whichIsWrong', 'which-is-wrong', 'wrongPd.close');
 
   await seedApp(page, fullestWearer());
   await page.goto('');

@@ -2,12 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isDay} from '../../domain/calendar/Days';
 import {NAME_LIMIT} from '../../domain/text/Text';
-import {DayField} from '../ui/DayField';
 import {Field} from '../ui/Field';
 import {PillButton} from '../ui/PillButton';
 import {Sheet} from '../ui/Sheet';
 import {saveErrorText} from '../ui/Toasts';
-import {Txt} from '../ui/Txt';
+import {BirthDateField} from './BirthDateField';
 
 function nameErrorText(t, {code}) {
   if (code === 'nameTaken') {
@@ -48,17 +47,7 @@ export function NameSheet({title, initialName = '', onSave, onClose}) {
         testID="name.field"
       />
       {initialName ? null : (
-        <DayField
-          clearable
-          label={t('profiles.birthDate')}
-          value={birthDate}
-          onChange={setBirthDate}
-          error={errors.birthDate}
-          testID="name.birthDate">
-          <Txt variant="small" color="secondary">
-            {t('profiles.birthDateWhy')}
-          </Txt>
-        </DayField>
+        <BirthDateField value={birthDate} onChange={setBirthDate} error={errors.birthDate} testID="name.birthDate" />
       )}
       <PillButton label={t('common.save')} onPress={save} testID="name.save" />
     </Sheet>

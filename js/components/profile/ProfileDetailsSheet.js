@@ -4,12 +4,12 @@ import {useDispatch} from 'react-redux';
 import {isDay} from '../../domain/calendar/Days';
 import {FULL_NAME_LIMIT} from '../../domain/text/Text';
 import {editProfile} from '../../state';
-import {DayField} from '../ui/DayField';
 import {Field} from '../ui/Field';
 import {Notice} from '../ui/Notice';
 import {PillButton} from '../ui/PillButton';
 import {Sheet} from '../ui/Sheet';
 import {saveErrorText} from '../ui/Toasts';
+import {BirthDateField} from './BirthDateField';
 
 /** Edits the full name and date of birth that the report prints. Its children stand under Save. */
 export function ProfileDetailsSheet({profile, title, needsName, onSaved, onClose, children}) {
@@ -46,14 +46,7 @@ export function ProfileDetailsSheet({profile, title, needsName, onSaved, onClose
         enterKeyHint="done"
         testID="details.fullName"
       />
-      <DayField
-        clearable
-        label={t('profiles.birthDate')}
-        value={birthDate}
-        onChange={setBirthDate}
-        error={errors.birthDate}
-        testID="details.birthDate"
-      />
+      <BirthDateField value={birthDate} onChange={setBirthDate} error={errors.birthDate} testID="details.birthDate" />
       {errors.saving ? <Notice tone="danger" text={errors.saving} testID="details.problem" /> : null}
       <PillButton label={t('common.save')} onPress={save} testID="details.save" />
       {children}

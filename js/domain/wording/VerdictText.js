@@ -15,7 +15,7 @@ export const datedPd = (record, {mm, format, isPremium = true}) => ({
 function mainSentence({kind, errorMm, toleranceMm, records, missing}, language) {
   const {t, mm} = language;
   if (kind === 'missing') {
-    return t(missing === 'oneAdd' ? 'order.changed.oneAdd' : `order.missing.${missing}`);
+    return missing === 'oneAdd' ? t('order.changed.oneAdd') : t(`order.missing.${missing}`);
   }
   if (kind === 'disagreement') {
     const [first, second] = records.map((record) => datedPd(record, language));
