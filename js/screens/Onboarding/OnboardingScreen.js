@@ -1,22 +1,22 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {FaceDiagram} from '../../components/measurement/FaceDiagram';
 import {IconLine} from '../../components/ui/IconLine';
-import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
 import {Screen} from '../../components/ui/Screen';
 import {showSaveError} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
 import {canNotify, requestNotificationPermission} from '../../platform/Notifications';
 import {finishOnboarding} from '../../state';
-import {EyeTestPicture, ReminderPicture} from './Pictures';
+import {space} from '../../theme';
+import {EyeTestPicture, PdPicture, ReminderPicture} from './Pictures';
 
 /** Each page's picture and title, and its points as a string's key with an icon. */
 const PAGES = [
   {
     name: 'how',
-    Picture: FaceDiagram,
+    Picture: PdPicture,
     title: 'onboarding.howTitle',
     points: {
       'onboarding.step.glasses': 'glasses',
@@ -54,11 +54,11 @@ function Page({name, Picture, title, points}) {
       <Txt role="heading" aria-level={2} variant="heading" center testID={`onboarding.${name}`}>
         {t(title)}
       </Txt>
-      <Panel>
+      <View style={styles.points}>
         {Object.entries(points).map(([key, icon]) => (
           <IconLine key={key} icon={icon} text={t(key)} />
         ))}
-      </Panel>
+      </View>
     </>
   );
 }
@@ -114,3 +114,5 @@ export function OnboardingScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({points: {gap: space.md, paddingHorizontal: space.sm, paddingBottom: space.sm}});

@@ -1,14 +1,45 @@
+import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
-import {colors, size} from '../../theme';
+import {colors, radius, size} from '../../theme';
 
+/** A picture that takes all the height that its page leaves free. */
 function Picture({children}) {
   return (
-    <Svg aria-hidden width="100%" height={size.diagram} viewBox="0 0 240 180">
-      <Circle cx={120} cy={92} r={86} fill={colors.wash} />
-      <G fill={colors.page} stroke={colors.text} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
-        {children}
-      </G>
-    </Svg>
+    <View style={styles.frame}>
+      <Svg aria-hidden width="100%" height="100%" viewBox="20 0 200 180" style={StyleSheet.absoluteFill}>
+        <G fill={colors.page} stroke={colors.text} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
+          {children}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+const PUPILS_X = [76, 164];
+
+/** A pair of eyes, with a dimension line from the middle of one pupil to the middle of the other. */
+export function PdPicture() {
+  const [from, to] = PUPILS_X;
+  return (
+    <Picture>
+      {PUPILS_X.map((x) => (
+        <G key={x} transform={`translate(${x} 72)`}>
+          <Path d="M-25 -29q25 -14 50 0" fill="none" strokeWidth={4} />
+          <Path d="M-31 0q31 -32 62 0q-31 30 -62 0z" />
+          <Circle r={13} fill={colors.brand} />
+          <Circle r={6} fill={colors.text} stroke="none" />
+          <Path d="M0 18v58" stroke={colors.accent} strokeDasharray="1 5" />
+          <Circle r={2} fill={colors.page} stroke="none" />
+        </G>
+      ))}
+      <Path d="M116 84q-3 14 -7 24q11 10 22 0" fill="none" />
+      <Path
+        d={`M${from} 138H${to}M${from + 9} 130l-9 8l9 8M${to - 9} 130l9 8l-9 8`}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={3.5}
+      />
+    </Picture>
   );
 }
 
@@ -48,3 +79,7 @@ export function ReminderPicture() {
     </Picture>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: {flexGrow: 1, minHeight: size.illustration, borderRadius: radius.panel, backgroundColor: colors.wash},
+});
