@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {SUPPORT_EMAIL} from '../../BuildSettings';
+import {LegalLinks} from '../../components/legal/LegalLinks';
 import {IconLine} from '../../components/ui/IconLine';
 import {Panel} from '../../components/ui/Panel';
 import {Row} from '../../components/ui/Row';
@@ -9,7 +10,12 @@ import {Sheet} from '../../components/ui/Sheet';
 import {showToast} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
 
-const PRIVACY = {local: 'shield-lock-outline', crashes: 'bug-outline', detector: 'face-recognition'};
+const PRIVACY = {
+  local: 'shield-lock-outline',
+  face: 'face-recognition',
+  crashes: 'bug-outline',
+  detector: 'chart-line',
+};
 
 export function AboutPanel() {
   const {t} = useTranslation();
@@ -36,6 +42,7 @@ export function AboutPanel() {
       <Txt color="secondary" testID="settings.disclaimer">
         {t('common.disclaimer')}
       </Txt>
+      <LegalLinks testID="settings" />
       <Sheet
         visible={privacyOpen}
         title={t('settings.privacyTitle')}
