@@ -1,24 +1,21 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {LegalLinks} from '../../components/legal/LegalLinks';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {IconLine} from '../../components/ui/IconLine';
 import {Notice} from '../../components/ui/Notice';
-import {Panel} from '../../components/ui/Panel';
 import {PillButton} from '../../components/ui/PillButton';
-import {Row} from '../../components/ui/Row';
 import {Screen} from '../../components/ui/Screen';
 import {Txt} from '../../components/ui/Txt';
 import {Billing} from '../../platform/Billing';
 import {useBilling} from '../../hooks/useBilling';
+import {space} from '../../theme';
+import {Plans} from './Plans';
+import {Previews} from './Previews';
 
-const BENEFITS = {
-  order: 'cart-outline',
-  vault: 'safe-square-outline',
-  report: 'file-document-outline',
-  exact: 'ruler',
-  family: 'account-multiple-outline',
-};
+/** Those that Previews does not show. */
+const BENEFITS = {exact: 'ruler', vault: 'safe-square-outline', family: 'account-multiple-outline'};
 
 /** The offer, which whoever shows it takes away once it is bought. An `upgrade` offers a subscriber Lifetime alone. */
 export function Paywall({upgrade}) {
@@ -31,22 +28,29 @@ export function Paywall({upgrade}) {
   }, []);
   useEffect(loadProducts, [loadProducts]);
 
+  const price = products?.find(({id}) => id === chosen)?.price;
+  const buyLabel = price ? `${t('paywall.buy')} · ${t(`paywall.price.${chosen}`, {price})}` : t('paywall.buy');
+
   const footer = (
     <>
       {problem ? <Notice tone="danger" text={problem} testID="paywall.problem" /> : null}
+      <Txt variant="small" color="secondary" center testID="paywall.terms">
+        {t(chosen === 'lifetime' ? 'paywall.neverRenews' : 'paywall.renews')}
+      </Txt>
       <ButtonRow>
         <PillButton
-          kind="secondary"
+          kind="link"
           label={t('paywall.restore')}
           busy={waiting === 'restore'}
           disabled={Boolean(waiting)}
           onPress={restore}
+          style={styles.restore}
           testID="paywall.restore"
         />
         <PillButton
-          label={t('paywall.buy')}
+          label={buyLabel}
           busy={waiting === 'buy'}
-          disabled={Boolean(waiting) || !products?.length}
+          disabled={Boolean(waiting) || !price}
           onPress={() => buy(chosen)}
           testID="paywall.buy"
         />
@@ -55,42 +59,35 @@ export function Paywall({upgrade}) {
   );
   return (
     <Screen title={t('common.premium')} footer={footer} testID="paywall">
-      <Panel title={t('paywall.title')}>
-        {Object.entries(BENEFITS).map(([name, icon]) => (
-          <IconLine key={name} icon={icon} text={t(`paywall.benefit.${name}`)} />
-        ))}
-      </Panel>
+      <Txt role="heading" aria-level={2} variant="title" center>
+        {t('paywall.title')}
+      </Txt>
+      <Previews />
       {products ? (
-        <Panel quiet>
-          <View role="radiogroup" aria-label={t('paywall.plans')}>
-            {products
-              .filter(({id}) => !upgrade || id === 'lifetime')
-              .map(({id, price}) => (
-                <Row
-                  key={id}
-                  label={t(`paywall.product.${id}`)}
-                  detail={t(`paywall.price.${id}`, {price})}
-                  selected={id === chosen}
-                  disabled={Boolean(waiting)}
-                  onPress={() => setChosen(id)}
-                  testID={`paywall.${id}`}
-                />
-              ))}
-          </View>
-        </Panel>
+        <Plans
+          products={products.filter(({id}) => !upgrade || id === 'lifetime')}
+          chosen={chosen}
+          disabled={Boolean(waiting)}
+          onChoose={setChosen}
+        />
       ) : (
         <Notice tone="danger" text={t('paywall.unavailable')}>
           <PillButton kind="secondary" label={t('common.retry')} onPress={loadProducts} testID="paywall.retry" />
         </Notice>
       )}
       {upgrade ? <Notice text={t('paywall.cancelSubscription')} testID="paywall.upgradeNote" /> : null}
-      <Txt variant="small" testID="paywall.free">
+      <View style={styles.list}>
+        {Object.entries(BENEFITS).map(([name, icon]) => (
+          <IconLine key={name} icon={icon} variant="small" text={t(`paywall.benefit.${name}`)} />
+        ))}
+      </View>
+      <Txt variant="small" color="secondary" testID="paywall.free">
         {t('paywall.sameAccuracy')}
       </Txt>
       {Billing.chargesNothing ? <Notice text={t('paywall.localStore')} /> : null}
-      <Txt variant="small" color="secondary">
-        {t('paywall.terms')}
-      </Txt>
+      <LegalLinks testID="paywall" />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({list: {gap: space.sm}, restore: {flexGrow: 1}});

@@ -1,4 +1,4 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, userEvent, waitFor, within} from '@testing-library/react-native';
 import {resetDisk} from '../../../../test/fakeDisk';
 import {makeMeasurement} from '../../../../test/records';
 import {find, press, renderApp, storedState} from '../../../../test/renderApp';
@@ -13,7 +13,7 @@ const daysFromNow = (days) => new Date(Date.now() + days * 24 * 60 * 60 * 1000).
 async function openPaywall(store) {
   await changeLocalStore(store);
   await renderApp();
-  await press('home.lock');
+  await press('home.unlock');
   await find('paywall.monthly');
 }
 
@@ -31,12 +31,24 @@ beforeEach(() => {
   seedPhone({measurements: [makeMeasurement()]});
 });
 
-test('offers three products at the store’s prices, with the terms', async () => {
+test('offers three products at the store’s prices', async () => {
   await openPaywall({});
   expect(screen.getAllByRole('radio')).toHaveLength(3);
   expect(screen.getByTestId('paywall')).toHaveTextContent(
-    /family group.*1\.99 a month.*9\.99 a year.*24\.99 once.*Nothing is charged.*renew automatically/,
+    /Monthly.*1\.99.*Yearly.*9\.99.*Lifetime.*24\.99.*family group.*Nothing is charged/,
   );
+});
+
+test.each([
+  ['monthly', 'Buy · $1.99 a month', /Renews automatically/],
+  ['yearly', 'Buy · $9.99 a year', /Renews automatically/],
+  ['lifetime', 'Buy · $24.99 once', /Nothing renews/],
+])('the footer names the price and the terms of %s', async (product, label, terms) => {
+  await openPaywall({});
+  await press(`paywall.${product}`);
+  const footer = within(within(screen.getByTestId('paywall')).getByTestId('page.footer'));
+  expect(footer.getByTestId('paywall.buy')).toHaveAccessibleName(label);
+  expect(footer.getByTestId('paywall.terms')).toHaveTextContent(terms);
 });
 
 test.each([
