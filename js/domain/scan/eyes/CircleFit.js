@@ -1,3 +1,6 @@
+/** A fit is repeated this often, each time with less weight on the edges that the last one missed. */
+const ROUNDS = 3;
+
 /**
  * One place where a circle's edge is looked for. `along` and `down` point to it from the circle's centre, in the face's
  * own axes. Whoever looks sets `distance` and `trust`; the fit sets `residual` and `weight`.
@@ -58,15 +61,15 @@ function solve(edges, fit) {
 }
 
 /**
- * Fits a circle to edges, ignoring round by round those further from it than `tolerances` (in radii). Gives its radius,
+ * Fits a circle to edges, ignoring round by round those further from it than `tolerance` (in radii). Gives its radius,
  * its centre's offset (`along`, `down`), the edges' `scatter` about it, and the gains that turn that scatter into
  * the standard errors of `radius` and `along`. Null when the edges do not fix a circle.
  */
-export function fitCircle(edges, radius, tolerances) {
+export function fitCircle(edges, radius, tolerance, rounds) {
   'worklet';
   const fit = {along: 0, down: 0, radius, total: 0, scatter: 0, alongGain: 0, radiusGain: 0};
-  for (let round = 0; round < tolerances.length; round++) {
-    reweigh(edges, fit, tolerances[round] * radius);
+  for (let round = 0; round < (rounds ?? ROUNDS); round++) {
+    reweigh(edges, fit, tolerance * radius);
     if (!solve(edges, fit)) {
       return null;
     }

@@ -1,14 +1,17 @@
 import {distanceBetween} from '../../optics/Pd';
 import {createBridgeBuffers} from '../Bridge';
+import {doubtOf, faultsOf} from './Faults';
 import {createGlassesWatch, watchForGlasses} from './Glasses';
 import {fitIris, recentre} from './IrisFit';
 import {createQualityBuffers, describeIris} from './IrisQuality';
 import {canSearch, createSearchBuffers, searchIrises} from './IrisSearch';
-import {describeLids, divergenceOf, offsetFrom, offsetOf} from './Lids';
-import {createLightBuffers, judgeLight, whiteLevel} from './Light';
+import {describeLids, offsetFrom, offsetOf} from './Lids';
+import {createLightBuffers, judgeLight} from './Light';
+import {widthFactorOf} from './Limbus';
 import {createLimbusBuffers} from './LimbusEdges';
 import {createPupilBuffers, findPupil} from './Pupil';
-import {causeOfPoorEdges, judgeIrises, refusalBeforeSearch, sitInLids} from './Verdict';
+import {causeOf, refusalBeforeSearch} from './Refusal';
+import {FAULT_LIMITS, MAX_FIT_ERROR, MIN_IRIS_PX} from './Tuning';
 
 /** After this many frames that start from the last fit, one searches afresh, so a wrong fit cannot last. */
 export const FRAMES_BETWEEN_SEARCHES = 44;
@@ -16,20 +19,15 @@ export const FRAMES_BETWEEN_SEARCHES = 44;
 const FRAMES_PER_PUPIL = 3;
 const CROSSINGS_PER_SIDE = {fit: 18, rough: 4};
 /** A frame whose PD differs by this share from the last one's is searched afresh too. */
-const MOST_CHANGE = 0.008;
-
+const MAX_CHANGE = 0.008;
 /** A fit this many times as wide as another has found another edge. */
 const ANOTHER_CIRCLE = 1.08;
 
-/** Where the strongest circle was refused, another needs this confidence: a second try is a second chance to be wrong. */
-const CONVINCING = 0.4;
-/** Its irises must also lie as far apart as the contours do, to this share: one that has slid off its limbus does not. */
-const CONVINCING_DIVERGENCE = 0.05;
-
-/** Buffers that every frame reuses, and the last fit. */
-export function createEyeTracker() {
+/** Buffers that every frame reuses, the last fit, and the limits by which fits are judged. */
+export function createEyeTracker(limits) {
   'worklet';
   return {
+    limits: limits ?? FAULT_LIMITS,
     light: createLightBuffers(),
     search: createSearchBuffers(),
     limbus: createLimbusBuffers(CROSSINGS_PER_SIDE.fit),
@@ -56,71 +54,47 @@ function recall(place, eye, lids) {
   return {x, y, radius: place.radius * lids.span};
 }
 
-/** How many iris widths apart the irises are, which does not change as a face moves. */
-function proportionOf({irises, irisPx}) {
+/** Fits both irises from two rough circles and measures their faults. Null when either has no limbus. */
+function fitPair(starts, tracker, image, lids, knownDetails) {
   'worklet';
-  return distanceBetween(irises[0], irises[1]) / irisPx;
-}
-
-function measureFrom(starts, tracker, image, lids, light, knownDetails) {
-  'worklet';
-  const irises = [];
+  const described = [];
   for (let side = 0; side < 2; side++) {
     const fit = fitIris(tracker.limbus, image, lids, starts[side]);
     if (!fit) {
-      return {refused: causeOfPoorEdges(lids, light)};
+      return null;
     }
-    irises.push(describeIris(tracker.quality, tracker.limbus, image, lids, fit, knownDetails?.[side]));
+    described.push(describeIris(tracker.quality, tracker.limbus, image, lids, fit, knownDetails?.[side]));
   }
-  const {refused, irisPx, confidence, fitError} = judgeIrises(irises, lids, light);
-  if (refused) {
-    return {refused, described: irises};
-  }
-  const widthFactor = irisPx / (irises[0].circle.radius + irises[1].circle.radius);
-  return {
-    described: irises,
-    irises: irises.map(({circle}) => ({x: circle.x, y: circle.y, radius: circle.radius * widthFactor})),
-    irisPx,
-    confidence,
-    fitError,
-  };
-}
-
-/** Whether one iris is both wider and cleaner than a pair, which is then likely to lie inside the true ones. */
-function outdoes(iris, pair) {
-  'worklet';
-  const [first, second] = pair;
-  return (
-    2 * iris.circle.radius > ANOTHER_CIRCLE * (first.circle.radius + second.circle.radius) &&
-    iris.scatter < Math.max(first.scatter, second.scatter) &&
-    iris.error < Math.max(first.error, second.error)
-  );
-}
-
-function convinces({confidence, irises}, lids) {
-  'worklet';
-  return confidence > CONVINCING && divergenceOf(irises[0], irises[1], lids) < CONVINCING_DIVERGENCE;
+  const [first, second] = described;
+  const widthFactor = widthFactorOf(described);
+  const irisPx = (first.circle.radius + second.circle.radius) * widthFactor;
+  const faults = faultsOf(described, lids, tracker.limits);
+  // How many iris widths apart the irises are does not change as a face moves.
+  const proportion = distanceBetween(first.circle, second.circle) / irisPx;
+  return {described, widthFactor, irisPx, proportion, faults, doubt: doubtOf(faults)};
 }
 
 /** The edge of a pupil or a reflection can pass for a limbus, but nothing round the limbus can: so a wider circle wins. */
-function measureAfresh(tracker, image, lids, whites, light) {
+export function searchAndFit(tracker, image, lids, light) {
   'worklet';
-  const {best, wider, narrower} = searchIrises(tracker.search, image, lids, whites);
-  const measure = (starts) =>
-    starts ? measureFrom(starts, tracker, image, lids, light) : {refused: causeOfPoorEdges(lids, light)};
-  const result = measure(best);
-  const outer = measure(wider);
-  if (result.irises ? outer.irisPx > ANOTHER_CIRCLE * result.irisPx : convinces(outer, lids)) {
-    return outer;
-  }
-  if (result.irises && outer.described?.some((iris) => outdoes(iris, result.described))) {
-    return outer.refused ? outer : result;
-  }
-  const inner = result.irises ? result : measure(narrower);
-  return convinces(inner, lids) ? inner : result;
+  const {best, wider} = searchIrises(tracker.search, image, lids, light.whites);
+  const inner = best && fitPair(best, tracker, image, lids);
+  const outer = wider && fitPair(wider, tracker, image, lids);
+  const isAnother = outer && (!inner || outer.irisPx > ANOTHER_CIRCLE * inner.irisPx);
+  return isAnother && outer.doubt < 1 ? outer : inner;
 }
 
-function followOrSearch(tracker, last, image, lids, whites, light) {
+/** Whether a pair is good enough for what was asked. Pupils alone need only circles that look like irises in their lids. */
+function isUsable(pair, pupilsOnly) {
+  'worklet';
+  if (!pair) {
+    return false;
+  }
+  const {smallCircle, divergence, haze} = pair.faults;
+  return pupilsOnly ? Math.max(smallCircle, divergence, haze) < 1 : pair.doubt < 1;
+}
+
+function followOrSearch(tracker, last, image, lids, light, pupilsOnly) {
   'worklet';
   if (last && tracker.framesTracked < FRAMES_BETWEEN_SEARCHES) {
     const starts = lids.eyes.map((eye, side) =>
@@ -128,19 +102,21 @@ function followOrSearch(tracker, last, image, lids, whites, light) {
     );
     // Blur that moves the PD leads to a fresh search below, which reads the detail anew.
     const knownDetails = (tracker.framesTracked + 1) % FRAMES_PER_PUPIL === 0 ? null : last.details;
-    const tracked = measureFrom(starts, tracker, image, lids, light, knownDetails);
-    if (tracked.irises && Math.abs(proportionOf(tracked) / last.proportion - 1) < MOST_CHANGE) {
+    const tracked = fitPair(starts, tracker, image, lids, knownDetails);
+    if (isUsable(tracked, pupilsOnly) && Math.abs(tracked.proportion / last.proportion - 1) < MAX_CHANGE) {
       tracker.framesTracked++;
       return tracked;
     }
   }
   tracker.framesTracked = 0;
-  return measureAfresh(tracker, image, lids, whites, light);
+  return searchAndFit(tracker, image, lids, light);
 }
 
 /**
  * Finds both pupils and the iris width in an upright frame, from its luma and the two lid contours. Gives
- * `{pupils, irises, irisPx, confidence, light}` with the image's left eye first, or `{refused, light}`.
+ * `{pupils, irises, irisPx, fitError, light}` with the image's left eye first, or `{refused, light}`. `fitError` is what
+ * the frame's faults add to its error, as one standard deviation and a share of the PD.
+ *
  * `noGlasses` takes the person's word that they wear none; `withCard` says that a card may lie on their brows.
  * With `pupilsOnly`, irises too doubtful to give a scale still give pupils, and `irisPx` and `fitError` are then null.
  */
@@ -154,29 +130,36 @@ export function findEyes(tracker, image, contours, options = {}) {
     // With no eyes to judge the light at, more light would not help.
     return {refused: 'noEye', light: {acceptable: true, level: 0}};
   }
-  const whites = lids.eyes.map((eye) => whiteLevel(tracker.light, image, lids, eye));
-  const light = judgeLight(image, whites);
+  const light = judgeLight(tracker.light, image, lids);
   const wearsGlasses =
     !options.noGlasses && watchForGlasses(tracker.glasses, image, lids, last !== null, options.withCard);
   const refused = refusalBeforeSearch(lids, light, wearsGlasses);
   if (refused) {
     return {refused, light};
   }
-  const result = followOrSearch(tracker, last, image, lids, whites, light);
-  if (result.refused && !(options.pupilsOnly && result.described && sitInLids(result.described, lids))) {
-    return {refused: result.refused, light};
+  const pair = followOrSearch(tracker, last, image, lids, light, options.pupilsOnly);
+  if (!isUsable(pair, options.pupilsOnly)) {
+    return {refused: causeOf(pair?.faults ?? {}, image, lids, light), light};
   }
-  const {described, irises = described.map(({circle}) => circle), irisPx = null, fitError = null, confidence} = result;
+  const {described, widthFactor, irisPx, proportion, doubt} = pair;
+  const givesScale = doubt < 1 && irisPx >= MIN_IRIS_PX;
+  if (!givesScale && !options.pupilsOnly) {
+    return {refused: 'tooSmall', light};
+  }
   const pupilOffsets =
     tracker.framesTracked % FRAMES_PER_PUPIL === 0
       ? described.map((iris) => findPupil(tracker.pupil, image, lids, iris))
       : last.pupilOffsets;
   const places = described.map(({circle}, side) => remember(circle, lids.eyes[side], lids));
-  const details = described.map(({detail}) => detail);
-  tracker.last = {places, pupilOffsets, details, proportion: proportionOf({irises, irisPx})};
-  const pupils = described.map(({circle}, side) => {
-    const {along, down} = pupilOffsets[side];
-    return offsetFrom(circle, lids, along * circle.radius, down * circle.radius);
-  });
-  return {pupils, irises, irisPx, fitError, confidence, light};
+  tracker.last = {places, pupilOffsets, details: described.map(({detail}) => detail), proportion};
+  return {
+    pupils: described.map(({circle}, side) => {
+      const {along, down} = pupilOffsets[side];
+      return offsetFrom(circle, lids, along * circle.radius, down * circle.radius);
+    }),
+    irises: described.map(({circle}) => ({x: circle.x, y: circle.y, radius: circle.radius * widthFactor})),
+    irisPx: givesScale ? irisPx : null,
+    fitError: givesScale ? MAX_FIT_ERROR * doubt ** 3 : null,
+    light,
+  };
 }

@@ -1,16 +1,13 @@
 import {offsetFrom} from './Lids';
 import {createBuffer, sampleLine} from '../Sampling';
 
-// A grid over the pupil and the glints round it, in radii from the iris's centre.
+// A grid over the pupil and the glints round it, in cells of this many radii.
 const CELL = 0.1;
-const COLUMNS = 13;
-const ROWS = 11;
-const LEFT = -0.6;
-const TOP = -0.6;
+const CELLS_ACROSS = 12;
 
 export function createDetailBuffer() {
   'worklet';
-  return createBuffer(COLUMNS * ROWS);
+  return createBuffer(CELLS_ACROSS * CELLS_ACROSS);
 }
 
 /**
@@ -19,17 +16,18 @@ export function createDetailBuffer() {
  */
 export function describeDetail(grid, image, lids, circle) {
   'worklet';
-  const columns = COLUMNS;
+  const columns = CELLS_ACROSS;
   const cell = CELL * circle.radius;
-  for (let row = 0; row < ROWS; row++) {
-    const {x, y} = offsetFrom(circle, lids, LEFT * circle.radius, TOP * circle.radius + row * cell);
+  const corner = (cell * (1 - columns)) / 2;
+  for (let row = 0; row < columns; row++) {
+    const {x, y} = offsetFrom(circle, lids, corner, corner + row * cell);
     sampleLine(image, x, y, cell * lids.cos, cell * lids.sin, columns, grid, row * columns);
   }
   let across = 0;
   let falling = 0;
   let rising = 0;
   let coarse = 0;
-  for (let row = 1; row < ROWS - 1; row++) {
+  for (let row = 1; row < columns - 1; row++) {
     for (let at = row * columns + 1, end = at + columns - 2; at < end; at++) {
       const twice = 2 * grid[at];
       const left = grid[at - 1];

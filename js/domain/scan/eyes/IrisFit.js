@@ -3,11 +3,11 @@ import {offsetFrom} from './Lids';
 import {findLimbusEdges} from './LimbusEdges';
 import {isInside} from '../Sampling';
 
-const MOST_PASSES = 6;
+const MAX_PASSES = 6;
 /** A pass that moves the circle less than this share of its radius is the last. */
 const SETTLED = 0.025;
-const TOLERANCES = [0.18, 0.12, 0.12];
-const ROUGH_TOLERANCES = [0.2];
+/** Edges further than this many radii from the circle are left out of its fit. */
+const TOLERANCE = 0.17;
 /** Everything that is read about an iris lies within this many radii of its centre. */
 const REACH = 1.6;
 
@@ -23,25 +23,25 @@ export function recentre(buffers, image, lids, circle) {
     return circle;
   }
   findLimbusEdges(buffers, image, lids, circle);
-  const fit = fitCircle(buffers.edges, circle.radius, ROUGH_TOLERANCES);
+  const fit = fitCircle(buffers.edges, circle.radius, TOLERANCE, 1);
   const {x, y} = fit ? offsetFrom(circle, lids, fit.along, fit.down) : circle;
   return {x, y, radius: circle.radius};
 }
 
 /**
- * Moves a rough circle until it rests on the limbus, so that the answer does not depend on the start. `scatter` and
- * `error` (the radius's standard error) are in radii. Null when there is no limbus. The buffers keep the edges.
+ * Moves a rough circle until it rests on the limbus, so that the answer does not depend on the start. `error` is
+ * the radius's standard error, in radii. Null when there is no limbus. The buffers keep the edges.
  */
 export function fitIris(buffers, image, lids, start) {
   'worklet';
   let circle = start;
   let fit = null;
-  for (let pass = 0, moved = Infinity; pass < MOST_PASSES && moved > SETTLED; pass++) {
+  for (let pass = 0, moved = Infinity; pass < MAX_PASSES && moved > SETTLED; pass++) {
     if (!isReadable(image, circle)) {
       return null;
     }
     findLimbusEdges(buffers, image, lids, circle);
-    fit = fitCircle(buffers.edges, circle.radius, TOLERANCES);
+    fit = fitCircle(buffers.edges, circle.radius, TOLERANCE);
     if (!fit) {
       return null;
     }
@@ -50,6 +50,5 @@ export function fitIris(buffers, image, lids, start) {
     const {x, y} = offsetFrom(circle, lids, fit.along, fit.down);
     circle = {x, y, radius: fit.radius};
   }
-  const scatter = fit.scatter / fit.radius;
-  return isReadable(image, circle) ? {circle, scatter, error: scatter * fit.radiusGain} : null;
+  return isReadable(image, circle) ? {circle, error: (fit.scatter * fit.radiusGain) / fit.radius} : null;
 }

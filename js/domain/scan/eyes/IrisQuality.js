@@ -2,23 +2,16 @@ import {bendOf} from './CircleFit';
 import {createDetailBuffer, describeDetail} from './IrisDetail';
 import {offsetFrom} from './Lids';
 import {PROFILE_LENGTH, PROFILE_MIDDLE, SAMPLES_PER_RADIUS} from './LimbusEdges';
-import {findSpots} from './Spots';
 import {createBuffer, sampleLine} from '../Sampling';
+import {WHITE} from './Tuning';
 
-// Columns run down from near the iris's centre, across its lower rim or the lower lid.
-const COLUMNS = [-0.44, -0.22, 0, 0.22, 0.44];
-const COLUMN_SAMPLES_PER_RADIUS = 20;
+// Columns run down from near the iris's centre, across its lower rim or the lower lid. Places are in radii from the centre.
+const COLUMNS = 5;
+const COLUMN_GAP = 0.22;
 const COLUMN_START = -0.2;
-const COLUMN_LENGTH = 33;
+const COLUMN_LENGTH = 34;
+/** The levels on either side of the edge are read within this many samples of it. */
 const COLUMN_LEVEL = 9;
-/** This many of a column's samples lie well inside the iris. */
-const COLUMN_INSIDE = 16;
-
-const DAZZLING = 240;
-/** A crossing with this weight has a say in the fit. */
-const COUNTED = 0.1;
-/** An edge this many radii outside the circle lies beyond it. */
-const BEYOND = 0.04;
 
 export function createQualityBuffers() {
   'worklet';
@@ -51,30 +44,22 @@ function sumProfiles(profiles, weights, first, end, sums) {
 
 /**
  * One side of an iris, from the crossings that its fit used:
- * - `support`, `dazzled`, `beyond`: the shares of the arc that were seen, border on pure white, and lie outside the circle;
+ * - `support`, `burntOut`: the shares of the arc that were seen, and that border on pure white;
  * - `iris`, `sclera`, `contrast`: the levels on either side of the edge;
  * - `softness`: the edge's width in radii;
- * - `bend`: see `bendOf`;
- * - `shine`: how far the brightest white stands out from the rest;
- * - `peak`, `spot`: see `findSpots`.
+ * - `bend`: see `bendOf`.
  */
 function describeSide(limbus, first, end, radius, {mean, weights}) {
   'worklet';
   const {edges, priors, profiles} = limbus;
   let total = 0;
   let possible = 0;
-  let dazzled = 0;
-  let brightest = 0;
-  let beyond = 0;
+  let burntOut = 0;
   for (let i = first; i < end; i++) {
-    const {weight, trust, residual} = edges[i];
-    const white = profiles[i * PROFILE_LENGTH + PROFILE_MIDDLE + 3];
-    total += weight;
+    weights[i] = edges[i].weight;
+    total += weights[i];
     possible += priors[i];
-    dazzled += white > DAZZLING ? priors[i] : 0;
-    weights[i] = weight;
-    beyond += trust > COUNTED * priors[i] && residual > BEYOND * radius ? priors[i] : 0;
-    brightest = weight > COUNTED && white > brightest ? white : brightest;
+    burntOut += profiles[i * PROFILE_LENGTH + PROFILE_MIDDLE + 3] > WHITE.burntOut ? priors[i] : 0;
   }
   sumProfiles(profiles, weights, first, end, mean);
   let iris = Infinity;
@@ -87,15 +72,10 @@ function describeSide(limbus, first, end, radius, {mean, weights}) {
   for (let j = PROFILE_MIDDLE - 2; j < PROFILE_MIDDLE + 2; j++) {
     slope = Math.max(slope, mean[j + 1] - mean[j]);
   }
-  const {peak, spot} = findSpots(limbus, first, end, sclera / total);
   return {
     support: total / possible,
-    dazzled: dazzled / possible,
-    beyond: beyond / possible,
+    burntOut: burntOut / possible,
     bend: bendOf(edges, first, end, radius),
-    shine: (brightest * total) / sclera - 1,
-    peak,
-    spot,
     iris: iris / total,
     sclera: sclera / total,
     contrast: 1 - iris / sclera,
@@ -109,15 +89,17 @@ function describeSide(limbus, first, end, radius, {mean, weights}) {
  */
 function describeColumns(column, image, lids, circle, white) {
   'worklet';
-  const step = circle.radius / COLUMN_SAMPLES_PER_RADIUS;
+  const step = circle.radius / SAMPLES_PER_RADIUS;
+  // The first half of a column lies well inside the iris.
+  const inside = COLUMN_LENGTH / 2;
   let slopes = 0;
   let heights = 0;
   let covered = 0;
   let darkest = Infinity;
-  for (let i = 0; i < COLUMNS.length; i++) {
-    const {x, y} = offsetFrom(circle, lids, COLUMNS[i] * circle.radius, COLUMN_START * circle.radius);
+  for (let i = 0; i < COLUMNS; i++) {
+    const {x, y} = offsetFrom(circle, lids, (i - (COLUMNS - 1) / 2) * COLUMN_GAP * circle.radius, COLUMN_START * circle.radius);
     sampleLine(image, x, y, -step * lids.sin, step * lids.cos, COLUMN_LENGTH, column, 0);
-    for (let j = 0; j < COLUMN_INSIDE; j++) {
+    for (let j = 0; j < inside; j++) {
       covered += column[j] > white ? 1 : 0;
       const three = column[j] + column[j + 1] + column[j + 2];
       darkest = three < darkest ? three : darkest;
@@ -140,9 +122,9 @@ function describeColumns(column, image, lids, circle, white) {
     heights += high - low;
   }
   return {
-    softnessBelow: heights / slopes / COLUMN_SAMPLES_PER_RADIUS,
+    softnessBelow: heights / slopes / SAMPLES_PER_RADIUS,
     black: darkest / 3,
-    covered: covered / (COLUMNS.length * COLUMN_INSIDE),
+    covered: covered / (COLUMNS * inside),
   };
 }
 
@@ -152,7 +134,7 @@ function describeColumns(column, image, lids, circle, white) {
  */
 export function describeIris(buffers, limbus, image, lids, fit, knownDetail) {
   'worklet';
-  const {circle, scatter, error} = fit;
+  const {circle, error} = fit;
   const count = limbus.edges.length;
   const left = describeSide(limbus, 0, count / 2, circle.radius, buffers);
   const right = describeSide(limbus, count / 2, count, circle.radius, buffers);
@@ -164,7 +146,7 @@ export function describeIris(buffers, limbus, image, lids, fit, knownDetail) {
     (left.sclera + right.sclera) / 2,
   );
   const detail = knownDetail ?? describeDetail(buffers.grid, image, lids, circle);
-  return {circle, scatter, error, left, right, softnessBelow, covered, black, detail};
+  return {circle, error, left, right, softnessBelow, covered, black, detail};
 }
 
 export function meanOfSides(irises, key) {
@@ -172,12 +154,12 @@ export function meanOfSides(irises, key) {
   return (irises[0].left[key] + irises[0].right[key] + irises[1].left[key] + irises[1].right[key]) / 4;
 }
 
-export function leastOfSides(irises, key) {
+export function minOfSides(irises, key) {
   'worklet';
   return Math.min(irises[0].left[key], irises[0].right[key], irises[1].left[key], irises[1].right[key]);
 }
 
-export function mostOfSides(irises, key) {
+export function maxOfSides(irises, key) {
   'worklet';
   return Math.max(irises[0].left[key], irises[0].right[key], irises[1].left[key], irises[1].right[key]);
 }

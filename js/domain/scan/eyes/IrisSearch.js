@@ -1,33 +1,31 @@
 import {offsetFrom} from './Lids';
 import {createBuffer, isInside, sampleLine} from '../Sampling';
+import {USUAL_SHARE_OF_EYE} from './Tuning';
 
 // The search runs on a coarse grid round each eye, whose cells scale with the distance between the eyes.
 const CELLS_PER_SPAN = 80;
-const HALF_COLUMNS = 22;
-const ROWS_ABOVE = 8;
-const ROWS_BELOW = 10;
-const COLUMNS = 2 * HALF_COLUMNS + 1;
-const ROWS = ROWS_ABOVE + ROWS_BELOW + 1;
-
-// Radii from 0.069 to 0.144 of the span reach from wide-set adult eyes to a small child's.
-const SMALLEST_RADIUS = 5.5;
-const RADIUS_STEP = 0.5;
-const RADII = 13;
+/** In cells. These reach from wide-set adult eyes to a small child's, and every half cell between them is tried. */
+const RADIUS = {min: 5.5, max: 11.5};
+export const MAX_RADIUS_SPANS = RADIUS.max / CELLS_PER_SPAN;
+/** How many cells a circle's centre may lie from the eye's centroid. */
 const SIDEWAYS = 8;
 const UPWARD = 5;
 const DOWNWARD = 3;
-/** Heights of the points tried on each side of a circle, in radii below its centre. Lids hide the rest. */
-const ARC = [-0.15, 0, 0.15, 0.3, 0.45, 0.58];
+/** Points are tried down each side of a circle, this many radii apart, from one above its centre. Lids hide the rest. */
+const ARC_STEP = 0.15;
+const ARC_POINTS = 6;
+
+const HALF_COLUMNS = SIDEWAYS + Math.ceil(RADIUS.max) + 2;
+const COLUMNS = 2 * HALF_COLUMNS + 1;
+const ROWS_ABOVE = UPWARD + Math.ceil(ARC_STEP * RADIUS.max);
+const ROWS = ROWS_ABOVE + DOWNWARD + Math.ceil(ARC_STEP * ARC_POINTS * RADIUS.max);
 
 /** A step of this share of the white counts half as much as any step can. */
 const HALF_STEP = 0.12;
-/** A circle this many cells beside the eye's middle scores half. */
-const OFF_CENTRE = 6;
-/** An iris's width as a share of its eye's, at any age, and the spread of that share's log. */
-const USUAL_SHARE_OF_EYE = 0.44;
+/** The spread of the log of an iris's share of its eye's width. */
 const SHARE_SPREAD = 0.15;
-/** A rival is this many radii from the strongest pair, and is worth a try with this share of its score. */
-const RIVAL_GAP = 3;
+/** A wider pair is at least this many half cells larger than the strongest, and is tried with this share of its score. */
+const WIDER_BY = 3;
 const FAIR_SCORE = 0.05;
 
 /** Whether the whole grid round an eye lies in the image. */
@@ -35,7 +33,7 @@ export function canSearch(image, lids, eye) {
   'worklet';
   const cell = lids.span / CELLS_PER_SPAN;
   const along = (HALF_COLUMNS + 1) * cell;
-  const down = ROWS_BELOW * cell;
+  const down = (ROWS - ROWS_ABOVE) * cell;
   const cos = Math.abs(lids.cos);
   const sin = Math.abs(lids.sin);
   return isInside(image, eye.x, eye.y, along * cos + down * sin, along * sin + down * cos);
@@ -47,8 +45,8 @@ export function createSearchBuffers() {
     lines: createBuffer(2 * COLUMNS),
     tones: createBuffer(COLUMNS),
     steps: createBuffer(2 * COLUMNS * ROWS),
-    leftArc: createBuffer(ARC.length),
-    rightArc: createBuffer(ARC.length),
+    leftArc: createBuffer(ARC_POINTS),
+    rightArc: createBuffer(ARC_POINTS),
   };
 }
 
@@ -83,9 +81,9 @@ function fillSteps(buffers, image, lids, eye, white) {
 function bestCircle(buffers, radius) {
   'worklet';
   const {steps, leftArc, rightArc} = buffers;
-  const points = ARC.length;
+  const points = ARC_POINTS;
   for (let i = 0; i < points; i++) {
-    const row = Math.round(ARC[i] * radius);
+    const row = Math.round((i - 1) * ARC_STEP * radius);
     const halfCells = Math.round(2 * Math.sqrt(radius * radius - row * row));
     leftArc[i] = 2 * row * COLUMNS - halfCells;
     rightArc[i] = 2 * row * COLUMNS + halfCells;
@@ -101,7 +99,8 @@ function bestCircle(buffers, radius) {
           left -= steps[centre + leftArc[i]];
           right += steps[centre + rightArc[i]];
         }
-        const score = (left * right) / (1 + (column * column) / (OFF_CENTRE * OFF_CENTRE));
+        // A circle at the end of its sideways reach scores half.
+        const score = (left * right) / (1 + (column * column) / (SIDEWAYS * SIDEWAYS));
         if (left > 0 && score > best.score) {
           best.score = score;
           best.column = column;
@@ -129,35 +128,34 @@ function likelihoodOf(radius, lids) {
   return Math.exp(-((Math.log(radius / usual) / SHARE_SPREAD) ** 2) / 2);
 }
 
-function strongestOf(scores, first, end) {
+function strongestOf(scores, first) {
   'worklet';
   let best = -1;
-  for (let i = first; i < end; i++) {
+  for (let i = first; i < scores.length; i++) {
     best = best < 0 || scores[i] > scores[best] ? i : best;
   }
   return best;
 }
 
 /**
- * Roughly where the two irises may be, as pairs of circles of one size: the `best` pair, and the best `wider` and
- * `narrower` ones if they come near it. Each may be null.
+ * Roughly where the two irises may be, as pairs of circles of one size: the `best` pair, and the best `wider`
+ * one if it comes near it. Either may be null.
  */
 export function searchIrises(buffers, image, lids, whites) {
   'worklet';
   const pairs = [];
   for (let side = 0; side < 2; side++) {
     fillSteps(buffers, image, lids, lids.eyes[side], whites[side]);
-    for (let i = 0; i < RADII; i++) {
+    for (let i = 0; i <= 2 * (RADIUS.max - RADIUS.min); i++) {
       pairs[i] = pairs[i] || [];
-      pairs[i].push(bestCircle(buffers, SMALLEST_RADIUS + i * RADIUS_STEP));
+      pairs[i].push(bestCircle(buffers, RADIUS.min + i / 2));
     }
   }
   const scores = pairs.map((pair) => pair[0].score * pair[1].score * likelihoodOf(pair[0].radius, lids));
-  const best = strongestOf(scores, 0, RADII);
+  const best = strongestOf(scores, 0);
   const ifFair = (i) => (scores[i] > FAIR_SCORE * scores[best] ? toCircles(pairs[i], lids) : null);
   return {
     best: ifFair(best),
-    wider: ifFair(strongestOf(scores, best + RIVAL_GAP, RADII)),
-    narrower: ifFair(strongestOf(scores, 0, best - RIVAL_GAP + 1)),
+    wider: ifFair(strongestOf(scores, best + WIDER_BY)),
   };
 }

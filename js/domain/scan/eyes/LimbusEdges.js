@@ -3,8 +3,8 @@ import {createSideReadings, trustSide} from './LimbusTrust';
 import {createBuffer, sampleLine} from '../Sampling';
 
 // The limbus is crossed on its two side arcs, in degrees below the line between the eyes. Lids hide the rest.
-const FIRST_ANGLE = -18;
-const LAST_ANGLE = 45;
+const FIRST_ANGLE = -20;
+const LAST_ANGLE = 50;
 
 // On a crossing, three windows of three samples read the iris, the edge and the sclera. The middle one is tried up to
 // SLACK samples from the circle.

@@ -39,8 +39,8 @@ function usualOf(values, weights, total) {
 }
 
 /**
- * Sets each crossing's say in what is usual, and gives their total. A faint edge, as on a lid, has little, and a steep one
- * no more than the rest.
+ * Weighs each crossing by its slope, capped at the mean slope, and gives the total weight. So a faint edge on a lid hardly
+ * counts in the side's usual levels, and a reflection's steep one counts no more than the rest.
  */
 function weighBySlope({slopes, weights}, priors) {
   'worklet';
@@ -59,7 +59,7 @@ function weighBySlope({slopes, weights}, priors) {
 }
 
 /**
- * Sets the trust of one side's edges, from `first`, so that each side has an equal say however it is lit. A shallow edge
+ * Sets the trust of one side's edges, from `first`, so that both sides weigh the same however they are lit. A shallow edge
  * is uncertain. One that is much steeper than usual, or brighter inside or outside, is a reflection's.
  */
 export function trustSide(readings, priors, edges, first) {

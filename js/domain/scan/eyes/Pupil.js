@@ -8,18 +8,18 @@ const SAMPLES_PER_RADIUS = 25;
 const LENGTH = 21;
 /** An edge is a rise over this many samples on either side. */
 const HALF_EDGE = 2;
-const SMALLEST_RADIUS = 4;
+/** A ray's edge is looked for within this many samples of where most rays have theirs. */
 const SLACK = 3;
-const TOLERANCES = [0.5, 0.3, 0.25];
+/** The fit leaves out edges further from the circle than this share of its radius. */
+const TOLERANCE = 0.35;
 
 /** Anything this share of the way from the iris's brightness to the sclera's is a glint. */
 const GLINT = 0.45;
-/** The pupil begins to count when its edge rises by the first share of the sclera's brightness, and fully at the second. */
-const FAINT = 0.05;
+/** The pupil counts in full when its edge rises by this share of the sclera's brightness. */
 const CLEAR = 0.2;
 /** In iris radii: the standard error at which a pupil's place counts half, and how far off centre a pupil can be. */
 const HALF_BELIEVED = 0.007;
-const LARGEST_OFFSET = 0.15;
+const MAX_OFFSET = 0.15;
 
 export function createPupilBuffers() {
   'worklet';
@@ -60,8 +60,8 @@ function findRises(buffers, image, lids, iris, glint) {
       }
     }
   }
-  let radius = SMALLEST_RADIUS;
-  for (let j = SMALLEST_RADIUS; j < LENGTH - HALF_EDGE - 1; j++) {
+  let radius = SLACK + 1;
+  for (let j = SLACK + 1; j < LENGTH - HALF_EDGE - 1; j++) {
     radius = totals[j] > totals[radius] ? j : radius;
   }
   return radius;
@@ -102,14 +102,14 @@ export function findPupil(buffers, image, lids, described) {
   const white = Math.max(left.sclera, right.sclera);
   const radius = findRises(buffers, image, lids, iris, dark + GLINT * (white - dark));
   const contrast = placeEdges(buffers, radius) / white;
-  const fit = contrast > FAINT ? fitCircle(buffers.edges, radius, TOLERANCES) : null;
+  const fit = fitCircle(buffers.edges, radius, TOLERANCE);
   if (!fit) {
     return {along: 0, down: 0};
   }
   const error = (fit.scatter * fit.alongGain) / SAMPLES_PER_RADIUS;
   const offset = Math.hypot(fit.along, fit.down / 2) / SAMPLES_PER_RADIUS;
   const belief =
-    (Math.min(1, (contrast - FAINT) / (CLEAR - FAINT)) * Math.min(1, Math.max(0, 3 - (3 * offset) / LARGEST_OFFSET))) /
+    (Math.min(1, (contrast / CLEAR) ** 2) * Math.min(1, Math.max(0, 3 - (3 * offset) / MAX_OFFSET))) /
     (1 + (error / HALF_BELIEVED) ** 2);
   const scale = belief / SAMPLES_PER_RADIUS;
   return {along: fit.along * scale, down: fit.down * scale};
