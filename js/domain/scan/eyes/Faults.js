@@ -1,6 +1,6 @@
 import {blackOf, maxOfSides, meanOfSides, minOfSides, softnessBelowOf} from './IrisQuality';
 import {divergenceOf} from './Lids';
-import {USUAL_SHARE_OF_EYE, WHITE} from './Tuning';
+import {PUPILS_ONLY_ROOM, USUAL_SHARE_OF_EYE, WHITE} from './Tuning';
 
 function detailOf([first, second], key) {
   'worklet';
@@ -36,6 +36,13 @@ function lampAt(side, otherSide, [first, second]) {
   return isOneSided ? (first[side].burntOut + second[side].burntOut) / 2 : 0;
 }
 
+/** A reflected window that lies across the limbus brightens the same side of both irises. */
+function patchOf(irises) {
+  'worklet';
+  const lift = (irises[0].left.iris + irises[1].left.iris - irises[0].right.iris - irises[1].right.iris) / 2;
+  return Math.abs(lift / (meanOfSides(irises, 'sclera') - meanOfSides(irises, 'iris')));
+}
+
 /** The size of everything that may be wrong with two fitted irises, with 1 for its limit. Tuning.js describes each. */
 export function faultsOf(irises, lids, limits) {
   'worklet';
@@ -59,6 +66,7 @@ export function faultsOf(irises, lids, limits) {
     hiddenEdge: limits.hiddenEdge / minOfSides(irises, 'support'),
     burntOut: meanOfSides(irises, 'burntOut') / limits.burntOut,
     lampOnEdge: Math.max(lampAt('left', 'right', irises), lampAt('right', 'left', irises)) / limits.lampOnEdge,
+    patchOnEdge: patchOf(irises) / limits.patchOnEdge,
     haze: limits.haze / Math.max(0, meanOfSides(irises, 'contrast')),
     unlikeIrises: unlike / limits.unlikeIrises,
     unlikeAndRagged: (unlike * ragged) / limits.unlikeAndRagged,
@@ -77,4 +85,11 @@ export function doubtOf(faults) {
   }
   // A fault that could not be measured is past any limit.
   return total >= 0 ? Math.sqrt(Math.sqrt(total)) : Infinity;
+}
+
+/** Whether the circles' centres can be trusted, whatever their widths. Blur and glare move both sides of a circle alike. */
+export function areCentresSound(faults) {
+  'worklet';
+  const edges = Math.max(faults.raggedEdge, faults.hiddenEdge, faults.straightEdge) / PUPILS_ONLY_ROOM;
+  return Math.max(edges, faults.smallCircle, faults.unlikeIrises, faults.divergence, faults.haze) < 1;
 }

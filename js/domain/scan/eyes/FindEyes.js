@@ -1,6 +1,6 @@
 import {distanceBetween} from '../../optics/Pd';
 import {createBridgeBuffers} from '../Bridge';
-import {doubtOf, faultsOf} from './Faults';
+import {areCentresSound, doubtOf, faultsOf} from './Faults';
 import {createGlassesWatch, watchForGlasses} from './Glasses';
 import {fitIris, recentre} from './IrisFit';
 import {createQualityBuffers, describeIris} from './IrisQuality';
@@ -74,24 +74,18 @@ function fitPair(starts, tracker, image, lids, knownDetails) {
   return {described, widthFactor, irisPx, proportion, faults, doubt: doubtOf(faults)};
 }
 
-/** The edge of a pupil or a reflection can pass for a limbus, but nothing round the limbus can: so a wider circle wins. */
+/** The edge of a pupil or a reflection can outscore the limbus in the search, so a wider circle is tried too. */
 export function searchAndFit(tracker, image, lids, light) {
   'worklet';
   const {best, wider} = searchIrises(tracker.search, image, lids, light.whites);
   const inner = best && fitPair(best, tracker, image, lids);
   const outer = wider && fitPair(wider, tracker, image, lids);
-  const isAnother = outer && (!inner || outer.irisPx > ANOTHER_CIRCLE * inner.irisPx);
-  return isAnother && outer.doubt < 1 ? outer : inner;
+  return !inner || (outer && outer.irisPx > ANOTHER_CIRCLE * inner.irisPx && outer.doubt < inner.doubt) ? outer : inner;
 }
 
-/** Whether a pair is good enough for what was asked. Pupils alone need only circles that look like irises in their lids. */
 function isUsable(pair, pupilsOnly) {
   'worklet';
-  if (!pair) {
-    return false;
-  }
-  const {smallCircle, divergence, haze} = pair.faults;
-  return pupilsOnly ? Math.max(smallCircle, divergence, haze) < 1 : pair.doubt < 1;
+  return pair !== null && (pupilsOnly ? areCentresSound(pair.faults) : pair.doubt < 1);
 }
 
 function followOrSearch(tracker, last, image, lids, light, pupilsOnly) {

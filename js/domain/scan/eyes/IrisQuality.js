@@ -97,7 +97,12 @@ function describeColumns(column, image, lids, circle, white) {
   let covered = 0;
   let darkest = Infinity;
   for (let i = 0; i < COLUMNS; i++) {
-    const {x, y} = offsetFrom(circle, lids, (i - (COLUMNS - 1) / 2) * COLUMN_GAP * circle.radius, COLUMN_START * circle.radius);
+    const {x, y} = offsetFrom(
+      circle,
+      lids,
+      (i - (COLUMNS - 1) / 2) * COLUMN_GAP * circle.radius,
+      COLUMN_START * circle.radius,
+    );
     sampleLine(image, x, y, -step * lids.sin, step * lids.cos, COLUMN_LENGTH, column, 0);
     for (let j = 0; j < inside; j++) {
       covered += column[j] > white ? 1 : 0;

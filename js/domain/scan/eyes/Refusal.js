@@ -50,7 +50,8 @@ export function causeOf(faults, image, lids, light) {
   if (areLidsBelow(OPENING.narrow, lids)) {
     return 'squint';
   }
-  if (faults.lampOnEdge > 0) {
+  // Without contrast, any unevenness looks like a patch.
+  if (faults.haze < 1 && (faults.lampOnEdge > 0 || isToBlame('patchOnEdge'))) {
     return 'glare';
   }
   return faults.unlikeIrises === worst ? 'irisMismatch' : 'noEye';

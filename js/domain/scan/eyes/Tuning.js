@@ -25,6 +25,8 @@ export const FAULT_LIMITS = {
   burntOut: 0.68,
   /** The same share on one side of the eyes, where the other side is not burnt out. */
   lampOnEdge: 0.33,
+  /** How much brighter one side of the irises is than the other, as a share of the step up to the white. */
+  patchOnEdge: 0.8,
   /** The contrast that the irises must have against the whites. */
   haze: 0.15,
   /** The log of the ratio of the two radii. Some people's irises do differ by 6%. */
@@ -37,6 +39,9 @@ export const FAULT_LIMITS = {
   divergence: 0.13,
 };
 
+/** Pupils alone need less of an edge than a width does: its faults may be this many times their limits. */
+export const PUPILS_ONLY_ROOM = 2;
+
 /** The standard deviation, as a share of the PD, that faults add to a frame which is only just accepted. */
 export const MAX_FIT_ERROR = 0.013;
 
@@ -45,7 +50,7 @@ export const MIN_IRIS_PX = 19;
 export const USUAL_SHARE_OF_EYE = 0.44;
 
 /** The lids' opening as a share of the eye's width. Below `narrow`, a poor edge is put down to the lids. */
-export const OPENING = {shut: 0.13, narrow: 0.25};
+export const OPENING = {shut: 0.16, narrow: 0.25};
 
 /** Levels of the white of the eye. Below `dim`, a poor edge is put down to sensor noise. */
 export const WHITE = {darkest: 45, enough: 60, dim: 75, unlit: 220, burntOut: 240};

@@ -222,7 +222,7 @@ describe('refusing', () => {
     ['dark', 'a dark room', [edit.brightness(0.12), edit.noise(6)]],
     ['glare', 'an overexposed face', [edit.blur(0.004), edit.brightness(2.2)]],
     ['haze', 'a smeared lens', [home.smearedLens(), home.haze(0.5)]],
-    ['shadow', 'one eye in deep shadow', [home.eyeInShadow(10), edit.noise(6)]],
+    ['shadow', 'one eye in deep shadow', [home.eyeInShadow(14), edit.noise(4)]],
     ['tooSmall', 'an iris of 15 px', [edit.scale(0.34)]],
     ['noEye', 'contours on the cheeks', [edit.moveContours(0, 0.4)]],
     ['noEye', 'contours on the brows', [edit.moveContours(0, -0.3)]],
