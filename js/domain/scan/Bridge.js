@@ -18,10 +18,10 @@ const SHADE = 3;
 const HALF = FLANK + REACH + SHADE;
 const COLUMNS = 2 * HALF + 1;
 
-/** The least correlation between the nose and its mirror image. */
-const LEAST_LIKENESS = 0.5;
-/** Light from one side carries the bright ridge toward it, and shows as flanks whose brightness differs by more. */
-const MOST_IMBALANCE = 0.15;
+/** The axis counts in full when the nose correlates this well with its mirror image. */
+const CLEAR_LIKENESS = 0.8;
+/** Light from one side carries the bright ridge toward it. The axis counts half when the flanks' levels differ this much. */
+const HALF_IMBALANCE = 0.12;
 
 /** The nose hardly moves between the pupils from one frame to the next, so it is read once in this many. */
 const FRAMES_PER_READ = 3;
@@ -94,8 +94,11 @@ function imbalanceAbout(total, column) {
   return (2 * Math.abs(right - left)) / (right + left);
 }
 
-/** How many cells the nose's mirror axis lies toward the image's right of the grid's middle; 0 when it is unclear. */
-function findAxis({detail, total, likeness}) {
+/**
+ * How many cells to move the detector's point toward the image's right: all the way to the nose's mirror axis when that
+ * is clear and evenly lit, and less as it is not. A choice between the two would jump from one photo to the next.
+ */
+function shiftToAxis({detail, total, likeness}) {
   'worklet';
   let best = 0;
   for (let i = 0; i < likeness.length; i++) {
@@ -103,11 +106,12 @@ function findAxis({detail, total, likeness}) {
     best = likeness[i] > likeness[best] ? i : best;
   }
   const peak = likeness[best];
-  if (!(peak >= LEAST_LIKENESS) || best === 0 || best === likeness.length - 1) {
+  if (!(peak > 0) || best === 0 || best === likeness.length - 1) {
     return 0;
   }
   const cells = (best + peakOffset(likeness[best - 1], peak, likeness[best + 1])) / 2 - REACH;
-  return imbalanceAbout(total, HALF + Math.round(cells)) <= MOST_IMBALANCE ? cells : 0;
+  const imbalance = imbalanceAbout(total, HALF + Math.round(cells));
+  return (cells * Math.min(1, peak / CLEAR_LIKENESS) ** 2) / (1 + (imbalance / HALF_IMBALANCE) ** 4);
 }
 
 /**
@@ -123,7 +127,7 @@ export function findBridge(buffers, image, pupils, noseBridge) {
     return origin;
   }
   readNose(buffers, image, origin, cell);
-  const cells = findAxis(buffers);
+  const cells = shiftToAxis(buffers);
   return {x: origin.x + cells * cell.x, y: origin.y + cells * cell.y};
 }
 

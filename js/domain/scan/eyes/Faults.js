@@ -63,11 +63,11 @@ export function faultsOf(irises, lids, limits) {
     paleBlur: paleBlurOf(irises) / limits.paleBlur,
     raggedEdge: ragged / limits.raggedEdge,
     straightEdge: bend / limits.straightEdge,
-    hiddenEdge: limits.hiddenEdge / minOfSides(irises, 'support'),
+    hiddenEdge: 1 / minOfSides(irises, 'support') / limits.hiddenEdge,
     burntOut: meanOfSides(irises, 'burntOut') / limits.burntOut,
     lampOnEdge: Math.max(lampAt('left', 'right', irises), lampAt('right', 'left', irises)) / limits.lampOnEdge,
     patchOnEdge: patchOf(irises) / limits.patchOnEdge,
-    haze: limits.haze / Math.max(0, meanOfSides(irises, 'contrast')),
+    lowContrast: 1 / Math.max(0, meanOfSides(irises, 'contrast')) / limits.lowContrast,
     unlikeIrises: unlike / limits.unlikeIrises,
     unlikeAndRagged: (unlike * ragged) / limits.unlikeAndRagged,
     smallCircle: Math.max(0, Math.log(USUAL_SHARE_OF_EYE / shareOfEye)) / limits.smallCircle,
@@ -91,5 +91,5 @@ export function doubtOf(faults) {
 export function areCentresSound(faults) {
   'worklet';
   const edges = Math.max(faults.raggedEdge, faults.hiddenEdge, faults.straightEdge) / PUPILS_ONLY_ROOM;
-  return Math.max(edges, faults.smallCircle, faults.unlikeIrises, faults.divergence, faults.haze) < 1;
+  return Math.max(edges, faults.smallCircle, faults.unlikeIrises, faults.divergence, faults.lowContrast) < 1;
 }

@@ -5,7 +5,7 @@ const STEEPEST = 1.3;
 
 // A crossing counts half when its iris or its white is brighter than usual by this many of the usual slope. A white
 // varies by WHITE_PLAY of its own, which is not held against it.
-const IRIS_LIFT = 0.55;
+const IRIS_LIFT = 0.62;
 const WHITE_PLAY = 1.2;
 const WHITE_LIFT = 0.6;
 

@@ -17,9 +17,8 @@ const TOLERANCE = 0.35;
 const GLINT = 0.45;
 /** The pupil counts in full when its edge rises by this share of the sclera's brightness. */
 const CLEAR = 0.2;
-/** In iris radii: the standard error at which a pupil's place counts half, and how far off centre a pupil can be. */
+/** The standard error, in iris radii, at which a pupil's place counts half. */
 const HALF_BELIEVED = 0.007;
-const MAX_OFFSET = 0.15;
 
 export function createPupilBuffers() {
   'worklet';
@@ -107,10 +106,7 @@ export function findPupil(buffers, image, lids, described) {
     return {along: 0, down: 0};
   }
   const error = (fit.scatter * fit.alongGain) / SAMPLES_PER_RADIUS;
-  const offset = Math.hypot(fit.along, fit.down / 2) / SAMPLES_PER_RADIUS;
-  const belief =
-    (Math.min(1, (contrast / CLEAR) ** 2) * Math.min(1, Math.max(0, 3 - (3 * offset) / MAX_OFFSET))) /
-    (1 + (error / HALF_BELIEVED) ** 2);
+  const belief = Math.min(1, (contrast / CLEAR) ** 2) / (1 + (error / HALF_BELIEVED) ** 2);
   const scale = belief / SAMPLES_PER_RADIUS;
   return {along: fit.along * scale, down: fit.down * scale};
 }

@@ -1,3 +1,4 @@
+import {areCentresSound} from './Faults';
 import {MAX_RADIUS_SPANS} from './IrisSearch';
 import {isHazy} from './Light';
 import {IN_SHADOW, MIN_IRIS_PX, OPENING, WHITE} from './Tuning';
@@ -44,14 +45,15 @@ export function causeOf(faults, image, lids, light) {
   if (GLARE_FAULTS.some(isToBlame) || light.level > WHITE.burntOut) {
     return 'glare';
   }
-  if (BLUR_FAULTS.some(isToBlame)) {
+  // Circles that have missed the irises lie on soft edges too.
+  if (BLUR_FAULTS.some((name) => faults[name] === worst || (faults[name] >= 1 && areCentresSound(faults)))) {
     return 'blur';
   }
   if (areLidsBelow(OPENING.narrow, lids)) {
     return 'squint';
   }
   // Without contrast, any unevenness looks like a patch.
-  if (faults.haze < 1 && (faults.lampOnEdge > 0 || isToBlame('patchOnEdge'))) {
+  if (faults.lowContrast < 1 && (faults.lampOnEdge > 0 || isToBlame('patchOnEdge'))) {
     return 'glare';
   }
   return faults.unlikeIrises === worst ? 'irisMismatch' : 'noEye';

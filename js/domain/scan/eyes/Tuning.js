@@ -19,16 +19,16 @@ export const FAULT_LIMITS = {
   raggedEdge: 0.016,
   /** How far a side strays from the circle's curve, where 1 is as straight as the edge of a reflected window. */
   straightEdge: 0.42,
-  /** The share of a side's arc that must be seen. */
-  hiddenEdge: 0.1,
+  /** One over the share of a side's arc that is seen. */
+  hiddenEdge: 10,
   /** The share of all four arcs that borders on pure white. */
   burntOut: 0.68,
   /** The same share on one side of the eyes, where the other side is not burnt out. */
   lampOnEdge: 0.33,
   /** How much brighter one side of the irises is than the other, as a share of the step up to the white. */
   patchOnEdge: 0.8,
-  /** The contrast that the irises must have against the whites. */
-  haze: 0.15,
+  /** One over the contrast of the irises against the whites. */
+  lowContrast: 6.7,
   /** The log of the ratio of the two radii. Some people's irises do differ by 6%. */
   unlikeIrises: 0.12,
   /** That log times the ragged edge: the more two irises differ, the cleaner their edges must be. */
