@@ -1,14 +1,20 @@
 // Measures the photos of a faces file with the app's own scan: one line of JSON for each record, in order.
-import {positionalArguments} from './bench/output';
+import path from 'node:path';
+import {parseArgs} from 'node:util';
+
 import {readDepth} from './measure/depthMaps';
 import {cardInPhoto, isUsableRecord, measurePhoto, readFaces, readPhoto, splitInPhoto} from './measure/photos';
+import {writeStagePictures} from './measure/stagePictures';
 
-async function measureRecord(folder, record) {
+async function measureRecord(folder, record, picturePrefix) {
   const isUsable = isUsableRecord(record);
   const photo = isUsable ? await readPhoto(folder, record).catch(() => null) : null;
   const card = record?.withCard ? {card: photo && cardInPhoto(photo)} : {};
   if (!photo) {
     return {refused: isUsable ? 'unreadable' : 'badRecord', ...card};
+  }
+  if (picturePrefix) {
+    await writeStagePictures(photo, picturePrefix);
   }
   const depth =
     record.depth === undefined ? null : await readDepth(folder, record).catch(() => ({refused: 'badDepth'}));
@@ -18,13 +24,16 @@ async function measureRecord(folder, record) {
 }
 
 async function main() {
-  const [facesFile] = positionalArguments();
+  const options = {draw: {type: 'string'}, json: {type: 'boolean'}};
+  const {values, positionals} = parseArgs({allowPositionals: true, options});
+  const [facesFile] = positionals;
   if (!facesFile) {
-    throw new Error('Usage: npm run measure -- <faces.json>');
+    throw new Error('Usage: npm run measure -- <faces.json> [--draw=<folder>]');
   }
   const {records, folder} = readFaces(facesFile);
-  for (const record of records) {
-    console.log(JSON.stringify({file: record?.file ?? null, ...(await measureRecord(folder, record))}));
+  for (const [index, record] of records.entries()) {
+    const picturePrefix = values.draw && path.resolve(process.env.INIT_CWD ?? '.', values.draw, String(index + 1));
+    console.log(JSON.stringify({file: record?.file ?? null, ...(await measureRecord(folder, record, picturePrefix))}));
   }
 }
 

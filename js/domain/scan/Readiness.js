@@ -16,6 +16,8 @@ const REFUSAL_STATUS = {
   irisMismatch: 'eyesHidden',
   noEye: 'eyesHidden',
   dark: 'betterLight',
+  shadow: 'betterLight',
+  haze: 'hazy',
   tooSmall: 'moveCloser',
 };
 

@@ -1,5 +1,5 @@
 import {spawnSync} from 'node:child_process';
-import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -118,6 +118,18 @@ it("splits the PD at a record's nose bridge, unless the head is turned or the br
   expect(first).toMatchObject({rightPdMm: expect.closeTo(30, 0), leftPdMm: expect.closeTo(33, 0)});
   expect(first.splitErrorMm).toBeGreaterThan(1);
   expect(others.map((line) => [line.rightPdMm, line.leftPdMm])).toEqual(Array(3).fill([null, null]));
+});
+
+it('draws each stage that a photo reached, and prints the same lines', async () => {
+  const good = await savePhoto('photos/good.jpg', {});
+  const offImage = {...good, eyes: good.eyes.map((eye) => eye.map(([x, y]) => [x + 500, y]))};
+  writeFileSync(path.join(folder, 'set/drawn.json'), JSON.stringify([good, offImage, null]));
+
+  expect(measure('set/drawn.json', '--draw=stages').stdout).toBe(measure('set/drawn.json').stdout);
+  expect(readdirSync(path.join(folder, 'stages')).map((name) => path.parse(name).name)).toEqual([
+    ...['1-1-lids', '1-2-search', '1-3-edges', '1-4-fit', '1-5-result'],
+    ...['2-1-lids', '2-2-result'],
+  ]);
 });
 
 it('names a faces file that it cannot read, and prints no result', () => {

@@ -34,6 +34,8 @@ describe('one frame', () => {
     [{eyes: {refused: 'blur'}}, 'blurry'],
     [{eyes: {refused: 'squint'}}, 'openWider'],
     [{eyes: {refused: 'glare'}}, 'glare'],
+    [{eyes: {refused: 'haze'}}, 'hazy'],
+    [{eyes: {refused: 'shadow'}}, 'betterLight'],
     [{eyes: {refused: 'irisMismatch'}}, 'eyesHidden'],
     [{eyes: {refused: 'tooSmall'}}, 'moveCloser'],
     [{eyes: {refused: 'tooSmall'}, face: {widthShare: 0.68}}, 'lowDetail'],
