@@ -29,6 +29,7 @@ const PREMIUM = {
   order: async () => (await import('../screens/Order/OrderScreen')).OrderScreen,
   frame: async () => (await import('../screens/Frame/FrameScreen')).FrameScreen,
   fittingHeight: async () => (await import('../screens/FittingHeight/FittingHeightScreen')).FittingHeightScreen,
+  fittingScan: async () => (await import('../screens/FittingHeight/FittingScanScreen')).FittingScanScreen,
 };
 const onboarding = async () => (await import('../screens/Onboarding/OnboardingScreen')).OnboardingScreen;
 

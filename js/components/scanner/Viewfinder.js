@@ -9,6 +9,8 @@ import {OvalGuide} from './OvalGuide';
 const ARROW_ICONS = {
   closer: 'arrow-expand-all',
   farther: 'arrow-collapse-all',
+  up: 'arrow-up-bold',
+  down: 'arrow-down-bold',
   left: 'arrow-left-bold',
   right: 'arrow-right-bold',
   clockwise: 'rotate-right',

@@ -9,7 +9,7 @@ export const BOTTOMS = ['rightBottom', 'leftBottom'];
 // Shares of the distance between the pupils.
 const FIRST_DROP = 0.4;
 const LINE_REACH = 0.25;
-const REGION = {width: 2.1, above: 0.25, below: 0.8};
+const REGION = {width: 2.1, above: 0.2, below: 0.7};
 
 const acrossOf = ({rightPupil, leftPupil}) => ({x: leftPupil.x - rightPupil.x, y: leftPupil.y - rightPupil.y});
 

@@ -1,10 +1,17 @@
 import {MAX_ANGLE_DEGREES} from './Readiness';
 
-const BY_STATUS = {moveCloser: 'closer', tooClose: 'farther', stretchArm: 'farther'};
+const BY_STATUS = {
+  moveCloser: 'closer',
+  tooClose: 'farther',
+  stretchArm: 'farther',
+  raisePhone: 'up',
+  lowerPhone: 'down',
+};
 
 /**
- * The move that mends a status, as it looks in the preview: 'closer', 'farther', 'left', 'right', 'clockwise',
- * 'anticlockwise' or null. A positive yaw is a turn toward the frame's right, and a positive roll is anticlockwise.
+ * The move that mends a status, as it looks in the preview: 'closer', 'farther', 'up', 'down', 'left', 'right',
+ * 'clockwise', 'anticlockwise' or null. A positive yaw is a turn toward the frame's right, and a positive roll is
+ * anticlockwise.
  */
 export function arrowFor(status, face, isMirrored) {
   if (status !== 'lookStraight') {

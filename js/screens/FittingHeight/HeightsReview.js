@@ -1,20 +1,21 @@
 import {useState} from 'react';
-import {ShallowNotice} from '../../components/frame/ShallowNotice';
 import {MarkerEditor} from '../../components/measurement/MarkerEditor/MarkerEditor';
 import {MarkerPath, markerWeight, PupilMarkers} from '../../components/measurement/Markers';
-import {SaveOrRetake} from '../../components/measurement/SaveOrRetake';
 import {useLanguage} from '../../components/order/useLanguage';
+import {ButtonRow} from '../../components/ui/ButtonRow';
+import {PillButton} from '../../components/ui/PillButton';
 import {Screen} from '../../components/ui/Screen';
 import {Txt} from '../../components/ui/Txt';
 import {BOTTOMS, bottomLine, frameRegionOf, guessBottoms, judgeMarkers} from '../../domain/fitting/LensBottoms';
-import {describeHeightError, describeHeights} from '../../domain/frame/FrameText';
+import {describeHeights} from '../../domain/frame/FrameText';
 import {movedPoint, nudgePx, PUPILS} from '../../domain/optics/MarkerEdits';
+import {useSaveHeights} from './useSaveHeights';
 
 const LOUPE_IN_IRISES = 1.6;
 /** A lens's bottom is found to a few tenths of a millimetre, and starts far from its place. */
 const BOTTOM_STEPS = 3;
 
-function Outcome({outcome: {heights, problem, next}, order, labelOf}) {
+function Outcome({outcome: {heights, problem, next}, labelOf}) {
   const language = useLanguage();
   const {t} = language;
   if (!heights) {
@@ -26,23 +27,19 @@ function Outcome({outcome: {heights, problem, next}, order, labelOf}) {
     );
   }
   return (
-    <>
-      <Txt role="status" bold center testID="fitting.measured">
-        {describeHeights(heights, language)}
-      </Txt>
-      <Txt variant="small" color="secondary" center testID="fitting.error">
-        {describeHeightError(heights, language)}
-      </Txt>
-      <ShallowNotice order={order} heights={heights} testID="fitting.shallow" />
-    </>
+    <Txt role="status" bold center testID="fitting.measured">
+      {`${describeHeights(heights, language)} · ${t('pd.plusMinus', {error: language.format.unbrokenMm(heights.errorMm)})}`}
+    </Txt>
   );
 }
 
 /** The photo with the frame on, where the user sets the bottom of each lens under the loupe. */
-export function HeightsReview({capture, order, saving, onSave, onRetake, children}) {
+export function HeightsReview({capture, order, onRetake}) {
   const {t} = useLanguage();
   const [edits, setEdits] = useState({});
   const [active, setActive] = useState(BOTTOMS[0]);
+  const isEdited = Object.keys(edits).length > 0;
+  const {save, saving, dialog} = useSaveHeights(order, isEdited);
   const markers = {...capture, ...guessBottoms(capture), ...edits};
   const outcome = judgeMarkers(capture, edits, order);
   const region = frameRegionOf(capture);
@@ -70,14 +67,24 @@ export function HeightsReview({capture, order, saving, onSave, onRetake, childre
   };
   const footer = (
     <>
-      <Outcome outcome={outcome} order={order} labelOf={labelOf} />
-      <SaveOrRetake
-        canSave={Boolean(outcome.heights)}
-        saving={saving}
-        onSave={() => onSave(outcome.heights)}
-        onRetake={onRetake}
-        testID="fitting.review"
-      />
+      <Outcome outcome={outcome} labelOf={labelOf} />
+      <ButtonRow>
+        <PillButton
+          kind="secondary"
+          label={t('result.retake')}
+          disabled={saving}
+          onPress={onRetake}
+          testID="fitting.review.retake"
+        />
+        <PillButton
+          icon="check"
+          label={t('common.save')}
+          busy={saving}
+          disabled={!outcome.heights}
+          onPress={() => save(outcome.heights)}
+          testID="fitting.review.save"
+        />
+      </ButtonRow>
     </>
   );
   return (
@@ -94,10 +101,10 @@ export function HeightsReview({capture, order, saving, onSave, onRetake, childre
         active={active}
         onActivate={setActive}
         renderMarkers={draw}
-        onReset={Object.keys(edits).length > 0 ? () => setEdits({}) : undefined}
+        onReset={isEdited ? () => setEdits({}) : undefined}
         testID="fitting.markers"
       />
-      {children}
+      {dialog}
     </Screen>
   );
 }

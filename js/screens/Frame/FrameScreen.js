@@ -27,32 +27,19 @@ import {useTypedFrame} from './useTypedFrame';
 const EXAMPLE = '52-18-140';
 const TONES = {suits: 'success', tooWide: 'warning', tooNarrow: 'warning'};
 
-function SizeFields({typed: {texts, isWrong, change, finish}}) {
+function SizeField({fieldFor, hasFrame}) {
   const {t, direction} = useLanguage();
-  const shared = (field) => ({
-    value: texts[field],
-    onChangeText: (text) => change(field, text),
-    onBlur: finish,
-    testID: `frame.${field}`,
-  });
+  const props = fieldFor('size', asTyped(t('frame.sizeWrong', {example: EXAMPLE}), direction));
   return (
-    <View style={styles.fields}>
+    <View style={styles.field}>
       <Field
-        {...shared('size')}
+        {...props}
         label={t('frame.size')}
         placeholder={EXAMPLE}
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
-        error={isWrong.size ? asTyped(t('frame.sizeWrong', {example: EXAMPLE}), direction) : null}
       />
-      {texts.size ? (
-        <Field
-          {...shared('lensHeight')}
-          label={t('frame.lensHeightIfKnown')}
-          inputMode="decimal"
-          error={isWrong.lensHeight ? t('frame.lengthWrong', FRAME_LIMITS.lensHeightMm) : null}
-        />
-      ) : (
+      {hasFrame || props.error ? null : (
         <Txt variant="small" color="secondary">
           {t('frame.sizeHint')}
         </Txt>
@@ -90,8 +77,7 @@ export function FrameScreen({navigation, route}) {
         showSaveError(error);
       },
     );
-  const typed = useTypedFrame(lenses?.frame, (frame) => keep({frame}));
-  const {frame} = typed;
+  const {frame, fieldFor} = useTypedFrame(lenses?.frame, (typed) => keep({frame: typed}));
   const advice = adviseOnFrame(order, frame);
   const heights = lenses && fittingHeightsOf({...lenses, frame});
 
@@ -102,7 +88,7 @@ export function FrameScreen({navigation, route}) {
   );
   return (
     <Screen title={t('frame.title')} footer={footer} testID="frame.screen">
-      <SizeFields typed={typed} />
+      <SizeField fieldFor={fieldFor} hasFrame={frame !== null} />
       {advice ? (
         <>
           <FrameDrawing frame={frame ?? advice.sizes.example} eyePds={advice.eyePds} heights={heights} faint={!frame} />
@@ -114,7 +100,6 @@ export function FrameScreen({navigation, route}) {
         </Notice>
       )}
       {order.pd?.sample ? <Notice tone="warning" text={t('pd.sample')} testID="frame.sample" /> : null}
-      <ShallowNotice order={order} frame={frame} heights={heights} testID="frame.shallow" />
       {advice?.offsets ? (
         <LensTable advice={advice} index={lenses?.lensIndex} onIndex={(lensIndex) => keep({lensIndex})} />
       ) : null}
@@ -123,6 +108,14 @@ export function FrameScreen({navigation, route}) {
           {t('frame.noPowers')}
         </Txt>
       )}
+      {frame ? (
+        <Field
+          {...fieldFor('lensHeight', t('frame.lengthWrong', FRAME_LIMITS.lensHeightMm))}
+          label={t('frame.lensHeightIfKnown')}
+          inputMode="decimal"
+        />
+      ) : null}
+      <ShallowNotice order={order} frame={frame} heights={heights} testID="frame.shallow" />
       {lenses ? (
         <Row
           icon="arrow-expand-vertical"
@@ -136,4 +129,4 @@ export function FrameScreen({navigation, route}) {
   );
 }
 
-const styles = StyleSheet.create({fields: {gap: space.sm}});
+const styles = StyleSheet.create({field: {gap: space.sm}});

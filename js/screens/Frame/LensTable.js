@@ -63,7 +63,7 @@ function Thicknesses({advice: {thicknesses, suggested}, index, onIndex}) {
             key={row.index}
             row={row}
             selected={row.index === (index ?? suggested.index)}
-            onPress={() => onIndex(row === suggested ? null : row.index)}
+            onPress={() => onIndex(row.index)}
           />
         ))}
       </View>

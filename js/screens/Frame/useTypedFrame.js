@@ -1,41 +1,60 @@
 import {useEffect, useState} from 'react';
 import {FRAME_LIMITS} from '../../domain/frame/FrameLimits';
-import {markingOf, readLength, readMarking} from '../../domain/frame/Marking';
+import {frameSizeOf, markingOf, readLength, readMarking} from '../../domain/frame/Marking';
 
 /** A marking passes through nonsense as it is typed, so it is called wrong only after this pause. */
 const PAUSE_MS = 700;
 
-function read(texts) {
-  const size = readMarking(texts.size);
-  const lensHeightMm = readLength(texts.lensHeight, FRAME_LIMITS.lensHeightMm);
+// Each size has its own lens height, so that one frame's is never ordered with another.
+const typedFrom = (kept) => ({
+  marking: kept ? markingOf(kept) : '',
+  lensHeights: kept?.lensHeightMm ? {[frameSizeOf(kept)]: String(kept.lensHeightMm)} : {},
+});
+
+function read({marking, lensHeights}) {
+  const size = readMarking(marking);
+  const lensHeight = lensHeights[frameSizeOf(size)] ?? '';
+  const lensHeightMm = readLength(lensHeight, FRAME_LIMITS.lensHeightMm);
   return {
     frame: size && {...size, lensHeightMm},
-    isWrong: {size: !size && texts.size.trim() !== '', lensHeight: !lensHeightMm && texts.lensHeight.trim() !== ''},
+    texts: {size: marking, lensHeight},
+    isWrong: {size: !size && marking.trim() !== '', lensHeight: !lensHeightMm && lensHeight.trim() !== ''},
   };
 }
 
 /**
- * The `texts` of a frame's size and lens height, starting from the `kept` frame, with the `frame` that they give and
- * which of them `isWrong`. `onFrame` is told of each frame that is typed, and of null when the size is cleared.
+ * The `frame` that is typed, starting from the `kept` one, and `fieldFor(name, error)`: the props of its 'size' or
+ * 'lensHeight' field. `onFrame` is told of each frame that is typed, and of null when the size is cleared.
  */
 export function useTypedFrame(kept, onFrame) {
-  const [texts, setTexts] = useState({size: kept ? markingOf(kept) : '', lensHeight: String(kept?.lensHeightMm ?? '')});
-  const [shown, setShown] = useState(texts);
+  const [typed, setTyped] = useState(() => typedFrom(kept));
+  const [settled, setSettled] = useState(typed);
   useEffect(() => {
-    const timer = setTimeout(() => setShown(texts), PAUSE_MS);
+    const timer = setTimeout(() => setSettled(typed), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [texts]);
+  }, [typed]);
+  const {frame, isWrong} = read(settled);
 
-  const change = (field, text) => {
-    const next = {...texts, [field]: text};
-    const {frame, isWrong} = read(next);
-    setTexts(next);
-    if (!isWrong[field]) {
-      setShown(next);
+  const change = (name, text) => {
+    const next =
+      name === 'size'
+        ? {...typed, marking: text}
+        : {...typed, lensHeights: {...typed.lensHeights, [frameSizeOf(frame)]: text}};
+    const outcome = read(next);
+    setTyped(next);
+    if (!outcome.isWrong[name]) {
+      setSettled(next);
     }
-    if (!isWrong.size) {
-      onFrame(frame);
+    if (!outcome.isWrong.size) {
+      onFrame(outcome.frame);
     }
   };
-  return {...read(shown), texts, change, finish: () => setShown(texts)};
+  const fieldFor = (name, error) => ({
+    value: read(typed).texts[name],
+    onChangeText: (text) => change(name, text),
+    onBlur: () => setSettled(typed),
+    error: isWrong[name] ? error : null,
+    testID: `frame.${name}`,
+  });
+  return {frame, fieldFor};
 }

@@ -84,11 +84,15 @@ describe('markers', () => {
   });
 
   test('are not put on a rim that passes for an iris', () => {
-    const eyes = {pupils: truth.pupils, irises: [{radius: 16}, {radius: 16}], irisPx: null};
+    const eyes = {pupils: truth.pupils, irisPx: 32};
     const {contours} = truth.detection.face;
     const onRim = [truth.pupils[0], {...truth.pupils[1], y: truth.pupils[1].y - 16}];
-    expect(pupilsInFrame(eyes, contours)).toEqual({...pupils, irisPx: 32, placedByHand: true});
-    expect(pupilsInFrame({...eyes, pupils: onRim}, contours)).toBeNull();
+    expect(pupilsInFrame(eyes, contours)).toEqual({...pupils, irisPx: 32, placedByHand: false});
+    for (const doubtful of [{...eyes, pupils: onRim}, {...eyes, irisPx: null}, {refused: 'glare'}]) {
+      const {leftPupil, placedByHand} = pupilsInFrame(doubtful, contours);
+      expect(placedByHand).toBe(true);
+      expect(Math.abs(leftPupil.y - pupils.leftPupil.y)).toBeLessThan(4);
+    }
   });
 });
 

@@ -20,7 +20,7 @@ async function drawOn(canvas, options) {
 /**
  * The drawn face as a feed (see ScanLoop): only its pixels and its focal length go on to the detector and the scan.
  * It watches the screen until `sample.lookFar`, as a person would, and for `withCard` holds one up at the distance of
- * `sample.step`.
+ * `sample.step`. For `withFrame` it wears glasses.
  */
 export function openSampleFeed(currentProps) {
   const element = document.createElement('canvas');
@@ -31,9 +31,13 @@ export function openSampleFeed(currentProps) {
     element,
     async nextPicture() {
       await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
-      const {sample, withCard} = currentProps();
+      const {sample, withCard, withFrame} = currentProps();
       distanceMm += withCard && sample ? clamp(SWEEP_MM[sample.step] - distanceMm, -STRIDE_MM, STRIDE_MM) : 0;
-      const options = {gaze: sample?.lookFar ? 'far' : 'phone', ...(withCard && {...WITH_CARD, distanceMm})};
+      const options = {
+        gaze: sample?.lookFar ? 'far' : 'phone',
+        frame: withFrame,
+        ...(withCard && {...WITH_CARD, distanceMm}),
+      };
       const key = JSON.stringify(options);
       if (shown?.key !== key) {
         shown = {key, focalPx: await drawOn(element, options)};
