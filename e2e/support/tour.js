@@ -142,6 +142,19 @@ export async function tour({page, camera}, visit) {
   await see('damaged', 'startup.continue');
   await open('startup.continue', 'home-progressive', 'home.farPd');
   await open('home.order', 'order-progressive', 'order.verdict');
+  await open('order.frame', 'frame-empty', 'frame.verdict');
+  await shown('frame.size').fill('54-18-145');
+  await shown('frame.lensHeight').fill('26');
+  await see('frame', 'frame.shallow');
+  await open('frame.fitting', 'fitting-height', 'fitting.measure');
+  await tap(page, 'fitting.measure');
+  await tap(page, 'measure.sample');
+  await capture('fitting-scan', 'fitting-question', 'fitting.upright');
+  await open('fitting.upright', 'fitting-lines', 'fitting.markers.loupe');
+  for (const screen of ['fitting.review', 'fitting.screen', 'frame.screen']) {
+    await back();
+    await page.getByTestId(screen).waitFor({state: 'detached'});
+  }
   await back();
   await open('home.vault', 'vault-full', 'vault.row');
   for (const [index, kind] of ['progressive', 'contacts'].entries()) {

@@ -9,11 +9,11 @@ const FRAMES = {sure: 5, doubtful: 15};
 /** The scale needs no iris, so the face may be as far off as an arm allows. */
 const MIN_FACE_WIDTH = 0.3;
 
-// In degrees. What is left within the first two is worked out of the height; beyond them, people turn their heads to
-// the phone. A detector's pitch differs from face to face, so it can catch only a chin that is plainly raised or dropped.
+// In degrees. What is left within these is worked out of the height; beyond them, people turn their heads to the phone.
 const MAX_TILT = 5;
 const MAX_ELEVATION = 5;
-const MAX_PITCH = 12;
+/** The browser's detector reads level heads as −15° to +4°, so only a chin that is plainly dropped or raised shows. */
+const PITCH = {min: -20, max: 12};
 
 function postureProblem(reading, tilt) {
   const {face} = reading;
@@ -24,7 +24,7 @@ function postureProblem(reading, tilt) {
   if (Math.abs(elevation) > MAX_ELEVATION) {
     return elevation > 0 ? 'raisePhone' : 'lowerPhone';
   }
-  return Math.abs(face.pitch) > MAX_PITCH ? 'lookStraight' : null;
+  return face.pitch < PITCH.min || face.pitch > PITCH.max ? 'lookStraight' : null;
 }
 
 /** The frame to keep: the latest with sure pupils, whose eyes have had longest to settle on the lens, or else the latest. */
