@@ -89,7 +89,7 @@ export function PdCard({pd, profile, hasRoom}) {
         </Txt>
       )}
       {pd && !showsExactPd(pd, isPremium) ? (
-        <View style={styles.lock}>
+        <View style={styles.lock} testID="home.lock">
           <IconButton icon="lock" color="secondary" label={t('pd.unlock')} onPress={openPaywall} testID="home.unlock" />
         </View>
       ) : null}
