@@ -1,5 +1,14 @@
+import {asBytes} from '../domain/backup/FileData';
+import {jpegSize} from '../domain/photos/Exif';
 import {filesOf, thumbnailOf} from '../domain/photos/PhotoFiles';
+import {photoRefusal} from '../domain/prescription/PhotoRules';
 import {isReadablePicture, listPhotoSizes, makeThumbnail, removePhotoFiles, writePhotoFile} from '../platform/Photos';
+
+/** A stored photo has no metadata, so its size comes after a colour profile at most. */
+const HEAD_BYTES = 16384;
+
+/** A small file can claim more pixels than memory holds, so it is measured before anything decodes it. */
+const isPhoto = (data) => !photoRefusal({bytes: data.length, ...jpegSize(asBytes(data.slice(0, HEAD_BYTES)))});
 
 /** Copies photos out of an opened `zip`. `sources` maps a photo's name on this device to its name there. */
 export function createPhotoCopier(zip, sources) {
@@ -19,12 +28,13 @@ export function createPhotoCopier(zip, sources) {
       return true;
     }
     const data = await zip.readFile(source);
-    if (data) {
-      created.push(...(sizes.has(file) ? [] : [file]));
-      await writePhotoFile(file, data);
-      written.add(file);
+    if (!data || !isPhoto(data)) {
+      return false;
     }
-    return Boolean(data);
+    created.push(...(sizes.has(file) ? [] : [file]));
+    await writePhotoFile(file, data);
+    written.add(file);
+    return true;
   }
 
   async function bringPhoto(name) {

@@ -3,6 +3,8 @@ export const EXIF_HEAD_BYTES = 96 * 1024;
 
 const START_OF_IMAGE = 0xffd8;
 const START_OF_SCAN = 0xffda;
+/** Baseline, extended and progressive. */
+const FRAME_HEADERS = [0xffc0, 0xffc1, 0xffc2];
 const APP1 = 0xffe1;
 const EXIF = 0x45786966;
 const LITTLE_ENDIAN = 0x4949;
@@ -39,14 +41,33 @@ function isJpeg(bytes) {
   return bytes[0] * 256 + bytes[1] === START_OF_IMAGE;
 }
 
-function readOrientation(bytes) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  for (let at = 2; at + 18 <= bytes.length && view.getUint16(at) !== START_OF_SCAN; at += 2 + view.getUint16(at + 2)) {
-    if (view.getUint16(at) === APP1 && view.getUint32(at + 4) === EXIF) {
-      return orientationInTiff(view, at + 10);
+/** Where the first of a JPEG's header segments that passes `isWanted(marker, at)` starts, or -1. */
+function findSegment(view, isWanted) {
+  for (
+    let at = 2;
+    at + 9 <= view.byteLength && view.getUint16(at) !== START_OF_SCAN;
+    at += 2 + view.getUint16(at + 2)
+  ) {
+    if (isWanted(view.getUint16(at), at)) {
+      return at;
     }
   }
-  return 1;
+  return -1;
+}
+
+const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+
+function readOrientation(bytes) {
+  const view = viewOf(bytes);
+  const at = findSegment(view, (marker, start) => marker === APP1 && view.getUint32(start + 4) === EXIF);
+  return at >= 0 && at + 18 <= bytes.length ? orientationInTiff(view, at + 10) : 1;
+}
+
+/** A JPEG's `{width, height}` from the start of its file, or `{}` if that is no JPEG. */
+export function jpegSize(head) {
+  const view = viewOf(head);
+  const at = isJpeg(head) ? findSegment(view, (marker) => FRAME_HEADERS.includes(marker)) : -1;
+  return at < 0 ? {} : {width: view.getUint16(at + 7), height: view.getUint16(at + 5)};
 }
 
 /** What sets a picture's stored pixels upright, from the start of its file. Anything unclear is left as it is. */

@@ -149,6 +149,8 @@ describePhones('damage', () => {
 
   test.each([
     ['lacks', (entries, name) => delete entries[name]],
+    ['holds as 400 megapixels', (entries, name) => (entries[name] = makeJpeg({width: 20000, height: 20000}))],
+    ['holds as a PNG', (entries, name) => (entries[name] = strToU8('\x89PNG', true))],
     ['holds as 21 MB', (entries, name) => (entries[name] = [new Uint8Array(21e6), {level: 1}])],
   ])('a photo that the zip %s is counted, and the rest comes back', async (_, spoil) => {
     const store = await phoneWith();
