@@ -6,6 +6,13 @@ import {searchable} from '../text/Loosely';
 import {pdText, showsExactPd} from '../wording/PdText';
 import {isPrescription} from './Timeline';
 
+function badgeOf(pd) {
+  if (pd.markedWrong) {
+    return 'history.markedWrong';
+  }
+  return isTypedPd(pd) ? 'history.optician' : pd.sample && 'pd.sampleBadge';
+}
+
 /**
  * What History's rows say to this user today. `linesOf(record)` gives a PD's {title, near, badge}, and
  * `shownText(record)` all that a row of either kind shows of its values, for search.
@@ -19,7 +26,7 @@ export function createRowText({t, format, isPremium, today}) {
 
   function linesOf(pd) {
     const textOf = showsExactPd(pd, isPremium) ? exactText : roundText;
-    const badge = isTypedPd(pd) ? 'history.optician' : pd.sample && 'pd.sampleBadge';
+    const badge = badgeOf(pd);
     return {
       title: textOf(pd.farPdMm),
       near: pd.nearPdMm === null ? '' : nearLine(textOf(pd.nearPdMm)),
@@ -29,7 +36,7 @@ export function createRowText({t, format, isPremium, today}) {
 
   const pdShown = memoize(
     (pd) => searchable(Object.values(linesOf(pd)).join('\n')),
-    ({farPdMm, nearPdMm, source, sample}) => `${farPdMm} ${nearPdMm} ${source} ${sample}`,
+    ({farPdMm, nearPdMm, source, sample, markedWrong}) => `${farPdMm} ${nearPdMm} ${source} ${sample} ${markedWrong}`,
   );
   // Without a JIT, the engine's own map is much quicker than lodash's.
   pdShown.cache = new Map();

@@ -26,7 +26,7 @@ function PdValues({record, profile, linesOf}) {
     <>
       <Txt variant="title">{title}</Txt>
       {near ? <Txt variant="small">{near}</Txt> : null}
-      {label ? <Badge tone={record.sample ? 'warning' : 'info'} label={label} /> : null}
+      {label ? <Badge tone={record.sample || record.markedWrong ? 'warning' : 'info'} label={label} /> : null}
     </>
   );
 }

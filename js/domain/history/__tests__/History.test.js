@@ -104,6 +104,7 @@ test.each(LANGUAGES.map(({tag}) => tag))('in %s a date as its row shows it finds
 const values = [
   makeMeasurement({id: 'scan'}),
   makeTypedPd({id: 'typed', farPdMm: 59.5}),
+  makeTypedPd({id: 'wrong', farPdMm: 70, markedWrong: true}),
   makePrescription({id: 'strong', rightEye: {sph: -6.5}, purpose: 'reading'}),
   makePrescription({id: 'stronger', kind: 'contacts', rightEye: {sph: -16.5}, expiryDate: '2026-05-01'}),
 ];
@@ -118,6 +119,7 @@ test.each([
   ['8', [], []],
   ['59.5', ['typed'], ['typed']],
   ['optician', ['typed'], ['typed']],
+  ['wrong', ['wrong'], ['wrong']],
 ])('"%s" finds what a row shows: %j with Premium, %j without', async (query, premium, free) => {
   expect((await searchIn('en', true))(values, query)).toEqual(premium);
   expect((await searchIn('en', false))(values, query)).toEqual(free);
