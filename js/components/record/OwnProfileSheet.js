@@ -33,7 +33,7 @@ function Question({own, sender, profiles, suggestedId}) {
   const option = ({item: {id, name, fullName}}) => (
     <Row
       label={name}
-      detail={fullName}
+      detail={[fullName, id === sender?.id && t('backup.own.sender')].filter(Boolean).join('\n')}
       selected={id === ownId}
       onPress={() => setOwnId(id)}
       testID={`restore.own.${id ?? 'none'}`}
@@ -43,7 +43,7 @@ function Question({own, sender, profiles, suggestedId}) {
     <>
       {isOtherMe ? (
         <Field
-          label={t('backup.own.senderName', {name: sender.name})}
+          label={t('backup.own.senderName')}
           value={typedName}
           placeholder={usualName}
           onChangeText={setTypedName}

@@ -87,27 +87,29 @@ export function ProfilesScreen({navigation}) {
               style={styles.improve}
               testID="profiles.improve"
             />
-            <IconButton
-              icon="share-variant-outline"
-              label={t('profiles.send', {name: each.name})}
-              disabled={Boolean(backup.running)}
-              onPress={() => setAsked({task: 'send', profile: each})}
-              testID="profiles.send"
-            />
-            <IconButton
-              icon="pencil-outline"
-              label={t('profiles.rename', {name: each.name})}
-              onPress={() => setAsked({task: 'rename', profile: each})}
-              testID="profiles.rename"
-            />
-            <IconButton
-              icon="delete-outline"
-              color="danger"
-              label={t('profiles.delete', {name: each.name})}
-              disabled={isLast}
-              onPress={() => setAsked({task: 'delete', profile: each})}
-              testID="profiles.delete"
-            />
+            <View style={styles.icons}>
+              <IconButton
+                icon="share-variant-outline"
+                label={t('profiles.send', {name: each.name})}
+                disabled={Boolean(backup.running)}
+                onPress={() => setAsked({task: 'send', profile: each})}
+                testID="profiles.send"
+              />
+              <IconButton
+                icon="pencil-outline"
+                label={t('profiles.rename', {name: each.name})}
+                onPress={() => setAsked({task: 'rename', profile: each})}
+                testID="profiles.rename"
+              />
+              <IconButton
+                icon="delete-outline"
+                color="danger"
+                label={t('profiles.delete', {name: each.name})}
+                disabled={isLast}
+                onPress={() => setAsked({task: 'delete', profile: each})}
+                testID="profiles.delete"
+              />
+            </View>
           </View>
         </Panel>
       ))}
@@ -155,6 +157,7 @@ export function ProfilesScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end'},
+  icons: {flexDirection: 'row'},
   improve: {flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-start'},
 });
