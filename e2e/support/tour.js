@@ -68,6 +68,8 @@ export async function tour({page, camera}, visit) {
   await open('switcher.manage', 'profiles', 'profiles.add');
   await open('profiles.add', 'profile-name', 'name.field');
   await tap(page, 'name.close');
+  await open('profiles.send', 'profile-send', 'send.close');
+  await tap(page, 'send.close');
   await back();
 
   await tap(page, 'home.measure');

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {createNamer, nameKey} from '../../domain/records/Names';
+import {createNamer, nameKey} from '../../domain/records/ProfileNames';
 import {limitCharacters, NAME_LIMIT} from '../../domain/text/Text';
 import {answerBackupJob, selectBackupJob} from '../../state';
 import {space} from '../../theme';

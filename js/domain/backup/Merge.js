@@ -1,5 +1,5 @@
 import {differingFields} from '../records/Edits';
-import {createNamer, nameKey} from '../records/Names';
+import {createNamer, nameKey} from '../records/ProfileNames';
 import {COLLECTIONS, findById, PHOTO_FIELDS} from '../records/Records';
 import {isStandIn, joinProfiles, mergeRecord} from './MergeRecord';
 import {ownProfileOf, realRecords, senderOf} from './OwnProfile';

@@ -1,4 +1,4 @@
-import {nameKey} from '../records/Names';
+import {nameKey} from '../records/ProfileNames';
 import {findById} from '../records/Records';
 
 /** The profile of the person whose device, or backup, this is. Until a restore has asked, it is the first one made. */

@@ -1,3 +1,3 @@
 export {createRowText} from './RowText';
-export {createSearch} from './Search';
+export {createSearch} from './HistorySearch';
 export {dayShown, isPrescription, mergeNewestFirst} from './Timeline';

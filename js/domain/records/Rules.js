@@ -1,7 +1,7 @@
 import {READING_DISTANCE_MM} from '../optics/Pd';
 import {fitsLimit, FULL_NAME_LIMIT, NAME_LIMIT, NOTE_LIMIT} from '../text/Text';
 import {RecordsError} from './Errors';
-import {nameKey} from './Names';
+import {nameKey} from './ProfileNames';
 import {DEFAULT_SETTINGS} from './Records';
 
 export function isReadingDistance(value) {

@@ -1,4 +1,4 @@
-import {createNamer} from './Names';
+import {createNamer} from './ProfileNames';
 import {isObject} from './Salvage';
 import {SCHEMAS} from './schema';
 

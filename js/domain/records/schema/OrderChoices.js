@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {FITTING_HEIGHT_MM, FRAME_LIMITS, LENS_INDICES} from '../../frame/FrameLimits';
 import {PURPOSES} from '../../prescription/FieldTable';
-import {orNull, positive, within} from './Fields';
+import {orNull, positive, within} from './FieldSchemas';
 
 const frame = z.object({
   lensWidthMm: within(FRAME_LIMITS.lensWidthMm),

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import {flag, id, orNull, readingDistanceMm} from './Fields';
-import {measurement} from './Measurement';
-import {prescription} from './Prescription';
-import {profile} from './Profile';
+import {flag, id, orNull, readingDistanceMm} from './FieldSchemas';
+import {measurement} from './MeasurementSchema';
+import {prescription} from './PrescriptionSchema';
+import {profile} from './ProfileSchema';
 
 /**
  * One record of each collection, and the settings that a backup carries. Saving and restoring both check against

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {EYE_FIELDS, KINDS, mapStored, PAPER_FIELDS} from '../../prescription/FieldTable';
 import {FULL_NAME_LIMIT} from '../../text/Text';
-import {day, flag, id, note, orNull, photo, textUpTo, time, within} from './Fields';
+import {day, flag, id, note, orNull, photo, textUpTo, time, within} from './FieldSchemas';
 import {ORDER_CHOICES} from './OrderChoices';
 
 function schemaOf(field) {

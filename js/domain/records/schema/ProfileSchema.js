@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {OWN_SCALE_METHODS} from '../../optics/ScaleMethods';
 import {FULL_NAME_LIMIT, NAME_LIMIT} from '../../text/Text';
-import {day, id, orNull, positive, textUpTo, time, where} from './Fields';
+import {day, id, orNull, positive, textUpTo, time, where} from './FieldSchemas';
 
 const calibration = z.object({
   irisMm: positive,
