@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {isPrescription} from '../../domain/history';
-import {isTypedPd} from '../../domain/optics/CurrentPd';
+import {isTypedPd} from '../../domain/optics/PdRecord';
 import {deleteMeasurement, deletePrescription, undoDelete} from '../../state';
 import {ConfirmDialog} from '../ui/ConfirmDialog';
 import {showSaveError, showToast} from '../ui/Toasts';

@@ -4,8 +4,6 @@ import {eyePdsOf} from './EyePds';
 import {dayOfPd, isTypedPd} from './PdRecord';
 import {isEvidenceOfTotal, isPrecise, isQuickScan} from './TotalSource';
 
-export {dayOfPd, hasEyePds, isTypedPd} from './PdRecord';
-
 /** Quick scans' errors are equal within this ratio. Each is a share of its PD, so the smallest reading would always win. */
 const EQUAL_SCAN_ERRORS = 1.15;
 
