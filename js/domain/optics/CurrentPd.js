@@ -1,7 +1,7 @@
 // The one rule for a person's PD, which every screen uses. docs/ordering.md states it.
 import {disagree, evidenceOf, outvotedIn, yearsBetween} from './Evidence';
 import {eyePdsOf} from './EyePds';
-import {dayOfPd, isTypedPd} from './PdRecord';
+import {dayOfPd, hasEyePds, isTypedPd} from './PdRecord';
 import {isEvidenceOfTotal, isPrecise, isQuickScan} from './TotalSource';
 
 /** Quick scans' errors are equal within this ratio. Each is a share of its PD, so the smallest reading would always win. */
@@ -31,7 +31,8 @@ function pdFrom(total, {all, standing, totals}, today) {
   const {record, day, errorMm, growthYears} = total;
   const rival = mostExact(totals.filter((one) => yearsBetween(one.day, day) < 1 && disagree(one, total)));
   const thisYear = totals.filter((one) => yearsBetween(one.day, today) <= 1);
-  const lastScan = all.find((one) => !isTypedPd(one.record));
+  const scans = all.map((one) => one.record).filter((one) => !isTypedPd(one));
+  const lastWithEyes = scans.findIndex(hasEyePds);
   return {
     ...record,
     ...eyePdsOf(total, standing.includes(total) ? standing : [total]),
@@ -40,7 +41,8 @@ function pdFrom(total, {all, standing, totals}, today) {
     rival: rival?.record ?? null,
     outgrown: growthYears > 1 && thisYear.length === 0,
     preciseTries: thisYear.filter((one) => isPrecise(one.record)).length,
-    lastScanWrong: Boolean(lastScan?.record.markedWrong),
+    lastScanWrong: Boolean(scans[0]?.markedWrong),
+    scansWithoutEyes: lastWithEyes < 0 ? scans.length : lastWithEyes,
   };
 }
 
@@ -56,7 +58,7 @@ export function weighedPd(record, measurements, profile, today) {
  * - `rightPdMm`, `leftPdMm`, `eyeErrorMm`, `eyesFrom` and `scanCount`, from all their records (see `eyePdsOf`);
  * - `rival`, a later or recent record that disagrees, or null;
  * - `outgrown`, for a child who has not been measured for a year;
- * - `preciseTries` in the last year, and `lastScanWrong`, from which the advice follows.
+ * - `preciseTries` in the last year, `lastScanWrong`, and the latest run of `scansWithoutEyes`, from which the advice follows.
  *
  * A known-PD scan, a record dated after today, and then a sample count only when there is nothing else.
  */

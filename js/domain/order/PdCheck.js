@@ -5,6 +5,8 @@ import {PROGRESSIVE_EYE_MM, singleVisionToleranceMm} from './Tolerance';
 
 /** After this many precise measurements that were too rough, another is unlikely to do better. */
 const MAX_PRECISE_TRIES = 2;
+/** After this many scans in a row that found no nose bridge, only an optician can give each eye's PD. */
+const MAX_SCANS_WITHOUT_EYES = 3;
 
 const passes = (kind, figures) => ({kind, closeEnough: true, advice: null, ...figures});
 const fails = (kind, advice, figures) => ({kind, closeEnough: false, advice, ...figures});
@@ -17,6 +19,9 @@ function forProgressives(pd) {
     return passes('progressive', figures);
   }
   const kind = pd.eyeErrorMm === null ? 'progressiveNoEyes' : 'progressiveTooRough';
+  if (pd.scansWithoutEyes >= MAX_SCANS_WITHOUT_EYES) {
+    return fails(kind, 'typedPd', {...figures, moreScans: null});
+  }
   // A scan that the user called wrong may come from a wrong iris width, which the next quick scan would repeat.
   const moreScans = pd.lastScanWrong ? null : scansNeeded(pd, PROGRESSIVE_EYE_MM);
   return fails(kind, moreScans ? 'measure' : betterTotal(pd), {...figures, moreScans});

@@ -6,7 +6,7 @@ import {currentPd, recordsSidingWith} from '../../optics/CurrentPd';
 import {buildOrder} from '../Order';
 
 const TODAY = '2027-01-06';
-const PEOPLE = 1500;
+const PEOPLE = 10000;
 const tenths = (mm) => Math.round(mm * 10) / 10;
 const halves = (mm) => Math.round(mm * 2) / 2;
 
@@ -32,7 +32,11 @@ function personOf({uniform, normal, pick}) {
     const takenAt = new Date(atLocalHour(addDays(TODAY, -daysAgo), 8).getTime() + records.length * 60000);
     records.unshift(make({takenAt: takenAt.toISOString(), ...values}));
   };
+  const bridgeIsHidden = uniform() < 0.05;
   const scanned = (mm) => {
+    if (bridgeIsHidden) {
+      return {farPdMm: tenths(mm), rightPdMm: null, leftPdMm: null};
+    }
     const rightPdMm = tenths(mm / 2 + offCentreMm + leanMm + normal(0.55));
     return {farPdMm: tenths(mm), rightPdMm, leftPdMm: tenths(tenths(mm) - rightPdMm)};
   };
@@ -52,7 +56,7 @@ function personOf({uniform, normal, pick}) {
     const farPdMm = halves(pdAt(daysAgo) + normal(0.4)) + slipMm;
     const rightPdMm = withEyes ? halves(farPdMm / 2 + offCentreMm + normal(0.2)) : null;
     const leftPdMm = withEyes ? farPdMm - rightPdMm : null;
-    add(makeTypedPd, daysAgo, {measuredOn: addDays(TODAY, -daysAgo), farPdMm, rightPdMm, leftPdMm});
+    add(makeTypedPd, daysAgo, {measuredOn: addDays(TODAY, -daysAgo), farPdMm, rightPdMm, leftPdMm, slipMm});
   };
   const truth = {farPdMm: pdAt(0), rightPdMm: pdAt(0) / 2 + offCentreMm, leftPdMm: pdAt(0) / 2 - offCentreMm};
   return {profile, records, truth, measure, precise, measureAgain: precise, typedPd};
@@ -86,7 +90,7 @@ function play(seed) {
     const fields = eye.add ? ['rightPdMm', 'leftPdMm'] : ['farPdMm'];
     const limitMm = eye.add ? 1 : Math.max(2.5, 6.7 / Math.abs(eye.sph));
     const isWrong = fields.some((field) => offMm(pd, field) > limitMm);
-    return verdict?.closeEnough ? {isWrong, isProgressive: Boolean(eye.add)} : null;
+    return verdict?.closeEnough ? {isWrong, isProgressive: Boolean(eye.add), isMistyped: Boolean(pd.slipMm)} : null;
   };
 
   let order = orderNow();
@@ -110,6 +114,7 @@ test.each(['before', 'after'])('"close enough" is wrong less than 1 time in 20, 
   const passes = played.map((one) => one[when]).filter(Boolean);
   expect(passes.length).toBeGreaterThan(PEOPLE / 3);
   expect(shareWrong(passes)).toBeLessThan(0.05);
+  expect(shareWrong(passes.filter(({isProgressive, isMistyped}) => isProgressive && !isMistyped))).toBeLessThan(0.05);
 });
 
 test('following the advice always ends, on a PD that is close enough', () => {
