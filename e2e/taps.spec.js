@@ -75,12 +75,13 @@ test('a double tap on Share or Export sends once', async ({page}) => {
   await expectOneMore('report.share');
 });
 
-test("a double tap on a sheet's Clear does not press the editor's Save", async ({page}) => {
+test("a double tap on the picker's Done does not press the editor's Save", async ({page}) => {
   await openPremium(page);
   await tap(page, 'home.expiry');
   await tap(page, 'prescription.edit');
   await tap(page, 'editor.leftEye.sph');
-  await doubleTap(page, 'tiles.clear', 250);
+  await tap(page, 'tiles.clear');
+  await doubleTap(page, 'tiles.done', 250);
   await expect(page.getByTestId('app.shield')).toHaveCount(0);
   await expect(page.getByTestId('editor.leftEye.sph')).not.toContainText('1.50');
   // Back asks only while the change is unsaved.

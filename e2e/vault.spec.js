@@ -66,13 +66,14 @@ trailer <</Root 1 0 R ${trailer}>>
 
 async function choose(page, file, button = 'editor.front.library') {
   const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'editor.paper');
   await tap(page, button);
   await (await chooser).setFiles(file);
 }
 
 async function finishCrop(page) {
   await tap(page, 'crop.done');
-  await expect(page.getByTestId('editor.front.library')).toBeEnabled();
+  await expect(page.getByTestId('editor.paper')).toBeEnabled();
 }
 
 async function expectAccessible(page) {
@@ -105,7 +106,7 @@ test('a prescription is cropped, typed, saved, kept over a reload, zoomed and de
   await tap(page, 'editor.save');
   await tap(page, 'editor.issueDate.confirm');
   await expect(page.getByTestId('editor.expiryDate')).toHaveValue('2079-03-01');
-  for (const id of ['editor.rightEye.sph', 'tiles.sign.−', 'tiles.whole.2', 'tiles.fraction..25']) {
+  for (const id of ['editor.rightEye.sph', 'tiles.first.2', 'tiles.value.−2.25', 'tiles.done']) {
     await tap(page, id);
   }
   await tap(page, 'editor.input.keyboard');
@@ -115,7 +116,7 @@ test('a prescription is cropped, typed, saved, kept over a reload, zoomed and de
   await expect(page.getByTestId('editor.leftEye.sph')).toHaveValue('+1.50');
   await expectAccessible(page);
   await page.getByTestId('editor.leftEye.axis').fill('181');
-  await page.getByTestId('editor.front.library').scrollIntoViewIfNeeded();
+  await page.getByTestId('editor.paper').scrollIntoViewIfNeeded();
   await tap(page, 'editor.save');
   await expect(page.getByTestId('editor.leftEye.axis.error')).toBeInViewport();
   await page.getByTestId('editor.leftEye.axis').fill('');
@@ -140,6 +141,37 @@ test('a prescription is cropped, typed, saved, kept over a reload, zoomed and de
   await tap(page, 'confirm.yes');
   await expect(page.getByTestId('vault.empty')).toBeVisible();
 });
+
+for (const [width, height] of [
+  [390, 844],
+  [320, 568],
+]) {
+  test(`both eyes take 15 taps at ${width}×${height}, with the photo in view and no scroll`, async ({page}) => {
+    await page.setViewportSize({width, height});
+    await choose(page, await quarteredSheet());
+    await finishCrop(page);
+    const right = ['first.2', 'value.−2.25', 'first.0', 'value.−0.75', 'first.170', 'value.175°', 'first.+2.00'];
+    const left = ['first.11', 'value.+11.50', 'first.1', 'value.−1.25', 'first.0', 'value.8°', 'first.+2.25'];
+    await tap(page, 'editor.rightEye.sph');
+    await expectAccessible(page);
+    for (const id of [...right, ...left]) {
+      const tile = page.getByTestId(`tiles.${id}`);
+      await expect(tile).toBeInViewport({ratio: 1});
+      await expect(page.getByTestId('tiles.paper.image')).toBeInViewport();
+      const [photo, table] = await Promise.all(
+        ['tiles.paper', 'tiles.cell.rightEye.sph'].map((part) => page.getByTestId(part).boundingBox()),
+      );
+      expect(photo.height).toBeGreaterThan(height / 5);
+      expect(photo.y + photo.height).toBeLessThanOrEqual(table.y);
+      await tile.click();
+    }
+    await expect(page.getByTestId('tiles')).toHaveCount(0);
+    await expect(page.getByTestId(/^editor\.\w+Eye\.(sph|cyl|axis|add)$/)).toHaveText([
+      ...['−2.25', '−0.75', '175°', '+2.00'],
+      ...['+11.50', '−1.25', '8°', '+2.25'],
+    ]);
+  });
+}
 
 test('a photo is upright in all eight orientations', async ({page}) => {
   for (const orientation of Object.keys(STORED)) {
@@ -170,11 +202,15 @@ test('an emailed PDF gives the photos and its text the values, unless it has a p
   await expect(page.getByTestId('editor.pdf.error')).toContainText('cannot be opened as a PDF');
 
   await choose(page, pdfOf(['red', 'blue', 'green']), 'editor.pdf');
+  await tap(page, 'editor.paper');
   await tap(page, 'editor.paste');
   await page.getByTestId('paste.text').fill('OD -2.00 -0.50 x 180\nOS -1.75 DS 2 BI\nExpires 2099-01-31');
   await expectAccessible(page);
   await tap(page, 'paste.read');
-  await expect(page.getByTestId('editor.pasted')).toBeInViewport();
+  await expect(page.getByTestId('paste.review.leftEye')).toContainText('OS -1.75 DS 2 BI');
+  await expectAccessible(page);
+  await tap(page, 'paste.apply');
+  await expect(page.getByTestId('editor.leftEye.sph')).toBeInViewport();
   await expectAccessible(page);
   await tap(page, 'editor.save');
   await expect(page.getByTestId('vault.summary.leftEye')).toHaveText('Left (OS)−1.75 2.00Δ base in');

@@ -50,9 +50,10 @@ export async function openVault(records) {
 }
 
 export async function pickPhoto(side, source = 'camera') {
+  await press('editor.paper');
   const button = await find(`editor.${side}.${source}`);
   await act(() => fireEvent.press(button));
-  await eventually(() => expect(screen.getByTestId(`editor.${side}.${source}`)).toBeEnabled());
+  await eventually(() => expect(screen.getByTestId('editor.paper')).toBeEnabled());
 }
 
 export async function pickDate(name, day) {

@@ -13,20 +13,21 @@ import {Overlay} from './Overlay';
 const MAX_ZOOM = 6;
 const ZOOM_STEP = 1.6;
 
-function Zoomable({label, onClose, aspectRatio, children}) {
+/**
+ * Its children in a box of `width` and `height`, to pinch and pan, with buttons that zoom. It fills its parent, whose
+ * size is needed as `room` where the box is the taller.
+ */
+export function ZoomStage({width, height, room = {width, height}, buttonsStyle, moreButtons, children}) {
   const {t} = useTranslation();
-  const window = useWindowDimensions();
-  const {bottom} = useSafeAreaInsets();
-  const width = aspectRatio ? Math.min(window.width, window.height * aspectRatio) : window.width;
-  const height = aspectRatio ? width / aspectRatio : window.height;
   const view = useSharedValue({zoom: 1, x: 0, y: 0});
 
   const move = (factor, dx, dy) => {
     'worklet';
     const before = view.get();
-    const zoom = clamp(before.zoom * factor, 1, MAX_ZOOM);
+    const zoom = clamp(before.zoom * factor, Math.min(1, room.height / height), MAX_ZOOM);
     const grown = zoom / before.zoom;
-    const [reachX, reachY] = [(width * (zoom - 1)) / 2, (height * (zoom - 1)) / 2];
+    const reachX = Math.max(0, width * zoom - room.width) / 2;
+    const reachY = Math.max(0, height * zoom - room.height) / 2;
     view.set({
       zoom,
       x: clamp(before.x * grown + dx, -reachX, reachX),
@@ -42,7 +43,7 @@ function Zoomable({label, onClose, aspectRatio, children}) {
   });
 
   return (
-    <View role="dialog" aria-label={label} style={styles.fill}>
+    <>
       <GestureDetector gesture={gesture}>
         <View style={styles.stage} collapsable={false}>
           <Animated.View style={[{width, height}, styles.picture, placed]} testID="viewer.picture">
@@ -50,7 +51,7 @@ function Zoomable({label, onClose, aspectRatio, children}) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <Direction style={[styles.buttons, {bottom: bottom + space.lg}]}>
+      <Direction style={[styles.buttons, buttonsStyle]}>
         <IconButton
           outlined
           repeats
@@ -67,8 +68,28 @@ function Zoomable({label, onClose, aspectRatio, children}) {
           onPress={() => move(ZOOM_STEP, 0, 0)}
           testID="viewer.zoomIn"
         />
-        <IconButton outlined icon="close" label={t('common.close')} onPress={onClose} testID="viewer.close" />
+        {moreButtons}
       </Direction>
+    </>
+  );
+}
+
+function Zoomable({label, onClose, aspectRatio, children}) {
+  const {t} = useTranslation();
+  const window = useWindowDimensions();
+  const {bottom} = useSafeAreaInsets();
+  const width = aspectRatio ? Math.min(window.width, window.height * aspectRatio) : window.width;
+  return (
+    <View role="dialog" aria-label={label} style={styles.fill}>
+      <ZoomStage
+        width={width}
+        height={aspectRatio ? width / aspectRatio : window.height}
+        buttonsStyle={[styles.foot, {bottom: bottom + space.lg}]}
+        moreButtons={
+          <IconButton outlined icon="close" label={t('common.close')} onPress={onClose} testID="viewer.close" />
+        }>
+        {children}
+      </ZoomStage>
     </View>
   );
 }
@@ -89,5 +110,6 @@ const styles = StyleSheet.create({
   fill: {flex: 1, backgroundColor: colors.black},
   stage: {flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
   picture: {pointerEvents: 'none'},
-  buttons: {position: 'absolute', alignSelf: 'center', flexDirection: 'row', gap: space.lg},
+  buttons: {position: 'absolute', pointerEvents: 'box-none'},
+  foot: {alignSelf: 'center', flexDirection: 'row', gap: space.lg},
 });

@@ -1,4 +1,5 @@
-import {atLocalHour, dayOf, isDay} from '../calendar/Days';
+import {dayProblem} from '../calendar/DayProblem';
+import {atLocalHour, dayOf} from '../calendar/Days';
 import {checkKnownPd, KNOWN_PD_LIMIT, parseKnownPd} from './KnownPd';
 import {labelledNumbers} from './PdNotation';
 
@@ -46,10 +47,5 @@ export function readTypedPd(boxes) {
   return checkKnownPd(values);
 }
 
-/** What is wrong with a typed PD's date: 'date' (it is no day), 'future', or null. */
-export function typedDayError(day, today) {
-  if (!isDay(day)) {
-    return 'date';
-  }
-  return day > today ? 'future' : null;
-}
+/** What is wrong with a typed PD's date: a `dayProblem`, 'future', or null. */
+export const typedDayError = (day, today, birthDate) => dayProblem(day, birthDate) ?? (day > today ? 'future' : null);

@@ -1,4 +1,4 @@
-import {addYears, dayOf, daysBetween} from '../calendar/Days';
+import {dayOf, daysBetween} from '../calendar/Days';
 
 export const EXPIRING_SOON_DAYS = 60;
 
@@ -13,6 +13,3 @@ export function expiryStatus(expiryDate, now = new Date()) {
   }
   return days <= EXPIRING_SOON_DAYS ? 'expiring' : 'valid';
 }
-
-/** The expiry of a prescription that runs for `years` from its issue date, or from today when it has none. */
-export const expiryAfterYears = (issueDate, years, now = new Date()) => addYears(issueDate || dayOf(now), years);

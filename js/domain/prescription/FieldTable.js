@@ -4,6 +4,7 @@
 //   kind     the one kind of prescription that has it, if not both
 //   min, max, step; options   its limits
 //   marks    other stored fields that are written in its cell, each with its options, or `false` for a flag
+//   label, optionLabels   where its strings are, if its name is not `prescription.columnName.<field>`
 //   example  a usual value, for the message under a cell that cannot be read
 
 export const KINDS = ['glasses', 'contacts'];
@@ -30,13 +31,14 @@ export const EYE_FIELDS = {
   brand: {type: 'text', kind: 'contacts'},
 };
 
-/** The fields of the whole paper, besides its dates, photos and note. `label` is the key of a name that is no column's. */
+/** The fields of the whole paper, besides its dates, photos and note. */
 export const PAPER_FIELDS = {
   purpose: {
     type: 'choice',
     kind: 'glasses',
     options: ['distance', 'reading', 'computer', 'progressive'],
     label: 'prescription.purpose',
+    optionLabels: 'prescription.purposes',
   },
   prescriber: {type: 'text', label: 'prescription.prescriber'},
   vertexMm: {type: 'length', kind: 'glasses', min: 5, max: 25, example: 12},

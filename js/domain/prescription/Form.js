@@ -1,4 +1,5 @@
-import {isDay} from '../calendar/Days';
+import {dayProblem} from '../calendar/DayProblem';
+import {addYears} from '../calendar/Days';
 import {EYE_FIELDS, EYES, fieldsOf, KINDS, PAPER_FIELDS} from './FieldTable';
 import {BASE_OF} from './Format';
 import {eyeFromCells, fromCells, isNumeric, toCells} from './FormText';
@@ -24,6 +25,10 @@ export const toForm = (prescription) => ({
   rightEye: toCells(EYE_FIELDS, prescription.rightEye),
   leftEye: toCells(EYE_FIELDS, prescription.leftEye),
   note: prescription.note ?? '',
+  // Set by "+1 year" and "+2 years", and by pasted text.
+  termYears: null,
+  pd: null,
+  keepsPd: true,
   // What was saved is not questioned again.
   confirmed: [
     confirmation('issueDate', prescription.issueDate),
@@ -33,40 +38,40 @@ export const toForm = (prescription) => ({
   ],
 });
 
-/** The eyes that pasted text has values for. */
-export const eyesIn = (pasted) => EYES.filter((eye) => Object.values(toCells(EYE_FIELDS, pasted[eye])).some(Boolean));
-
-/** The fields of the form that `readPrescription` has found. The rest, and an eye that it lacks, stay as they are. */
-export function pastedFields(pasted) {
-  const form = toForm(pasted);
-  const found = ['kind', 'purpose', 'prescriber', 'vertexMm', 'issueDate', 'expiryDate'].filter((name) => form[name]);
-  return [...found, ...eyesIn(pasted)].map((name) => [name, form[name]]);
-}
-
 /** The left eye with the right eye's values. It keeps its own prisms, which seldom point the same way in both eyes. */
 export const copiedToLeft = ({rightEye, leftEye}) => ({
   ...rightEye,
   ...Object.fromEntries(Object.keys(BASE_OF).map((prism) => [prism, leftEye[prism]])),
 });
 
-/** A year typed as "27" reaches us as the year 0027. */
-export const isPlausibleDay = (text) => isDay(text) && text >= '1900' && text < '2200';
+/** The expiry that a term of years comes to, or '' while there is no issue date to count from. */
+export const expiryOfTerm = ({issueDate, termYears}) => (dayProblem(issueDate) ? '' : addYears(issueDate, termYears));
 
-function issueProblem({issueDate, confirmed}, today) {
-  if (issueDate && !isPlausibleDay(issueDate)) {
-    return 'date';
-  }
-  return issueDate > today && !confirmed.includes(confirmation('issueDate', issueDate)) && 'future';
+/** The fields that hold a value which the form's kind has no place for, until the user has agreed to lose them. */
+export function unconfirmedDrops(form) {
+  const droppedOf = (table, holders) =>
+    Object.keys(table).filter(
+      (field) => !fieldsOf(table, form.kind).includes(field) && holders.some((one) => one[field].trim()),
+    );
+  const dropped = [...droppedOf(EYE_FIELDS, [form.rightEye, form.leftEye]), ...droppedOf(PAPER_FIELDS, [form])];
+  return form.confirmed.includes(confirmation('kind', dropped)) ? [] : dropped;
 }
 
-function expiryProblem({issueDate, expiryDate}) {
+function issueProblem({issueDate, termYears, pd, keepsPd, confirmed}, {today, birthDate}) {
+  const pdNeedsIssue = pd && keepsPd && 'pdNeedsIssue';
+  if (!issueDate) {
+    return termYears ? 'termNeedsIssue' : pdNeedsIssue;
+  }
+  const future = confirmed.includes(confirmation('issueDate', issueDate)) ? pdNeedsIssue : 'future';
+  return dayProblem(issueDate, birthDate) ?? (issueDate > today && future);
+}
+
+function expiryProblem({issueDate, expiryDate, termYears}, {birthDate}) {
   if (!expiryDate) {
-    return 'expiryRequired';
+    // A term waits for the issue date, which has the message.
+    return !termYears && 'expiryRequired';
   }
-  if (!isPlausibleDay(expiryDate)) {
-    return 'date';
-  }
-  return isPlausibleDay(issueDate) && expiryDate <= issueDate && 'expiryOrder';
+  return dayProblem(expiryDate, birthDate) ?? (!dayProblem(issueDate) && expiryDate <= issueDate && 'expiryOrder');
 }
 
 function valueProblem(form, eye, field) {
@@ -84,13 +89,17 @@ function valueProblem(form, eye, field) {
   return !/[\p{L}\p{N}]/u.test(form[eye].cyl) && 'cylRequired';
 }
 
-/** @returns {Object<string, string>} the problem of each field that has one, by its path, such as 'rightEye.axis' */
-export function problemsOf(form, today) {
+/**
+ * @param {{today: string, birthDate?: string}} days
+ * @returns {Object<string, string>} the problem of each field that has one, by its path, such as 'rightEye.axis'
+ */
+export function problemsOf(form, days) {
   const numbersOf = (table) => fieldsOf(table, form.kind).filter(isNumeric);
   const problems = [
     ['front', !form.front && 'frontRequired'],
-    ['issueDate', issueProblem(form, today)],
-    ['expiryDate', expiryProblem(form)],
+    ['kind', unconfirmedDrops(form).length > 0 && 'dropsValues'],
+    ['issueDate', issueProblem(form, days)],
+    ['expiryDate', expiryProblem(form, days)],
     ...numbersOf(PAPER_FIELDS).map((field) => [field, parseValue(field, form[field]).error]),
     ...EYES.flatMap((eye) => numbersOf(EYE_FIELDS).map((field) => [`${eye}.${field}`, valueProblem(form, eye, field)])),
   ];

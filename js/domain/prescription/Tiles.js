@@ -1,59 +1,59 @@
-import {FIELDS} from './FieldTable';
-import {formatAdd, formatValue} from './Format';
+// The picker makes a value in two taps: its whole number or its tens, and then the value itself among those near it.
+import {EYES, FIELDS} from './FieldTable';
+import {COLUMNS, formatAdd, formatValue} from './Format';
 import {parseValue} from './Parse';
 
+const QUARTERS = [0, 0.25, 0.5, 0.75];
 const {addLevel: ADD_LEVELS, addDesign: ADD_DESIGNS} = FIELDS.add.marks;
-const NO_DESIGN = '—';
 
-const count = (last, step = 1) => Array.from({length: last / step + 1}, (_, index) => String(index * step));
+const range = (first, last, step = 1) => Array.from({length: (last - first) / step + 1}, (_, at) => first + at * step);
+const textsOf = (column, values) =>
+  values
+    .filter((value) => value >= FIELDS[column].min && value <= FIELDS[column].max)
+    .map((value) => formatValue(column, value));
 
-/** The rows of the tile picker for a column. The user takes one tile from each row. */
-export function tileRows(column, kind) {
-  const isContactAdd = column === 'add' && kind === 'contacts';
+/** Minus values in one row and plus values in the next, so that a sign is always chosen. No cylinder is zero. */
+const powersNear = (column, whole) =>
+  [-1, 1].map((sign) => {
+    const values = QUARTERS.map((quarter) => sign * (whole + quarter));
+    return textsOf(
+      column,
+      values.filter((value) => value !== 0 || (column === 'sph' && sign > 0)),
+    );
+  });
+
+/**
+ * A column's first tiles, as `{label, rows}`. The `rows` hold the cell texts that the tile leads to, and a tile that
+ * leads to only one gives it at once.
+ */
+export function tilesOf(column, kind) {
+  const {min, max} = FIELDS[column];
   if (column === 'axis') {
-    return [
-      {name: 'tens', tiles: count(FIELDS.axis.max, 10)},
-      {name: 'units', tiles: count(9)},
-    ];
+    return range(0, max, 10).map((tens) => ({
+      label: String(tens),
+      rows: [tens, tens + 5].map((first) => textsOf(column, range(first, first + 4))),
+    }));
   }
-  return [
-    ...(column === 'add' ? [] : [{name: 'sign', tiles: ['\u2212', '+']}]),
-    ...(isContactAdd ? [{name: 'design', tiles: [NO_DESIGN, ...ADD_DESIGNS]}] : []),
-    {name: 'whole', tiles: [...count(FIELDS[column].max), ...(isContactAdd ? ADD_LEVELS : [])]},
-    {name: 'fraction', tiles: ['.00', '.25', '.50', '.75']},
+  if (column !== 'add') {
+    return range(0, max).map((whole) => ({label: String(whole), rows: powersNear(column, whole)}));
+  }
+  const isContacts = kind === 'contacts';
+  const adds = [
+    ...range(min, max, 0.25).map((add) => ({add})),
+    ...(isContacts ? ADD_LEVELS : []).map((addLevel) => ({addLevel})),
   ];
+  const designs = [null, ...(isContacts ? ADD_DESIGNS : [])];
+  return adds.map((add) => ({
+    label: formatAdd(add),
+    rows: [designs.map((addDesign) => formatAdd({...add, addDesign}))],
+  }));
 }
 
-/** The cell's text for the chosen tiles, or null while they make no allowed value. A skipped sign is not a plus. */
-export function textOfTiles(column, {sign = '', whole, fraction = '.00', tens, units = '0', design}) {
-  if ((column === 'axis' ? tens : whole) === undefined) {
-    return null;
-  }
-  const addDesign = design === NO_DESIGN ? null : design;
-  if (ADD_LEVELS.includes(whole)) {
-    return formatAdd({addLevel: whole, addDesign});
-  }
-  const typed = column === 'axis' ? String(Number(tens) + Number(units)) : sign + whole + fraction;
-  const {value, error} = parseValue(column, typed);
-  if (column === 'add') {
-    return value ? formatAdd({add: value, addDesign}) : null;
-  }
-  return error ? null : formatValue(column, value);
-}
+/** The cells in the order that they are filled, as paths of the form. */
+export const CELL_PATHS = EYES.flatMap((eye) => COLUMNS.map((column) => `${eye}.${column}`));
 
-/** The tiles that make up a cell's text, by row name. */
-export function tilesOfText(column, text, kind) {
-  const {value, addLevel, addDesign: design = NO_DESIGN} = parseValue(column, text, kind);
-  if (addLevel) {
-    return {whole: addLevel, design};
-  }
-  if (typeof value !== 'number') {
-    return {design};
-  }
-  if (column === 'axis') {
-    return {tens: String(value - (value % 10)), units: String(value % 10)};
-  }
-  const [, sign, whole, fraction] = /^(\D)(\d+)(.+)$/.exec(formatValue(column, value));
-  // Zero has no sign, so none may carry over to the next value.
-  return {sign: value === 0 ? undefined : sign, whole, fraction, design};
+/** The cell after `path` once it holds `text`, or undefined after the last. With no cylinder there is no axis. */
+export function cellAfter(path, text) {
+  const skipsAxis = path.endsWith('.cyl') && !parseValue('cyl', text).value;
+  return CELL_PATHS[CELL_PATHS.indexOf(path) + (skipsAxis ? 2 : 1)];
 }

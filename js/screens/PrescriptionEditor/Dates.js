@@ -1,33 +1,45 @@
-import {useController, useFormContext} from 'react-hook-form';
+import {useEffect} from 'react';
+import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {DayField} from '../../components/ui/DayField';
 import {PillButton} from '../../components/ui/PillButton';
-import {expiryAfterYears} from '../../domain/prescription/Expiry';
-import {isPlausibleDay} from '../../domain/prescription/Form';
+import {expiryOfTerm} from '../../domain/prescription/Form';
+import {useToday} from '../../hooks/useToday';
 import {useFill} from './useFill';
 
 const TERMS = {oneYear: 1, twoYears: 2};
 
-export function DateField({name, children, ...props}) {
+function DateField({name, onTyped, children, ...props}) {
   const {t} = useTranslation();
+  const today = useToday();
   const {field, fieldState} = useController({name});
-  const {confirm} = useFill();
+  const {fill, confirm} = useFill();
   const problem = fieldState.error?.type;
   const testID = `editor.${name}`;
+  const todayAnswer = !field.value && {id: 'today', onPress: () => fill(name, today)};
+  const answer = {
+    future: {id: 'confirm', onPress: () => confirm(name, field.value)},
+    termNeedsIssue: todayAnswer,
+    pdNeedsIssue: todayAnswer,
+  }[problem];
+  const change = (day) => {
+    onTyped?.();
+    field.onChange(day);
+  };
   return (
     <DayField
       value={field.value}
-      onChange={field.onChange}
+      onChange={change}
       error={problem && t(`editor.error.${problem}`)}
       testID={testID}
       {...props}>
-      {problem === 'future' ? (
+      {answer ? (
         <PillButton
           kind="secondary"
-          label={t('editor.confirm')}
-          onPress={() => confirm(name, field.value)}
-          testID={`${testID}.confirm`}
+          label={t(`editor.${answer.id}`)}
+          onPress={answer.onPress}
+          testID={`${testID}.${answer.id}`}
         />
       ) : null}
       {children}
@@ -35,26 +47,43 @@ export function DateField({name, children, ...props}) {
   );
 }
 
-/** Sets the expiry to the usual one or two years after the issue date. */
-export function TermButtons() {
+/** The two dates. After "+1 year" or "+2 years" the expiry follows the issue date, until it is set by hand. */
+export function Dates() {
   const {t} = useTranslation();
-  const {getValues} = useFormContext();
+  const {setValue, trigger} = useFormContext();
   const {fill} = useFill();
-  const expireAfter = (years) => {
-    const issueDate = getValues('issueDate');
-    fill('expiryDate', expiryAfterYears(isPlausibleDay(issueDate) ? issueDate : null, years));
+  const [issueDate, termYears] = useWatch({name: ['issueDate', 'termYears']});
+
+  useEffect(() => {
+    if (termYears) {
+      setValue('expiryDate', expiryOfTerm({issueDate, termYears}), {shouldDirty: true});
+      trigger(['issueDate', 'expiryDate']);
+    }
+  }, [issueDate, termYears, setValue, trigger]);
+
+  const endTerm = () => {
+    if (termYears) {
+      fill('termYears', null);
+      trigger('issueDate');
+    }
   };
   return (
-    <ButtonRow>
-      {Object.entries(TERMS).map(([term, years]) => (
-        <PillButton
-          key={term}
-          kind="secondary"
-          label={t(`editor.${term}`)}
-          onPress={() => expireAfter(years)}
-          testID={`editor.${term}`}
-        />
-      ))}
-    </ButtonRow>
+    <>
+      <DateField name="issueDate" label={t('editor.issueDate')} clearable />
+      <DateField name="expiryDate" label={t('prescription.expiryDate')} onTyped={endTerm}>
+        <ButtonRow>
+          {Object.entries(TERMS).map(([term, years]) => (
+            <PillButton
+              key={term}
+              kind="secondary"
+              icon={termYears === years ? 'check' : undefined}
+              label={t(`editor.${term}`)}
+              onPress={() => fill('termYears', years)}
+              testID={`editor.${term}`}
+            />
+          ))}
+        </ButtonRow>
+      </DateField>
+    </>
   );
 }

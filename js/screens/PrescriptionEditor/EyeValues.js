@@ -1,38 +1,31 @@
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {cellLabel, EyeRow} from '../../components/prescription/EyeRow';
+import {EyeRow} from '../../components/prescription/EyeRow';
 import {PillButton} from '../../components/ui/PillButton';
 import {Txt} from '../../components/ui/Txt';
 import {copiedToLeft} from '../../domain/prescription/Form';
-import {columnName, COLUMNS, fieldName} from '../../domain/prescription/Format';
-import {FULL_NAME_LIMIT} from '../../domain/text/Text';
+import {columnName, COLUMNS, EXTRA_FIELDS} from '../../domain/prescription/Format';
 import {space} from '../../theme';
 import {CellMessage} from './CellMessage';
-import {NumberFields, TextField} from './Fields';
+import {TableInputs} from './Inputs';
 import {useFill} from './useFill';
 import {ValueCell} from './ValueCell';
 
 /** One eye's powers and, for contacts, the rest of what is on the box. The right eye's can be copied to the left. */
-export function EyeValues({eye, typing}) {
+export function EyeValues({eye, onPick}) {
   const {t} = useTranslation();
   const kind = useWatch({name: 'kind'});
   const {getValues} = useFormContext();
   const {fill} = useFill();
   return (
-    <EyeRow kind={kind} eye={eye} renderCell={(column) => <ValueCell eye={eye} column={column} typing={typing} />}>
+    <EyeRow kind={kind} eye={eye} renderCell={(column) => <ValueCell eye={eye} column={column} onPick={onPick} />}>
       {COLUMNS.map((column) => (
         <CellMessage key={column} name={`${eye}.${column}`} />
       ))}
       {kind === 'contacts' ? (
         <View style={styles.box}>
-          <NumberFields eye={eye} columns={['baseCurve', 'diameter']} />
-          <TextField
-            name={`${eye}.brand`}
-            label={fieldName(t, kind, 'brand')}
-            aria-label={cellLabel(t, kind, eye, 'brand')}
-            limit={FULL_NAME_LIMIT}
-          />
+          <TableInputs eye={eye} fields={EXTRA_FIELDS.contacts} />
         </View>
       ) : null}
       {eye === 'rightEye' ? (

@@ -6,32 +6,35 @@ import {Icon} from '../../components/ui/Icon';
 import {Panel} from '../../components/ui/Panel';
 import {Row} from '../../components/ui/Row';
 import {ToggleRow} from '../../components/ui/ToggleRow';
-import {EXTRA_FIELDS, EYES} from '../../domain/prescription/Format';
+import {EYES, fieldsOf, PAPER_FIELDS} from '../../domain/prescription/FieldTable';
+import {EXTRA_FIELDS} from '../../domain/prescription/Format';
 import {BALANCE_TEXT} from '../../domain/prescription/FormText';
-import {PURPOSES} from '../../domain/prescription/FieldTable';
 import {parseValue} from '../../domain/prescription/Parse';
-import {FULL_NAME_LIMIT} from '../../domain/text/Text';
-import {ChoiceField, NumberFields, TextField} from './Fields';
+import {TableInputs} from './Inputs';
 import {useFill} from './useFill';
 
 const pathsOf = (eye) => EXTRA_FIELDS.glasses.map((field) => `${eye}.${field}`);
-const WATCHED = ['kind', 'prescriber', 'purpose', 'vertexMm', ...EYES.flatMap(pathsOf)];
+const WATCHED = ['kind', ...Object.keys(PAPER_FIELDS), ...EYES.flatMap(pathsOf)];
 
-function EyeExtras({eye}) {
+/** A balance lens has no sphere. The switch names the one that it replaces, and gives it back. */
+function BalanceSwitch({eye}) {
   const {t} = useTranslation();
   const {fill} = useFill();
   const sph = useWatch({name: `${eye}.sph`});
+  const [replaced, setReplaced] = useState('');
+  const isOn = Boolean(parseValue('sph', sph).balance);
+  const toggle = () => {
+    setReplaced(isOn ? '' : sph);
+    fill(`${eye}.sph`, isOn ? replaced : BALANCE_TEXT);
+  };
   return (
-    <Panel quiet title={t(`prescription.eye.${eye}`)}>
-      <NumberFields eye={eye} columns={['horizontalPrism', 'verticalPrism']} />
-      <NumberFields eye={eye} columns={['intermediateAdd']} />
-      <ToggleRow
-        label={t('prescription.balance')}
-        value={Boolean(parseValue('sph', sph).balance)}
-        onChange={(isOn) => fill(`${eye}.sph`, isOn ? BALANCE_TEXT : '')}
-        testID={`editor.${eye}.balance`}
-      />
-    </Panel>
+    <ToggleRow
+      label={t('prescription.balance')}
+      detail={isOn && replaced && t('editor.balanceReplaces', {value: `\u200e${replaced}\u200e`})}
+      value={isOn}
+      onChange={toggle}
+      testID={`editor.${eye}.balance`}
+    />
   );
 }
 
@@ -43,11 +46,7 @@ export function MoreDetails({sectionOf}) {
   if (values.some(Boolean) && !isOpen) {
     setOpen(true);
   }
-  const prescriberField = <TextField name="prescriber" label={t('prescription.prescriber')} limit={FULL_NAME_LIMIT} />;
-  if (kind === 'contacts') {
-    return prescriberField;
-  }
-  if (!isOpen) {
+  if (kind === 'glasses' && !isOpen) {
     return (
       <Row
         label={t('editor.more')}
@@ -58,19 +57,19 @@ export function MoreDetails({sectionOf}) {
       />
     );
   }
-  const purposes = PURPOSES.map((value) => ({value, label: t(`prescription.purposes.${value}`)}));
   return (
     <>
-      <ChoiceField name="purpose" label={t('prescription.purpose')} options={purposes} optional />
-      {EYES.map((eye) => (
+      <View {...sectionOf(...Object.keys(PAPER_FIELDS))}>
+        <TableInputs fields={fieldsOf(PAPER_FIELDS, kind)} />
+      </View>
+      {(kind === 'glasses' ? EYES : []).map((eye) => (
         <View key={eye} {...sectionOf(...pathsOf(eye))}>
-          <EyeExtras eye={eye} />
+          <Panel quiet title={t(`prescription.eye.${eye}`)}>
+            <TableInputs eye={eye} fields={EXTRA_FIELDS.glasses} />
+            <BalanceSwitch eye={eye} />
+          </Panel>
         </View>
       ))}
-      <View {...sectionOf('vertexMm')}>
-        <NumberFields columns={['vertexMm']} />
-      </View>
-      {prescriberField}
     </>
   );
 }

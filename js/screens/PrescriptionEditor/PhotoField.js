@@ -1,86 +1,51 @@
-import {useState} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ButtonRow} from '../../components/ui/ButtonRow';
+import {PrescriptionPhoto} from '../../components/prescription/PrescriptionPhoto';
+import {FieldError} from '../../components/ui/FieldParts';
 import {IconButton} from '../../components/ui/IconButton';
 import {PillButton} from '../../components/ui/PillButton';
-import {Txt} from '../../components/ui/Txt';
 import {FILE_LIMITS} from '../../domain/prescription/PhotoRules';
-import {openAppSettings, pickPhoto, turnPhoto} from '../../platform/PhotoPicker';
+import {openAppSettings} from '../../platform/PhotoPicker';
 import {space} from '../../theme';
-import {PrescriptionPhoto} from '../../components/prescription/PrescriptionPhoto';
 import {CropSheet} from './CropSheet';
-import {FieldError} from '../../components/ui/FieldParts';
 import {PdfPager} from './PdfPager';
-import {usePhotoJob} from './usePhotoJob';
 
-const ICONS = {camera: 'camera-outline', library: 'image-outline'};
-
-/** The 'front' or 'back' photo. `photos` is the editor's `useTemporaryPhotos`, which discards every temporary file. */
-export function PhotoField({side, label, removable, photos}) {
+/** One `side` of the paper, from `usePhotoSide`: its photo once it has one, and why the last was refused. */
+export function PhotoField({side, photos}) {
   const {t} = useTranslation();
-  const {field, fieldState} = useController({name: side});
-  const [cropping, setCropping] = useState(null);
-  const {busy, refused, run} = usePhotoJob(photos, ({uri}) => uri && field.onChange({uri}));
-  const testID = `editor.${side}`;
-  const problem = refused ?? fieldState.error?.type;
-
-  const pick = (source) =>
-    run(source, () =>
-      pickPhoto(source, {
-        labels: {title: t('editor.crop.title'), done: t('editor.done'), cancel: t('common.cancel')},
-        chooseArea: (photo) => new Promise((resolve) => setCropping({photo, resolve})),
-      }),
-    );
-
+  const {name, photo, busy, problem, cropping} = side;
+  const testID = `editor.${name}`;
   return (
-    <View style={styles.field}>
-      <Txt bold>{label}</Txt>
-      {field.value ? (
+    <>
+      {photo ? (
         <View>
-          <PrescriptionPhoto photo={field.value} label={t(`prescription.photo.${side}`)} testID={testID} />
+          <PrescriptionPhoto photo={photo} label={t(`prescription.photo.${name}`)} testID={testID} />
           <View style={styles.tools}>
             <IconButton
               outlined
               repeats
               icon="rotate-right"
               label={t('editor.turnPhoto')}
-              disabled={busy !== null}
-              onPress={() => run('turn', () => turnPhoto(field.value))}
+              disabled={busy}
+              onPress={side.turn}
               testID={`${testID}.turn`}
             />
-            {removable ? (
+            {name === 'back' ? (
               <IconButton
                 outlined
                 icon="delete-outline"
                 label={t('editor.removePhoto')}
-                disabled={busy !== null}
-                onPress={() => field.onChange(null)}
+                disabled={busy}
+                onPress={side.remove}
                 testID={`${testID}.remove`}
               />
             ) : null}
           </View>
         </View>
       ) : null}
-      <PdfPager side={side} photos={photos} />
-      <ButtonRow>
-        {Object.entries(ICONS).map(([source, icon]) => (
-          <PillButton
-            key={source}
-            kind="secondary"
-            icon={icon}
-            label={t(`editor.source.${source}`)}
-            aria-label={`${label}, ${t(`editor.source.${source}`)}`}
-            busy={busy === source}
-            disabled={busy !== null}
-            onPress={() => pick(source)}
-            testID={`${testID}.${source}`}
-          />
-        ))}
-      </ButtonRow>
+      <PdfPager side={name} photos={photos} />
       <FieldError text={problem && t(`editor.error.${problem}`, FILE_LIMITS)} testID={testID} />
-      {['cameraDenied', 'storageDenied'].includes(refused) ? (
+      {['cameraDenied', 'storageDenied'].includes(problem) ? (
         <PillButton
           kind="link"
           label={t('common.openSettings')}
@@ -88,20 +53,9 @@ export function PhotoField({side, label, removable, photos}) {
           testID={`${testID}.settings`}
         />
       ) : null}
-      {cropping ? (
-        <CropSheet
-          photo={cropping.photo}
-          onDone={(area) => {
-            setCropping(null);
-            cropping.resolve(area);
-          }}
-        />
-      ) : null}
-    </View>
+      {cropping ? <CropSheet {...cropping} /> : null}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  field: {gap: space.sm},
-  tools: {position: 'absolute', gap: space.sm, top: space.sm, end: space.sm},
-});
+const styles = StyleSheet.create({tools: {position: 'absolute', gap: space.sm, top: space.sm, end: space.sm}});

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {Controller, FormProvider, set, useForm} from 'react-hook-form';
+import {Controller, FormProvider, set, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -10,31 +10,41 @@ import {Notice} from '../../components/ui/Notice';
 import {PillButton} from '../../components/ui/PillButton';
 import {Screen} from '../../components/ui/Screen';
 import {saveErrorText} from '../../components/ui/Toasts';
-import {KINDS} from '../../domain/prescription/FieldTable';
 import {problemsOf, toForm} from '../../domain/prescription/Form';
 import {COLUMNS, EXTRA_FIELDS, EYES} from '../../domain/prescription/Format';
 import {NOTE_LIMIT} from '../../domain/text/Text';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useProfile} from '../../hooks/useProfile';
 import {useToday} from '../../hooks/useToday';
-import {selectPrescriptionById} from '../../state';
-import {DateField, TermButtons} from './Dates';
+import {selectPrescriptionById, selectProfiles} from '../../state';
+import {Dates} from './Dates';
 import {ColumnHelp, EyeValues} from './EyeValues';
-import {ChoiceField, TextField} from './Fields';
+import {TextField} from './Inputs';
+import {KindField} from './KindField';
 import {MoreDetails} from './MoreDetails';
-import {PastedNotice} from './PastedNotice';
-import {PhotoField} from './PhotoField';
+import {PaperSection} from './PaperSection';
+import {PastedPd} from './PastedPd';
 import {RenewalSheet} from './RenewalSheet';
-import {Sources} from './Sources';
+import {useFill} from './useFill';
 import {useSave} from './useSave';
 import {useSections} from './useSections';
 import {useTemporaryPhotos} from './useTemporaryPhotos';
+import {ValuePicker} from './ValuePicker';
 
-function resolver(form, {today}) {
-  const problems = Object.entries(problemsOf(form, today));
+const problemsIn = (form, {today, profiles}) =>
+  problemsOf(form, {today, birthDate: profiles.find(({id}) => id === form.profileId)?.birthDate});
+
+function resolver(form, context) {
+  const problems = Object.entries(problemsIn(form, context));
   const errors = {};
   problems.forEach(([path, type]) => set(errors, path, {type}));
   return {values: problems.length > 0 ? {} : form, errors};
+}
+
+/** The picker is drawn outside the form's provider, so it is handed the values. */
+function FormPicker(props) {
+  const {fill} = useFill();
+  return <ValuePicker values={useWatch()} onChange={fill} {...props} />;
 }
 
 const pathsOf = (eye) => [...COLUMNS, ...EXTRA_FIELDS.contacts].map((field) => `${eye}.${field}`);
@@ -42,19 +52,19 @@ const pathsOf = (eye) => [...COLUMNS, ...EXTRA_FIELDS.contacts].map((field) => `
 /** Edits the prescription `id`, or adds one for `profileId`. Save leads to the route `returnTo`, or to the Vault. */
 export function PrescriptionEditorScreen({navigation, route: {name, params = {}}}) {
   const {t} = useTranslation();
-  const today = useToday();
+  const profiles = useSelector(selectProfiles);
+  const context = {today: useToday(), profiles};
   const [base] = useState(useSelector((state) => selectPrescriptionById(state, params.id)) ?? undefined);
   const profile = useProfile(params.profileId);
   const [defaultValues] = useState(() => toForm(base ?? {profileId: profile.id}));
-  const form = useForm({defaultValues, mode: 'onTouched', shouldFocusError: false, resolver, context: {today}});
+  const form = useForm({defaultValues, mode: 'onTouched', shouldFocusError: false, resolver, context});
   const {errors, isDirty, isSubmitted} = form.formState;
   const {dialog, allowLeaving} = useLeaveGuard(isDirty);
   const photos = useTemporaryPhotos();
   const {save, error} = useSave(base, photos);
   const {scrollRef, sectionOf, reveal} = useSections();
   const [input, setInput] = useState('tiles');
-  const [pasted, setPasted] = useState(null);
-  const [keepsPd, setKeepsPd] = useState(true);
+  const [picking, setPicking] = useState(null);
   const [isSaving, setSaving] = useState(false);
   const [renewed, setRenewed] = useState(null);
 
@@ -74,7 +84,7 @@ export function PrescriptionEditorScreen({navigation, route: {name, params = {}}
     }
   };
   const store = async (values) => {
-    const saved = await save(values, keepsPd && pasted?.farPdMm ? pasted : null);
+    const saved = await save(values);
     if (saved) {
       allowLeaving();
       (saved.renewed ? setRenewed : leave)(saved.renewed);
@@ -83,15 +93,11 @@ export function PrescriptionEditorScreen({navigation, route: {name, params = {}}
   const submit = async () => {
     setSaving(true);
     if (await photos.allAdded()) {
-      await form.handleSubmit(store, () => reveal(Object.keys(problemsOf(form.getValues(), today))))();
+      await form.handleSubmit(store, () => reveal(Object.keys(problemsIn(form.getValues(), context))))();
     } else {
       reveal(['front']);
     }
     setSaving(false);
-  };
-  const showPasted = (read) => {
-    setPasted(read);
-    reveal(['pasted']);
   };
 
   const footer = (
@@ -101,40 +107,39 @@ export function PrescriptionEditorScreen({navigation, route: {name, params = {}}
       <PillButton label={t('common.save')} busy={isSaving} onPress={submit} testID="editor.save" />
     </>
   );
-  const kinds = KINDS.map((value) => ({value, label: t(`prescription.kind.${value}`)}));
   const inputs = ['tiles', 'keyboard'].map((value) => ({value, label: t(`editor.${value}`)}));
 
   return (
     <FormProvider {...form}>
       <Screen title={base ? t('editor.title') : t('vault.add')} scrollRef={scrollRef} footer={footer}>
         <View {...sectionOf('front')}>
-          <Sources photos={photos} onPasted={showPasted} />
-          <PhotoField side="front" label={t('prescription.photo.front')} photos={photos} />
-          <PhotoField side="back" label={t('editor.backPhoto')} removable photos={photos} />
+          <PaperSection photos={photos} onPasted={() => reveal(['kind'])} />
         </View>
-        <Controller
-          name="profileId"
-          render={({field}) => <ProfileChoice value={field.value} onChange={field.onChange} testID="editor.profile" />}
-        />
-        <ChoiceField name="kind" label={t('prescription.type')} options={kinds} />
-        <View {...sectionOf('pasted')}>
-          {pasted ? <PastedNotice pasted={pasted} keepsPd={keepsPd} onKeepPd={setKeepsPd} /> : null}
+        {profiles.length > 1 ? (
+          <Controller
+            name="profileId"
+            render={({field}) => (
+              <ProfileChoice value={field.value} onChange={field.onChange} testID="editor.profile" />
+            )}
+          />
+        ) : null}
+        <View {...sectionOf('kind')}>
+          <KindField />
           <Choice label={t('editor.values')} options={inputs} value={input} onChange={setInput} testID="editor.input" />
         </View>
         {EYES.map((eye) => (
           <View key={eye} {...sectionOf(...pathsOf(eye))}>
-            <EyeValues eye={eye} typing={input === 'keyboard'} />
+            <EyeValues eye={eye} onPick={input === 'tiles' ? setPicking : undefined} />
           </View>
         ))}
         <ColumnHelp />
         <View {...sectionOf('issueDate', 'expiryDate')}>
-          <DateField name="issueDate" label={t('editor.issueDate')} clearable />
-          <DateField name="expiryDate" label={t('prescription.expiryDate')}>
-            <TermButtons />
-          </DateField>
+          <Dates />
+          <PastedPd />
         </View>
         <MoreDetails sectionOf={sectionOf} />
         <TextField name="note" label={t('common.note')} limit={NOTE_LIMIT} multiline />
+        {picking ? <FormPicker firstPath={picking} onClose={() => setPicking(null)} /> : null}
         {dialog}
         {renewed ? <RenewalSheet renewal={renewed} onDone={leave} /> : null}
       </Screen>

@@ -1,23 +1,20 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, TextInput} from 'react-native';
-import {Touch} from '../../components/ui/Touch';
-import {Txt} from '../../components/ui/Txt';
 import {cellLabel} from '../../components/prescription/EyeRow';
 import {fieldStyles} from '../../components/ui/FieldParts';
-import {TileSheet} from './TileSheet';
+import {Touch} from '../../components/ui/Touch';
+import {Txt} from '../../components/ui/Txt';
 import {useCell} from './useCell';
 
-/** One value of the grid: a text field while `typing`, and otherwise a button that opens the tiles. */
-export function ValueCell({eye, column, typing}) {
+/** One value of the grid: a button that calls `onPick` with its path, or a text field where there is no `onPick`. */
+export function ValueCell({eye, column, onPick}) {
   const {t} = useTranslation();
-  const [picking, setPicking] = useState(false);
   const {field, fieldState, kind, showAsRead} = useCell(`${eye}.${column}`);
   const label = cellLabel(t, kind, eye, column);
   const testID = `editor.${field.name}`;
   const box = [fieldStyles.box, styles.cell, fieldState.invalid && fieldStyles.invalid];
 
-  if (typing) {
+  if (!onPick) {
     return (
       <TextInput
         aria-label={label}
@@ -35,34 +32,16 @@ export function ValueCell({eye, column, typing}) {
       />
     );
   }
+  const pick = () => {
+    Keyboard.dismiss();
+    onPick(field.name);
+  };
   return (
-    <>
-      <Touch
-        aria-label={`${label}: ${field.value || '–'}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setPicking(true);
-        }}
-        style={box}
-        testID={testID}>
-        <Txt center numberOfLines={1}>
-          {field.value}
-        </Txt>
-      </Touch>
-      {picking ? (
-        <TileSheet
-          title={label}
-          column={column}
-          kind={kind}
-          text={field.value}
-          onClose={() => setPicking(false)}
-          onDone={(text) => {
-            field.onChange(text);
-            setPicking(false);
-          }}
-        />
-      ) : null}
-    </>
+    <Touch aria-label={`${label}: ${field.value || '–'}`} onPress={pick} style={box} testID={testID}>
+      <Txt center numberOfLines={1}>
+        {field.value}
+      </Txt>
+    </Touch>
   );
 }
 

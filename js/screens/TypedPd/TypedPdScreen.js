@@ -19,7 +19,7 @@ import {newId, saveTypedPd, selectMeasurementById} from '../../state';
 import {PdBoxes} from './PdBoxes';
 
 const LABELS = {farPdMm: 'pd.far', nearPdMm: 'pd.near', rightPdMm: 'pd.right', leftPdMm: 'pd.left'};
-const DAY_ERRORS = {date: 'editor.error.date', future: 'typedPd.future'};
+const DAY_ERRORS = {date: 'editor.error.date', beforeBirth: 'editor.error.beforeBirth', future: 'typedPd.future'};
 
 /** What the boxes were taken to mean, since "62/59" and "31/32" look alike. */
 function ReadBack({values}) {
@@ -57,7 +57,7 @@ export function TypedPdScreen({navigation, route}) {
 
   const change = (changes) => setForm((before) => ({...before, ...changes}));
   const values = readTypedPd(form);
-  const dayError = typedDayError(form.measuredOn, today);
+  const dayError = typedDayError(form.measuredOn, today, profile.birthDate);
   const isValid = !values.error && !dayError;
 
   const save = async () => {

@@ -1,7 +1,7 @@
 import {makeEye} from '../../../../test/records';
-import {copiedToLeft, fromForm, problemsOf as problemsOn, toForm} from '../Form';
+import {confirmation, copiedToLeft, fromForm, problemsOf as problemsOn, toForm, unconfirmedDrops} from '../Form';
 
-const problemsOf = (form) => problemsOn(form, '2028-06-01');
+const problemsOf = (form) => problemsOn(form, {today: '2028-06-01', birthDate: '2010-05-05'});
 const blank = toForm({profileId: 'me'});
 const form = (changes, rightEye) => ({
   ...blank,
@@ -21,6 +21,10 @@ test.each([
   ['2028-03-01', '2028-03-01', {expiryDate: 'expiryOrder'}],
   ['2028-03-02', '2028-03-01', {expiryDate: 'expiryOrder'}],
   ['', '0028-03-01', {expiryDate: 'date'}],
+  ['0026-03-01', '2028-03-01', {issueDate: 'date'}],
+  ['1026-03-01', '2028-03-01', {issueDate: 'date'}],
+  ['2010-05-04', '2028-03-01', {issueDate: 'beforeBirth'}],
+  ['', '2010-05-04', {expiryDate: 'beforeBirth'}],
   ['', '20288-03-01', {expiryDate: 'date'}],
   ['2027-02-29', '2028-03-01', {issueDate: 'date'}],
 ])('issued %s and expiring %s', (issueDate, expiryDate, problems) => {
@@ -65,9 +69,11 @@ test('an axis beside a cylinder of zero is dropped, and an axis alone is questio
   expect(problemsOf(form({}, {cyl: '—', axis: '90'}))).toEqual({'rightEye.axis': 'cylRequired'});
 });
 
-test('the other kind’s fields are neither checked nor saved', () => {
+test('the other kind’s fields are left out only once the user has agreed', () => {
   const typed = form({kind: 'contacts', purpose: 'reading', vertexMm: '99'}, {sph: '-1', horizontalPrism: '2'});
-  expect(problemsOf(typed)).toEqual({});
+  expect(problemsOf(typed)).toEqual({kind: 'dropsValues'});
+  expect(unconfirmedDrops(typed)).toEqual(['horizontalPrism', 'purpose', 'vertexMm']);
+  expect(problemsOf({...typed, confirmed: [confirmation('kind', unconfirmedDrops(typed))]})).toEqual({});
   expect(fromForm(typed).fields).toMatchObject({purpose: null, vertexMm: null, rightEye: makeEye({sph: -1})});
 });
 

@@ -85,6 +85,6 @@ test.each(['Europe/Berlin', 'America/Los_Angeles'])('1 March picked in %s is 1 M
 
 test.each(['ar', 'hi'])('stored dates keep ASCII digits while the language is %s', (language) => {
   const days = `[app.moment.locale('${language}'), app.dayOf(new Date(2028, 1, 29)), app.addDays('2028-02-29', 1),
-    app.expiryAfterYears('2028-02-29', 1), app.expiryAfterYears('', 2, new Date(2027, 2, 1))]`;
+    app.addYears('2028-02-29', 1), app.addYears(app.dayOf(new Date(2027, 2, 1)), 2)]`;
   expect(inZone('UTC', days)).toEqual([language, '2028-02-29', '2028-03-01', '2029-02-28', '2029-03-01']);
 });

@@ -32,6 +32,12 @@ async function pressAndWait(testID) {
   await eventually(() => expect(screen.getByTestId(testID)).toBeEnabled());
 }
 
+async function choosePdf() {
+  await press('editor.paper');
+  await press('editor.pdf');
+  await eventually(() => expect(screen.getByTestId('editor.paper')).toBeEnabled());
+}
+
 beforeEach(newPhone);
 
 describePhones('an emailed PDF', () => {
@@ -39,7 +45,7 @@ describePhones('an emailed PDF', () => {
     await openVault();
     await press('vault.add');
     chooseDocument(Buffer.from('%PDF /Page /Page /Page'), {name: 'my eyes.pdf'});
-    await pressAndWait('editor.pdf');
+    await choosePdf();
     await pickDate('expiryDate', inDays(300));
     await save();
     expect(await savedPhotos()).toMatchObject([1, 2].map((page) => ({width: 1413, grid: drawGrid(() => page)})));
@@ -50,7 +56,7 @@ describePhones('an emailed PDF', () => {
     await openVault();
     await press('vault.add');
     chooseDocument(Buffer.from('%PDF /Page /Blank /Page /Page /Page /Blank /Page'));
-    await pressAndWait('editor.pdf');
+    await choosePdf();
     for (const [button, text] of [
       ['next', 'Page 3 of 5'],
       ['next', 'Page 5 of 5'],
@@ -71,7 +77,7 @@ describePhones('an emailed PDF', () => {
     await press('vault.add');
     for (const text of ['%PDF /Page /Page', '%PDF /Page']) {
       chooseDocument(Buffer.from(text));
-      await pressAndWait('editor.pdf');
+      await choosePdf();
     }
     await pickDate('expiryDate', inDays(300));
     await save();
@@ -89,7 +95,7 @@ describePhones('an emailed PDF', () => {
       ['Dear customer', undefined, /cannot be opened as a PDF.*screenshot/],
     ]) {
       chooseDocument(Buffer.from(text), {size});
-      await pressAndWait('editor.pdf');
+      await choosePdf();
       expect(await find('editor.pdf.error')).toHaveTextContent(message);
     }
     await eventually(() => expect(temporaryFiles()).toEqual([]));
@@ -100,7 +106,7 @@ test('a PDF that never finishes drawing is refused, and its copy removed', async
   await openVault();
   await press('vault.add');
   chooseDocument(Buffer.from('%PDF /Page /Slow'));
-  await pressAndWait('editor.pdf');
+  await choosePdf();
   expect(await find('editor.pdf.error')).toHaveTextContent(/over 10 seconds.*screenshot/);
   await eventually(() => expect(temporaryFiles()).toEqual([]));
 });
@@ -138,6 +144,7 @@ describePhones('a photo', () => {
     await beginPrescription();
     let finishCrop;
     fakeCropper.delay = new Promise((resolve) => (finishCrop = resolve));
+    await press('editor.paper');
     await press('editor.back.camera');
     await press('editor.save');
     expect(await find('editor.save')).toBeBusy();

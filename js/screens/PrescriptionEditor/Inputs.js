@@ -1,11 +1,14 @@
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {cellLabel} from '../../components/prescription/EyeRow';
 import {Choice} from '../../components/ui/Choice';
 import {Field} from '../../components/ui/Field';
 import {fieldStyles} from '../../components/ui/FieldParts';
+import {FIELDS} from '../../domain/prescription/FieldTable';
 import {fieldName} from '../../domain/prescription/Format';
+import {isNumeric} from '../../domain/prescription/FormText';
+import {FULL_NAME_LIMIT} from '../../domain/text/Text';
 import {space} from '../../theme';
 import {CellMessage} from './CellMessage';
 import {useCell} from './useCell';
@@ -43,7 +46,7 @@ function NumberField({eye, column}) {
 }
 
 /** Typed numbers that need no sign, side by side, with their messages under them. */
-export function NumberFields({eye, columns}) {
+function NumberFields({eye, columns}) {
   return (
     <>
       <View style={styles.row}>
@@ -56,6 +59,26 @@ export function NumberFields({eye, columns}) {
       ))}
     </>
   );
+}
+
+/** The inputs for some `fields` of the field table, of one `eye` or of the paper. Numbers of one type share a line. */
+export function TableInputs({eye, fields}) {
+  const {t} = useTranslation();
+  const kind = useWatch({name: 'kind'});
+  return fields.map((field) => {
+    const {type, options, optionLabels} = FIELDS[field];
+    const alike = fields.filter((other) => FIELDS[other].type === type);
+    if (isNumeric(field)) {
+      return field === alike[0] ? <NumberFields key={field} eye={eye} columns={alike} /> : null;
+    }
+    const props = {name: eye ? `${eye}.${field}` : field, label: fieldName(t, kind, field)};
+    if (type === 'choice') {
+      const choices = options.map((value) => ({value, label: t(`${optionLabels}.${value}`)}));
+      return <ChoiceField key={field} {...props} options={choices} optional />;
+    }
+    const named = eye && {'aria-label': cellLabel(t, kind, eye, field)};
+    return <TextField key={field} {...props} {...named} limit={FULL_NAME_LIMIT} />;
+  });
 }
 
 const styles = StyleSheet.create({
