@@ -133,8 +133,8 @@ export function ValuePicker({firstPath, values, onChange, onClose}) {
               {label}
             </Txt>
             <Direction
- style={[styles.rows, styles.tiles, {minHeight: tilesHeight}]}
- onLayout={({nativeEvent}) => setTilesHeight(nativeEvent.layout.height)}>
+              style={[styles.rows, styles.tiles, {minHeight: tilesHeight}]}
+              onLayout={({nativeEvent}) => setTilesHeight(nativeEvent.layout.height)}>
               <Tiles
                 tiles={tilesOf(column, values.kind)}
                 isSigned={['sph', 'cyl'].includes(column)}
@@ -190,7 +190,13 @@ const styles = StyleSheet.create({
     borderWidth: border.thin,
     borderColor: colors.fieldEdge,
   },
-  cell: {flexGrow: 1, minWidth: '19.5%', paddingHorizontal: 0, borderColor: colors.transparent, backgroundColor: colors.grouped},
+  cell: {
+    flexGrow: 1,
+    minWidth: '19.5%',
+    paddingHorizontal: 0,
+    borderColor: colors.transparent,
+    backgroundColor: colors.grouped,
+  },
   value: {minWidth: '18%', minHeight: size.thumbnail, paddingHorizontal: space.sm},
   selected: {borderColor: colors.primary, backgroundColor: colors.selected},
   buttons: {flexDirection: 'row', gap: space.sm, padding: space.sm, paddingTop: space.xs},
