@@ -114,7 +114,7 @@ export async function tour({page, camera}, visit) {
   await open('prescription.edit', 'editor', 'editor.save');
   await tap(page, 'editor.input.tiles');
   await open('editor.rightEye.sph', 'editor-tiles', 'tiles.done');
-  await tap(page, 'tiles.close');
+  await tap(page, 'tiles.done');
   await back();
   await back();
   await back();
@@ -163,7 +163,10 @@ export async function tour({page, camera}, visit) {
     await page.getByTestId('vault.row').nth(index).click();
     await see(`prescription-${kind}`, 'prescription.edit');
     await open('prescription.edit', `editor-${kind}`, 'editor.save');
+    await open('editor.paper', 'editor-paper', 'editor.paste');
     await open('editor.paste', 'editor-paste', 'paste.text');
+    await page.getByTestId('paste.text').fill('Thank you\nOD -2.00 -0.50 x 180 2 BI\nOS -1.75\nPD 31/32');
+    await open('paste.read', 'editor-review', 'paste.apply');
     await tap(page, 'paste.close');
     await back();
     await back();

@@ -21,9 +21,9 @@ async function startWithPaper(values) {
   await pressAll('onboarding.next', 'onboarding.next', 'onboarding.next', 'home.vault');
   await find('paywall.buy');
   await eventually(() => expect(screen.getByTestId('paywall.buy')).toBeEnabled());
-  await pressAll('paywall.buy', 'vault.add', 'editor.paste');
-  await type('paste.text', `${values}\nExpires ${inDays(400)}`);
-  await press('paste.read');
+  await pressAll('paywall.buy', 'vault.add', 'editor.paper', 'editor.paste');
+  await type('paste.text', `${values}\nExam date ${inDays(0)}\nExpires ${inDays(400)}`);
+  await pressAll('paste.read', 'paste.apply');
   await pickPhoto('front');
   await save();
   await pressAll('bar.back', 'home.order');

@@ -27,8 +27,7 @@ function chosenPart(lines, only) {
   }
   const first = withPowers.find(({at}) => !only || kindAt(at) === only)?.at ?? withPowers[0]?.at ?? lines.length - 1;
   const isOwn = ({at, tokens}) => kindAt(at) === kindAt(first) || (at < withPowers[0]?.at && tokens.length === 0);
-  // A heading with no powers under it takes no dates away from the one prescription that is there.
-  return {lines: lines.filter((line) => isOwn(line) || (!only && line.tokens.length === 0)), heading: headings[first]};
+  return {lines: lines.filter(isOwn), heading: headings[first]};
 }
 
 /** Whether a value is one that only a contact lens has. A spectacle lens has a base curve and a diameter too. */

@@ -6,9 +6,9 @@ import {plainText} from '../text/PlainText';
 const TERMS = {
   eye: {
     rightEye: `od, oculus dexter, right eye, right lens, rt?, re?, r?, oeil droit, verre droit, droite?, rechtes auge,
-      auge rechts, ojo derecho, der?, dcho?, olho direito, dir?, dx, rechteroog, 右眼, 右目, 우, 오른쪽, правый глаз`,
+      auge rechts, ojo derecho, der?, dcho?, olho direito, dir?, dx, rechteroog, rechter?, 右眼, 右目, 우, 오른쪽, правый глаз`,
     leftEye: `os?, oculus sinister, left eye, left lens, lt?, le?, l?, og?, oeil gauche, verre gauche, linkes auge,
-      auge links, oi?, ojo izquierdo, izq?, izdo?, oe?, olho esquerdo, esq?, sx, linkeroog, 左眼, 左目, 좌, 왼쪽, левый глаз`,
+      auge links, oi?, ojo izquierdo, izq?, izdo?, oe?, olho esquerdo, esq?, sx, linkeroog, linker?, 左眼, 左目, 좌, 왼쪽, левый глаз`,
     both: `ou?, both eyes, each eye, both?, be?, odg, deux yeux, beide augen, beidseitig, beidseits, bds, ao?,
       ambos ojos, ambos os olhos, ambos olhos, ambos?, 両眼, 両目, 双眼, 雙眼, 两眼`,
   },
@@ -64,7 +64,7 @@ const TERMS = {
   kind: {
     glasses: `spectacle, spectacles, eyeglass, eyeglasses, brillenverordnung, brillenrezept, brillenpass, 眼镜`,
     contacts: `contact lenses, contact lens, cl, lentilles de contact, lentes de contacto, kontaktlinsenpass,
-      コンタクトレンズ`,
+      kontaktlinsen, lentilles, lentillas, lentes de contato, コンタクト, コンタクトレンズ, 隐形眼镜, 隱形眼鏡`,
   },
   filler: {
     none: `mm, мм, 毫米, 公釐, ミリ, مم, ملم, dpt, dptr, дптр, diopter, diopters, dioptre, dioptres, dioptrien, dioptrías, eye,

@@ -128,7 +128,7 @@ function eyeOf(cell, cells) {
   const isInRow = sphere?.token.line === eyes[0].line;
   if (
     !SHARED.includes(field)
-      ? !(label && isLast && isInRow && (field === 'prism' || !sphere.label))
+      ? !(isLast && isInRow && (field === 'prism' || !sphere.label))
       : !isInRow && !(isLast && isNamed)
   ) {
     return eye;

@@ -80,12 +80,14 @@ const piecesOf = (line) =>
     .filter(({days, text}) => days || /\p{L}/u.test(text));
 
 function fieldOf({line, text}, lines) {
-  const label = lettersOf(text.replace(BEFORE_LABEL, ''));
+  const label = lettersOf(text.replace(line.tokens.length > 0 ? /^.*\d/ : BEFORE_LABEL, ''));
   const field = PLACE.test(line.text) ? 'bare' : LABELS.find(([, core]) => patternOf(core).test(label))?.[0];
   const isMail =
     field === 'bare' && lines.some(({at, plain}) => Math.abs(at - line.at) <= 2 && MAIL_HEADER.test(plain));
   const isBox = field === 'expiryDate' && lines.some(({plain}) => LOT.test(plain));
-  return isMail || isBox || OF_ANOTHER.test(line.plain) ? undefined : field;
+  // A bare "Exp" goes on from the line above it.
+  const context = lines.filter(({at}) => at === line.at || (at === line.at - 1 && label === 'exp'));
+  return isMail || isBox || context.some(({plain}) => OF_ANOTHER.test(plain)) ? undefined : field;
 }
 
 /** The issue and expiry dates, as `{value, at}`, where the text gives one of each under a label of its own. */

@@ -54,7 +54,7 @@ function powersOf(cells, kind) {
   if (spheres.length > 1 && (kind === 'contacts' || (lens.cyl && spheres.length > cylinders.length))) {
     throw new Unreadable('conflict');
   }
-  const hasLoneAxis = cylinders.length === 0 && axes.some(({token}) => amountOf(token) !== 0);
+  const hasLoneAxis = axes.filter(({token}) => amountOf(token) !== 0).length > cylinders.length;
   if ((lens.cyl && !lens.axis) || hasLoneAxis || axes.some(({token}) => isSigned(token))) {
     throw new Unreadable('unclear');
   }

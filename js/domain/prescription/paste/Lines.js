@@ -65,11 +65,13 @@ function keptOf(line) {
   const [words, labels, values] = [isWord, isLabel, isValue].map((test) => line.filter(test));
   // No lens starts with a number that has no sign, so "Open 9.00-5.30" gives hours.
   const isRange =
-    !isSigned(values[0]) && amountOf(values[0]) > 0 && !line.some((one) => isEye(one) || (isKey(one) && !one.weak));
-  if (line.some((one, at) => isLensValue(line[at - 1], one) || isPower(one)) && !(isRange && words.length > 0)) {
+    /^0?[1-9]/.test(values[0]?.text) &&
+    (words.length > 0 || line.length === 2) &&
+    !line.some((one) => isEye(one) || (isKey(one) && !one.weak));
+  if (line.some((one, at) => isLensValue(line[at - 1], one) || isPower(one)) && !isRange) {
     return line;
   }
-  if (words.length === 0) {
+  if (words.length === 0 && !(isRange && values.some(isSigned))) {
     const isRuler = line.every((one) => is(one, 'blank')) && (line.length > 1 || /^$|^[-_]{3}/.test(line[0]?.text));
     const isLong = ({type, text}) =>
       type !== 'brand' && /\d{4}|\d\.\d+\./.test(text) && !(line.length === 1 && /^[+-]/.test(text));
@@ -135,7 +137,9 @@ function headingOf(line, next = []) {
   const [first, ...rest] = line.filter((one) => one.text !== '' && !/^[-_]/.test(one.text));
   const isDenied = [...rest, ...(rest.length === 0 ? next.slice(0, 1) : [])].some((one) => is(one, 'blank', 'none'));
   const isAlone = rest.every((one) => one.value === first.value) || (isKey(rest[0]) && rest.some(isPower));
-  return is(first, 'kind') && isAlone && !(isDenied && !rest.some(isPower)) ? first.value : null;
+  // "Contacts" may head a phone number.
+  const isSure = !first?.weak || [...rest, ...next].some((one) => isKey(one) || is(one, 'brand'));
+  return is(first, 'kind') && isAlone && isSure && !(isDenied && !rest.some(isPower)) ? first.value : null;
 }
 
 /**

@@ -42,7 +42,7 @@ export function readPrescriber(lines) {
     ...lines.map(({text, at}) => [DOCTOR.test(text.trim()) && NAME.exec(text.trim())?.[0], at]),
   ];
   const [name, at] = names.find(([one]) => one && !/^Dra?\.? ?$/i.test(one)) ?? [];
-  return name ? {value: tidyName(name.replace(REGISTER, '')), at: [at]} : null;
+  return name ? {value: tidyName(name.replace(REGISTER, '').replace(/['’]s ?$/, '')), at: [at]} : null;
 }
 
 /** The line that orders progressive lenses. They must be a clause of their own, and not one of a list of choices. */

@@ -1,4 +1,4 @@
-import {is, isFilled, isKey} from './Tokens';
+import {is, isFilled, isKey, isSigned, isValue} from './Tokens';
 import {Unreadable} from './Unreadable';
 
 const ofType = (tokens, type) => tokens.filter((one) => is(one, type));
@@ -8,7 +8,11 @@ const withoutRepeats = (keys) =>
 /** Splits tokens into runs of keys (eyes, labels and sections), each with the values that follow it. */
 function groupsOf(tokens) {
   const groups = [];
-  for (const one of tokens) {
+  for (const [at, one] of tokens.entries()) {
+    // An "S" or a "B" with no value, after a sphere and a cylinder, was an axis of 5 or 8.
+    if (/^[sb]$/.test(one.text) && isSigned(tokens[at - 1]) && isSigned(tokens[at - 2]) && !isValue(tokens[at + 1])) {
+      throw new Unreadable('unclear');
+    }
     if (groups.length === 0 || (isKey(one) && groups.at(-1).values.length > 0)) {
       groups.push({keys: [], values: []});
     }

@@ -63,7 +63,7 @@ const RESPELLINGS = [
 
 /** Whether letters that touch a number are a misread digit of it ("18O", "l70"), and no label ("2.00C-0.50", "31L"). */
 function wasDigit(type, text, before, after) {
-  const isLookAlike = type === 'word' ? /^[a-z]{1,2}$/.test(text) : /^[sbcl]$/.test(text);
+  const isLookAlike = type === 'word' ? /^[a-zа-я]{1,2}$/.test(text) : /^[sbcl]$/.test(text);
   const isPdSide = text === 'l' && /\br ?[2-4]\d|[2-4]\d(?:\.\d+)?r\b/.test(before + after);
   const touches = /\d$/.test(before)
     ? type === 'word' || !/^:?[+-]/.test(after)
@@ -99,6 +99,7 @@ export function tokensOf(text, line) {
   const {rest, brands} = takeBrands(text.replace(/^\s*\|(.*)\|\s*$/, '$1').replace(/\*\*/g, ''));
   return rest
     .replace(/(\.\d+),|^(balance)\t+/gi, '$1$2 ')
+    .replace(/(?<=^[^|]* )\|(?=\d[^|]*$)|(?<=\bx )[/\\](?=\d)/g, '!')
     .split(/[\t|]/)
     .flatMap((cell) => tokensOfCell(cell, line, brands))
     .filter((one) => !is(one, 'filler'));
