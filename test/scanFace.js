@@ -3,7 +3,7 @@ import {fakeCamera} from './fakeCamera';
 
 const PATIENCE = {timeout: 20000};
 /** The countdown and the burst's time limit, in frames of GAP_MS. */
-const MOST_FRAMES = 40;
+const MAX_FRAMES = 40;
 const GAP_MS = 200;
 
 export const cameraStarted = () => waitFor(() => expect(fakeCamera.isRunning()).toBe(true), PATIENCE);
@@ -24,7 +24,7 @@ export async function captureFace(face = {}, control = 'measure.capture') {
   // Measure can lie under a calibration's own scanner.
   await fireEvent.press(screen.getAllByTestId(control, {includeHiddenElements: true}).at(-1));
   const isBusy = () => screen.queryByTestId('measure.capture.spinner', {includeHiddenElements: true}) !== null;
-  for (let count = 0; count < MOST_FRAMES && fakeCamera.isRunning() && isBusy(); count++) {
+  for (let count = 0; count < MAX_FRAMES && fakeCamera.isRunning() && isBusy(); count++) {
     await fakeCamera.play(face, {gapMs: GAP_MS});
     // Lets a finished burst save its photo.
     await act(async () => {});

@@ -1,5 +1,5 @@
-import {COVERAGE, errorWithAnswer} from './ExpectedError';
-import {farPdOf, gazeCorrectionMm} from './Pd';
+import {COVERAGE, errorWithAnswer, wrongAnswerMm} from './ExpectedError';
+import {farPdOf} from './Pd';
 import {SCALE_METHODS} from './ScaleMethods';
 import {isQuickScan} from './TotalSource';
 
@@ -28,7 +28,7 @@ export function irisThatReads(capture, farPdMm) {
 export function irisFromKnownPd(scan, farPdMm, growthMm = 0) {
   const irisMm = irisThatReads(scan, farPdMm);
   const spread = Math.hypot(SCALE_METHODS.knownPd.error, scan.fitError ?? 0) + growthMm / farPdMm / COVERAGE;
-  const shift = scan.gazeAnswered ? gazeCorrectionMm({...scan, irisMm}) / farPdMm : 0;
+  const shift = wrongAnswerMm({...scan, irisMm}) / farPdMm;
   return calibrationOf(irisMm, shift ? errorWithAnswer(spread, shift) / COVERAGE : spread);
 }
 

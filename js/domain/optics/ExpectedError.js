@@ -19,15 +19,18 @@ const WRONG_ANSWER_COVERAGE = 0.75;
 export const errorWithAnswer = (spread, shift) =>
   Math.max(Math.hypot(COVERAGE * spread, shift), shift + WRONG_ANSWER_COVERAGE * spread);
 
+/** How far a wrong answer would move a scan's PD. The conversion is itself only known to within its error. */
+export const wrongAnswerMm = (scan) => (scan.gazeAnswered ? (1 + CONVERSION_ERROR) * gazeCorrectionMm(scan) : 0);
+
 /** A calibration that is not the owner's proves nothing: the error is that of their scale, plus the gap to it. */
 function quickScanErrorMm(scan, profile) {
-  const {farPdMm, irisMm, gaze, gazeAnswered, distanceMm} = scan;
+  const {farPdMm, irisMm, gaze, distanceMm} = scan;
   const isStray = profile && hasStrayScale(scan, profile);
   const scale = isStray ? (profile.calibration ?? AVERAGE_SCALE) : scaleOfScan(scan);
   const offset = isStray ? Math.abs(1 - scale.irisMm / irisMm) : 0;
   const conversion = gaze === 'phone' && distanceMm > 0 ? PUPIL_AHEAD_MM / distanceMm : 0;
   const spread = Math.hypot(scaleErrorOf(scale), scanErrorShare(scan), CONVERSION_ERROR * conversion);
-  return errorWithAnswer(spread * farPdMm, gazeAnswered ? gazeCorrectionMm(scan) : 0) + offset * farPdMm;
+  return errorWithAnswer(spread * farPdMm, wrongAnswerMm(scan)) + offset * farPdMm;
 }
 
 /** The unrounded ± of a record's total that holds 95% of the time, on the day it was made. `profile` is its owner. */

@@ -5,7 +5,7 @@ import {Txt} from '../../components/ui/Txt';
 import {pdText} from '../../domain/wording/PdText';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useFormat} from '../../i18n';
-import {needsMarkers, Refusal} from './Refusal';
+import {needsMarkers, DraftRefusal} from './DraftRefusal';
 
 /** The markers, open to correction. What they give stands in the footer, so that nothing shifts under a finger. */
 export function AdjustPage({draft, onDone, children}) {
@@ -14,7 +14,7 @@ export function AdjustPage({draft, onDone, children}) {
   const {isPremium} = usePremiumGate();
   const footer = (
     <>
-      <Refusal draft={draft} />
+      <DraftRefusal draft={draft} />
       {draft.measurement ? (
         <Txt aria-live="polite" variant="title" center testID="result.adjusted">
           {t('share.line', {label: t('pd.far'), value: pdText(draft.measurement.farPdMm, isPremium, format)})}

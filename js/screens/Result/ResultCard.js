@@ -8,7 +8,7 @@ import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
 import {Notice} from '../../components/ui/Notice';
 import {Panel} from '../../components/ui/Panel';
 import {space} from '../../theme';
-import {Refusal} from './Refusal';
+import {DraftRefusal} from './DraftRefusal';
 
 /** What stands in the way of a value: a question, or a refusal with its way on. */
 function Obstacle({draft, profile, gaze, onAnswer}) {
@@ -21,7 +21,7 @@ function Obstacle({draft, profile, gaze, onAnswer}) {
   }
   return (
     <>
-      <Refusal draft={draft} />
+      <DraftRefusal draft={draft} />
       {/* A small child's PD can lie below what a scan may read. */}
       {draft.refused === 'outOfRange' ? (
         <AdviceButton kind="link" advice="typedPd" profileId={profile.id} testID="result.typePd" />

@@ -25,7 +25,7 @@ import {useBrowserBack} from '../../platform/BackButton';
 import {newId, saveMeasurement} from '../../state';
 import {space} from '../../theme';
 import {AdjustPage} from './AdjustPage';
-import {needsMarkers} from './Refusal';
+import {needsMarkers} from './DraftRefusal';
 import {ResultCard} from './ResultCard';
 import {ResultPhoto} from './ResultPhoto';
 import {SaveOrRetake} from './SaveOrRetake';

@@ -6,7 +6,7 @@ import {alignFace, captureFace, scanFace} from '../../../../test/scanFace';
 import {seedPhone} from '../../../../test/seedPhone';
 import {dayOf} from '../../../domain/calendar/Days';
 import {selectProfiles} from '../../../state';
-import {openCalibration, saved, shownMm, storedCalibration, storedPds} from './support';
+import {openCalibration, saved, shownMm, storedCalibration, storedPds} from './openCalibration';
 
 const OLD_CARD = {irisMm: 11.1, method: 'card', scaleError: null, calibratedAt: '2020-01-01T00:00:00.000Z'};
 const mia = makeProfile({name: 'Mia'});

@@ -10,7 +10,7 @@ import {cardFace, holdCard, sweepCard} from '../../../../test/sweepCard';
 import {farPdOf} from '../../../domain/optics/Pd';
 import {readPhotoDataUri} from '../../../platform/Photos';
 import {selectProfileById} from '../../../state';
-import {saved, shownMm, storedCalibration, storedPds} from './support';
+import {saved, shownMm, storedCalibration, storedPds} from './openCalibration';
 
 let written;
 
@@ -100,6 +100,12 @@ test('a short arm is told that another try would narrow the error', async () => 
   await holdCard('near');
   await holdCard('far', {distanceMm: 320}, 8);
   expect(await find('result.widened')).toHaveTextContent(/arm fully stretched/);
+});
+
+test('a card under the nose is sent up', async () => {
+  await startCard();
+  await holdCard('near', {card: {aheadMm: 14, y: 78}}, 6);
+  expect(scanStatus()).toHaveTextContent('Move the card up');
 });
 
 test('someone whose eyes the scan cannot read places the pupils, is asked about glasses, and gets a PD', async () => {

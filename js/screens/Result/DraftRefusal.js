@@ -19,7 +19,7 @@ const REFUSALS = {
 export const needsMarkers = ({refused}) => Boolean(REFUSALS[refused]?.byMarkers);
 
 /** Says why a draft was refused. Nothing shows for one that has a value, or waits only for an answer. */
-export function Refusal({draft: {refused, marker}}) {
+export function DraftRefusal({draft: {refused, marker}}) {
   const {t} = useTranslation();
   if (!REFUSALS[refused]) {
     return null;

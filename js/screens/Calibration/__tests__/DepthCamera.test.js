@@ -8,7 +8,7 @@ import {find, press, renderApp} from '../../../../test/renderApp';
 import {cameraStarted} from '../../../../test/scanFace';
 import {seedPhone} from '../../../../test/seedPhone';
 import {sweepCard} from '../../../../test/sweepCard';
-import {openCalibration, saved, shownMm, storedCalibration} from './support';
+import {openCalibration, saved, shownMm, storedCalibration} from './openCalibration';
 
 const PERSON = {irisMm: 11.1};
 const NOTHING_HELD = {frames: 0, images: 0};
