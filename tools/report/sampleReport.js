@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {measurementValues} from '../../js/domain/optics/Measurement';
+import {measurementValues} from '../../js/domain/optics/MeasurementValues';
 import {READING_DISTANCE_MM} from '../../js/domain/optics/Pd';
 import {addYears, addDays, dayOf} from '../../js/domain/calendar/Days';
 import {A4} from '../../js/domain/report/Paper';

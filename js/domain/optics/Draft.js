@@ -1,6 +1,6 @@
 import {irisFromKnownPd} from './Calibration';
 import {hasStrayPupil, unplacedMarkers} from './MarkerEdits';
-import {measurementValues} from './Measurement';
+import {measurementValues} from './MeasurementValues';
 
 // A draft is what a capture gives with the user's `choices`: {edits, gaze, profile, readingDistanceMm, knownPd,
 // saidNoGlasses}. It is {measurement}, less its id and note, and may have a `calibration` to store with it, a `crop` of

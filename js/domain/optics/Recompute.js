@@ -1,4 +1,4 @@
-import {measurementValues} from './Measurement';
+import {measurementValues} from './MeasurementValues';
 import {scaleOfScan, usesScaleOf} from './ScaleMethods';
 import {isQuickScan, totalSourceOf} from './TotalSource';
 

@@ -1,4 +1,4 @@
-import {measurementValues} from '../../domain/optics/Measurement';
+import {measurementValues} from '../../domain/optics/MeasurementValues';
 import {bridgePoint} from '../../domain/optics/Monocular';
 import {distanceBetween} from '../../domain/optics/Pd';
 import {createEyeTracker, findEyes} from '../../domain/scan/eyes';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {eyesProblem, ruleProblem} from '../Readiness';
-import {isReady, ringProgress, startCountdown} from '../Session';
+import {ringProgress} from '../Session';
+import {isReady, startCountdown} from '../Tapped';
 import {createPlayer, readingOf} from './readings';
 
 const good = readingOf();

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {TYPICAL_EYE} from '../../../sample/Anatomy';
 import {drawFace} from '../../../sample/DrawnFace';
 import {irisFromKnownPd} from '../Calibration';
-import {measurementValues} from '../Measurement';
+import {measurementValues} from '../MeasurementValues';
 import {bridgePoint} from '../Monocular';
 
 const between = (min, max) => fc.integer({min: min * 10, max: max * 10}).map((tenths) => tenths / 10);
