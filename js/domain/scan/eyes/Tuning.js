@@ -2,19 +2,19 @@
 // Levels are luma from 0 to 255. The span is the distance between the centroids of the two lid contours.
 
 /**
- * The size at which each fault alone refuses a frame. Faults.js measures them, and `npm run bench:rules` shows what
+ * The size at which each fault alone refuses a frame. Faults.js measures them, and `npm run bench:eyeRules` shows what
  * happens without each. Lengths are in iris radii.
  */
 export const FAULT_LIMITS = {
   /** The width of the softest of the four side edges. */
   softEdge: 0.365,
   /** How much softer the sides are than the edge below the iris, as after a sideways shake; and the reverse. */
-  shakeAcross: 0.24,
-  shakeUpward: 0.36,
+  shakeAcross: 0.22,
+  shakeUpward: 0.345,
   /** The log of how much more detail one diagonal holds than the other, as after a shake on a slant. */
-  shakeOnSlant: 1.2,
+  shakeOnSlant: 1.1,
   /** A pale iris's lack of fine detail. */
-  paleBlur: 0.5,
+  paleBlur: 0.46,
   /** The standard error of the radius. */
   raggedEdge: 0.016,
   /** How far a side strays from the circle's curve, where 1 is as straight as the edge of a reflected window. */
@@ -24,7 +24,7 @@ export const FAULT_LIMITS = {
   /** The share of all four arcs that borders on pure white. */
   burntOut: 0.68,
   /** The same share on one side of the eyes, where the other side is not burnt out. */
-  lampOnEdge: 0.33,
+  lampOnEdge: 0.2,
   /** How much brighter one side of the irises is than the other, as a share of the step up to the white. */
   patchOnEdge: 0.8,
   /** One over the contrast of the irises against the whites. */
@@ -34,7 +34,7 @@ export const FAULT_LIMITS = {
   /** That log times the ragged edge: the more two irises differ, the cleaner their edges must be. */
   unlikeAndRagged: 0.00072,
   /** The log of how far the iris falls short of its usual share of the eye, as a circle on a pupil or a reflection does. */
-  smallCircle: 0.18,
+  smallCircle: 0.2,
   /** By what share the irises lie nearer or further apart than the contours. */
   divergence: 0.13,
 };
