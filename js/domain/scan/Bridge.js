@@ -1,5 +1,6 @@
 import {bridgePoint} from '../optics/Monocular';
 import {distanceBetween} from '../optics/Pd';
+import {FRAMES_PER_DETAIL} from './eyes/Tuning';
 import {createBuffer, isInside, peakOffset, sampleLine} from './Sampling';
 
 // Detectors place the bridge mostly where it lies on an average face, midway between the eyes. So the upper nose is read
@@ -22,9 +23,6 @@ const COLUMNS = 2 * HALF + 1;
 const CLEAR_LIKENESS = 0.8;
 /** Light from one side carries the bright ridge toward it. The axis counts half when the flanks' levels differ this much. */
 const HALF_IMBALANCE = 0.12;
-
-/** The nose hardly moves between the pupils from one frame to the next, so it is read once in this many. */
-const FRAMES_PER_READ = 3;
 
 export function createBridgeBuffers() {
   'worklet';
@@ -135,7 +133,7 @@ export function findBridge(buffers, image, pupils, noseBridge) {
 export function trackBridge(buffers, image, pupils, noseBridge, framesTracked) {
   'worklet';
   const [first, second] = pupils;
-  if (buffers.share !== null && framesTracked % FRAMES_PER_READ !== 0) {
+  if (buffers.share !== null && framesTracked % FRAMES_PER_DETAIL !== 0) {
     return {x: first.x + buffers.share * (second.x - first.x), y: first.y + buffers.share * (second.y - first.y)};
   }
   const point = findBridge(buffers, image, pupils, noseBridge);

@@ -75,6 +75,13 @@ export function faultsOf(irises, lids, limits) {
   };
 }
 
+/** How much wider another of the searched `pairs` is than the chosen one, scaled down as that other is more doubtful. */
+export function widerRivalOf(chosen, pairs) {
+  'worklet';
+  const sizes = pairs.map(({irisPx, doubt}) => (Math.log(irisPx / chosen.irisPx) * chosen.doubt) / doubt || 0);
+  return Math.max(0, ...sizes);
+}
+
 /** All the faults as one number, with 1 for the limit. Small ones hardly count, and several near their limits add up. */
 export function doubtOf(faults) {
   'worklet';

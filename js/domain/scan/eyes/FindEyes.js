@@ -1,6 +1,6 @@
 import {distanceBetween} from '../../optics/Pd';
 import {createBridgeBuffers} from '../Bridge';
-import {areCentresSound, doubtOf, faultsOf} from './Faults';
+import {areCentresSound, doubtOf, faultsOf, widerRivalOf} from './Faults';
 import {createGlassesWatch, watchForGlasses} from './Glasses';
 import {fitIris, recentre} from './IrisFit';
 import {createQualityBuffers, describeIris} from './IrisQuality';
@@ -11,17 +11,13 @@ import {widthFactorOf} from './Limbus';
 import {createLimbusBuffers} from './LimbusEdges';
 import {createPupilBuffers, findPupil} from './Pupil';
 import {causeOf, refusalBeforeSearch} from './Refusal';
-import {FAULT_LIMITS, MAX_FIT_ERROR, MIN_IRIS_PX} from './Tuning';
+import {FAULT_LIMITS, FRAMES_PER_DETAIL, MAX_FIT_ERROR, MIN_IRIS_PX} from './Tuning';
 
 /** After this many frames that start from the last fit, one searches afresh, so a wrong fit cannot last. */
 export const FRAMES_BETWEEN_SEARCHES = 44;
-/** A pupil hardly moves within its iris, so it and the detail round it are read once in this many tracked frames. */
-const FRAMES_PER_PUPIL = 3;
 const CROSSINGS_PER_SIDE = {fit: 18, rough: 4};
 /** A frame whose PD differs by this share from the last one's is searched afresh too. */
 const MAX_CHANGE = 0.008;
-/** A fit this many times as wide as another has found another edge. */
-const ANOTHER_CIRCLE = 1.08;
 
 /** Buffers that every frame reuses, the last fit, and the limits by which fits are judged. */
 export function createEyeTracker(limits) {
@@ -54,33 +50,45 @@ function recall(place, eye, lids) {
   return {x, y, radius: place.radius * lids.span};
 }
 
-/** Fits both irises from two rough circles and measures their faults. Null when either has no limbus. */
-function fitPair(starts, tracker, image, lids, knownDetails) {
+/** The iris that a rough circle settles on, described; null when there is no limbus near it. */
+function fitOne(start, tracker, image, lids, knownDetail) {
   'worklet';
-  const described = [];
-  for (let side = 0; side < 2; side++) {
-    const fit = fitIris(tracker.limbus, image, lids, starts[side]);
-    if (!fit) {
-      return null;
-    }
-    described.push(describeIris(tracker.quality, tracker.limbus, image, lids, fit, knownDetails?.[side]));
+  const fit = fitIris(tracker.limbus, image, lids, start);
+  return fit && describeIris(tracker.quality, tracker.limbus, image, lids, fit, knownDetail);
+}
+
+/** Two described irises as a pair, with its width and its faults. Null when either is missing. */
+function pairOf(first, second, lids, limits) {
+  'worklet';
+  if (!first || !second) {
+    return null;
   }
-  const [first, second] = described;
+  const described = [first, second];
   const widthFactor = widthFactorOf(described);
   const irisPx = (first.circle.radius + second.circle.radius) * widthFactor;
-  const faults = faultsOf(described, lids, tracker.limits);
+  const faults = faultsOf(described, lids, limits);
   // How many iris widths apart the irises are does not change as a face moves.
   const proportion = distanceBetween(first.circle, second.circle) / irisPx;
   return {described, widthFactor, irisPx, proportion, faults, doubt: doubtOf(faults)};
 }
 
-/** The edge of a pupil or a reflection can outscore the limbus in the search, so a wider circle is tried too. */
+/**
+ * The least doubtful pair of irises, or null. The edge of a pupil or a reflection can outscore the limbus in the search,
+ * in one eye or both, so each eye's wider circle is fitted too.
+ */
 export function searchAndFit(tracker, image, lids, light) {
   'worklet';
   const {best, wider} = searchIrises(tracker.search, image, lids, light.whites);
-  const inner = best && fitPair(best, tracker, image, lids);
-  const outer = wider && fitPair(wider, tracker, image, lids);
-  return !inner || (outer && outer.irisPx > ANOTHER_CIRCLE * inner.irisPx && outer.doubt < inner.doubt) ? outer : inner;
+  const fits = [best, wider].map((starts) => (starts ?? []).map((start) => fitOne(start, tracker, image, lids)));
+  const pairs = fits
+    .flatMap(([first]) => fits.map(([, second]) => pairOf(first, second, lids, tracker.limits)))
+    .filter(Boolean);
+  if (pairs.length === 0) {
+    return null;
+  }
+  const chosen = pairs.reduce((a, b) => (b.doubt < a.doubt ? b : a));
+  const faults = {...chosen.faults, widerRival: widerRivalOf(chosen, pairs) / tracker.limits.widerRival};
+  return {...chosen, faults, doubt: doubtOf(faults)};
 }
 
 function isUsable(pair, pupilsOnly) {
@@ -95,8 +103,9 @@ function followOrSearch(tracker, last, image, lids, light, pupilsOnly) {
       recentre(tracker.roughLimbus, image, lids, recall(last.places[side], eye, lids)),
     );
     // Blur that moves the PD leads to a fresh search below, which reads the detail anew.
-    const knownDetails = (tracker.framesTracked + 1) % FRAMES_PER_PUPIL === 0 ? null : last.details;
-    const tracked = fitPair(starts, tracker, image, lids, knownDetails);
+    const knownDetails = (tracker.framesTracked + 1) % FRAMES_PER_DETAIL === 0 ? null : last.details;
+    const [first, second] = starts.map((start, side) => fitOne(start, tracker, image, lids, knownDetails?.[side]));
+    const tracked = pairOf(first, second, lids, tracker.limits);
     if (isUsable(tracked, pupilsOnly) && Math.abs(tracked.proportion / last.proportion - 1) < MAX_CHANGE) {
       tracker.framesTracked++;
       return tracked;
@@ -141,7 +150,7 @@ export function findEyes(tracker, image, contours, options = {}) {
     return {refused: 'tooSmall', light};
   }
   const pupilOffsets =
-    tracker.framesTracked % FRAMES_PER_PUPIL === 0
+    tracker.framesTracked % FRAMES_PER_DETAIL === 0
       ? described.map((iris) => findPupil(tracker.pupil, image, lids, iris))
       : last.pupilOffsets;
   const places = described.map(({circle}, side) => remember(circle, lids.eyes[side], lids));

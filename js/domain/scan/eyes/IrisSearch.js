@@ -22,10 +22,12 @@ const ROWS = ROWS_ABOVE + DOWNWARD + Math.ceil(ARC_STEP * ARC_POINTS * RADIUS.ma
 
 /** A step of this share of the white counts half as much as any step can. */
 const HALF_STEP = 0.12;
+/** A circle this many cells beside the eye's middle scores half. */
+const OFF_CENTRE = 6;
 /** The spread of the log of an iris's share of its eye's width. */
 const SHARE_SPREAD = 0.15;
 /** A wider pair is at least this many half cells larger than the strongest, and is tried with this share of its score. */
-const WIDER_BY = 3;
+const WIDER_BY = 2;
 const FAIR_SCORE = 0.05;
 
 /** Whether the whole grid round an eye lies in the image. */
@@ -99,8 +101,7 @@ function bestCircle(buffers, radius) {
           left -= steps[centre + leftArc[i]];
           right += steps[centre + rightArc[i]];
         }
-        // A circle at the end of its sideways reach scores half.
-        const score = (left * right) / (1 + (column * column) / (SIDEWAYS * SIDEWAYS));
+        const score = (left * right) / (1 + (column * column) / (OFF_CENTRE * OFF_CENTRE));
         if (left > 0 && score > best.score) {
           best.score = score;
           best.column = column;

@@ -18,7 +18,7 @@ export const FAULT_LIMITS = {
   /** The standard error of the radius. */
   raggedEdge: 0.016,
   /** How far a side strays from the circle's curve, where 1 is as straight as the edge of a reflected window. */
-  straightEdge: 0.42,
+  straightEdge: 0.45,
   /** One over the share of a side's arc that is seen. */
   hiddenEdge: 10,
   /** The share of all four arcs that borders on pure white. */
@@ -32,9 +32,11 @@ export const FAULT_LIMITS = {
   /** The log of the ratio of the two radii. Some people's irises do differ by 6%. */
   unlikeIrises: 0.12,
   /** That log times the ragged edge: the more two irises differ, the cleaner their edges must be. */
-  unlikeAndRagged: 0.00072,
+  unlikeAndRagged: 0.00066,
   /** The log of how far the iris falls short of its usual share of the eye, as a circle on a pupil or a reflection does. */
-  smallCircle: 0.2,
+  smallCircle: 0.18,
+  /** A wider pair of circles that fits nearly as well. A reflection inside the limbus makes a false edge; skin seldom does. */
+  widerRival: 0.06,
   /** By what share the irises lie nearer or further apart than the contours. */
   divergence: 0.13,
 };
@@ -44,6 +46,9 @@ export const PUPILS_ONLY_ROOM = 2;
 
 /** The standard deviation, as a share of the PD, that faults add to a frame which is only just accepted. */
 export const MAX_FIT_ERROR = 0.013;
+
+/** The pupils, the detail round them and the nose hardly move within a face, so video reads them once in this many frames. */
+export const FRAMES_PER_DETAIL = 3;
 
 export const MIN_IRIS_PX = 19;
 /** An iris's width as a share of its eye's, from corner to corner, at any age. */
