@@ -26,9 +26,12 @@ export async function findPage(pdf, from, step = 1) {
 
 /** What `work` gives, or `{refused: 'pdfSlow'}` once the time is up. The caller then closes the PDF to stop the work. */
 export function withinPdfLimit(work) {
+  const [slow, limitMs, startedAt] = [{refused: 'pdfSlow'}, PDF_LIMIT_SECONDS * 1000, Date.now()];
   let timer;
   const timeUp = new Promise((resolve) => {
-    timer = setTimeout(() => resolve({refused: 'pdfSlow'}), PDF_LIMIT_SECONDS * 1000);
+    timer = setTimeout(() => resolve(slow), limitMs);
   });
-  return Promise.race([work, timeUp]).finally(() => clearTimeout(timer));
+  // Work that holds the thread past the limit fails before the timer can fire.
+  const judged = work.catch((error) => (Date.now() - startedAt >= limitMs ? slow : Promise.reject(error)));
+  return Promise.race([judged, timeUp]).finally(() => clearTimeout(timer));
 }

@@ -1,11 +1,36 @@
-import {isBlank, withinPdfLimit} from '../../domain/photos/PdfPages';
+import {isBlank, PDF_LIMIT_SECONDS, withinPdfLimit} from '../../domain/photos/PdfPages';
 import {PHOTO} from '../../domain/photos/PhotoFiles';
 import {isTooLarge, MAX_PIXELS} from '../../domain/prescription/PhotoRules';
 import {chooseFile} from '../Files/ChooseFile.web';
 import {loadReader} from '../Pdf/Libraries';
 import {drawJpeg} from '../Photos/CanvasJpeg.web';
 
+let deadline = Infinity;
+
+/**
+ * Makes PDF.js's scratch canvases. It draws patterns within patterns with no pause in which a timer could stop it, but
+ * asks for a canvas for each, and is refused once the page's time is up.
+ */
+class CanvasFactory {
+  create(width, height) {
+    if (Date.now() > deadline) {
+      throw new Error('The page has had its time');
+    }
+    const canvas = Object.assign(document.createElement('canvas'), {width, height});
+    return {canvas, context: canvas.getContext('2d', {willReadFrequently: true})};
+  }
+
+  reset({canvas}, width, height) {
+    Object.assign(canvas, {width, height});
+  }
+
+  destroy(made) {
+    this.reset(made, 0, 0);
+  }
+}
+
 const READING = {
+  CanvasFactory,
   isEvalSupported: false,
   isImageDecoderSupported: true,
   maxImageSize: MAX_PIXELS,
@@ -18,8 +43,8 @@ async function drawPage(page) {
   const paper = page.getViewport({scale: 1});
   const viewport = page.getViewport({scale: PHOTO.maxSide / Math.max(paper.width, paper.height)});
   const [width, height] = [viewport.width, viewport.height].map(Math.ceil);
-  const canvas = Object.assign(document.createElement('canvas'), {width, height});
-  const canvasContext = canvas.getContext('2d', {willReadFrequently: true});
+  deadline = Date.now() + PDF_LIMIT_SECONDS * 1000;
+  const {canvas, context: canvasContext} = new CanvasFactory().create(width, height);
   // For print, the fields of a filled-in form are drawn too.
   const rendering = page.render({canvasContext, viewport, intent: 'print'});
   // Printing would otherwise hold the screen until the page is done.
