@@ -8,6 +8,7 @@ async function saveBackup(page) {
   const download = page.waitForEvent('download');
   await tap(page, 'backup.export');
   expect((await download).suggestedFilename()).toMatch(/^pupil-gauge-backup-[\d-]{10}\.zip$/);
+  await expect(page.getByTestId('backup.export')).toBeEnabled();
   return readFileSync(await (await download).path());
 }
 
