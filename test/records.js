@@ -1,6 +1,7 @@
 // Builders of whole, valid records, in plain JavaScript for Jest, Playwright and the tools.
 import {DEFAULT_SETTINGS} from '../js/domain/records/Records';
 import {EMPTY_LAYOUT, planWrite} from '../js/domain/records/StoredFormat';
+import {NEW_FIELDS as NEW_IN_VERSION_2} from '../js/domain/records/Version2';
 import {NEW_FIELDS} from '../js/domain/records/Version3';
 
 /** The id of the profile that records belong to unless told otherwise. */
@@ -98,17 +99,7 @@ export const makeEye = (values) => ({
   cyl: null,
   axis: null,
   add: null,
-  intermediateAdd: null,
-  horizontalPrism: null,
-  horizontalBase: null,
-  verticalPrism: null,
-  verticalBase: null,
-  balance: false,
-  brand: null,
-  baseCurve: null,
-  diameter: null,
-  addLevel: null,
-  addDesign: null,
+  ...NEW_IN_VERSION_2.eye,
   ...NEW_FIELDS.eye,
   ...values,
 });

@@ -1,6 +1,6 @@
 import {withNewFields} from './NewFields';
 
-const NEW_FIELDS = {
+export const NEW_FIELDS = {
   profile: {fullName: null, birthDate: null, updatedAt: null},
   calibration: {scaleError: null},
   scan: {source: 'scan', updatedAt: null, scaleError: null, placedByHand: false},
