@@ -71,8 +71,12 @@ test('acceptance 12: offline, the Vault and a first Report still work', async ({
 });
 
 test('Retry works once a failed download of the libraries succeeds', async ({page}) => {
-  const libraries = /\/(?!main\.)[^/]+\.m?js$/;
-  await page.route(libraries, (route) => route.abort());
+  const libraries = /\.m?js$/;
+  // The build's files have no names, so the two libraries are told by their contents.
+  await page.route(libraries, async (route) => {
+    const response = await route.fetch();
+    await (/html2canvas-container|WorkerMessageHandler/.test(await response.text()) ? route.abort() : route.continue());
+  });
   await startWith(page);
   await tap(page, 'home.report');
   await expect(page.getByTestId('report.failed')).toBeVisible();

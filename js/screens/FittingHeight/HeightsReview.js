@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {MarkerEditor} from '../../components/measurement/MarkerEditor/MarkerEditor';
 import {MarkerPath, markerWeight, PupilMarkers} from '../../components/measurement/Markers';
 import {useLanguage} from '../../components/order/useLanguage';
@@ -9,33 +10,29 @@ import {Txt} from '../../components/ui/Txt';
 import {BOTTOMS, bottomLine, frameRegionOf, guessBottoms, judgeMarkers} from '../../domain/fitting/LensBottoms';
 import {describeHeights} from '../../domain/frame/FrameText';
 import {movedPoint, nudgePx, PUPILS} from '../../domain/optics/MarkerEdits';
+import {type} from '../../theme';
 import {useSaveHeights} from './useSaveHeights';
 
 const LOUPE_IN_IRISES = 1.6;
 /** A lens's bottom is found to a few tenths of a millimetre, and starts far from its place. */
 const BOTTOM_STEPS = 3;
 
-function Outcome({outcome: {heights, problem, next}, labelOf}) {
-  const language = useLanguage();
-  const {t} = language;
-  if (!heights) {
-    const texts = {unplaced: t('markers.place', {marker: next && labelOf(next)}), stray: t('markers.stray')};
-    return (
-      <Txt role="status" bold center color={next ? 'text' : 'danger'} testID="fitting.instruction">
-        {texts[problem] ?? t('fitting.checkLines')}
-      </Txt>
-    );
+/** What to do next, what is wrong, or the heights. */
+function statusOf({heights, problem, next}, labelOf, language) {
+  const {t, format} = language;
+  if (heights) {
+    return `${describeHeights(heights, language)}\n${t('pd.plusMinus', {error: format.unbrokenMm(heights.errorMm)})}`;
   }
-  return (
-    <Txt role="status" bold center testID="fitting.measured">
-      {`${describeHeights(heights, language)} · ${t('pd.plusMinus', {error: language.format.unbrokenMm(heights.errorMm)})}`}
-    </Txt>
-  );
+  if (next) {
+    return next === BOTTOMS[0] ? t('fitting.bottomHint') : t('markers.place', {marker: labelOf(next)});
+  }
+  return problem === 'stray' ? t('markers.stray') : t('fitting.checkLines');
 }
 
 /** The photo with the frame on, where the user sets the bottom of each lens under the loupe. */
 export function HeightsReview({capture, order, onRetake}) {
-  const {t} = useLanguage();
+  const language = useLanguage();
+  const {t} = language;
   const [edits, setEdits] = useState({});
   const [active, setActive] = useState(BOTTOMS[0]);
   const isEdited = Object.keys(edits).length > 0;
@@ -49,7 +46,7 @@ export function HeightsReview({capture, order, onRetake}) {
     name,
     motion: 'free',
     label: labelOf(name),
-    hint: PUPILS.includes(name) ? t('markers.pupilHint') : null,
+    hint: PUPILS.includes(name) ? t('markers.pupilHint') : t('fitting.bottomHint'),
     focus: markers[name],
     step: BOTTOMS.includes(name) ? BOTTOM_STEPS * nudgePx({irisPx: capture.irisPx}) : nudgePx(capture),
     change: (by) => setEdits({...edits, [name]: movedPoint(markers[name], by, region)}),
@@ -66,30 +63,35 @@ export function HeightsReview({capture, order, onRetake}) {
     );
   };
   const footer = (
-    <>
-      <Outcome outcome={outcome} labelOf={labelOf} />
-      <ButtonRow>
-        <PillButton
-          kind="secondary"
-          label={t('result.retake')}
-          disabled={saving}
-          onPress={onRetake}
-          testID="fitting.review.retake"
-        />
-        <PillButton
-          icon="check"
-          label={t('common.save')}
-          busy={saving}
-          disabled={!outcome.heights}
-          onPress={() => save(outcome.heights)}
-          testID="fitting.review.save"
-        />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <PillButton
+        kind="secondary"
+        label={t('result.retake')}
+        disabled={saving}
+        onPress={onRetake}
+        testID="fitting.review.retake"
+      />
+      <PillButton
+        icon="check"
+        label={t('common.save')}
+        busy={saving}
+        disabled={!outcome.heights}
+        onPress={() => save(outcome.heights)}
+        testID="fitting.review.save"
+      />
+    </ButtonRow>
   );
   return (
     <Screen title={t('fitting.title')} footer={footer} testID="fitting.review">
-      <Txt center>{t('fitting.bottomHint')}</Txt>
+      <Txt
+        role="status"
+        bold
+        center
+        color={outcome.heights || outcome.next ? 'text' : 'danger'}
+        style={styles.status}
+        testID="fitting.status">
+        {statusOf(outcome, labelOf, language)}
+      </Txt>
       <MarkerEditor
         open
         photo={capture.photo}
@@ -108,3 +110,6 @@ export function HeightsReview({capture, order, onRetake}) {
     </Screen>
   );
 }
+
+// Room for the usual status, so that the nudge buttons keep their place under a tapping finger.
+const styles = StyleSheet.create({status: {minHeight: 2 * type.body.lineHeight}});

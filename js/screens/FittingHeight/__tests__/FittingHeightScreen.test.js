@@ -100,5 +100,5 @@ test('with no sensor it asks how the phone was held, and states a wider error', 
     await press(answer);
   }
   await setLensBottoms(IN_FRAME);
-  expect(await find('fitting.measured')).toHaveTextContent(/±2.9\smm/);
+  expect(await find('fitting.status')).toHaveTextContent(/±2.9\smm/);
 });
