@@ -3,6 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import {describeLids} from '../../js/domain/scan/eyes/Lids';
+import {drawCardStages} from './cardStages';
 import {drawEyeStages} from './eyeStages';
 
 const WIDTH_PX = 1200;
@@ -28,7 +29,8 @@ export async function writeStagePictures(photo, prefix) {
   const start = `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="${Object.values(view).join(' ')}">
     <image width="${width}" height="${height}" href="data:image/jpeg;base64,${grey.toString('base64')}"/>`;
   mkdirSync(path.dirname(prefix), {recursive: true});
-  for (const [step, {name, svg}] of drawEyeStages(photo).entries()) {
+  const stages = [...drawEyeStages(photo), ...(photo.withCard ? drawCardStages(photo) : [])];
+  for (const [step, {name, svg}] of stages.entries()) {
     await sharp(Buffer.from(`${start}${svg}</svg>`), {unlimited: true}).toFile(`${prefix}-${step + 1}-${name}.png`);
   }
 }

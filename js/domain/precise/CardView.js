@@ -1,5 +1,5 @@
 import {centreOf} from '../scan/ReadFrame';
-import {CARD_MM, cardInSpace, cardPose} from './Card';
+import {CARD_MM, cardInSpace, cardPose} from './IdCard';
 import {clearanceOverEyes} from './EyeBand';
 import {nearestCard} from './NearestCard';
 

@@ -1,5 +1,5 @@
 import {leastSquares} from './LeastSquares';
-import {CARD_MM, cardInSpace} from './Card';
+import {CARD_MM, cardInSpace} from './IdCard';
 
 const SIGNS = [
   [-1, -1],

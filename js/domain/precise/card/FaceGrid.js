@@ -29,6 +29,12 @@ export function toPixels(place, {x, y}) {
   return {x: place.x + x * place.dx - y * place.dy, y: place.y + x * place.dy + y * place.dx};
 }
 
+/** The same grid, moved down the face by this many distances between the eyes. */
+export function lowered(place, spans) {
+  'worklet';
+  return {...place, ...toPixels(place, {x: 0, y: spans * SPAN_CELLS})};
+}
+
 export function toCells(place, point) {
   'worklet';
   const x = (point.x - place.x) / place.cellPx ** 2;

@@ -1,26 +1,28 @@
-import {toPixels} from './FaceGrid';
-import {WIDE_MM, fitCard} from './FitCard';
-import {createProfile} from './Profile';
-import {cardReading} from './Reading';
-import {advanceSearch, createSearch} from './Search';
-import {createView} from './View';
+import {advanceSearch, createSearch} from './CardSearch';
+import {createView} from './FinderView';
+import {widthOf} from './Perspective';
+import {createProfile} from './RayEdges';
+import {refineOutline} from './RefineOutline';
+import {SCORE, TRACE} from './Tuning';
+
+/** What the rest of the app is told of a fit. */
+export function cardReading({corners, refused}) {
+  'worklet';
+  return refused ? {refused} : {corners, widthPx: widthOf(corners)};
+}
 
 /**
- * Finds a bank-sized card on the forehead in one photo, given the centres of the eyes at its left and right.
- * Gives {corners: [tl, tr, br, bl], widthPx}, where the card's straight edges meet, or {refused}: see Reading.js.
+ * Finds a bank-sized card on the forehead in one photo, given the centres of the eyes at its left and right. Gives
+ * {corners: [tl, tr, br, bl], widthPx}, where the card's straight edges meet, or {refused}: 'noCard', 'cardUnderNose',
+ * 'cardCovered', 'cardOutOfFrame', 'cardWrongShape' or 'cardUnclear'.
  */
 export function findCard(image, eyes) {
-  const view = createView(createProfile(), image, eyes);
-  if (!view) {
-    return {refused: 'noCard'};
-  }
+  const view = createView(createProfile(), image, eyes, SCORE.min.photo);
   const search = createSearch();
-  let found = null;
+  let found = view ? null : {refused: 'noCard'};
   while (!found) {
     found = advanceSearch(search, view);
   }
   // A second fit, from the first one's corners, is more exact and must agree that this is a card.
-  const guess = found.cells?.map((corner) => toPixels(view.place, corner));
-  const fit = guess && found.refused !== 'noCard' ? fitCard(view, guess, WIDE_MM) : found;
-  return cardReading(view, fit);
+  return cardReading(found.refused ? found : refineOutline(view, found.corners, TRACE.wideMm));
 }

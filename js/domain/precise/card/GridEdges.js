@@ -1,12 +1,6 @@
 import {createBuffer} from '../../scan/Sampling';
 import {COLUMNS, ROWS} from './FaceGrid';
-
-/** Chroma varies less than luma, and hair and shadows hardly show in it, so its squared change counts this much more. */
-export const CHROMA_WEIGHT = 7;
-/** Changes across two cells, in luma levels: the faintest edge, and the one that gets half a vote. */
-const FAINTEST = 6;
-const HALF_VOTE = 14;
-const STEEPEST = 0.6;
+import {EDGES, LINES} from './Tuning';
 
 export function createEdges() {
   'worklet';
@@ -18,7 +12,7 @@ export function createEdges() {
  * Finds the grid's level edges, or its upright ones. An edge runs `along` one axis and is placed `across` it.
  *
  * Marks each cell where the colour changes faster than in the cells on either side: with a `weight` from 0 to 1, the
- * edge's exact place `across`, and its `slope`. Weights level off, so that a faint, long edge beats a bold, short one.
+ * edge's exact place `across`, and its `slope`.
  */
 export function findEdges({weight, across, slope}, {luma, cb, cr}, isLevel) {
   'worklet';
@@ -26,8 +20,9 @@ export function findEdges({weight, across, slope}, {luma, cb, cr}, isLevel) {
   const breadth = isLevel ? ROWS : COLUMNS;
   const a = isLevel ? 1 : COLUMNS;
   const c = isLevel ? COLUMNS : 1;
-  const chromaWeight = CHROMA_WEIGHT;
-  const least = FAINTEST * FAINTEST;
+  const {chromaWeight, halfVote} = EDGES;
+  const maxSlope = LINES.slopes.max;
+  const faintest = EDGES.minStrength ** 2;
   weight.fill(0);
   for (let along = 1; along < length - 1; along++) {
     let before = Infinity;
@@ -37,7 +32,7 @@ export function findEdges({weight, across, slope}, {luma, cb, cr}, isLevel) {
       const dCb = cb[next + c] - cb[next - c];
       const dCr = cr[next + c] - cr[next - c];
       const after = dLuma * dLuma + chromaWeight * (dCb * dCb + dCr * dCr);
-      if (peak > least && peak > before && peak >= after) {
+      if (peak > faintest && peak > before && peak >= after) {
         const at = next - c;
         const lumaAlong = luma[at + a] - luma[at - a];
         const sideways =
@@ -47,11 +42,11 @@ export function findEdges({weight, across, slope}, {luma, cb, cr}, isLevel) {
             chromaWeight *
             ((cb[next] - cb[at - c]) * (cb[at + a] - cb[at - a]) + (cr[next] - cr[at - c]) * (cr[at + a] - cr[at - a]));
         const tilt = -sideways / (2 * peak);
-        if (tilt < STEEPEST && tilt > -STEEPEST) {
+        if (tilt < maxSlope && tilt > -maxSlope) {
           const low = Math.sqrt(before);
           const top = Math.sqrt(peak);
           const high = Math.sqrt(after);
-          weight[at] = top / (top + HALF_VOTE);
+          weight[at] = top / (top + halfVote);
           across[at] = place - 1 + (low - high) / (2 * (low - 2 * top + high));
           slope[at] = tilt;
         }

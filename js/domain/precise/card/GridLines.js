@@ -1,38 +1,30 @@
-// Straight lines among the grid's edges, by a Hough transform. A line is {offset, slope, sums, ends}: it lies at
-// offset + slope × along, sums[along] is the weight of its edges up to there, and `ends` is from endsOf.
+// Straight lines among the grid's edges, by a Hough transform. A line is {offset, slope, sums}: it lies at
+// offset + slope × along, and sums[along] is the weight of its edges up to there.
 import {createBuffer} from '../../scan/Sampling';
 import {COLUMNS, ROWS} from './FaceGrid';
+import {LINES} from './Tuning';
 
-const SLOPE_STEP = 0.03;
-/** Slopes tried to either side of level and of upright. Perspective tips the sides further than the top and bottom. */
-const SLOPE_STEPS = {level: 14, upright: 18};
-/** An edge votes for lines within this many steps of its own slope. */
-const VOTE_STEPS = 5;
-/** How far an edge may be from a line that it is on, in cells and in slope. */
-const ON_LINE = {cells: 0.65, slope: 0.25};
-const LEAST_WEIGHT = {level: 9, upright: 4.5};
-const MOST_LINES = {level: 18, upright: 30};
-const PEAKS_PER_LINE = 5;
-/** In cells: the shortest stretch of a line whose ends count, and the gaps that it may have. */
-const STRETCH = {shortest: 7, gap: 2};
+/** Slopes tried to either side of level, or of upright. */
+const SLOPE_STEPS = Math.floor(LINES.slopes.max / LINES.slopes.step);
 
 export function createVotes() {
   'worklet';
-  return {votes: createBuffer((2 * SLOPE_STEPS.upright + 1) * COLUMNS), taken: createBuffer(COLUMNS * ROWS)};
+  return {votes: createBuffer((2 * SLOPE_STEPS + 1) * COLUMNS), taken: createBuffer(COLUMNS * ROWS)};
 }
 
-function castVotes(votes, edges, steps) {
+function castVotes(votes, edges) {
   'worklet';
   const {length, breadth, alongStep, acrossStep, weight, across, slope} = edges;
+  const [steps, slopeStep, spread] = [SLOPE_STEPS, LINES.slopes.step, Math.round(LINES.maxTurn / LINES.slopes.step)];
   votes.fill(0);
   for (let along = 1; along < length - 1; along++) {
-    const shift = (along - length / 2) * SLOPE_STEP;
+    const shift = (along - length / 2) * slopeStep;
     for (let at = along * alongStep, end = at + breadth * acrossStep; at < end; at += acrossStep) {
       const vote = weight[at];
       if (vote > 0) {
-        const own = Math.round(slope[at] / SLOPE_STEP);
-        const first = own - VOTE_STEPS < -steps ? -steps : own - VOTE_STEPS;
-        const last = own + VOTE_STEPS > steps ? steps : own + VOTE_STEPS;
+        const own = Math.round(slope[at] / slopeStep);
+        const first = own - spread < -steps ? -steps : own - spread;
+        const last = own + spread > steps ? steps : own + spread;
         let middle = across[at] - first * shift;
         for (let row = (first + steps) * breadth, stop = (last + steps) * breadth; row <= stop; row += breadth) {
           if (middle >= 0 && middle < breadth - 1) {
@@ -48,63 +40,47 @@ function castVotes(votes, edges, steps) {
   }
 }
 
-function peaksOf(votes, {length, breadth}, steps, least) {
+function peaksOf(votes, {length, breadth}, minWeight) {
   'worklet';
   const peaks = [];
-  for (let step = 1 - steps; step < steps; step++) {
-    for (let bin = 1, at = (step + steps) * breadth + 1; bin < breadth - 1; bin++, at++) {
+  for (let step = 1 - SLOPE_STEPS; step < SLOPE_STEPS; step++) {
+    for (let bin = 1, at = (step + SLOPE_STEPS) * breadth + 1; bin < breadth - 1; bin++, at++) {
       const count = votes[at];
-      if (count > least && count > votes[at - 1] && count >= votes[at + 1]) {
-        if (count > votes[at - breadth] && count >= votes[at + breadth]) {
-          const total = votes[at - 1] + count + votes[at + 1];
-          const middle = bin + (votes[at + 1] - votes[at - 1]) / total;
-          const slope = step * SLOPE_STEP;
-          peaks.push({offset: middle - (slope * length) / 2, slope, count});
-        }
+      const isPeak = count > minWeight && count > votes[at - 1] && count >= votes[at + 1];
+      if (isPeak && count > votes[at - breadth] && count >= votes[at + breadth]) {
+        const middle = bin + (votes[at + 1] - votes[at - 1]) / (votes[at - 1] + count + votes[at + 1]);
+        const slope = step * LINES.slopes.step;
+        peaks.push({offset: middle - (slope * length) / 2, slope, count});
       }
     }
   }
   return peaks.sort((a, b) => b.count - a.count);
 }
 
-/** The cells on a line, as pairs of `along` and index. Only runs of three or more count: hair gives scattered ones. */
+/** The cells on a line, as pairs of `along` and index. */
 function cellsOn(edges, {offset, slope}) {
   'worklet';
   const {length, breadth, alongStep, acrossStep, weight, across, slope: slopes} = edges;
-  const {cells: near, slope: parallel} = ON_LINE;
+  const {cells: nearCells, slope: nearSlope} = LINES.near;
   const cells = [];
-  let run = 0;
   for (let along = 1, place = offset + slope; along < length; along++, place += slope) {
-    let isOn = false;
     if (place >= 0 && place < breadth - 1) {
       let at = along * alongStep + (place | 0) * acrossStep; // eslint-disable-line no-bitwise
       at += weight[at] > 0 ? 0 : acrossStep;
-      if (weight[at] > 0) {
-        const gap = across[at] - place;
-        const turn = slopes[at] - slope;
-        isOn = gap < near && gap > -near && turn < parallel && turn > -parallel;
-        if (isOn) {
-          cells.push(along, at);
-          run++;
-        }
+      const gap = across[at] - place;
+      const turn = slopes[at] - slope;
+      if (weight[at] > 0 && gap < nearCells && gap > -nearCells && turn < nearSlope && turn > -nearSlope) {
+        cells.push(along, at);
       }
-    }
-    if (!isOn && run > 0) {
-      cells.length -= run < 3 ? 2 * run : 0;
-      run = 0;
     }
   }
   return cells;
 }
 
 /** The least-squares line through cells. */
-export function fitCells({weight, across}, cells) {
+function fitCells({weight, across}, cells) {
   'worklet';
-  let sum = 0;
-  let x = 0;
-  let y = 0;
-  let xx = 0;
-  let xy = 0;
+  let [sum, x, y, xx, xy] = [0, 0, 0, 0, 0];
   for (let i = 0; i < cells.length; i += 2) {
     const share = weight[cells[i + 1]];
     const moment = share * cells[i];
@@ -128,22 +104,6 @@ function freeWeight(weight, taken, cells) {
   return sum;
 }
 
-/** Where a line's well-seen stretches start, and where they stop. */
-function endsOf(cells) {
-  'worklet';
-  const ends = [[], []];
-  for (let i = 0, start = cells[0]; i < cells.length; i += 2) {
-    if (!(cells[i + 2] - cells[i] <= STRETCH.gap + 1)) {
-      if (cells[i] - start >= STRETCH.shortest) {
-        ends[0].push(start);
-        ends[1].push(cells[i]);
-      }
-      start = cells[i + 2];
-    }
-  }
-  return [ends[0].slice(0, 2), ends[1].slice(-2)];
-}
-
 function claim(edges, taken, line, cells) {
   'worklet';
   const sums = [0];
@@ -155,32 +115,32 @@ function claim(edges, taken, line, cells) {
     }
     sums.push(sum);
   }
-  return {offset: line.offset, slope: line.slope, sums, ends: endsOf(cells)};
+  return {offset: line.offset, slope: line.slope, sums};
 }
 
-/** Fits a rough line to the edges on it and marks them as taken. Null if less than `least` of their weight was free. */
-export function takeLine(edges, taken, rough, least) {
+/** Fits a rough line to the edges on it and marks them as taken. Null if less than `minWeight` of their weight was free. */
+function takeLine(edges, taken, rough, minWeight) {
   'worklet';
   const near = cellsOn(edges, rough);
-  if (freeWeight(edges.weight, taken, near) < least / 2) {
+  if (freeWeight(edges.weight, taken, near) < minWeight / 2) {
     return null;
   }
   const line = fitCells(edges, cellsOn(edges, fitCells(edges, near)));
   const cells = cellsOn(edges, line);
-  return freeWeight(edges.weight, taken, cells) < least ? null : claim(edges, taken, line, cells);
+  return freeWeight(edges.weight, taken, cells) < minWeight ? null : claim(edges, taken, line, cells);
 }
 
 /** The strongest distinct lines among `edges`. */
 export function findLines({votes, taken}, edges) {
   'worklet';
-  const kind = edges.isLevel ? 'level' : 'upright';
-  const least = LEAST_WEIGHT[kind];
-  castVotes(votes, edges, SLOPE_STEPS[kind]);
-  const peaks = peaksOf(votes, edges, SLOPE_STEPS[kind], least).slice(0, PEAKS_PER_LINE * MOST_LINES[kind]);
+  // A card's top and bottom are longer than its sides, and less hidden by fingers.
+  const [minWeight, count] = edges.isLevel ? [2 * LINES.minWeight, LINES.count / 2] : [LINES.minWeight, LINES.count];
+  castVotes(votes, edges);
+  const peaks = peaksOf(votes, edges, minWeight).slice(0, LINES.peaks);
   const lines = [];
   taken.fill(0);
-  for (let i = 0; i < peaks.length && lines.length < MOST_LINES[kind]; i++) {
-    const line = takeLine(edges, taken, peaks[i], least);
+  for (let i = 0; i < peaks.length && lines.length < count; i++) {
+    const line = takeLine(edges, taken, peaks[i], minWeight);
     if (line) {
       lines.push(line);
     }

@@ -1,10 +1,9 @@
-import {CARD_MM} from '../Card';
+import {CARD_MM} from '../IdCard';
 import {distanceBetween} from '../../optics/Pd';
+import {VIEW} from './Tuning';
 
 /** Focal lengths tried between a lens's shortest and longest. */
 const FOCAL_STEPS = 10;
-/** The sine of the furthest that a card can lean: 35° with the forehead, and a nod. */
-const STEEPEST = 0.68;
 
 export function widthOf(corners) {
   'worklet';
@@ -14,10 +13,7 @@ export function widthOf(corners) {
 /** The perspective map that carries millimetres from a card's top left corner to corners [tl, tr, br, bl]. */
 export function perspectiveOf(corners) {
   'worklet';
-  const p = corners[0];
-  const q = corners[1];
-  const r = corners[2];
-  const s = corners[3];
+  const [p, q, r, s] = corners;
   const bendX = p.x - q.x + r.x - s.x;
   const bendY = p.y - q.y + r.y - s.y;
   const area = (q.x - r.x) * (s.y - r.y) - (s.x - r.x) * (q.y - r.y);
@@ -45,7 +41,7 @@ export function shapeError(corners, lens) {
   'worklet';
   const {across, down} = perspectiveOf(corners);
   const growth = (lens.longest / lens.shortest) ** (2 / FOCAL_STEPS);
-  let least = Infinity;
+  let smallest = Infinity;
   for (let i = 0; i < lens.centres.length; i++) {
     const {x, y} = lens.centres[i];
     const ax = across.x - x * across.z;
@@ -58,9 +54,9 @@ export function shapeError(corners, lens) {
       const skew = (ax * dx + ay * dy + focal2 * across.z * down.z) / aa;
       const stretch = Math.sqrt(dd / aa) - 1;
       const error = skew * skew + stretch * stretch;
-      const isUpright = focal2 * down.z * down.z < STEEPEST * STEEPEST * dd;
-      least = isUpright && error < least ? error : least;
+      const isUpright = focal2 * down.z * down.z < VIEW.maxLeanSine ** 2 * dd;
+      smallest = isUpright && error < smallest ? error : smallest;
     }
   }
-  return Math.sqrt(least);
+  return Math.sqrt(smallest);
 }

@@ -1,16 +1,11 @@
 // The edges that short rays meet as they cross a guess at one side of the card. Places are in millimetres: `along`
 // the guess from its middle, and `out` from it, away from the card.
-import {CARD_MM} from '../Card';
-import {edgesAlong, likeness} from './Profile';
+import {CARD_MM} from '../IdCard';
+import {edgesAlong, likeness} from './RayEdges';
+import {EDGES, TRACE} from './Tuning';
 
 /** The rays stop this far from the corners, a little way into their curves. */
 const END_MM = 2;
-/** The strength at which an edge gets half a vote. */
-const HALF_VOTE = 12;
-/** Edges on neighbouring rays are one run when they are this near, allowing for a slope, and this alike. */
-const JOIN = {mm: 0.22, slope: 0.08, likeness: 0.7};
-/** A run must reach this far. Hair, noise and the curve of a finger give shorter ones. */
-const SHORTEST_RUN_MM = 1.5;
 
 /** How far inside the straight side the card's edge is, at a distance from the corner. */
 function curveAt(mm) {
@@ -29,7 +24,8 @@ export function readSidePoints(profile, image, side, reachMm) {
   const startMm = -reachMm - 2 * stepMm;
   const count = Math.ceil((-2 * startMm) / stepMm) + 1;
   const spacingMm = (2 * (halfMm - END_MM)) / (rays - 1);
-  const joinMm = JOIN.mm + JOIN.slope * spacingMm;
+  const {binMm: joinMm, minRunMm} = TRACE;
+  const {minLikeness, halfVote} = EDGES;
   const points = [];
   for (let ray = 0, lastFirst = 0; ray < rays; ray++) {
     const mm = ray * spacingMm - halfMm + END_MM;
@@ -45,13 +41,13 @@ export function readSidePoints(profile, image, side, reachMm) {
       let run = null;
       for (let j = lastFirst; j < first && !run; j++) {
         const gap = points[j].out - place;
-        run = gap < joinMm && gap > -joinMm && likeness(points[j].edge, edge) > JOIN.likeness ? points[j].run : null;
+        run = gap < joinMm && gap > -joinMm && likeness(points[j].edge, edge) > minLikeness ? points[j].run : null;
       }
       run = run ?? {from: mm, to: mm};
       run.to = mm;
-      points.push({along: mm, arch, out: place, weight: edge.strength / (edge.strength + HALF_VOTE), edge, run});
+      points.push({along: mm, arch, out: place, weight: edge.strength / (edge.strength + halfVote), edge, run});
     }
     lastFirst = first;
   }
-  return points.filter(({run}) => run.to - run.from >= SHORTEST_RUN_MM);
+  return points.filter(({run}) => run.to - run.from >= minRunMm);
 }

@@ -1,6 +1,6 @@
 import {CARD_PATTERNS} from '../../../../sample/DrawnCard';
 import {findCard} from '../index';
-import {cornerError, photograph} from './photograph';
+import {UNDER_NOSE, cornerError, photograph} from './photograph';
 
 const fingersOn = (edge, alongs, overMm = 15) => alongs.map((along) => ({edge, along, overMm}));
 /** A green and a skin colour of the same luma, with no print or shadow to give the card away. */
@@ -36,13 +36,17 @@ test.each([
   expect(cornerError(found.corners, card)).toBeLessThan(0.005);
 });
 
-test.each([1.5, 2, 2.5, 4])('does not take a panel %d mm inside the edge for the card', async (insetMm) => {
+test.each([2, 2.5, 4])('finds the edge, and not a panel %d mm inside it', async (insetMm) => {
   const {image, pupils, card} = await photograph({card: {colour: '#8a8a8a', ink: '#ffffff', frame: {insetMm}}});
-  expect(cornerError(findCard(image, pupils).corners ?? card.corners, card)).toBeLessThan(0.005);
+  const found = findCard(image, pupils);
+  expect(found.refused).toBeUndefined();
+  expect(cornerError(found.corners, card)).toBeLessThan(0.005);
 });
 
 test.each([
   ['noCard', 'a bare forehead', {card: null}],
+  ['cardUnderNose', 'a card under the nose', UNDER_NOSE],
+  ['cardUnclear', 'a panel 1.5 mm inside the edge', {card: {colour: '#8a8a8a', ink: '#ffffff', frame: {insetMm: 1.5}}}],
   ['cardOutOfFrame', 'a card that runs off the top', {offset: {x: 0, y: -45}}],
   ['cardCovered', 'a hand over one side', {card: {fingers: fingersOn('right', [-1.1, -0.37, 0.37, 1.1], 18)}}],
   ['cardWrongShape', 'a business card', {card: {sizeMm: [88.9, 50.8], cornerMm: 0}}],

@@ -1,6 +1,6 @@
 import {createRandom} from '../../../../../tools/face/Random';
 import {SEARCH_FRAMES, trackCard} from '../index';
-import {cornerError, photograph} from './photograph';
+import {UNDER_NOSE, cornerError, photograph} from './photograph';
 
 const FOCAL_PX = 1380;
 
@@ -53,6 +53,16 @@ test('keeps saying what is wrong while it searches again', async () => {
   for (let frame = 0; frame < 2 * SEARCH_FRAMES; frame++) {
     expect(watch(tracker, covered, 1)).toEqual({refused: 'cardCovered'});
   }
+});
+
+test('keeps saying that a card is under the nose, and finds it once it is moved up', async () => {
+  const tracker = {};
+  const [low, raised] = await Promise.all([photograph(UNDER_NOSE), photograph()]);
+  watch(tracker, low, 2 * SEARCH_FRAMES);
+  for (let frame = 0; frame < 2 * SEARCH_FRAMES; frame++) {
+    expect(watch(tracker, low, 1)).toEqual({refused: 'cardUnderNose'});
+  }
+  expect(cornerError(watch(tracker, raised, 3 * SEARCH_FRAMES).corners, raised.card)).toBeLessThan(0.005);
 });
 
 test('uses the focal length to refuse a round-cornered business card that leans', async () => {

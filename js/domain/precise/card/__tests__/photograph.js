@@ -2,6 +2,8 @@ import {drawFace} from '../../../../sample/DrawnFace';
 import {renderImage} from '../../../../../tools/face/render';
 import {distanceBetween} from '../../../optics/Pd';
 
+export const UNDER_NOSE = {offset: {x: 0, y: -30}, card: {y: 72, aheadMm: 22, pitch: 0}};
+
 /** The forehead of a drawn face that holds a card, as {image, ...truth}. */
 export async function photograph(options, camera) {
   const drawing = drawFace({

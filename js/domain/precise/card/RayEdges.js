@@ -1,18 +1,16 @@
 // Reads the colours along a short line of the full-size frame, and finds the edges that it crosses.
 import {createBuffer, isInside, sampleLine} from '../../scan/Sampling';
-import {CHROMA_WEIGHT} from './GridEdges';
+import {EDGES, TRACE} from './Tuning';
 
-const LONGEST = 74;
-/** The faintest edge, in luma levels. */
-const FAINTEST = 7.5;
-/** An edge is placed at the middle of where its gradient is above this share of its peak, which suits motion blur. */
-const CREST = 0.6;
-/** A camera's sharpening leaves a weak echo to each side of an edge. */
-const ECHO = {samples: 5, share: 0.33};
+/** The distance between a ray's samples in millimetres, for a card of `pxPerMm`. */
+export function sampleMm(pxPerMm) {
+  'worklet';
+  return Math.max(EDGES.step.mm, EDGES.step.minPx / pxPerMm);
+}
 
 export function createProfile() {
   'worklet';
-  const [luma, cb, cr, change] = [0, 1, 2, 3].map(() => createBuffer(LONGEST));
+  const [luma, cb, cr, change] = [0, 1, 2, 3].map(() => createBuffer(Math.ceil((3 * TRACE.wideMm) / EDGES.step.mm)));
   return {luma, cb, cr, change};
 }
 
@@ -23,10 +21,8 @@ function sampleChroma(chroma, startX, startY, stepX, stepY, count, cb, cr) {
   let x = startX / 2 - 0.5;
   let y = startY / 2 - 0.5;
   for (let i = 0; i <= count; i += 2, x += stepX, y += stepY) {
-    /* eslint-disable no-bitwise -- the quickest way to round down in Hermes */
-    const column = x | 0;
-    const row = y | 0;
-    /* eslint-enable no-bitwise */
+    const column = x | 0; // eslint-disable-line no-bitwise
+    const row = y | 0; // eslint-disable-line no-bitwise
     const fx = x - column;
     const fy = y - row;
     const d = fx * fy;
@@ -48,11 +44,8 @@ function sampleChroma(chroma, startX, startY, stepX, stepY, count, cb, cr) {
 function leavesShadow({luma, cb, cr}, inner, outer) {
   'worklet';
   const ratio = luma[inner] / luma[outer];
-  if (ratio < 0.35) {
-    return false;
-  }
   const hueShift = Math.hypot(cb[inner] - 128 - ratio * (cb[outer] - 128), cr[inner] - 128 - ratio * (cr[outer] - 128));
-  return hueShift < 3 + 0.1 * (luma[outer] - luma[inner]);
+  return ratio > EDGES.shadow.minLight && hueShift < EDGES.shadow.maxHueShift + (luma[outer] - luma[inner]) / 10;
 }
 
 /** The edge whose squared change peaks at a sample, or null if that is a ripple on a stronger one. */
@@ -60,14 +53,15 @@ function edgeAt(profile, peak, count) {
   'worklet';
   const {luma, cb, cr, change} = profile;
   const top = change[peak];
-  const echoOf = top / (ECHO.share * ECHO.share);
-  const end = peak + ECHO.samples < count - 3 ? peak + ECHO.samples : count - 3;
-  for (let i = peak - ECHO.samples > 2 ? peak - ECHO.samples : 2; i <= end; i++) {
+  const {echo, crest: crestShare} = EDGES;
+  const echoOf = top / (echo.share * echo.share);
+  const end = peak + echo.samples < count - 3 ? peak + echo.samples : count - 3;
+  for (let i = peak - echo.samples > 2 ? peak - echo.samples : 2; i <= end; i++) {
     if (change[i] > echoOf) {
       return null;
     }
   }
-  const crest = CREST * CREST * top;
+  const crest = crestShare * crestShare * top;
   let first = peak;
   let last = peak;
   while (first > 2 && change[first - 1] > crest) {
@@ -83,7 +77,7 @@ function edgeAt(profile, peak, count) {
     if (change[i] > top) {
       return null;
     }
-    const above = Math.sqrt(change[i]) - CREST * height;
+    const above = Math.sqrt(change[i]) - crestShare * height;
     sum += above;
     moment += above * i;
   }
@@ -110,7 +104,7 @@ export function edgesAlong(profile, image, x, y, stepX, stepY, count) {
     return [];
   }
   const {luma, cb, cr, change} = profile;
-  const chromaWeight = CHROMA_WEIGHT;
+  const chromaWeight = EDGES.chromaWeight;
   sampleLine(image, x, y, stepX, stepY, count, luma, 0);
   sampleChroma(image.chroma, x, y, stepX, stepY, count, cb, cr);
   // The change at a sample is the two samples after it less the two before, squared.
@@ -130,29 +124,21 @@ export function edgesAlong(profile, image, x, y, stepX, stepY, count) {
     crStep = crNext;
   }
   const edges = [];
-  const least = 4 * FAINTEST * FAINTEST;
+  const faintest = 4 * EDGES.minStrength ** 2;
   for (let i = 3, end = count - 3; i < end; i++) {
     const here = change[i];
-    if (here > least && here > change[i - 1] && here >= change[i + 1]) {
-      const edge = edgeAt(profile, i, count);
-      if (edge) {
-        edges.push(edge);
-      }
+    const edge = here > faintest && here > change[i - 1] && here >= change[i + 1] && edgeAt(profile, i, count);
+    if (edge) {
+      edges.push(edge);
     }
   }
   return edges;
 }
 
-/** The distance between a profile's samples in millimetres, for a card of `pxPerMm`. */
-export function sampleMm(pxPerMm) {
-  'worklet';
-  return Math.max(0.25, 0.65 / pxPerMm);
-}
-
 /** Whether two edges change colour the same way: 1 if so, and -1 if one undoes the other. */
 export function likeness(a, b) {
   'worklet';
-  const weight = CHROMA_WEIGHT;
+  const weight = EDGES.chromaWeight;
   const aa = a.luma * a.luma + weight * (a.cb * a.cb + a.cr * a.cr);
   const bb = b.luma * b.luma + weight * (b.cb * b.cb + b.cr * b.cr);
   return (a.luma * b.luma + weight * (a.cb * b.cb + a.cr * b.cr)) / Math.sqrt(aa * bb);
