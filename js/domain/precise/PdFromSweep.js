@@ -5,7 +5,7 @@ import {solvePd} from './SolvePd';
 // Standard deviations, as shares of the PD.
 const SPAN_ERROR = {found: 0.0025, foundOnce: 0.01, cornersByHand: 0.009, unclearEyes: 0.004, pupilsByHand: 0.01};
 /** For what no simulation shows: bent and worn cards, real lenses and real eyes. */
-const ALLOWANCE = 0.005;
+const ALLOWANCE = 0.007;
 
 /**
  * The iris reads the same at both distances only if the eyes held the lens; a far gaze parts the two by 2% or more.

@@ -4,11 +4,11 @@ import {PUPIL_AHEAD_MM} from '../optics/Pd';
 const RADIANS = Math.PI / 180;
 
 /**
- * A card rests on the brow, however high it is held. On a model of scanned adult heads, its plane passes this far
+ * A card rests on the forehead. On a model of scanned adult heads, its plane passes this far
  * ahead of the eyes' centres of rotation at that height above them.
  */
-const BROW_AHEAD_MM = {mean: 27.5, sd: 3.8};
-const BROW_ABOVE_MM = 20;
+const BROW_AHEAD_MM = {mean: 23.2, sd: 3.8};
+const BROW_ABOVE_MM = 34;
 /**
  * A card that lifts off the forehead between the views shows only as an unusual depth. So each standard deviation
  * beyond `usual` adds a share to the error, and beyond `max` the sweep is refused.
@@ -20,9 +20,9 @@ const DRIFT_MM = {unseen: 0.6, perMmRisen: 0.4, perMmAside: 0.12, perDegreeLeane
 const MAX_DRIFT_MM = 3;
 /**
  * A card that seems to rise has either slid, which leaves its plane where it was, or rocked forward, which brings the
- * plane about as much nearer the eyes. Either is as likely.
+ * plane about as much nearer the eyes. Either is about as likely.
  */
-const NEARER_PER_MM_RISEN = 0.5;
+const NEARER_PER_MM_RISEN = 0.4;
 
 const sinOf = ({lean}) => Math.sin(lean * RADIANS);
 const cosOf = ({lean}) => Math.cos(lean * RADIANS);

@@ -1,3 +1,0 @@
-import {pdFromSweep} from './PdFromSweep';
-
-export const scaleFromSweep = (sweep, corners) => pdFromSweep(sweep, {corners});
