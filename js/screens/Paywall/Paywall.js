@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {LegalLinks} from '../../components/legal/LegalLinks';
 import {ButtonRow} from '../../components/ui/ButtonRow';
 import {IconLine} from '../../components/ui/IconLine';
@@ -17,6 +17,9 @@ import {Previews} from './Previews';
 /** Those that Previews does not show. */
 const BENEFITS = {exact: 'ruler', vault: 'safe-square-outline', family: 'account-multiple-outline'};
 
+/** In larger text the renewal terms would fill a small screen, so they leave the footer for the page. */
+const MAX_FOOTER_FONT_SCALE = 1.4;
+
 /** The offer, which whoever shows it takes away once it is bought. An `upgrade` offers a subscriber Lifetime alone. */
 export function Paywall({upgrade}) {
   const {t} = useTranslation();
@@ -31,12 +34,16 @@ export function Paywall({upgrade}) {
   const price = products?.find(({id}) => id === chosen)?.price;
   const buyLabel = price ? `${t('paywall.buy')} · ${t(`paywall.price.${chosen}`, {price})}` : t('paywall.buy');
 
+  const isTextLarge = useWindowDimensions().fontScale > MAX_FOOTER_FONT_SCALE;
+  const terms = (
+    <Txt variant="small" color="secondary" center testID="paywall.terms">
+      {t(chosen === 'lifetime' ? 'paywall.neverRenews' : 'paywall.renews')}
+    </Txt>
+  );
   const footer = (
     <>
       {problem ? <Notice tone="danger" text={problem} testID="paywall.problem" /> : null}
-      <Txt variant="small" color="secondary" center testID="paywall.terms">
-        {t(chosen === 'lifetime' ? 'paywall.neverRenews' : 'paywall.renews')}
-      </Txt>
+      {isTextLarge ? null : terms}
       <ButtonRow>
         <PillButton
           kind="link"
@@ -75,6 +82,7 @@ export function Paywall({upgrade}) {
           <PillButton kind="secondary" label={t('common.retry')} onPress={loadProducts} testID="paywall.retry" />
         </Notice>
       )}
+      {isTextLarge ? terms : null}
       {upgrade ? <Notice text={t('paywall.cancelSubscription')} testID="paywall.upgradeNote" /> : null}
       <View style={styles.list}>
         {Object.entries(BENEFITS).map(([name, icon]) => (

@@ -1,4 +1,5 @@
 import {screen, userEvent, waitFor, within} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {resetDisk} from '../../../../test/fakeDisk';
 import {makeMeasurement} from '../../../../test/records';
 import {find, press, renderApp, storedState} from '../../../../test/renderApp';
@@ -26,7 +27,10 @@ async function launchWithOldSubscription({endsAt, outcome = 'success'}) {
   return cached;
 }
 
+const setFontScale = (fontScale) => Dimensions.set({window: {...Dimensions.get('window'), fontScale}});
+
 beforeEach(() => {
+  setFontScale(1);
   resetDisk();
   seedPhone({measurements: [makeMeasurement()]});
 });
@@ -61,6 +65,14 @@ test.each([
   expect(await find('home.farPd')).toHaveTextContent('62.8 mm');
   await press('home.settings');
   expect(await find('settings.plan')).toHaveTextContent(plan);
+});
+
+test('in the largest text the terms leave the footer, and stay on the page', async () => {
+  setFontScale(2);
+  await openPaywall({});
+  const paywall = within(screen.getByTestId('paywall'));
+  expect(paywall.getByTestId('paywall.terms')).toHaveTextContent(/Renews automatically/);
+  expect(within(paywall.getByTestId('page.footer')).queryByTestId('paywall.terms')).toBeNull();
 });
 
 test('a slow store disables Buy and shows a spinner', async () => {
