@@ -32,12 +32,13 @@ export async function writeInputs(bundle) {
     scenes[name] = await writeScene(options, path.join(folder, `${name}.yuv`));
   }
   const {platform, modules} = bundle;
+  const files = Object.fromEntries(modules.map(({id, file}) => [id, file]));
   const appModules = modules.filter(({file}) => !file.includes('node_modules/'));
   const data = {
     platform,
     scenes,
-    files: Object.fromEntries(modules.map(({id, file}) => [id, file])),
-    appModules: appModules.map((module) => ({id: module.id, ...describeModule(module)})),
+    files,
+    appModules: appModules.map((module) => ({id: module.id, ...describeModule(module, files)})),
     stored: storedEntries({measurements: [makeMeasurement()], prescriptions: [makePrescription()]}),
   };
   fs.writeFileSync(input, JSON.stringify(data));

@@ -21,19 +21,19 @@ export function readModules(source) {
   });
 }
 
-/** What an expression takes from another module, as {index, members, isInterop}, or null. */
-function importOf(path) {
+/** What an expression takes from another module, as {index, members, isInterop}, or null. `files` are by that index. */
+function importOf(path, files) {
   if (path.isMemberExpression({computed: false})) {
-    const object = importOf(path.get('object'));
+    const object = importOf(path.get('object'), files);
     return object && {...object, members: [...object.members, path.node.property.name]};
   }
   if (path.isSequenceExpression()) {
-    return importOf(path.get('expressions').at(-1));
+    return importOf(path.get('expressions').at(-1), files);
   }
   if (path.isIdentifier()) {
     const binding = path.scope.getBinding(path.node.name);
     const isAlias = binding?.constant && binding.path.isVariableDeclarator() && binding.path.get('id').isIdentifier();
-    return isAlias ? importOf(binding.path.get('init')) : null;
+    return isAlias ? importOf(binding.path.get('init'), files) : null;
   }
   if (!path.isCallExpression() || path.node.arguments.length === 0) {
     return null;
@@ -42,7 +42,9 @@ function importOf(path) {
   if (path.node.callee.name === 'require') {
     return {index: first.node.property.value, members: [], isInterop: false};
   }
-  const wrapped = /^_interopRequire/.test(path.node.callee.name) && importOf(first);
+  // Babel wraps a module that is imported whole, or by default, in a helper: one that it imports, or writes in place.
+  const callee = files[importOf(path.get('callee'), files)?.index] ?? path.node.callee.name;
+  const wrapped = /interopRequire/.test(callee) && importOf(first, files);
   return wrapped ? {...wrapped, isInterop: true} : null;
 }
 
@@ -62,11 +64,12 @@ function workletOf(factory) {
 }
 
 /** A module's `imports`, each {id, members, isInterop, isCalled}, and its `worklets`, each {hash, captured}. */
-export function describeModule({code, dependencies}) {
+export function describeModule({code, dependencies}, files) {
+  const dependencyFiles = dependencies.map((id) => files[id]);
   const imports = new Map();
   const worklets = [];
   function addImport(path, isCalled) {
-    const found = importOf(path);
+    const found = importOf(path, dependencyFiles);
     if (found && (isCalled || found.members.length === 1)) {
       const use = {id: dependencies[found.index], members: found.members, isInterop: found.isInterop, isCalled};
       imports.set(JSON.stringify(use), use);

@@ -1,4 +1,5 @@
 import {Linking} from 'react-native';
+import Toast, {shout} from 'react-native-toast-message';
 import {runOnCamera} from 'react-native-worklets';
 
-export const lacksExport = () => runOnCamera(() => Linking.openCamera());
+export const lacksExport = () => runOnCamera(() => Linking.openCamera(), shout(Toast.whisper()));

@@ -1,6 +1,7 @@
 import {DEPTH_METRES, film, isCameraOpen} from './camera';
 import {wait} from './clock';
 import {exportsOf} from './modules';
+import {nextRootTag} from './renderer';
 import {input, isIos, reportError} from './vm';
 
 /** Enough for the search for a card, which is spread over frames. */
@@ -8,14 +9,12 @@ const FRAMES = 20;
 const MAX_PUPIL_ERROR_PX = 1.5;
 const MAX_CARD_ERROR = 0.02;
 
-let lastRootTag = 1;
-
 /** Shows one of the app's camera views by itself, and resolves to its readings of a scene. */
 async function readingsOf(View, props, scene) {
   const {AppRegistry} = exportsOf('node_modules/react-native/index.js');
   const {createElement} = exportsOf('node_modules/react/index.js');
   const readings = [];
-  const rootTag = (lastRootTag += 10);
+  const rootTag = nextRootTag();
   const handlers = {
     onReading: (reading) => readings.push(reading),
     onError: (error) => reportError(error, 'in the camera'),

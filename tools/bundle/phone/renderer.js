@@ -7,6 +7,11 @@ const roots = new Map();
 const laidOut = new Set();
 let hasChanged = false;
 
+let lastRootTag = 1;
+
+/** React keeps the tags that end in 1 for roots. */
+export const nextRootTag = () => (lastRootTag += 10);
+
 const copy = (node, children = []) => ({...node, children: [...children]});
 const KNOWN = {
   createNode: (tag, name, root, props, fiber) => ({tag, name, fiber, children: []}),

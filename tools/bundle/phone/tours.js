@@ -34,9 +34,21 @@ export async function measureAsNewUser() {
   return 'a new user passed onboarding, scanned and saved';
 }
 
-async function show(routes) {
-  setActivity(`on opening the screen "${routes.at(-1).name}"`);
+function goTo(routes) {
   navigation().reset({index: routes.length - 1, routes: routes.map(({name, params}) => ({name, params}))});
+  return topRoute().name === routes.at(-1).name;
+}
+
+async function show(routes) {
+  const {name} = routes.at(-1);
+  setActivity(`on opening the screen "${name}"`);
+  if (!goTo(routes)) {
+    // A screen with unsaved changes cannot simply be left.
+    await openApp();
+    if (!goTo(routes)) {
+      throw new Error(`The screen "${name}" did not open.`);
+    }
+  }
   await settle();
 }
 

@@ -1,14 +1,21 @@
 import {name as appName} from '../../../app.json';
 import {wait} from './clock';
-import {propsAround, views} from './renderer';
+import {nextRootTag, propsAround, views} from './renderer';
 import {setActivity} from './vm';
 
 const SETTLE_MS = 600;
 
 export const settle = () => wait(SETTLE_MS);
 
+let rootTag = null;
+
+/** Opens the app, or closes it and opens it again. */
 export async function openApp() {
-  globalThis.RN$AppRegistry.runApplication(appName, {rootTag: 1, initialProps: {}, fabric: true});
+  if (rootTag) {
+    globalThis.RN$stopSurface(rootTag);
+  }
+  rootTag = nextRootTag();
+  globalThis.RN$AppRegistry.runApplication(appName, {rootTag, initialProps: {}, fabric: true});
   await settle();
 }
 
