@@ -102,6 +102,12 @@ test('a short arm is told that another try would narrow the error', async () => 
   expect(await find('result.widened')).toHaveTextContent(/arm fully stretched/);
 });
 
+test('a card under the nose is sent up', async () => {
+  await startCard();
+  await holdCard('near', {card: {aheadMm: 14, y: 78}}, 6);
+  expect(scanStatus()).toHaveTextContent('Move the card up');
+});
+
 test('someone whose eyes the scan cannot read places the pupils, is asked about glasses, and gets a PD', async () => {
   await startCard();
   for (const step of ['near', 'far']) {
