@@ -95,7 +95,7 @@ describePhones('sharing', () => {
     const [{message, path}] = fakeShare.sheets;
     expect(path).toBeUndefined();
     expect(message).toContain(
-      'Far PD: 63.0 mm\nRight eye PD (OD): 31.0 mm\nLeft eye PD (OS): 32.0 mm\nNear PD: 59.0 mm',
+      'Far PD: 63.0 mm\nRight eye PD (OD): 31.0 mm\nLeft eye PD (OS): 32.0 mm\nNear PD at 400 mm: 59.0 mm',
     );
     expect(message).toMatch(/far PD of 62\.8 mm \(±6\.4 mm\).*not a medical device/s);
 
