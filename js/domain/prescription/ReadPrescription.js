@@ -19,7 +19,8 @@ const linesAt = (cells) => cells.map((cell) => cell.token.line);
 
 /** The lines of one prescription, and its heading. Where a text has both kinds, the user must choose `only` one. */
 function chosenPart(lines, only) {
-  const headings = lines.map((_, at) => lines.slice(0, at + 1).findLast(({heading}) => heading));
+  const headingLines = lines.filter(({heading}) => heading);
+  const headings = lines.map(({at}) => headingLines.findLast((line) => line.at <= at));
   const kindAt = (at) => headings[at]?.heading ?? 'glasses';
   const withPowers = lines.filter(({tokens}) => tokens.some((one) => isPower(one) || is(one, 'zero')));
   if (new Set(withPowers.map(({at}) => kindAt(at))).size > 1 && !only) {

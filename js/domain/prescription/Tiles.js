@@ -50,7 +50,7 @@ export function tilesOf(column, kind) {
 }
 
 /** The cells in the order that they are filled, as paths of the form. */
-export const CELL_PATHS = EYES.flatMap((eye) => COLUMNS.map((column) => `${eye}.${column}`));
+const CELL_PATHS = EYES.flatMap((eye) => COLUMNS.map((column) => `${eye}.${column}`));
 
 /** The cell after `path` once it holds `text`, or undefined after the last. With no cylinder there is no axis. */
 export function cellAfter(path, text) {

@@ -71,7 +71,7 @@ export function PasteReview({text, pasted}) {
         <Reading name="pd" label={t('pd.title')} lines={linesAt(sources.pd)}>
           <Txt bold color={pdError ? 'warning' : 'text'}>
             {pdError
-              ? `${t('editor.paste.passedOver')}. ${t(`calibration.knownError.${pdError}`)}`
+              ? t('share.line', {label: t('editor.paste.passedOver'), value: t(`calibration.knownError.${pdError}`)})
               : describePd(pasted, {t, format})}
           </Txt>
         </Reading>

@@ -27,3 +27,13 @@ test('the date is a day, and not after today', () => {
   const errors = ['2027-01-06', '2027-01-07', '', 'incomplete'].map((day) => typedDayError(day, '2027-01-06'));
   expect(errors).toEqual([null, 'future', 'date', 'date']);
 });
+
+test.each([
+  ['0026-03-01', 'date'],
+  ['1026-03-01', 'date'],
+  ['2010-05-04', 'beforeBirth'],
+  ['2010-05-05', null],
+  ['2027-01-11', 'future'],
+])('a PD measured on %s has the problem %s', (day, problem) => {
+  expect(typedDayError(day, '2027-01-10', '2010-05-05')).toBe(problem);
+});
