@@ -78,8 +78,15 @@ function pairOf(first, second, lids, limits) {
  */
 export function searchAndFit(tracker, image, lids, light) {
   'worklet';
-  const {best, wider} = searchIrises(tracker.search, image, lids, light.whites);
-  const fits = [best, wider].map((starts) => (starts ?? []).map((start) => fitOne(start, tracker, image, lids)));
+  const {best, wider, widerScore} = searchIrises(tracker.search, image, lids, light.whites);
+  const fitBoth = (starts) => (starts ?? []).map((start) => fitOne(start, tracker, image, lids));
+  const inner = fitBoth(best);
+  const likeliest = pairOf(inner[0], inner[1], lids, tracker.limits);
+  // The cleaner the best pair, the higher a wider one must have scored to be worth the time of a fit.
+  if (likeliest && widerScore < 1 - likeliest.doubt) {
+    return likeliest;
+  }
+  const fits = [inner, fitBoth(wider)];
   const pairs = fits
     .flatMap(([first]) => fits.map(([, second]) => pairOf(first, second, lids, tracker.limits)))
     .filter(Boolean);

@@ -26,9 +26,8 @@ const HALF_STEP = 0.12;
 const OFF_CENTRE = 6;
 /** The spread of the log of an iris's share of its eye's width. */
 const SHARE_SPREAD = 0.15;
-/** A wider pair is at least this many half cells larger than the strongest, and is tried with this share of its score. */
+/** A wider pair is at least this many half cells larger than the strongest. */
 const WIDER_BY = 2;
-const FAIR_SCORE = 0.05;
 
 /** Whether the whole grid round an eye lies in the image. */
 export function canSearch(image, lids, eye) {
@@ -140,7 +139,7 @@ function strongestOf(scores, first) {
 
 /**
  * Roughly where the two irises may be, as pairs of circles of one size: the `best` pair, and the best `wider`
- * one if it comes near it. Either may be null.
+ * one, with its score as a share of the best's. Either may be null.
  */
 export function searchIrises(buffers, image, lids, whites) {
   'worklet';
@@ -154,9 +153,7 @@ export function searchIrises(buffers, image, lids, whites) {
   }
   const scores = pairs.map((pair) => pair[0].score * pair[1].score * likelihoodOf(pair[0].radius, lids));
   const best = strongestOf(scores, 0);
-  const ifFair = (i) => (scores[i] > FAIR_SCORE * scores[best] ? toCircles(pairs[i], lids) : null);
-  return {
-    best: ifFair(best),
-    wider: ifFair(strongestOf(scores, best + WIDER_BY)),
-  };
+  const wider = strongestOf(scores, best + WIDER_BY);
+  const circlesOf = (i) => (scores[i] > 0 ? toCircles(pairs[i], lids) : null);
+  return {best: circlesOf(best), wider: circlesOf(wider), widerScore: scores[wider] / scores[best]};
 }
