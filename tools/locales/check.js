@@ -2,7 +2,7 @@
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 /** Short labels and units are often the same as in English; sentences are not. */
 const SENTENCE_WORDS = 4;
-const MOST_SAME_SHARE = 0.15;
+const MAX_SAME_SHARE = 0.15;
 
 const flatten = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>
@@ -48,7 +48,7 @@ function localeProblems(tag, strings, english) {
       problems.push(...(wordCount(text) >= SENTENCE_WORDS ? [`${key}: left in English`] : []));
     }
   }
-  return same > MOST_SAME_SHARE * wanted.size ? [...problems, `${same} strings are left in English`] : problems;
+  return same > MAX_SAME_SHARE * wanted.size ? [...problems, `${same} strings are left in English`] : problems;
 }
 
 module.exports = {baseOf, flatten, localeProblems};

@@ -6,7 +6,7 @@ import {band, fact, nameOf, typedLine} from './Parts';
 /** A note within these limits stands beside its record, where it takes at most three lines in any script. */
 const SHORT = {characters: 120, lines: 2};
 /** With more lines than this between them, notes run on, with a dot where each line ended, so as to fit their page. */
-const MOST_LINES = 18;
+const MAX_LINES = 18;
 
 const linesIn = (record) =>
   linesOf(record?.note ?? '')
@@ -32,7 +32,7 @@ export function notesPage({profile, measurement, prescription}, t) {
     [t('pd.title'), linesIn(measurement)],
     [t('prescription.title'), linesIn(prescription)],
   ].filter(([, lines]) => isLong(lines));
-  const runOn = notes.flatMap(([, lines]) => lines).length > MOST_LINES;
+  const runOn = notes.flatMap(([, lines]) => lines).length > MAX_LINES;
   return (
     notes.length > 0 &&
     notes.map(([title, lines]) => [
