@@ -2,7 +2,7 @@ import {wasCalibratedBy} from '../domain/optics/Calibration';
 import {recomputed} from '../domain/optics/Recompute';
 import {lacksOwnScale} from '../domain/optics/ScaleMethods';
 import {isPrecise} from '../domain/optics/TotalSource';
-import {timeOfTypedPd} from '../domain/optics/TypedPd';
+import {timeOfTypedPd} from '../domain/optics/TypedPdTime';
 import {withEdits} from '../domain/records/Edits';
 import {RecordsError} from '../domain/records/Errors';
 import {findById} from '../domain/records/Records';

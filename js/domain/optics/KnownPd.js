@@ -1,5 +1,5 @@
 import {MAX_SIDE_DIFFERENCE_MM} from './Monocular';
-import {OPTICIAN_PD_RANGE_MM} from './Pd';
+import {MIN_NEAR_PD_MM, OPTICIAN_PD_RANGE_MM} from './Pd';
 import {labelledNumbers} from './PdNotation';
 
 export const KNOWN_PD_LIMIT = 60;
@@ -9,7 +9,6 @@ const MAX_NEAR_DROP_MM = 7;
 const ONE_EYE_MM = {min: 19, max: 42};
 /** A paper that rounds each eye's PD and the total apart can disagree with itself by this much. */
 const SUM_SLACK_MM = 0.5;
-export const MIN_NEAR_PD_MM = 35;
 
 const isWithin = (mm, {min, max}) => mm >= min && mm <= max;
 const isTotal = (mm) => isWithin(mm, OPTICIAN_PD_RANGE_MM);

@@ -2,6 +2,7 @@ export const AVERAGE_IRIS_MM = 11.7;
 export const PD_RANGE_MM = {min: 45, max: 80};
 /** Small children's PDs start lower than a scan may read. */
 export const OPTICIAN_PD_RANGE_MM = {min: 40, max: 80};
+export const MIN_NEAR_PD_MM = 35;
 export const READING_DISTANCE_MM = {min: 300, max: 500, standard: 400};
 
 /** How far the pupil lies ahead of the eye's centre of rotation. */

@@ -1,19 +1,8 @@
 import {dayProblem} from '../calendar/DayProblem';
-import {atLocalHour, dayOf} from '../calendar/Days';
 import {checkKnownPd, KNOWN_PD_LIMIT, parseKnownPd} from './KnownPd';
 import {labelledNumbers} from './PdNotation';
 
 const PD_FIELDS = ['farPdMm', 'rightPdMm', 'leftPdMm', 'nearPdMm'];
-const NOON = 12;
-
-/** The time that orders a typed PD: now for one of today, else noon on its day, after any others typed for that day. */
-export function timeOfTypedPd({measuredOn}, now, measurements = []) {
-  if (measuredOn === dayOf(now)) {
-    return now;
-  }
-  const taken = measurements.filter((one) => one.measuredOn === measuredOn).map(({takenAt}) => Date.parse(takenAt) + 1);
-  return Math.max(atLocalHour(measuredOn, NOON).getTime(), ...taken);
-}
 
 /** The form's boxes for a stored PD, or blank ones. Each eye's PD gives the total, so that either can be edited alone. */
 export function boxesOf(typed = {}) {

@@ -1,6 +1,5 @@
 import * as z from 'zod/mini';
-import {MIN_NEAR_PD_MM} from '../../optics/KnownPd';
-import {OPTICIAN_PD_RANGE_MM, PD_RANGE_MM} from '../../optics/Pd';
+import {MIN_NEAR_PD_MM, OPTICIAN_PD_RANGE_MM, PD_RANGE_MM} from '../../optics/Pd';
 import {SCALE_METHODS} from '../../optics/ScaleMethods';
 import {SCAN_TOTALS} from '../../optics/TotalSource';
 import {day, flag, id, note, orNull, photo, positive, readingDistanceMm, time, within} from './FieldSchemas';
