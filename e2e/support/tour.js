@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {makeMeasurement, makePrecisePd, makePrescription, makeProfile, makeTypedPd} from '../../test/records';
 import {tap} from './app';
 import {cardClip, drawnClip} from './feeds';
@@ -33,6 +34,11 @@ function fullestWearer() {
   };
 }
 
+async function blankPaper() {
+  const paper = sharp({create: {width: 800, height: 600, channels: 3, background: '#fdfbf3'}});
+  return {name: 'paper.jpg', mimeType: 'image/jpeg', buffer: await paper.jpeg().toBuffer()};
+}
+
 /** Walks through every screen and sheet as a user would, in any language, and awaits `visit(name)` on each. */
 export async function tour({page, camera}, visit) {
   const shown = (testId) => page.getByTestId(testId).filter({visible: true}).first();
@@ -45,6 +51,11 @@ export async function tour({page, camera}, visit) {
     await see(name, testId);
   };
   const back = () => tap(page, 'bar.back');
+  const pickFile = async (control, file) => {
+    const chooser = page.waitForEvent('filechooser');
+    await tap(page, control);
+    await (await chooser).setFiles(file);
+  };
   const capture = async (name, nextName, nextId) => {
     await shown('measure.capture').click({trial: true, ...SLOW});
     await visit(name);
@@ -129,6 +140,9 @@ export async function tour({page, camera}, visit) {
   await open('home.settings', 'settings', 'settings.privacy');
   await open('settings.privacy', 'privacy', 'privacy.close');
   await tap(page, 'privacy.close');
+  const download = page.waitForEvent('download');
+  await tap(page, 'backup.export');
+  const backup = await (await download).path();
   await open('settings.language', 'language', 'language.system');
 
   await seedApp(page, {
@@ -171,4 +185,24 @@ export async function tour({page, camera}, visit) {
     await back();
     await back();
   }
+  await open('vault.add', 'editor-new', 'editor.paper');
+  await tap(page, 'editor.paper');
+  await pickFile('editor.front.library', await blankPaper());
+  await see('editor-crop', 'crop.done');
+  await tap(page, 'crop.done');
+  await shown('editor.paper').click({trial: true});
+  await shown('editor.expiryDate').fill('2037-03-01');
+  await open('editor.save', 'renewal', 'renewal.yes');
+  await tap(page, 'renewal.no');
+  await page.getByTestId('editor.save').waitFor({state: 'detached'});
+  await back();
+  await tap(page, 'home.settings');
+  await open('settings.eraseDamaged', 'erase-damaged', 'confirm.no');
+
+  await seedApp(page, {profiles: [makeProfile({id: 'on-another-phone'})]});
+  await page.goto('');
+  await tap(page, 'home.settings');
+  await pickFile('backup.restore', backup);
+  await see('restore', 'restore.own.none');
+  await open('confirm.yes', 'restored', 'backup.message');
 }
