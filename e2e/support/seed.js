@@ -102,3 +102,11 @@ export async function seedApp(page, {photos, values, url = '', ...records} = {})
   });
   await page.unroute(blankPage);
 }
+
+/** Closes the app and clears all that it stored, as on a new device. */
+export async function wipeApp(page) {
+  const {origin} = new URL(page.url());
+  await page.goto('about:blank');
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', {origin, storageTypes: 'all'});
+}

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import {makeMeasurement, makePrecisePd, makePrescription, makeProfile, makeTypedPd} from '../../test/records';
 import {tap} from './app';
 import {cardClip, drawnClip} from './feeds';
-import {seedApp} from './seed';
+import {seedApp, wipeApp} from './seed';
 
 const SLOW = {timeout: 90000};
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -123,7 +123,6 @@ export async function tour({page, camera}, visit) {
   await open('home.vault', 'vault', 'vault.row');
   await open('vault.row', 'prescription', 'prescription.edit');
   await open('prescription.edit', 'editor', 'editor.save');
-  await tap(page, 'editor.input.tiles');
   await open('editor.rightEye.sph', 'editor-tiles', 'tiles.done');
   await tap(page, 'tiles.done');
   await back();
@@ -199,6 +198,7 @@ export async function tour({page, camera}, visit) {
   await tap(page, 'home.settings');
   await open('settings.eraseDamaged', 'erase-damaged', 'confirm.no');
 
+  await wipeApp(page);
   await seedApp(page, {profiles: [makeProfile({id: 'on-another-phone'})]});
   await page.goto('');
   await tap(page, 'home.settings');
