@@ -11,9 +11,11 @@ function details(order, heights, language) {
     detail(label, markup`<span class="figure">${unbroken(text)}</span>${origin && originOf(origin, t)}`);
   return frameFacts(order, language).map(({id, label, text}) => {
     if (id === 'heights') {
-      return SIDES.map((side) =>
-        figure(`${label} · ${t(`prescription.eye.${side}Eye`)}`, format.mm(heights[`${side}Mm`])),
+      const eyes = SIDES.map(
+        (side) =>
+          markup`<div dir="${language.direction}">${figure(`${label} · ${t(`prescription.eye.${side}Eye`)}`, format.mm(heights[`${side}Mm`]))}</div>`,
       );
+      return markup`<div class="eyes" dir="ltr">${eyes}</div>`;
     }
     const isSuggested = id === 'index' && !order.lenses.lensIndex;
     return figure(label, id === 'frame' ? markup`<span dir="ltr">${text}</span>` : text, isSuggested && 'workedOut');

@@ -45,6 +45,8 @@ export function reportStyle(page, direction) {
 .report .details > div:first-child { flex: 1; max-width: none; margin: 0; }
 .report .details.even > div, .report .details.even > div:first-child { flex: 0 1 auto; max-width: none; }
 .report .details.even { justify-content: space-between; }
+.report .eyes { display: flex; }
+.report .eyes > div + div { margin-left: 24px; }
 .report .figure { font-size: 16px; }
 .report .name { font-size: 20px; line-height: 1.2; }
 .report .name.long { font-size: 13px; }
