@@ -40,8 +40,11 @@ export function PhotoPlaceholder({small, style}) {
   );
 }
 
-/** A stored photo by name, or a placeholder when its file is missing. `style` gives its size. */
-export function StoredPhoto({name, thumbnail, label, resizeMode = 'cover', style, testID}) {
+/**
+ * A stored photo by name, or a placeholder when its file is missing. `style` sizes its frame, which it fills
+ * unless it has an `imageStyle`.
+ */
+export function StoredPhoto({name, thumbnail, label, resizeMode = 'cover', style, imageStyle, testID}) {
   const uri = usePhotoUri(name, {thumbnail});
   const [unreadable, setUnreadable] = useState();
   if (uri === null || (uri && uri === unreadable)) {
@@ -55,7 +58,7 @@ export function StoredPhoto({name, thumbnail, label, resizeMode = 'cover', style
           aria-label={label}
           resizeMode={resizeMode}
           onError={() => setUnreadable(uri)}
-          style={StyleSheet.absoluteFill}
+          style={imageStyle ?? StyleSheet.absoluteFill}
           testID={testID}
         />
       ) : null}

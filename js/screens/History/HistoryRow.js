@@ -42,12 +42,32 @@ function PrescriptionValues({record, isPremium}) {
   );
 }
 
+const THUMBNAIL_HEIGHT = (4 / 3) * size.thumbnail;
+
+/** A precise measurement keeps only the band of the eyes, whose middle is bare skin, so its thumbnail shows one eye. */
+function eyeCrop({photoWidth, photoHeight, rightPupil}) {
+  const scale = THUMBNAIL_HEIGHT / photoHeight;
+  return {
+    alignSelf: 'center',
+    width: scale * photoWidth,
+    height: THUMBNAIL_HEIGHT,
+    transform: [{translateX: scale * (photoWidth / 2 - rightPupil.x)}],
+  };
+}
+
 function Thumbnail({record}) {
   const name = record.photoUri ?? record.frontPhotoUri;
+  const isBand = record.photoWidth > 2 * record.photoHeight;
   return (
     <View aria-hidden>
       {name ? (
-        <StoredPhoto thumbnail name={name} style={styles.thumbnail} testID="history.thumbnail" />
+        <StoredPhoto
+          thumbnail
+          name={name}
+          style={styles.thumbnail}
+          imageStyle={isBand ? eyeCrop(record) : null}
+          testID="history.thumbnail"
+        />
       ) : (
         <View style={[styles.thumbnail, styles.noPhoto]}>
           <Icon name="ruler" size={size.iconLarge} />
@@ -102,7 +122,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   record: {flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md},
-  thumbnail: {width: size.thumbnail, aspectRatio: 3 / 4, borderRadius: radius.tile},
+  thumbnail: {width: size.thumbnail, height: THUMBNAIL_HEIGHT, borderRadius: radius.tile},
   noPhoto: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.wash},
   text: {flex: 1, gap: space.xxs},
 });
