@@ -4,14 +4,15 @@ import {Icon} from './Icon';
 import {Touch} from './Touch';
 import {Txt} from './Txt';
 
-export function Chip({label, selected, ...props}) {
+/** One choice among several. It is a box, since a pill is a button. */
+export function Chip({label, selected, style, ...props}) {
   return (
     <Touch
       role="radio"
       aria-checked={selected}
       aria-label={label}
       {...props}
-      style={[styles.chip, selected && styles.selected]}>
+      style={[styles.chip, selected && styles.selected, style]}>
       {selected ? <Icon name="check" size={size.iconSmall} /> : null}
       <Txt bold={selected} color={selected ? 'primary' : 'text'}>
         {label}
@@ -27,9 +28,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.tile,
     borderWidth: border.thin,
     borderColor: colors.fieldEdge,
     backgroundColor: colors.page,

@@ -15,6 +15,7 @@ export function Choice({label, options, value, onChange, testID}) {
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
+            style={styles.chip}
             testID={`${testID}.${option.value}`}
           />
         ))}
@@ -26,4 +27,5 @@ export function Choice({label, options, value, onChange, testID}) {
 const styles = StyleSheet.create({
   choice: {gap: space.sm},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  chip: {flexGrow: 1},
 });

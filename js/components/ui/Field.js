@@ -8,7 +8,8 @@ import {Txt} from './Txt';
 
 /**
  * A labelled text field with its error under it.
- * `limit` counts whole characters and shows a counter. An edit that would pass it is refused whole, so no text is cut.
+ * `limit` counts whole characters. An edit that would pass it is refused whole, so no text is cut. A note always shows
+ * its count, and one line once it is half full.
  */
 export function Field({label, hideLabel, value, onChangeText, error, limit, multiline, style, testID, ...props}) {
   const {t} = useTranslation();
@@ -45,7 +46,7 @@ export function Field({label, hideLabel, value, onChangeText, error, limit, mult
         ]}
       />
       <FieldError text={problem} testID={testID} />
-      {limit ? (
+      {limit && (multiline || countCharacters(value) >= limit / 2) ? (
         <Txt variant="small" color="secondary" style={styles.counter}>
           {`${countCharacters(value)}/${limit}`}
         </Txt>

@@ -24,7 +24,7 @@ function statusOf({heights, problem, next}, labelOf, language) {
     return `${describeHeights(heights, language)}\n${t('pd.plusMinus', {error: format.unbrokenMm(heights.errorMm)})}`;
   }
   if (next) {
-    return next === BOTTOMS[0] ? t('fitting.bottomHint') : t('markers.place', {marker: labelOf(next)});
+    return t('markers.place', {marker: labelOf(next)});
   }
   return problem === 'stray' ? t('markers.stray') : t('fitting.checkLines');
 }

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {useController, useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ButtonRow} from '../../components/ui/ButtonRow';
+import {Chip} from '../../components/ui/Chip';
 import {DayField} from '../../components/ui/DayField';
 import {PillButton} from '../../components/ui/PillButton';
 import {expiryOfTerm} from '../../domain/prescription/Form';
@@ -73,10 +74,9 @@ export function Dates() {
       <DateField name="expiryDate" label={t('prescription.expiryDate')} onTyped={endTerm}>
         <ButtonRow>
           {Object.entries(TERMS).map(([term, years]) => (
-            <PillButton
+            <Chip
               key={term}
-              kind="secondary"
-              icon={termYears === years ? 'check' : undefined}
+              selected={termYears === years}
               label={t(`editor.${term}`)}
               onPress={() => fill('termYears', years)}
               testID={`editor.${term}`}

@@ -14,7 +14,16 @@ import {TableInputs} from './Inputs';
 import {useFill} from './useFill';
 
 const pathsOf = (eye) => EXTRA_FIELDS.glasses.map((field) => `${eye}.${field}`);
-const WATCHED = ['kind', ...Object.keys(PAPER_FIELDS), ...EYES.flatMap(pathsOf)];
+
+/** Whether some fields are in view, and the way to show them. Once one has a value they stay, so nothing is saved unseen. */
+function useShown(paths) {
+  const values = useWatch({name: paths});
+  const [isShown, setShown] = useState(false);
+  if (values.some(Boolean) && !isShown) {
+    setShown(true);
+  }
+  return [isShown, () => setShown(true)];
+}
 
 /** A balance lens has no sphere. The switch names the one that it replaces, and gives it back. */
 function BalanceSwitch({eye}) {
@@ -38,31 +47,25 @@ function BalanceSwitch({eye}) {
   );
 }
 
-/** What few prescriptions need. It is folded away only while all of it is empty, so nothing is saved unseen. */
+/** What few prescriptions need: the paper's details, and each eye's prisms. Either is folded away while it is empty. */
 export function MoreDetails({sectionOf}) {
   const {t} = useTranslation();
-  const [kind, ...values] = useWatch({name: WATCHED});
-  const [isOpen, setOpen] = useState(false);
-  if (values.some(Boolean) && !isOpen) {
-    setOpen(true);
-  }
-  if (kind === 'glasses' && !isOpen) {
-    return (
-      <Row
-        label={t('editor.more')}
-        trailing={<Icon name="chevron-down" />}
-        aria-expanded={false}
-        onPress={() => setOpen(true)}
-        testID="editor.more"
-      />
-    );
-  }
+  const kind = useWatch({name: 'kind'});
+  const isGlasses = kind === 'glasses';
+  const [hasPaper, showPaper] = useShown(Object.keys(PAPER_FIELDS));
+  const [hasEyes, showEyes] = useShown(EYES.flatMap(pathsOf));
+  const showAll = () => {
+    showPaper();
+    showEyes();
+  };
   return (
     <>
-      <View {...sectionOf(...Object.keys(PAPER_FIELDS))}>
-        <TableInputs fields={fieldsOf(PAPER_FIELDS, kind)} />
-      </View>
-      {(kind === 'glasses' ? EYES : []).map((eye) => (
+      {hasPaper || !isGlasses ? (
+        <View {...sectionOf(...Object.keys(PAPER_FIELDS))}>
+          <TableInputs fields={fieldsOf(PAPER_FIELDS, kind)} />
+        </View>
+      ) : null}
+      {(isGlasses && hasEyes ? EYES : []).map((eye) => (
         <View key={eye} {...sectionOf(...pathsOf(eye))}>
           <Panel quiet title={t(`prescription.eye.${eye}`)}>
             <TableInputs eye={eye} fields={EXTRA_FIELDS.glasses} />
@@ -70,6 +73,15 @@ export function MoreDetails({sectionOf}) {
           </Panel>
         </View>
       ))}
+      {isGlasses && !(hasPaper && hasEyes) ? (
+        <Row
+          label={t('editor.more')}
+          trailing={<Icon name="chevron-down" color="secondary" />}
+          aria-expanded={false}
+          onPress={showAll}
+          testID="editor.more"
+        />
+      ) : null}
     </>
   );
 }

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ProfileChoice} from '../../components/profile/ProfileChoice';
-import {Choice} from '../../components/ui/Choice';
 import {FieldError} from '../../components/ui/FieldParts';
 import {Notice} from '../../components/ui/Notice';
 import {PillButton} from '../../components/ui/PillButton';
@@ -18,7 +17,7 @@ import {useProfile} from '../../hooks/useProfile';
 import {useToday} from '../../hooks/useToday';
 import {selectPrescriptionById, selectProfiles} from '../../state';
 import {Dates} from './Dates';
-import {ColumnHelp, EyeValues} from './EyeValues';
+import {ColumnHelp, EyeValues, ValuesHeading} from './EyeValues';
 import {TextField} from './Inputs';
 import {KindField} from './KindField';
 import {MoreDetails} from './MoreDetails';
@@ -107,7 +106,6 @@ export function PrescriptionEditorScreen({navigation, route: {name, params = {}}
       <PillButton label={t('common.save')} busy={isSaving} onPress={submit} testID="editor.save" />
     </>
   );
-  const inputs = ['tiles', 'keyboard'].map((value) => ({value, label: t(`editor.${value}`)}));
 
   return (
     <FormProvider {...form}>
@@ -125,7 +123,7 @@ export function PrescriptionEditorScreen({navigation, route: {name, params = {}}
         ) : null}
         <View {...sectionOf('kind')}>
           <KindField />
-          <Choice label={t('editor.values')} options={inputs} value={input} onChange={setInput} testID="editor.input" />
+          <ValuesHeading input={input} onInput={setInput} />
         </View>
         {EYES.map((eye) => (
           <View key={eye} {...sectionOf(...pathsOf(eye))}>

@@ -27,6 +27,7 @@ import {
   selectProfiles,
   updateSettings,
 } from '../../state';
+import {border, colors, space} from '../../theme';
 
 /** Whether a screen was opened for one of these profiles or records. A scan that is not yet saved can go to another. */
 const isAbout =
@@ -62,7 +63,7 @@ export function ProfilesScreen({navigation}) {
   return (
     <Screen title={t('profiles.title')} footer={footer}>
       {profiles.map((each) => (
-        <Panel key={each.id} quiet={each.id !== active.id} testID="profiles.panel">
+        <Panel key={each.id} quiet={each.id !== active.id} style={styles.panel} testID="profiles.panel">
           <Row
             label={each.name}
             detail={lacksOwnScale(each) ? null : t('profiles.calibrated')}
@@ -78,38 +79,34 @@ export function ProfilesScreen({navigation}) {
             onPress={() => setAsked({task: 'details', profile: each})}
             testID="profiles.details"
           />
+          <Row
+            icon="target"
+            label={t('calibration.title')}
+            onPress={() => navigation.navigate('calibration', {profileId: each.id})}
+            testID="profiles.improve"
+          />
           <View style={styles.actions}>
-            <PillButton
-              kind="link"
-              icon="target"
-              label={t('calibration.title')}
-              onPress={() => navigation.navigate('calibration', {profileId: each.id})}
-              style={styles.improve}
-              testID="profiles.improve"
+            <IconButton
+              icon="share-variant-outline"
+              label={t('profiles.send', {name: each.name})}
+              disabled={Boolean(backup.running)}
+              onPress={() => setAsked({task: 'send', profile: each})}
+              testID="profiles.send"
             />
-            <View style={styles.icons}>
-              <IconButton
-                icon="share-variant-outline"
-                label={t('profiles.send', {name: each.name})}
-                disabled={Boolean(backup.running)}
-                onPress={() => setAsked({task: 'send', profile: each})}
-                testID="profiles.send"
-              />
-              <IconButton
-                icon="pencil-outline"
-                label={t('profiles.rename', {name: each.name})}
-                onPress={() => setAsked({task: 'rename', profile: each})}
-                testID="profiles.rename"
-              />
-              <IconButton
-                icon="delete-outline"
-                color="danger"
-                label={t('profiles.delete', {name: each.name})}
-                disabled={isLast}
-                onPress={() => setAsked({task: 'delete', profile: each})}
-                testID="profiles.delete"
-              />
-            </View>
+            <IconButton
+              icon="pencil-outline"
+              label={t('profiles.rename', {name: each.name})}
+              onPress={() => setAsked({task: 'rename', profile: each})}
+              testID="profiles.rename"
+            />
+            <IconButton
+              icon="delete-outline"
+              color="danger"
+              label={t('profiles.delete', {name: each.name})}
+              disabled={isLast}
+              onPress={() => setAsked({task: 'delete', profile: each})}
+              testID="profiles.delete"
+            />
           </View>
         </Panel>
       ))}
@@ -157,7 +154,11 @@ export function ProfilesScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end'},
-  icons: {flexDirection: 'row'},
-  improve: {flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-start'},
+  panel: {gap: 0, paddingVertical: space.sm},
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+    borderTopWidth: border.thin,
+    borderColor: colors.hairline,
+  },
 });

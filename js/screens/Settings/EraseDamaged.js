@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {ConfirmDialog} from '../../components/ui/ConfirmDialog';
-import {PillButton} from '../../components/ui/PillButton';
+import {Row} from '../../components/ui/Row';
 import {showSaveError, showToast} from '../../components/ui/Toasts';
 import {eraseDamagedData, hasDamagedData, selectProfiles} from '../../state';
 
@@ -27,8 +27,8 @@ export function EraseDamaged() {
   };
   return isKept ? (
     <>
-      <PillButton
-        kind="danger"
+      <Row
+        danger
         icon="delete-outline"
         label={t('settings.eraseDamaged')}
         onPress={() => setAsking(true)}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/ui/Icon';
 import {IconButton} from '../../components/ui/IconButton';
-import {Panel} from '../../components/ui/Panel';
 import {Txt} from '../../components/ui/Txt';
 import {READING_DISTANCE_MM} from '../../domain/optics/Pd';
 import {useFormat} from '../../i18n';
@@ -16,37 +16,43 @@ export function ReadingDistance() {
   const [distance, setDistance] = useSetting('readingDistanceMm');
   const {min, max} = READING_DISTANCE_MM;
   return (
-    <Panel title={t('settings.readingDistance')}>
-      <View style={styles.stepper}>
-        <IconButton
-          outlined
-          repeats
-          icon="minus"
-          label={t('common.decrease')}
-          disabled={distance <= min}
-          onPress={() => setDistance(Math.max(min, distance - STEP_MM))}
-          testID="settings.distance.less"
-        />
-        <Txt variant="heading" aria-live="polite" testID="settings.distance">
-          {format.mm(distance, 0)}
+    <View style={styles.row}>
+      <Icon name="book-open-outline" />
+      <View style={styles.text}>
+        <Txt>{t('settings.readingDistance')}</Txt>
+        <Txt variant="small" color="secondary">
+          {t('settings.readingDistanceHint')}
         </Txt>
-        <IconButton
-          outlined
-          repeats
-          icon="plus"
-          label={t('common.increase')}
-          disabled={distance >= max}
-          onPress={() => setDistance(Math.min(max, distance + STEP_MM))}
-          testID="settings.distance.more"
-        />
+        <View style={styles.stepper}>
+          <IconButton
+            outlined
+            repeats
+            icon="minus"
+            label={t('common.decrease')}
+            disabled={distance <= min}
+            onPress={() => setDistance(Math.max(min, distance - STEP_MM))}
+            testID="settings.distance.less"
+          />
+          <Txt variant="title" aria-live="polite" testID="settings.distance">
+            {format.mm(distance, 0)}
+          </Txt>
+          <IconButton
+            outlined
+            repeats
+            icon="plus"
+            label={t('common.increase')}
+            disabled={distance >= max}
+            onPress={() => setDistance(Math.min(max, distance + STEP_MM))}
+            testID="settings.distance.more"
+          />
+        </View>
       </View>
-      <Txt variant="small" color="secondary" center>
-        {t('settings.readingDistanceHint')}
-      </Txt>
-    </Panel>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.lg},
+  row: {flexDirection: 'row', gap: space.md, paddingVertical: space.xs},
+  text: {flex: 1},
+  stepper: {flexDirection: 'row', alignItems: 'center', gap: space.md, paddingTop: space.sm},
 });

@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Panel} from '../../components/ui/Panel';
 import {Row} from '../../components/ui/Row';
 import {Screen} from '../../components/ui/Screen';
 import {ToggleRow} from '../../components/ui/ToggleRow';
+import {useSetting} from '../../hooks/useSetting';
 import {canNotify} from '../../platform/Notifications';
 import {selectActiveProfile} from '../../state';
-import {AboutPanel} from './AboutPanel';
-import {BackupPanel} from './BackupPanel';
+import {space} from '../../theme';
+import {AboutSection} from './AboutSection';
+import {BackupSection} from './BackupSection';
 import {LanguageRow} from './LanguageRow';
-import {PlanPanel} from './PlanPanel';
+import {PlanSection} from './PlanSection';
 import {ReadingDistance} from './ReadingDistance';
-import {useSetting} from '../../hooks/useSetting';
 
 export function SettingsScreen({navigation}) {
   const {t} = useTranslation();
@@ -20,7 +21,7 @@ export function SettingsScreen({navigation}) {
   const [analyticsOn, setAnalyticsOn] = useSetting('analyticsOn');
   return (
     <Screen title={t('home.tile.settings')}>
-      <Panel>
+      <View style={styles.rows}>
         <Row
           icon="account-multiple-outline"
           label={t('common.manageProfiles')}
@@ -29,6 +30,7 @@ export function SettingsScreen({navigation}) {
           testID="settings.profiles"
         />
         <LanguageRow />
+        <ReadingDistance />
         <ToggleRow
           icon="bell-outline"
           label={t('onboarding.remindersTitle')}
@@ -45,11 +47,12 @@ export function SettingsScreen({navigation}) {
           onChange={setAnalyticsOn}
           testID="settings.analytics"
         />
-      </Panel>
-      <ReadingDistance />
-      <PlanPanel />
-      <BackupPanel />
-      <AboutPanel />
+      </View>
+      <PlanSection />
+      <BackupSection />
+      <AboutSection />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({rows: {gap: space.sm}});

@@ -1,33 +1,31 @@
 import {useTranslation} from 'react-i18next';
 import {BackupStatus} from '../../components/record/BackupStatus';
 import {useBackup} from '../../components/record/useBackup';
-import {Panel} from '../../components/ui/Panel';
-import {PillButton} from '../../components/ui/PillButton';
+import {Row} from '../../components/ui/Row';
+import {Section} from '../../components/ui/Section';
 import {Txt} from '../../components/ui/Txt';
 import {EraseDamaged} from './EraseDamaged';
 
-export function BackupPanel() {
+export function BackupSection() {
   const {t} = useTranslation();
   const {running, percent, message, save, restore} = useBackup();
 
   return (
-    <Panel quiet title={t('backup.title')} testID="backup.panel">
-      <Txt testID="backup.noCloud">{t('backup.noCloud')}</Txt>
-      <Txt variant="small" color="secondary">
-        {t('backup.keepPrivate')}
+    <Section title={t('backup.title')} testID="backup.panel">
+      <Txt variant="small" color="secondary" testID="backup.noCloud">
+        {t('backup.noCloud')}
       </Txt>
       <BackupStatus running={running} percent={percent} message={message} testID="backup" />
-      <PillButton
-        kind="secondary"
+      <Row
         icon="tray-arrow-up"
         label={t('backup.export')}
+        detail={t('backup.keepPrivate')}
         busy={running === 'export'}
         disabled={Boolean(running)}
         onPress={save}
         testID="backup.export"
       />
-      <PillButton
-        kind="secondary"
+      <Row
         icon="backup-restore"
         label={t('backup.restore')}
         busy={running === 'restore'}
@@ -36,6 +34,6 @@ export function BackupPanel() {
         testID="backup.restore"
       />
       <EraseDamaged />
-    </Panel>
+    </Section>
   );
 }

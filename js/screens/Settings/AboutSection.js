@@ -4,8 +4,8 @@ import {Linking} from 'react-native';
 import {SUPPORT_EMAIL} from '../../BuildSettings';
 import {LegalLinks} from '../../components/legal/LegalLinks';
 import {IconLine} from '../../components/ui/IconLine';
-import {Panel} from '../../components/ui/Panel';
 import {Row} from '../../components/ui/Row';
+import {Section} from '../../components/ui/Section';
 import {Sheet} from '../../components/ui/Sheet';
 import {showToast} from '../../components/ui/Toasts';
 import {Txt} from '../../components/ui/Txt';
@@ -17,7 +17,7 @@ const PRIVACY = {
   detector: 'chart-line',
 };
 
-export function AboutPanel() {
+export function AboutSection() {
   const {t} = useTranslation();
   const [privacyOpen, setPrivacyOpen] = useState(false);
   const writeToSupport = () =>
@@ -25,7 +25,7 @@ export function AboutPanel() {
       showToast(t('settings.noMailApp', {address: SUPPORT_EMAIL})),
     );
   return (
-    <Panel quiet title={t('settings.about')}>
+    <Section title={t('settings.about')}>
       <Row
         icon="shield-lock-outline"
         label={t('settings.privacyTitle')}
@@ -39,7 +39,7 @@ export function AboutPanel() {
         onPress={writeToSupport}
         testID="settings.support"
       />
-      <Txt color="secondary" testID="settings.disclaimer">
+      <Txt variant="small" color="secondary" testID="settings.disclaimer">
         {t('common.disclaimer')}
       </Txt>
       <LegalLinks testID="settings" />
@@ -52,6 +52,6 @@ export function AboutPanel() {
           <IconLine key={name} icon={icon} text={t(`settings.privacy.${name}`)} />
         ))}
       </Sheet>
-    </Panel>
+    </Section>
   );
 }
