@@ -6,7 +6,7 @@ import {fakeCamera} from './fakeCamera';
 
 const GAP_MS = 250;
 /** Lids as far behind and ahead of the corneas as they usually are. */
-const USUAL_HEAD = {heightAt: (x, y) => (y < 0 ? 0.3 : -1.6)};
+const USUAL_HEAD = {heightAt: (x, y) => (Math.abs(y) < 4 ? -3.8 : y < 0 ? 0.3 : -1.6)};
 
 const depthConnection = () =>
   phone.sessions.find(({isRunning}) => isRunning)?.connection.outputs.find(({output}) => output instanceof DepthOutput);

@@ -87,7 +87,7 @@ it('takes the scale from a depth map of any size, and refuses a map that is of n
     await picture.png().toFile(path.join(folder, 'set', depth));
     return {...photo, depth, focalPx: 920};
   };
-  const good = await withDepth('lids.png', (x, y) => (y < 0 ? 0.3 : -1.6));
+  const good = await withDepth('lids.png', (x, y) => (Math.abs(y) < 4 ? -3.8 : y < 0 ? 0.3 : -1.6));
   const records = [
     good,
     await withDepth('holes.png', () => NaN),

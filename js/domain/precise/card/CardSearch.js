@@ -9,8 +9,8 @@ import {shapeError} from './Perspective';
 import {refineOutline} from './RefineOutline';
 import {OUTLINES, TRACE, VIEW} from './Tuning';
 
-/** The most steps on the forehead: three for its copy and its lines, then one for every two outlines. */
-export const SEARCH_STEPS = 3 + Math.ceil(OUTLINES.count / 2);
+/** The most steps on the forehead: four for its copy, its lines and its outlines, then one for every two outlines. */
+export const SEARCH_STEPS = 4 + Math.ceil(OUTLINES.count / 2);
 
 export function createSearch() {
   'worklet';
@@ -31,6 +31,7 @@ function searchPlace(search, view, place) {
     search.levels = findLines(votes, findEdges(edges, grid, true));
   } else if (step === 2) {
     search.uprights = findLines(votes, findEdges(edges, grid, false));
+  } else if (step === 3) {
     search.outlines = findOutlines(search.levels, search.uprights, (cells) => shapeError(inPixels(cells), view.lens));
   } else {
     search.outlines.splice(0, 2).forEach((outline) => {
@@ -50,8 +51,7 @@ function searchPlace(search, view, place) {
  */
 export function advanceSearch(search, view) {
   'worklet';
-  const {place} = view;
-  const best = searchPlace(search, view, search.isUnderNose ? lowered(place, VIEW.underNoseSpans) : place);
+  const best = searchPlace(search, view, lowered(view.place, search.isUnderNose ? VIEW.underNoseSpans : 0));
   if (!best) {
     return null;
   }
@@ -60,6 +60,6 @@ export function advanceSearch(search, view) {
     return search.isUnderNose ? null : best;
   }
   search.isUnderNose = false;
-  const hasRoom = place.middle.y >= OUTLINES.spans.min * view.span;
+  const hasRoom = view.place.middle.y >= OUTLINES.spans.min * view.span;
   return {refused: best.refused ? (hasRoom ? 'noCard' : 'cardOutOfFrame') : 'cardUnderNose'};
 }

@@ -49,14 +49,15 @@ export function cornerKind(profile, image, perspective, index, pxPerMm) {
   const {toleranceMm} = CORNERS;
   const [level, upright] = [true, false].map((isLevel) => edgeOnSide(view, isLevel, radius + toleranceMm / 2));
   const diagonal = edgesOnRay(view, 45);
-  const blurShiftMm = CORNERS.blurShift * Math.max(level?.width ?? 0, upright?.width ?? 0) * view.stepMm;
+  const blursMm = [level, upright].map((edge) => (edge?.width ?? 0) * view.stepMm);
+  const blurShiftMm = CORNERS.blurShift * Math.max(...blursMm);
   const divideMm = CORNERS.divideMm - blurShiftMm;
   const curve = strongestWithin(diagonal, radius - toleranceMm - blurShiftMm, divideMm);
   const tip = strongestWithin(diagonal, divideMm, Math.SQRT2 * radius + toleranceMm);
   const matches = (a, b) => a && b && likeness(a, b) > EDGES.minLikeness;
   const isOurs = (edge) => matches(edge, level) || matches(edge, upright);
   const isTip = level && upright && isOurs(tip);
-  if (curve && !(isTip && tip.strength > curve.strength)) {
+  if (curve && Math.min(...blursMm) < CORNERS.maxBlurMm && !(isTip && tip.strength > curve.strength)) {
     const onCurve = (degrees) =>
       strongestWithin(edgesOnRay(view, degrees), radius - toleranceMm - blurShiftMm / 2, radius + toleranceMm);
     const flanks = CORNERS.flankDegrees

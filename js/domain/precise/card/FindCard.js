@@ -23,6 +23,8 @@ export function findCard(image, eyes) {
   while (!found) {
     found = advanceSearch(search, view);
   }
-  // A second fit, from the first one's corners, is more exact and must agree that this is a card.
-  return cardReading(found.refused ? found : refineOutline(view, found.corners, TRACE.wideMm));
+  // A fit from another's corners is more exact. Two in a row must agree that this is a card.
+  const refit = (fit) => (fit.corners ? refineOutline(view, fit.corners, TRACE.wideMm) : fit);
+  const second = refit(found);
+  return cardReading(found.refused && !second.refused ? refit(second) : second);
 }

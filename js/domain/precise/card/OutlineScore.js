@@ -48,14 +48,15 @@ export function scoreOutline(view, guess, traces) {
   if (sides.reduce((sum, side) => sum + side.weight, round / 2) < SCORE.minSign) {
     return NO_CARD;
   }
-  const leastSeen = Math.min(...sides.map((side) => side.seen));
   const misshape = shapeError(corners, lens);
   if (traced === 4 && ((round === 0 && square >= 2) || (round === 4 && misshape > SCORE.maxShapeError))) {
-    return {corners, score: Math.min(leastSeen, minScore), refused: 'cardWrongShape'};
+    return {corners, score: Math.min(minScore, ...sides.map((side) => side.seen)), refused: 'cardWrongShape'};
   }
   const print = traces.reduce((sum, {outer, stroke}) => sum + (outer?.weight ?? 0) + (stroke?.weight ?? 0), 0);
+  const roundEnds = (index) => [kinds[index], kinds[(index + 1) % 4]].filter((kind) => kind === 'round').length;
+  const weakest = Math.min(...sides.map((side, index) => side.seen + SCORE.roundEnd * roundEnds(index)));
   const forCorners = SCORE.roundCorner * round + SCORE.squareCorner * square;
-  const score = leastSeen + forCorners + SCORE.shapeError * Math.min(misshape, 1) + SCORE.print * print;
+  const score = weakest + forCorners + SCORE.shapeError * Math.min(misshape, 1) + SCORE.print * print;
   return traced === 4 && round > 0 && misshape <= SCORE.maxShapeError && score > minScore
     ? {corners, score}
     : {corners, score: Math.min(score, minScore), refused: causeOf(view, corners, sides)};

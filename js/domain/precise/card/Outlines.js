@@ -31,7 +31,7 @@ function sidesBetween(top, bottom, uprights) {
   const found = [[], []];
   for (let i = 0; i < uprights.length; i++) {
     const line = uprights[i];
-    if (Math.abs(line.slope + (top.slope + bottom.slope) / 2) < OUTLINES.maxSideTurn) {
+    if (Math.abs(line.slope + (top.slope + bottom.slope) / 2) < LINES.slopes.max) {
       const head = crossing(top, line);
       const foot = crossing(bottom, line);
       const seen = seenBetween(line, head.y + 1, foot.y);
@@ -68,11 +68,15 @@ function addOutlines(outlines, top, bottom, uprights) {
       outlines.push({corners: [left.head, right.head, right.foot, left.foot], score: seen + left.score + right.score});
     }
   };
-  // Fingers can leave too little of a side to find as a line. It is then put where the top and bottom stop.
+  // Fingers can leave too little of a side to find as a line. It is then put where the bottom stops, as a mirror image.
   const opposite = (side, direction) => {
-    const head = endOf(top, side.head.x, side.foot.y - side.head.y, direction);
     const foot = endOf(bottom, side.foot.x, side.foot.y - side.head.y, direction);
-    return {head, foot, score: stop.weight * (head.drop + foot.drop)};
+    const x = foot.x - (side.head.x - side.foot.x) + 2 * bottom.slope * (side.foot.y - side.head.y);
+    return {
+      head: {x, y: top.offset + top.slope * x},
+      foot,
+      score: stop.weight * (dropAt(top, x, direction) + foot.drop),
+    };
   };
   const [lefts, rights] = sidesBetween(top, bottom, uprights);
   lefts.forEach((left) => rights.forEach((right) => add(left, right)));

@@ -90,7 +90,7 @@ export function traceSide({profile, image}, from, to, {isLevel, rays, reachMm, p
   }
   const beside = linesBeside(points, boldest, side);
   const castsIt = ({isShadow, offset}) =>
-    !isShadow && offset < boldest.offset && offset > boldest.offset - TRACE.maxShadowMm;
+    !isShadow && offset < boldest.offset && offset > boldest.offset - TRACE.narrowMm;
   const best = (boldest.isShadow && beside.filter(castsIt).pop()) || boldest;
   const undoes = ({offset, change}) =>
     offset < best.offset &&

@@ -17,10 +17,10 @@ function follow(state, view) {
   const isChecked = state.trust < TRACK.proofs || state.frames >= TRACK.framesBetweenChecks;
   const reachMm = isChecked ? TRACE.wideMm : TRACE.narrowMm;
   const guess = state.cells.map((corner) => toPixels(view.place, corner));
-  const first = refineOutline(view, guess, reachMm);
+  const first = refineOutline(view, guess, reachMm, state.isHidden);
   const roughPx = TRACK.roughCells * view.place.cellPx;
   const isRough = first.corners?.some((corner, index) => distanceBetween(corner, guess[index]) > roughPx);
-  const fit = isRough ? refineOutline(view, first.corners, reachMm) : first;
+  const fit = isRough ? refineOutline(view, first.corners, reachMm, state.isHidden) : first;
   if (fit.refused) {
     state.trust--;
     state.cells = state.trust > -TRACK.proofs ? state.cells : null;
@@ -55,7 +55,7 @@ export function trackCard(tracker, image, eyes, focalPx) {
   const found = advanceSearch(state.search, view);
   if (found) {
     // A doubtful card is followed too: the next frame may be clearer.
-    Object.assign(state, {cells: found.cells, frames: 0, trust: 0, refused: found.refused ?? 'noCard'});
+    Object.assign(state, {cells: found.cells, frames: 0, trust: 0, isHidden: [], refused: found.refused ?? 'noCard'});
   }
   return {refused: state.refused};
 }

@@ -30,9 +30,8 @@ export const LINES = {
 };
 
 export const OUTLINES = {
-  spans: {min: 1, max: 2.15}, // A card's width, for PDs from 45 to 80 mm.
+  spans: {min: 1.07, max: 2.15}, // A card's width, for PDs from 45 to 80 mm.
   aspect: {min: 0.36, max: 0.69}, // Its height over its width as seen: 0.63 square on, and less as it leans.
-  maxSideTurn: 0.36, // The slope by which perspective can turn a side from square with the top.
   stop: {cells: 6, weight: 0.7}, // A side is likelier where the top and bottom stop, judged over this stretch.
   sameCells: 1.5, // Outlines this close are traced to the same card.
   maxShapeError: 0.09,
@@ -42,15 +41,14 @@ export const OUTLINES = {
 };
 
 export const TRACE = {
-  narrowMm: 2.6, // How far a guess may be from its side.
+  narrowMm: 2.6, // How far a guess, or a shadow's edge, may be from a side.
   wideMm: 7, // How far a wide fit looks for the true edge round a printed panel.
   rays: 28, // Across each side. One that fingers partly hide gets twice as many.
-  binMm: 0.35, // Edges this near each other can be on one line,
-  apartMm: 0.55, // and lines this far apart are two.
+  binMm: 0.35, // Edges this near each other are surely on one line,
+  apartMm: 0.5, // and any further apart than this are on two.
   minRunMm: 1.5, // A run of edges must reach this far. Hair, noise and the curve of a finger give shorter ones.
   minPoints: 5,
   rivalShare: 0.45, // A second line beside the best counts if it has this share of its points.
-  maxShadowMm: 2.6, // Of a shadow and an edge this near that casts it, the edge is the side.
   stroke: {maxMm: 1.3, likeness: -0.9}, // A printed stroke is thin, and its two edges undo each other.
   stiffness: 0.25, // A pinched card bends, and so does a lens's picture. This holds the bow near zero without proof.
 };
@@ -58,17 +56,19 @@ export const TRACE = {
 export const CORNERS = {
   toleranceMm: 0.5, // How far from its place an edge may be, for making and wear.
   divideMm: 3.92, // From the centre of its curve, a round corner ends at 3.18 mm and a square one at 4.5.
-  blurShift: 0.19, // Blur draws a corner in by this share of an edge's width.
+  blurShift: 0.16, // Blur draws a corner in by this share of an edge's width,
+  maxBlurMm: 2.6, // and beyond this width a square corner looks round.
   flankDegrees: [13, 29], // The rays beside the diagonal, of which most must meet the same curve.
 };
 
-// An outline's score is the traced share of its least seen side, with four terms from a logistic fit to drawn cards.
+// An outline's score is the traced share of its weakest side, with these terms from a logistic fit to drawn cards.
 export const SCORE = {
-  roundCorner: 0.19,
+  roundEnd: 0.2, // Added to a side's share for each round corner that it ends in, since fingers may hide the rest.
+  roundCorner: 0.11,
   squareCorner: -0.2,
   shapeError: -5,
-  print: -1, // For each vote that a side is print: from a line outside it, or from the other edge of a stroke.
-  min: {photo: 0.75, video: 0.56}, // A video needs less, since several frames and two distances must agree.
+  print: -0.85, // For each vote that a side is print: from a line outside it, or from the other edge of a stroke.
+  min: {photo: 0.75, video: 0.55}, // A video needs less, since several frames and two distances must agree.
   maxShapeError: 0.04, // Whatever its score, a card has a round corner and is no further than this from its shape.
   minSign: 1.9, // With fewer votes for the four sides, and a half for each round corner, there is no sign of a card.
 };

@@ -3,37 +3,42 @@ import {PUPIL_AHEAD_MM, distanceBetween} from '../../optics/Pd';
 import {TYPICAL_PD_MM} from '../Pupils';
 import {depthAtMm, isSameShape, lengthAtMm} from './DepthMap';
 
+const ACROSS = [-4, -3, -2, -1, 0, 1, 2, 3, 4];
 /**
- * The cornea gives holes or wrong values, so depth is read on the lids: these rows, in millimetres below the pupil.
- * `aheadMm` is how far each lid lies ahead of the iris, on a model of scanned adult heads. The lower varies less from
- * person to person, and the upper offsets a nod.
+ * The cornea gives holes or wrong values, so depth is read on patches round it: `rows` in millimetres below the pupil,
+ * and `columns` toward the temple. `aheadMm` is how far each lies ahead of the iris, on a model of scanned adult heads.
+ * The lower lid varies less from person to person than the upper, which offsets a nod. The white varies least.
  */
 const LIDS = [
-  {rows: [7, 8, 9, 10], aheadMm: 1.4, weight: 2 / 3},
-  {rows: [-7, -7.5, -8], aheadMm: 3.3, weight: 1 / 3},
+  {rows: [7, 8, 9, 10], columns: ACROSS, aheadMm: 1.4, weight: 0.85},
+  {rows: [-7, -7.5, -8], columns: ACROSS, aheadMm: 3.3, weight: 0.15},
 ];
-const COLUMNS = [-4, -3, -2, -1, 0, 1, 2, 3, 4];
-/** Readings further apart than this are of hair, a frame or a hand, and not of two lids or two eyes. */
-const MAX_DIFFERENCE_MM = {lids: 16, eyes: 15};
+const WHITE = {rows: [-1, 0, 1], columns: [8, 9, 10], aheadMm: -0.5, weight: 0.5};
+/** Readings further apart than this are of hair, a frame, a hand or a glint. */
+const MAX_DIFFERENCE_MM = {lids: 16, eyes: 15, white: 6};
 
-function lidDepthMm(map, frame, {pupil, along}, {rows}, pxPerMm) {
+function patchDepthMm(map, frame, {pupil, along, outward, turnedMm}, {rows, columns}, pxPerMm) {
   const points = rows.flatMap((down) =>
-    COLUMNS.map((aside) => ({
-      x: pupil.x + pxPerMm * (aside * along.x - down * along.y),
-      y: pupil.y + pxPerMm * (aside * along.y + down * along.x),
+    columns.map((out) => ({
+      x: pupil.x + pxPerMm * (outward * (out + turnedMm) * along.x - down * along.y),
+      y: pupil.y + pxPerMm * (outward * (out + turnedMm) * along.y + down * along.x),
     })),
   );
   return depthAtMm(map, frame, points);
 }
 
 function irisDepthMm(map, frame, eye, spanPx) {
-  // A typical PD finds the lower lid well enough to give the true scale, which keeps the rows off the cornea.
-  const roughMm = lidDepthMm(map, frame, eye, LIDS[0], spanPx / TYPICAL_PD_MM);
-  const depths = LIDS.map((lid) => roughMm && lidDepthMm(map, frame, eye, lid, frame.focalPx / roughMm));
+  // A typical PD finds the lower lid well enough to give the true scale, which keeps the patches off the cornea.
+  const roughMm = patchDepthMm(map, frame, eye, LIDS[0], spanPx / TYPICAL_PD_MM);
+  const depthOf = (patch) => roughMm && patchDepthMm(map, frame, eye, patch, frame.focalPx / roughMm);
+  const depths = LIDS.map(depthOf);
   if (depths.includes(null) || Math.abs(depths[0] - depths[1]) > MAX_DIFFERENCE_MM.lids) {
     return null;
   }
-  return LIDS.reduce((sum, {aheadMm, weight}, lid) => sum + weight * (depths[lid] + aheadMm), 0);
+  const byLidsMm = LIDS.reduce((sum, {aheadMm, weight}, lid) => sum + weight * (depths[lid] + aheadMm), 0);
+  // The white is wet, and a sensor may fail on it too.
+  const differenceMm = (depthOf(WHITE) ?? Infinity) + WHITE.aheadMm - byLidsMm;
+  return byLidsMm + (Math.abs(differenceMm) < MAX_DIFFERENCE_MM.white ? WHITE.weight * differenceMm : 0);
 }
 
 /** Where an eye points from: its pupil, or for an eye that looks at the lens, the centre of rotation behind that. */
@@ -52,7 +57,11 @@ export function pdFromDepth(map, frame, {pupils, irisPx}, gaze) {
   const [right, left] = pupils;
   const spanPx = distanceBetween(right, left);
   const along = {x: (left.x - right.x) / spanPx, y: (left.y - right.y) / spanPx};
-  const depths = pupils.map((pupil) => irisDepthMm(map, frame, {pupil, along}, spanPx));
+  // The patches keep their places on the face when the pupils turn inward.
+  const turnedMm = gaze === 'phone' ? (PUPIL_AHEAD_MM * spanPx) / 2 / frame.focalPx : 0;
+  const depths = pupils.map((pupil, side) =>
+    irisDepthMm(map, frame, {pupil, along, outward: side ? 1 : -1, turnedMm}, spanPx),
+  );
   if (!isSameShape(map, frame) || depths.includes(null) || Math.abs(depths[0] - depths[1]) > MAX_DIFFERENCE_MM.eyes) {
     return null;
   }

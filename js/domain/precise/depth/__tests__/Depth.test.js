@@ -6,7 +6,8 @@ import {createPairing} from '../Pairing';
 
 const VIEW = {width: 960, height: 1280, focalPx: 900, offset: {x: 10, y: -10}, distanceMm: 280, pdMm: 62, irisMm: 12};
 const MAP = {width: 240, height: 320};
-const lids = (x, y) => (y < 0 ? 0.3 : -1.6);
+/** Two lids, and the white of the eye between them. */
+const lids = (x, y) => (Math.abs(y) < 4 ? -3.8 : y < 0 ? 0.3 : -1.6);
 
 function measure(heightAt, changes = {}, size = MAP) {
   const view = {...VIEW, gaze: 'far', ...changes};
@@ -27,6 +28,11 @@ test('depth on the lids gives the PD at any distance and gaze, whatever the corn
     }),
     {seed: 3, numRuns: 10},
   );
+});
+
+test.each([NaN, -15])('whites that read %d are left out', (white) => {
+  const heightAt = (x, y) => (Math.abs(y) < 4 ? white : lids(x, y));
+  expect(Math.abs(measure(heightAt).farPdMm - VIEW.pdMm)).toBeLessThan(0.13);
 });
 
 test.each([
