@@ -23,10 +23,10 @@ export function WhichIsWrong({records, profile, testID}) {
   const choose = (wrong) => {
     const right = records.find((record) => record !== wrong);
     const ids = recordsSidingWith({wrong, right}, measurements, profile, today).map(({id}) => id);
-    const offerUndo = (calibration) =>
+    const offerUndo = () =>
       showToast(t('order.wrong.marked'), {
         label: t('history.undo'),
-        onPress: () => dispatch(unmarkWrong(ids, calibration)).catch(showSaveError),
+        onPress: () => dispatch(unmarkWrong(ids)).catch(showSaveError),
       });
     setOpen(false);
     dispatch(markWrong(ids)).then(offerUndo, showSaveError);

@@ -1,6 +1,6 @@
 import {COVERAGE, errorWithAnswer, wrongAnswerMm} from './ExpectedError';
 import {farPdOf} from './Pd';
-import {SCALE_METHODS} from './ScaleMethods';
+import {OWN_SCALE_METHODS, SCALE_METHODS} from './ScaleMethods';
 import {isQuickScan} from './TotalSource';
 
 export const IRIS_RANGE_MM = {min: 10.2, max: 13.2};
@@ -35,3 +35,13 @@ export function irisFromKnownPd(scan, farPdMm, growthMm = 0) {
 /** Whether a profile's calibration is the one that was saved with this record. */
 export const wasCalibratedBy = ({calibration}, record) =>
   !isQuickScan(record) && calibration?.calibratedAt === record.takenAt;
+
+/** The calibration that was saved with the newest of these records that made one, or null. */
+export function calibrationFrom(records) {
+  const [newest] = records
+    .filter((record) => !isQuickScan(record) && OWN_SCALE_METHODS.includes(record.scaleMethod) && !record.sample)
+    .sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt));
+  return newest
+    ? {method: newest.scaleMethod, irisMm: newest.irisMm, scaleError: newest.scaleError, calibratedAt: newest.takenAt}
+    : null;
+}

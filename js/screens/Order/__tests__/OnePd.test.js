@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {resetDisk} from '../../../../test/fakeDisk';
 import {makeMeasurement, makePrecisePd, makePrescription, makeProfile, makeTypedPd} from '../../../../test/records';
 import {find, press, renderApp, storedState} from '../../../../test/renderApp';
@@ -106,4 +106,15 @@ test("a PD's own page says that it was marked wrong, and takes the mark off", as
   await press('bar.back');
   await press('bar.back');
   expect(await find('home.farPd')).toHaveTextContent('58.0 mm');
+});
+
+test('taking the mark off a precise measurement, on its own page, gives its iris width back', async () => {
+  const wrong = makePrecisePd({...scale, irisMm: 11.234, markedWrong: true});
+  await openHome([wrong], {profiles: [makeProfile()]});
+  await press('home.history');
+  await press('history.row');
+  await press('measurement.markedWrong.undo');
+  await waitFor(() => expect(screen.queryByTestId('measurement.markedWrong')).toBeNull());
+  const restored = {...calibration, irisMm: 11.234, calibratedAt: wrong.takenAt};
+  expect(selectActiveProfile(await storedState()).calibration).toEqual(restored);
 });
