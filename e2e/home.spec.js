@@ -31,6 +31,27 @@ test("a small phone shows a progressive wearer's PD, glasses, next step and butt
   await expectInView(page);
 });
 
+test('a disagreement, a long prescription and three expiries leave the tiles in view', async ({page}) => {
+  const eye = {sph: -7.25, cyl: -1.75, axis: 180, add: 2.25};
+  await seedApp(page, {
+    profiles: [makeProfile(), child],
+    measurements: [makeTypedPd({farPdMm: 58, rightPdMm: 29, leftPdMm: 29}), makePrecisePd()],
+    prescriptions: [
+      glasses(eye, {purpose: 'progressive'}),
+      glasses(eye, {profileId: child.id, expiryDate: inDays(20), kind: 'contacts'}),
+      glasses(eye, {profileId: child.id, expiryDate: inDays(-1)}),
+      glasses(eye, {expiryDate: inDays(10), kind: 'contacts'}),
+    ],
+  });
+  await page.goto('./');
+  await buyPremium(page);
+  await page.getByTestId('home.farPd').scrollIntoViewIfNeeded();
+  for (const id of ['farPd', 'whichIsWrong', 'expiry', 'history', 'vault', 'settings']) {
+    await expect(page.getByTestId(`home.${id}`)).toBeInViewport({ratio: 1});
+  }
+  await expect(page.getByTestId('home.otherExpiry')).toHaveCount(2);
+});
+
 test('a disagreement is in view with them, and stays settled after a reload', async ({page}) => {
   const mistyped = makeTypedPd({farPdMm: 58, rightPdMm: null, leftPdMm: null});
   await openHome(page, [mistyped, makePrecisePd()], {sph: -7});

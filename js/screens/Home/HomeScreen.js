@@ -11,12 +11,15 @@ import {space} from '../../theme';
 import {NextActions} from './NextActions';
 import {PdCard} from './PdCard';
 import {Places} from './Places';
-import {Prescriptions} from './Prescriptions';
+import {prescriptionRows, PrescriptionsCard} from './PrescriptionsCard';
 import {useOverview} from './useOverview';
 
 export function HomeScreen({navigation}) {
   const {t} = useTranslation();
   const {profile, pd, prescription, expiries, step, reason, hasChanged} = useOverview();
+  const rows = prescriptionRows(prescription, expiries);
+  // No more stand above the tiles than leave those in view on a small phone.
+  const rowsAbove = reason ? 2 : 3;
   const page = useRef();
   // A new PD, or another person's, must not arrive out of sight.
   useEffect(() => {
@@ -37,8 +40,12 @@ export function HomeScreen({navigation}) {
             <WhichIsWrong records={reason.records} profile={profile} testID="home.whichIsWrong" />
           ) : null}
         </PdVerdict>
-        <Prescriptions current={prescription} expiries={expiries} />
+        <PrescriptionsCard
+          rows={rows.slice(0, rowsAbove)}
+          withPowers={reason?.records && rows.length > 1 ? null : prescription}
+        />
         <Places hidden={{order: step === 'order', trends: !hasChanged}} />
+        <PrescriptionsCard rows={rows.slice(rowsAbove)} />
         {step === 'typedPd' ? null : (
           <PillButton
             kind="link"

@@ -26,33 +26,39 @@ function PrescriptionRow({prescription, heading, children, testID}) {
   );
 }
 
-/** The person's current prescription with its powers, and a line for each other expiry of `expiryWarnings`. */
-export function Prescriptions({current, expiries: {own, others}}) {
+/** The person's current prescription, then each other expiry of `expiryWarnings`, as rows for `PrescriptionsCard`. */
+export function prescriptionRows(current, {own, others}) {
+  const soonest = own[0] ?? current;
+  const mine = [...new Set([current, ...own])].filter(Boolean);
+  return [
+    ...mine.map((one) => ({
+      prescription: one,
+      isOwn: true,
+      testID: one === soonest ? 'home.expiry' : 'home.prescription',
+    })),
+    ...others.map((one) => ({prescription: one, testID: 'home.otherExpiry'})),
+  ];
+}
+
+/** A card of `rows`, in which the prescription `withPowers` shows them. */
+export function PrescriptionsCard({rows, withPowers}) {
   const {t} = useTranslation();
   const {isPremium} = usePremiumGate();
   const profiles = useSelector(selectProfiles);
-  const mine = [...new Set([current, ...own])].filter(Boolean);
-  const soonest = own[0] ?? current;
-  return mine.length + others.length > 0 ? (
+  const ownerAndKind = ({profileId, kind}) =>
+    `${findById(profiles, profileId).name} · ${t(`prescription.kind.${kind}`)}`;
+  return rows.length > 0 ? (
     <View style={styles.card}>
-      {mine.map((one) => (
+      {rows.map(({prescription, isOwn, testID}) => (
         <PrescriptionRow
-          key={one.id}
-          prescription={one}
-          heading={titleOf(t, one)}
-          testID={one === soonest ? 'home.expiry' : 'home.prescription'}>
-          {isPremium && one === current ? (
-            <PrescriptionSummary hideTitle prescription={one} testID="home.powers" />
+          key={prescription.id}
+          prescription={prescription}
+          heading={isOwn ? titleOf(t, prescription) : ownerAndKind(prescription)}
+          testID={testID}>
+          {isPremium && prescription === withPowers ? (
+            <PrescriptionSummary hideTitle prescription={prescription} testID="home.powers" />
           ) : null}
         </PrescriptionRow>
-      ))}
-      {others.map((one) => (
-        <PrescriptionRow
-          key={one.id}
-          prescription={one}
-          heading={`${findById(profiles, one.profileId).name} · ${t(`prescription.kind.${one.kind}`)}`}
-          testID="home.otherExpiry"
-        />
       ))}
     </View>
   ) : null;
