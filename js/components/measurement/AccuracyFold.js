@@ -13,7 +13,11 @@ export function AccuracyFold({measurement, profile, onGaze, children, testID}) {
   // Without the focal length, which format 1 could lack, a gaze cannot be converted.
   const hasGaze = onGaze && measurement.focalPx && (isQuickScan(measurement) || measurement.gazeAnswered);
   return (
-    <Fold icon="help-circle-outline" label={t('pd.accuracy')} detail={gaze} testID={`${testID}.accuracy`}>
+    <Fold
+      icon="help-circle-outline"
+      label={t('pd.accuracy')}
+      detail={measurement.gazeAnswered && t('pd.gazeAnswered')}
+      testID={`${testID}.accuracy`}>
       <Txt testID={`${testID}.method`}>{[error, method, adjusted, gaze].filter(Boolean).join(' ')}</Txt>
       {hasGaze ? <GazeChoice value={measurement.gaze} onChange={onGaze} testID={`${testID}.gaze`} /> : null}
       {children}

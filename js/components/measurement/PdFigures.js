@@ -4,7 +4,7 @@ import {shownErrorMm} from '../../domain/optics/ExpectedError';
 import {pdText, showsExactPd} from '../../domain/wording/PdText';
 import {usePremiumGate} from '../../hooks/usePremiumGate';
 import {useFormat} from '../../i18n';
-import {border, colors, space, type} from '../../theme';
+import {border, colors, size, space, type} from '../../theme';
 import {Direction} from '../ui/Direction';
 import {IconButton} from '../ui/IconButton';
 import {PillButton} from '../ui/PillButton';
@@ -61,6 +61,7 @@ export function PdFigures({measurement, errorMm, eyeErrorMm, testID}) {
   return (
     <View style={styles.figures}>
       <View style={styles.main}>
+        {isExact ? null : <View style={styles.counterweight} />}
         <Figure
           isMain
           label={t('pd.far')}
@@ -105,6 +106,8 @@ const styles = StyleSheet.create({
   main: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
   // The lock's target reaches into the panel's padding, so that the number keeps to one line on a small phone.
   lock: {marginEnd: -space.md},
+  // Keeps the number centred beside the lock, and gives way first.
+  counterweight: {width: size.touch - space.md, flexShrink: 1000},
   figure: {flexShrink: 1, alignItems: 'center'},
   label: {flexGrow: 1},
   unlock: {flexGrow: 1, flexBasis: '25%', minWidth: 'auto', paddingVertical: 0},
