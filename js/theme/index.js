@@ -45,6 +45,8 @@ export const size = {
   iconSmall: 18,
   iconLarge: 34,
   illustration: 72,
+  /** A picture that is made out with glasses off. */
+  sign: 88,
   thumbnail: 64,
   note: 104,
   loupe: 132,
@@ -61,6 +63,7 @@ const bold = {fontFamily: fontFamilies.bold, fontWeight: '600'};
 export const fonts = {regular, bold};
 
 export const type = {
+  countdown: {...bold, fontSize: 88, lineHeight: 92, fontVariant: ['tabular-nums']},
   figure: {...bold, fontSize: 46, lineHeight: 56, fontVariant: ['tabular-nums']},
   display: {...bold, fontSize: 30, lineHeight: 38},
   heading: {...bold, fontSize: 22, lineHeight: 30},

@@ -8,7 +8,10 @@ function hintOf(t, {status, prompt}, {words, isBack}) {
       return '';
     // The countdown leaves little time to read, so this says what comes next.
     case 'ready':
-      return t(prompt === 'lookFar' ? 'measure.readyHint.far' : 'measure.readyHint.lens');
+      if (prompt !== 'lookFar') {
+        return t('measure.readyHint.lens');
+      }
+      return t(isBack ? 'measure.readyHint.back' : 'measure.readyHint.far');
     // Behind the phone there is no screen to watch.
     case 'holdStill':
       return t(prompt === 'lookFar' && !isBack ? 'measure.hint.holdStill' : 'measure.hint.lookAtLens');
@@ -18,6 +21,12 @@ function hintOf(t, {status, prompt}, {words, isBack}) {
       return t(`measure.hint.${status}`);
   }
 }
+
+/** The words of a scan of a bare face. */
+export const BARE_FACE_WORDS = {
+  tip: {lead: 'measure.glassesOff', text: 'measure.tip.lenses', picture: 'glasses'},
+  done: 'measure.glassesOn',
+};
 
 /**
  * What a scan tells the user, to be shown or spoken: a short `text`, and a `hint` on how. Neither names anyone.

@@ -14,10 +14,9 @@ import {space} from '../../theme';
 import {CameraTrouble} from './CameraTrouble';
 import {CaptureRow} from './CaptureRow';
 import {StatusText} from './StatusText';
-import {Tip} from './Tip';
 import {Viewfinder} from './Viewfinder';
-import {WayOn} from './WayOn';
-import {useOnStage} from './useOnStage';
+import {RefusalOptions} from './RefusalOptions';
+import {useIsInFront} from './useIsInFront';
 import {useScan} from './useScan';
 import {useVoice} from './useVoice';
 
@@ -30,15 +29,15 @@ import {useVoice} from './useVoice';
  * A kind describes itself, in a file of its own (see kinds/):
  * - `rulesFor(calibration)`: what to measure (see scan/Session.js). The rules may also give the `ovalShare`.
  * - `Camera`, and any `cameraProps` for it.
- * - `words`: string keys for the `tip`, and optionally for a `backTip`, which offers the back camera, and for the hint
- *   under any status, such as `ready` or `done`.
- * - `hasSample`: whether the drawn face can play it.
+ * - `words`: string keys for the `tip`'s `lead` and `text`, with its `picture` (see StatusPicture.js), and optionally for
+ *   the hint under any status, such as `done`.
+ * - `hasSample`: whether the drawn face can play it. `hasBackCamera`: whether it offers that camera.
  * - `failedCapture`: what to hand over if the camera fails, in place of the page that offers to retry.
  */
 export function Scanner({kind, profileId, startsWithSample, link, onProfile, onCapture}) {
   const {t} = useTranslation();
   const access = useCameraAccess();
-  const isOnStage = useOnStage();
+  const isInFront = useIsInFront();
   const {id, name, calibration} = useProfile(profileId);
   const [voiceOn, setVoiceOn] = useSetting('voiceOn');
   // 'front', 'back' or 'sample'.
@@ -48,7 +47,7 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
   const [isChoosing, setIsChoosing] = useState(false);
   const [errorCode, setErrorCode] = useState(null);
   const trouble = access.status === 'denied' ? 'denied' : errorCode;
-  const active = isOnStage && access.status === 'granted' && !trouble && !isChoosing;
+  const active = isInFront && access.status === 'granted' && !trouble && !isChoosing;
   const [isBack, isSample, saidNoGlasses] = [feed === 'back', feed === 'sample', bareFaces.includes(id)];
 
   const rules = useMemo(() => kind.rulesFor(calibration), [kind, calibration]);
@@ -63,10 +62,10 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
   useEffect(() => (active ? keepAwake() : undefined), [active]);
   // Whatever held the camera may have let go while the user was away, and another feed may work.
   useEffect(() => {
-    if (isOnStage) {
+    if (isInFront) {
       setErrorCode(null);
     }
-  }, [isOnStage, feed]);
+  }, [isInFront, feed]);
 
   const sampleLink = {
     label: isSample ? t('measure.useCamera') : t('measure.trySample'),
@@ -75,11 +74,11 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
   };
   const links = [link?.({isSample}), hasSampleFace && kind.hasSample && sampleLink].filter(Boolean);
   const hasCapture = !trouble && rules.machine.needsTap;
-  const hasWayOn = !trouble && (hasCapture || scan.status === 'glasses');
-  const footer = (hasWayOn || links.length > 0) && (
+  const hasOptions = !trouble && (hasCapture || scan.status === 'glasses');
+  const footer = (hasOptions || links.length > 0) && (
     <>
-      {hasWayOn ? (
-        <WayOn
+      {hasOptions ? (
+        <RefusalOptions
           key={id}
           scan={scan}
           profileId={id}
@@ -91,7 +90,7 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
         <CaptureRow
           scan={scan}
           isBack={isBack}
-          onSwitchCamera={kind.words.backTip && !isSample ? () => setFeed(isBack ? 'front' : 'back') : null}
+          onSwitchCamera={kind.hasBackCamera && !isSample ? () => setFeed(isBack ? 'front' : 'back') : null}
         />
       ) : null}
       {links.length > 0 ? (
@@ -126,24 +125,25 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
         <CameraTrouble code={trouble} access={access} onRetry={retry} />
       ) : (
         <>
-          <StatusText scan={scan} words={kind.words} isBack={isBack} />
-          <Viewfinder scan={scan}>
-            {access.status === 'granted' ? (
-              <kind.Camera
-                active={active}
-                facing={isBack ? 'back' : 'front'}
-                withPhotos={scan.phase === 'burst'}
-                byHand={scan.isByHand}
-                noGlasses={saidNoGlasses}
-                {...kind.cameraProps}
-                sample={isSample ? {lookFar: scan.status === 'lookFar', step: scan.step} : null}
-                onReading={scan.read}
-                onError={({code}) => (kind.failedCapture ? onCapture(kind.failedCapture) : setErrorCode(code))}
-                style={StyleSheet.absoluteFill}
-              />
-            ) : null}
-          </Viewfinder>
-          <Tip scan={scan} words={kind.words} feed={feed} />
+          <View style={styles.page}>
+            <StatusText scan={scan} words={kind.words} feed={feed} />
+            <Viewfinder scan={scan}>
+              {access.status === 'granted' ? (
+                <kind.Camera
+                  active={active}
+                  facing={isBack ? 'back' : 'front'}
+                  withPhotos={scan.phase === 'burst'}
+                  byHand={scan.isByHand}
+                  noGlasses={saidNoGlasses}
+                  {...kind.cameraProps}
+                  sample={isSample ? {lookFar: scan.status === 'lookFar', step: scan.step} : null}
+                  onReading={scan.read}
+                  onError={({code}) => (kind.failedCapture ? onCapture(kind.failedCapture) : setErrorCode(code))}
+                  style={StyleSheet.absoluteFill}
+                />
+              ) : null}
+            </Viewfinder>
+          </View>
           {/* For those who cannot see Capture without their glasses. Screen readers and keyboards have the button. */}
           {scan.status === 'ready' ? (
             <Touch
@@ -161,6 +161,7 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
 }
 
 const styles = StyleSheet.create({
+  page: {flexGrow: 1, gap: space.xs, marginVertical: -space.sm},
   links: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: -space.sm},
   link: {flexGrow: 1, flexBasis: '45%', minWidth: 'auto', paddingVertical: 0},
 });

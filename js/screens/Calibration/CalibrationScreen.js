@@ -2,8 +2,10 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FaceDiagram} from '../../components/measurement/FaceDiagram';
+import {GlassesLine} from '../../components/measurement/GlassesSign';
 import {useKnownPd} from '../../components/measurement/useKnownPd';
 import {WhoIsMeasured} from '../../components/profile/WhoIsMeasured';
+import {BigText} from '../../components/ui/BigText';
 import {Notice} from '../../components/ui/Notice';
 import {PillButton} from '../../components/ui/PillButton';
 import {Row} from '../../components/ui/Row';
@@ -20,7 +22,7 @@ const METHODS = {
     icon: 'face-recognition',
     Picture: FaceDiagram,
     title: 'calibration.depthTitle',
-    first: 'measure.status.glasses',
+    first: 'measure.status.lookAtLens',
     then: 'calibration.depthText',
   },
   card: {
@@ -77,10 +79,9 @@ export function CalibrationScreen({navigation, route}) {
           testID="precise.depthFailed"
         />
       ) : null}
+      <GlassesLine off testID="precise.glassesOff" />
       <Picture />
-      <Txt variant="heading" center testID="precise.instruction">
-        {t(first)}
-      </Txt>
+      <BigText text={t(first)} testID="precise.instruction" />
       <Txt center>{t(then)}</Txt>
       <View>
         {methods

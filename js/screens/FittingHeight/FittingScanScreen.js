@@ -21,7 +21,10 @@ function FrameScanner(props) {
       rulesFor: () => fittingScan(readGravity),
       Camera: CameraView,
       cameraProps: {...THROUGH_LENSES, byHand: true, withFrame: true},
-      words: {tip: 'fitting.tip', eyesHidden: 'measure.hint.sideways'},
+      words: {
+        tip: {lead: 'measure.glassesWorn', text: 'fitting.tip', picture: 'glassesOn'},
+        eyesHidden: 'measure.hint.sideways',
+      },
       hasSample: true,
     }),
     [readGravity],

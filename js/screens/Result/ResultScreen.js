@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {AccuracyFold} from '../../components/measurement/AccuracyFold';
+import {GlassesLine} from '../../components/measurement/GlassesSign';
 import {ImproveButton} from '../../components/measurement/ImproveButton';
 import {NoteFold} from '../../components/measurement/NoteFold';
 import {PdVerdict} from '../../components/order/PdVerdict';
 import {usePdVerdict} from '../../components/order/usePdVerdict';
 import {PD_SCANS} from '../../components/scanner/kinds';
+import {useIsTallWindow} from '../../components/ui/BigText';
 import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
 import {saveErrorText} from '../../components/ui/Toasts';
@@ -50,11 +52,13 @@ export function ResultScreen({navigation, route}) {
   const {measurement} = draft;
   const verdict = usePdVerdict(measurement, useProfile(profile?.id));
   const [id] = useState(newId);
-  const [adjusting, setAdjusting] = useState(needsMarkers(draft));
+  const [opensOnMarkers] = useState(needsMarkers(draft));
+  const [adjusting, setAdjusting] = useState(opensOnMarkers);
   const [note, setNote] = useState(route.params.note ?? '');
   const [saving, setSaving] = useState(false);
   const [problem, setProblem] = useState(null);
   const page = useRef();
+  const isTall = useIsTallWindow();
   useTemporaryPhoto(capture.photo.uri);
 
   // Back first closes the markers, keeping the corrections, and only then asks about leaving. A precise measurement
@@ -66,9 +70,13 @@ export function ResultScreen({navigation, route}) {
   useBrowserBack(Number(adjusting), stopAdjusting);
 
   const hasBridge = Boolean(capture.noseBridge) && isStraightEnough(capture.yaw);
+  const glassesOn = capture.sample ? null : (
+    <GlassesLine large={draft.refused === 'gazeUnsure' && isTall && !adjusting} testID="result.glassesOn" />
+  );
   if (adjusting) {
     return (
       <AdjustPage draft={draft} onDone={stopAdjusting}>
+        {opensOnMarkers ? glassesOn : null}
         <kind.Editor
           capture={capture}
           edits={edits}
@@ -115,15 +123,8 @@ export function ResultScreen({navigation, route}) {
   return (
     <Screen title={t('result.title')} footer={footer} scrollRef={page}>
       <View style={styles.first}>
-        {capture.sample ? (
-          <Notice tone="warning" text={t('pd.sample')} testID="result.sample" />
-        ) : (
-          (measurement || draft.refused === 'gazeUnsure') && (
-            <Txt variant="title" center testID="result.glassesOn">
-              {t('measure.glassesOn')}
-            </Txt>
-          )
-        )}
+        {capture.sample ? <Notice tone="warning" text={t('pd.sample')} testID="result.sample" /> : null}
+        {draft.refused === 'glassesUnsure' ? null : glassesOn}
         <ResultCard
           draft={draft}
           profile={profile}

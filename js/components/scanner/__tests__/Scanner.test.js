@@ -200,7 +200,7 @@ describe('guidance', () => {
     await open();
     await alignFace();
     await press('measure.capture');
-    expect(screen.getByText('Look just over the top of the phone, at something far away.')).toBeVisible();
+    expect(screen.getByText('Look over the top of the phone.')).toBeVisible();
     expect(screen.getByTestId('measure.countdown', HIDDEN)).toHaveTextContent('2');
     await fakeCamera.play({}, {frames: 6, gapMs: 200});
     expect(screen.getByTestId('measure.countdown', HIDDEN)).toHaveTextContent('1');

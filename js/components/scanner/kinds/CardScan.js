@@ -8,7 +8,7 @@ export const CARD_SCAN = {
   rulesFor: () => cardSweep,
   Camera: CameraView,
   cameraProps: {withCard: true, pupilsOnly: true, byHand: true},
-  words: {tip: 'measure.tip.card', done: 'measure.glassesOn'},
+  words: {tip: {lead: 'precise.cardFirst', text: 'measure.tip.card', picture: 'noCard'}, done: 'measure.glassesOn'},
   hasSample: true,
   draft: draftCardScan,
   Editor: CardEditor,

@@ -84,7 +84,7 @@ test.each([
 ])('%s is offered the card and not depth', async (_, become) => {
   become();
   await openCalibration();
-  expect(await find('precise.instruction')).toHaveTextContent(/card flat on your forehead/);
+  expect(await find('precise.instruction')).toHaveTextContent(/Card on your forehead/);
   expect(screen.queryByTestId('precise.method.depth')).toBeNull();
 });
 

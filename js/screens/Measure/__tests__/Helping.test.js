@@ -63,14 +63,14 @@ describePhones('the voice', () => {
       'Fill the oval with your face.',
       'Hold still',
       'Ready',
-      'Tap the screen, then look over the phone into the distance.',
+      'Tap the screen, then look far away.',
       'Look far away',
       '2',
       '1',
       'Done',
-      'Glasses can go back on.',
+      'Glasses back on',
     ]);
-    expect(fakeSpeaker.queued).toEqual(['Done', 'Glasses can go back on.']);
+    expect(fakeSpeaker.queued).toEqual(['Done', 'Glasses back on']);
     for (const line of fakeSpeaker.heard) {
       expect(line).toMatchObject({language: 'en-US', isOnDevice: true, speed: 1});
     }

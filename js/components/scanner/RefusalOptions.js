@@ -5,11 +5,11 @@ import {AdviceButton} from '../order/AdviceButton';
 import {PillButton} from '../ui/PillButton';
 import {Sheet} from '../ui/Sheet';
 
-/** The way on for someone whom the scan refuses, or nothing. */
-export function WayOn({scan, profileId, saidNoGlasses, onNoGlasses}) {
+/** The button that lets someone whom the scan refuses go on, or nothing. */
+export function RefusalOptions({scan, profileId, saidNoGlasses, onNoGlasses}) {
   const {t} = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  // The failure shows for a few seconds, and the way on stays.
+  // The failure shows for a few seconds, and the button stays.
   const [wasTooSmall, setWasTooSmall] = useState(false);
   if (scan.failure === 'smallPd' && !wasTooSmall) {
     setWasTooSmall(true);
