@@ -24,7 +24,7 @@ export function readSidePoints(profile, image, side, reachMm) {
   const startMm = -reachMm - 2 * stepMm;
   const count = Math.ceil((-2 * startMm) / stepMm) + 1;
   const spacingMm = (2 * (halfMm - END_MM)) / (rays - 1);
-  const {apartMm: joinMm, minRunMm} = TRACE;
+  const {binMm: joinMm, minRunMm} = TRACE;
   const {minLikeness, halfVote} = EDGES;
   const points = [];
   for (let ray = 0, lastFirst = 0; ray < rays; ray++) {

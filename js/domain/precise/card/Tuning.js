@@ -44,8 +44,8 @@ export const TRACE = {
   narrowMm: 2.6, // How far a guess, or a shadow's edge, may be from a side.
   wideMm: 7, // How far a wide fit looks for the true edge round a printed panel.
   rays: 28, // Across each side. One that fingers partly hide gets twice as many.
-  binMm: 0.35, // Edges this near each other are surely on one line,
-  apartMm: 0.5, // and any further apart than this are on two.
+  binMm: 0.42, // Edges this near each other can be on one line,
+  apartMm: 0.55, // and lines this far apart are two.
   minRunMm: 1.5, // A run of edges must reach this far. Hair, noise and the curve of a finger give shorter ones.
   minPoints: 5,
   rivalShare: 0.45, // A second line beside the best counts if it has this share of its points.
