@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* Japanese has no spaces, so its lines would otherwise break inside words. */
+      #root :lang(ja) {
+        word-break: auto-phrase;
+        line-break: strict;
+      }
       #splash {
         display: grid;
         gap: 16px;

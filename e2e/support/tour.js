@@ -9,9 +9,10 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
 
 function family() {
+  const me = makeProfile();
   const child = makeProfile({name: 'Maximiliane Schmidt-Wojciechowski'});
   return {
-    profiles: [makeProfile(), child],
+    profiles: [me, child],
     measurements: [
       makeMeasurement({profileId: child.id, farPdMm: 54.2, nearPdMm: 50.8}),
       makeMeasurement({note: 'VR headset'}),

@@ -71,7 +71,7 @@ test('a −6.50 wearer with a narrow PD is steered to a smaller frame', async ()
   await startWithPaper('OD -6.50 DS\nOS -6.50 DS\nPD 58');
   await type('frame.size', '54-18-145');
   expect(await find('frame.thickness.150')).toHaveTextContent('10.8 mm');
-  expect(await find('frame.verdict')).toHaveTextContent(/is wide for the PD.*such as 47-16/);
+  expect(await find('frame.verdict')).toHaveTextContent(/is wide for the PD.*such as 47-\u206016/);
   await type('frame.size', '47 16 140');
   expect(await find('frame.verdict')).toHaveTextContent(/suits/);
   await press('frame.index.174');

@@ -5,8 +5,8 @@ import {Notice} from '../ui/Notice';
 
 /** Warns when an order is for progressives, and its frame or these fitting `heights` leave no room for them. */
 export function ShallowNotice({order, frame = order.lenses?.frame, heights, testID}) {
-  const language = useLanguage();
+  const {t, format} = useLanguage();
   return order.glasses === 'progressive' && isTooShallow(frame, heights) ? (
-    <Notice tone="warning" text={describeShallow(language)} testID={testID} />
+    <Notice tone="warning" text={describeShallow({t, format: {mm: format.unbrokenMm}})} testID={testID} />
   ) : null;
 }

@@ -4,7 +4,7 @@ import {Icon} from './Icon';
 import {Touch} from './Touch';
 import {Txt} from './Txt';
 
-/** One choice among several. It is a box, since a pill is a button. */
+/** One choice among several. It is a filled box, since a pill is a button and an outlined box is a field. */
 export function Chip({label, selected, style, ...props}) {
   return (
     <Touch
@@ -32,8 +32,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.tile,
     borderWidth: border.thin,
-    borderColor: colors.fieldEdge,
-    backgroundColor: colors.page,
+    borderColor: colors.transparent,
+    backgroundColor: colors.grouped,
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.selected},
 });

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     paddingEnd: space.sm,
     paddingTop: space.sm,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: space.sm},
   body: {gap: space.md, padding: space.lg, paddingTop: space.sm},
 });

@@ -69,7 +69,8 @@ export const columnName = (t, kind, field) =>
 export function summariseEye(t, eye) {
   const [sph, cyl, axis, add] = COLUMNS.map((field) => formatEyeValue(t, eye, field));
   const named = (field, text) => text && `${t(`prescription.column.${field}`)} ${text}`;
-  const prisms = Object.keys(BASE_OF).map((field) => formatEyeValue(t, eye, field));
+  // A prism wraps as a whole, with its base.
+  const prisms = Object.keys(BASE_OF).map((field) => formatEyeValue(t, eye, field).replace(/ /g, '\u00a0'));
   return joined([sph, joined([sph ? cyl : named('cyl', cyl), axis], ' × '), named('add', add), ...prisms]);
 }
 

@@ -24,7 +24,7 @@ function statusOf({heights, problem, next}, labelOf, language) {
     return `${describeHeights(heights, language)}\n${t('pd.plusMinus', {error: format.unbrokenMm(heights.errorMm)})}`;
   }
   if (next) {
-    return t('markers.place', {marker: labelOf(next)});
+    return next === BOTTOMS[0] ? t('fitting.bottomHint') : t('markers.place', {marker: labelOf(next)});
   }
   return problem === 'stray' ? t('markers.stray') : t('fitting.checkLines');
 }
@@ -42,11 +42,15 @@ export function HeightsReview({capture, order, onRetake}) {
   const region = frameRegionOf(capture);
   const labelOf = (name) => (BOTTOMS.includes(name) ? t(`fitting.tool.${name}`) : t(`markers.tool.${name}`));
 
+  // Until the first line is set, the status says how.
+  const bottomHint = outcome.next === BOTTOMS[0] ? null : t('fitting.bottomHint');
+  const hintOf = (name) => (PUPILS.includes(name) ? t('markers.pupilHint') : bottomHint);
+
   const tools = [...BOTTOMS, ...PUPILS].map((name) => ({
     name,
     motion: 'free',
     label: labelOf(name),
-    hint: PUPILS.includes(name) ? t('markers.pupilHint') : t('fitting.bottomHint'),
+    hint: hintOf(name),
     focus: markers[name],
     step: BOTTOMS.includes(name) ? BOTTOM_STEPS * nudgePx({irisPx: capture.irisPx}) : nudgePx(capture),
     change: (by) => setEdits({...edits, [name]: movedPoint(markers[name], by, region)}),

@@ -54,7 +54,8 @@ function Fit({advice: {fit, sizes}}) {
   const lookFor = t('frame.lookFor', {
     min: sizes.minMm,
     max: format.unbrokenMm(sizes.maxMm, 0),
-    example: markingOf(sizes.example),
+    // A word joiner keeps the size on one line.
+    example: markingOf(sizes.example).replace('-', '-\u2060'),
   });
   const text = [fit && t(`frame.fit.${fit}`), fit !== 'suits' && lookFor].filter(Boolean).join(' ');
   return <Notice tone={TONES[fit]} text={asTyped(text, direction)} testID="frame.verdict" />;

@@ -13,7 +13,8 @@ import {dayShown, isPrescription} from '../../domain/history';
 import {lacksOwnScale, usesScaleOf} from '../../domain/optics/ScaleMethods';
 import {isPrecise} from '../../domain/optics/TotalSource';
 import {titleOf} from '../../domain/prescription/Format';
-import {useFormat} from '../../i18n';
+import {RLM} from '../../domain/text/Bidi';
+import {useDirection, useFormat} from '../../i18n';
 import {border, colors, radius, size, space} from '../../theme';
 import {SwipeToDelete} from './SwipeToDelete';
 
@@ -80,6 +81,7 @@ function Thumbnail({record}) {
 export const HistoryRow = memo(({record, profile, isPremium, linesOf, onOpen, onDelete}) => {
   const {t} = useTranslation();
   const format = useFormat();
+  const direction = useDirection();
   // A browser ends a swipe with a click, which must not open the record.
   const swiping = useRef(false);
   const Values = isPrescription(record) ? PrescriptionValues : PdValues;
@@ -99,7 +101,7 @@ export const HistoryRow = memo(({record, profile, isPremium, linesOf, onOpen, on
           <View style={styles.text}>
             <Values record={record} profile={profile} isPremium={isPremium} linesOf={linesOf} />
             <Txt variant="small" color="secondary">
-              {`\u2068${profile.name}\u2069 · \u2068${date}\u2069`}
+              {`${direction === 'rtl' ? RLM : ''}\u2068${profile.name}\u2069 · \u2068${date}\u2069`}
             </Txt>
             {record.note ? (
               <UserText variant="small" color="secondary" numberOfLines={2}>

@@ -4,7 +4,7 @@ import {Direction} from '../../components/ui/Direction';
 import {Notice} from '../../components/ui/Notice';
 import {Txt} from '../../components/ui/Txt';
 import {UserText} from '../../components/ui/UserText';
-import {columnName, formatEyeValue, paperFacts, titleOf} from '../../domain/prescription/Format';
+import {columnName, COLUMNS, formatEyeValue, paperFacts, titleOf} from '../../domain/prescription/Format';
 import {eyesIn, givenFields} from '../../domain/prescription/Pasted';
 import {splitLines} from '../../domain/prescription/ReadPrescription';
 import {useFormat} from '../../i18n';
@@ -32,11 +32,29 @@ function Reading({name, label, lines, children}) {
   );
 }
 
+/** The four powers in the paper's order in every language, and under them the rest, which is words. */
+function EyeReading({pasted, eye}) {
+  const {t} = useTranslation();
+  const fields = givenFields(pasted, eye);
+  const value = (field) => (
+    <View key={field} style={styles.value}>
+      <Txt>{columnName(t, pasted.kind, field)}</Txt>
+      <Txt bold>{formatEyeValue(t, pasted[eye], field) || '—'}</Txt>
+    </View>
+  );
+  return (
+    <>
+      <Direction style={styles.values}>{fields.filter((field) => COLUMNS.includes(field)).map(value)}</Direction>
+      {fields.filter((field) => !COLUMNS.includes(field)).map(value)}
+    </>
+  );
+}
+
 /** Everything that `pasted` would put in the form, beside its lines of `text`, and then the lines that gave nothing. */
 export function PasteReview({text, pasted}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {kind, sources, passedOver, pdError} = pasted;
+  const {sources, passedOver, pdError} = pasted;
   const allLines = splitLines(text);
   const linesAt = (places = []) => places.map((at) => allLines[at].trim().replace(/\s+/g, ' '));
   const eyes = eyesIn(pasted);
@@ -57,14 +75,7 @@ export function PasteReview({text, pasted}) {
       </Reading>
       {eyes.map((eye) => (
         <Reading key={eye} name={eye} label={t(`prescription.eye.${eye}`)} lines={linesAt(sources[eye])}>
-          <Direction style={styles.values}>
-            {givenFields(pasted, eye).map((field) => (
-              <View key={field} style={styles.value}>
-                <Txt>{columnName(t, kind, field)}</Txt>
-                <Txt bold>{formatEyeValue(t, pasted[eye], field) || '—'}</Txt>
-              </View>
-            ))}
-          </Direction>
+          <EyeReading pasted={pasted} eye={eye} />
         </Reading>
       ))}
       {sources.pd ? (
@@ -91,6 +102,6 @@ export function PasteReview({text, pasted}) {
 const styles = StyleSheet.create({
   reading: {gap: space.xxs},
   quote: {paddingStart: space.sm, borderStartWidth: border.thick, borderColor: colors.hairline},
-  values: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md},
+  values: {alignSelf: 'flex-start', maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md},
   value: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, maxWidth: '100%'},
 });

@@ -191,8 +191,7 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldEdge,
   },
   cell: {
-    flexGrow: 1,
-    minWidth: '19.5%',
+    minWidth: '20.5%',
     paddingHorizontal: 0,
     borderColor: colors.transparent,
     backgroundColor: colors.grouped,

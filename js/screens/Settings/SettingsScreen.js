@@ -55,4 +55,4 @@ export function SettingsScreen({navigation}) {
   );
 }
 
-const styles = StyleSheet.create({rows: {gap: space.sm}});
+const styles = StyleSheet.create({rows: {gap: space.md}});

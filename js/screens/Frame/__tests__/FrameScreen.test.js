@@ -22,7 +22,7 @@ const expectKept = (fields) =>
 
 test('with no frame it names the sizes to look for, and a typed one is judged, drawn and kept', async () => {
   await open();
-  expect(await find('frame.verdict')).toHaveTextContent(/between 59 and 63\smm, such as 46-16/);
+  expect(await find('frame.verdict')).toHaveTextContent(/between 59 and 63\smm, such as 46-\u206016/);
 
   await type('frame.size', '51□18 140');
   expect(await find('frame.verdict')).toHaveTextContent(/is wide for the PD.*between 59 and 63/);
