@@ -64,21 +64,21 @@ export function Details({prescription}) {
   return (
     <>
       <Panel title={name}>
+        <Txt variant="heading" center testID="prescription.type">
+          {titleOf(t, prescription)}
+        </Txt>
         <ExpiryBadge expiryDate={expiryDate} replaced={replaced} style={styles.badge} testID="prescription.badge" />
-        <Fact label={t('prescription.type')} value={titleOf(t, prescription)} testID="prescription.type" />
+        {(hasEyeValues(prescription) ? EYES : []).map((eye) => (
+          <Eye key={eye} prescription={prescription} eye={eye} />
+        ))}
+      </Panel>
+      <View style={styles.facts}>
         {paperFacts(prescription, {t, format}).map(({field, label, text}) => (
           <Fact key={field} label={label} value={text} testID={`prescription.${field}`} />
         ))}
         <Fact label={t('prescription.issueDate')} value={issueDate && format.date(issueDate)} />
         <Fact label={t('prescription.expiryDate')} value={format.date(expiryDate)} testID="prescription.expiryDate" />
-      </Panel>
-      {hasEyeValues(prescription) ? (
-        <Panel quiet>
-          {EYES.map((eye) => (
-            <Eye key={eye} prescription={prescription} eye={eye} />
-          ))}
-        </Panel>
-      ) : null}
+      </View>
       {note ? (
         <View style={styles.part}>
           <Txt bold>{t('common.note')}</Txt>
@@ -106,6 +106,7 @@ export function Details({prescription}) {
 const styles = StyleSheet.create({
   badge: {alignSelf: 'center'},
   fact: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md},
+  facts: {gap: space.sm},
   part: {gap: space.xs},
   photos: {flexDirection: 'row', gap: space.md},
   photo: {flex: 1},

@@ -132,3 +132,11 @@ test.each([
   await openHistory({measurements: [makeMeasurement()]}, {premium});
   expect(await find('history.row')).toHaveTextContent(text);
 });
+
+test('the thumbnail of a band of the eyes is centred on an eye', async () => {
+  const band = {photoWidth: 600, photoHeight: 200, rightPupil: {x: 150, y: 100}, leftPupil: {x: 450, y: 100}};
+  await openHistory({measurements: [makeMeasurement(band)]});
+  const {width, transform} = (await screen.findByTestId('history.thumbnail', {includeHiddenElements: true})).props
+    .style;
+  expect(transform[0].translateX).toBeCloseTo(width / 4);
+});

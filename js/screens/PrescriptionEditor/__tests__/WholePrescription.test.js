@@ -147,3 +147,13 @@ test('an editor keeps what a second one saved while it was open', async () => {
     {note: 'From the first', expiryDate: '2035-01-01', backPhotoUri: expect.any(String)},
   ]);
 });
+
+test('a purpose alone leaves the prisms folded away', async () => {
+  await openVault({prescriptions: [makePrescription({purpose: 'reading'})]});
+  await pressAll('vault.row', 'prescription.edit');
+  expect(await find('editor.purpose.reading')).toBeChecked();
+  expect(screen.queryByTestId('editor.rightEye.horizontalPrism')).toBeNull();
+  await press('editor.more');
+  expect(await find('editor.rightEye.horizontalPrism')).toBeVisible();
+  expect(screen.queryByTestId('editor.more')).toBeNull();
+});
