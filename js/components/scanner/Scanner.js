@@ -163,5 +163,5 @@ export function Scanner({kind, profileId, startsWithSample, link, onProfile, onC
 const styles = StyleSheet.create({
   page: {flexGrow: 1, gap: space.xs, marginVertical: -space.sm},
   links: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: -space.sm},
-  link: {flexGrow: 1, flexBasis: '45%', minWidth: 'auto', paddingVertical: 0},
+  link: {flexGrow: 1, flexBasis: '45%', minWidth: 'auto', maxWidth: '100%', paddingVertical: 0},
 });
