@@ -16,8 +16,19 @@ const KEYS = {
     cyl: columnKeys('cyl'),
     axis: columnKeys('axis'),
     add: columnKeys('add'),
+    intermediateAdd: ['prescription.columnName.intermediateAdd'],
+    prism: ['prescription.columnName.horizontalPrism', 'prescription.columnName.verticalPrism'],
+    baseCurve: ['prescription.columnName.baseCurve'],
+    diameter: ['prescription.columnName.diameter'],
+    vertexMm: ['prescription.columnName.vertexMm'],
     pd: ['pd.title'],
   },
+  section: {
+    far: ['pd.far', 'prescription.purposes.distance'],
+    near: ['pd.near', 'prescription.purposes.reading'],
+    middle: ['prescription.purposes.computer'],
+  },
+  base: Object.fromEntries(['in', 'out', 'up', 'down'].map((way) => [way, [`prescription.base.${way}`]])),
   kind: {glasses: ['prescription.kind.glasses'], contacts: ['prescription.kind.contacts']},
   date: {issueDate: ['prescription.issueDate'], expiryDate: ['prescription.expiryDate']},
 };
@@ -30,8 +41,8 @@ function paperWords() {
   const wordsAt = (key) =>
     languages
       .map((strings) => key.split('.').reduce((part, name) => part[name], strings))
-      // "Rechts (OD)" gives "Rechts".
-      .map((text) => text.replace(/ ?[(（].*|\.$/, ''));
+      // "Rechts (OD)" gives "Rechts", and "Nah-PD" gives "Nah".
+      .map((text) => text.replace(/ ?[(（].*|\.$|\u200f|[ -]?\b(?:PD|DP|EP)\b ?|(?<=用)瞳距/g, ''));
   return mapValues(KEYS, (meanings) =>
     mapValues(meanings, (keys) => [...new Set(keys.flatMap(wordsAt))].sort().join(', ')),
   );

@@ -9,7 +9,7 @@ const TERMS = {
       auge rechts, ojo derecho, der?, dcho?, olho direito, dir?, dx, rechteroog, rechter?, 右眼, 右目, 우, 오른쪽, правый глаз`,
     leftEye: `os?, oculus sinister, left eye, left lens, lt?, le?, l?, og?, oeil gauche, verre gauche, linkes auge,
       auge links, oi?, ojo izquierdo, izq?, izdo?, oe?, olho esquerdo, esq?, sx, linkeroog, linker?, 左眼, 左目, 좌, 왼쪽, левый глаз`,
-    both: `ou?, both eyes, each eye, both?, be?, odg, deux yeux, beide augen, beidseitig, beidseits, bds, ao?,
+    both: `ou?, r&l, both eyes, each eye, both?, be?, odg, deux yeux, beide augen, beidseitig, beidseits, bds, ao?,
       ambos ojos, ambos os olhos, ambos olhos, ambos?, 両眼, 両目, 双眼, 雙眼, 两眼`,
   },
   label: {
@@ -19,9 +19,9 @@ const TERMS = {
       柱镜度数, 柱镜度, 柱鏡, 柱面, 散光度数, 閃光, 난시`,
     axis: `axis, ax, axs, x?, ×?, *?, @?, a?, at?, axe, achse, ach, achslage, eje, eixo, 円柱軸, 軸角度, 軸, 散光轴位,
       散光轴向, 轴向, 轴度, 轴, 軸位`,
-    add: `add, addition, add power, nahzusatz, zusatz, adic, 加入, 附加度数, 近附加, 加光`,
-    prism: `prism, prisms, pr?, prisme, prisma, pris, プリズム, 三棱镜, 棱镜度, 棱镜, 稜鏡`,
-    base: `base?, b?, basis?, bas?, direction?, 基底方向, 基底, ベース, 底向, 底?`,
+    add: `add, ap?, addition, add power, nahzusatz, zusatz, adic, 加入, 附加度数, 近附加, 加光`,
+    prism: `prism, prisms, pr?, prisme, prisma, pris, prizma, pryzma, pryzmat, призма, πρίσμα, 프리즘, プリズム, 三棱镜, 棱镜度, 棱镜, 稜鏡`,
+    base: `base?, b?, basis?, bas?, baza?, direction?, 基底方向, 基底, ベース, 底向, 底?`,
     baseCurve: `bc, base curve, basecurve, bozr, rayon de courbure, rayon, courbure, basiskurve, radius, curva base, cb?,
       radio?, curvatura, ベースカーブ, 基弧`,
     diameter: `dia, diam, diameter, diamètre, durchmesser, diámetro, 直径, 直徑, サイズ`,
@@ -30,15 +30,15 @@ const TERMS = {
       镜眼距`,
     pd: `pd, ipd, pupillary distance, pupil distance, interpupillary distance, ep, eip, écart?, écarts?,
       écarts pupillaires, écart interpupillaire, distance pupillaire, distance interpupillaire, pupillenabstand,
-      augenabstand, dp, dpp, dip, dnp, distancia interpupilar, distancia nasopupilar, рмц, рц, 瞳孔距離, 瞳孔距离`,
+      augenabstand, dp, dpp, dip, dnp, distancia interpupilar, distancia nasopupilar, distanza interpupillare, kcđt, рмц, рц, 瞳孔距離, 瞳孔距离`,
     other: `va, acuity, visual acuity, bcva, height, seg height, seg ht, qty, quantity, av, acuité, hauteur, visus, vcc,
       höhe, agudeza visual, altura, acuidade visual, 矯正視力, 裸眼視力, 視力, 矫正视力, 裸眼视力, 视力, 瞳高`,
   },
   section: {
-    far: `distance?, dist, даль, far?, dv, vl, loin?, ferne, fern, f?, lejos?, lejana, longe?, 遠用, 远用, 远?, 遠?`,
+    far: `distance?, dist, даль, far?, dv, vl, loin?, ferne, fern, f?, lejos?, lejana, longe?, lontano?, 遠用, 远用, 远?, 遠?`,
     near: `near?, близь, reading?, read?, nv, vp, près?, lecture?, nähe, naehe, nah?, cerca?, cercana, lectura?, perto?, leitura?,
-      近用, 近?`,
-    middle: `intermediate, inter, int?, computer?, vdu, vi?, intermédiaire, intermedia, intermedio, intermediário, 中間, 中用`,
+      vicino?, 近用, 近?`,
+    middle: `intermediate, inter, int?, computer?, office?, occupational?, vdu, vi?, intermédiaire, intermedia, intermedio, intermediário, 中間, 中用`,
   },
   base: {
     in: `bi, in, nasal, nasale, interne, innen, interna, interno, dentro, adentro, 内方, 内, 內, 向内`,
@@ -69,10 +69,22 @@ const TERMS = {
   filler: {
     none: `mm, мм, 毫米, 公釐, ミリ, مم, ملم, dpt, dptr, дптр, diopter, diopters, dioptre, dioptres, dioptrien, dioptrías, eye,
       eyes, rx, prescription, your, soft, vision, lens, for, is, of, with, and, horizontal, vertical, horiz, vert, only,
-      total, mono, monocular, binocular, h, v, oeil, de, et, avec, seulement, ordonnance, auge, mit, und, nur, rezept, ojo,
-      para, con, y, solo, receta, olho, visão, com, apenas, receita, occhio, oko, oog, öga, øye, øje, silmä, szem, göz,
-      眼别, 眼, 処方箋, 处方`,
+      millimeters, millimetres, bifocal, multifocal, progressive, varifocal, progressifs, recommended,
+      my, patient, measured, single, dual, total, mono, monocular, binocular, h, v, oeil, de, et, avec, seulement, ordonnance, auge, mit, und, nur, rezept, ojo,
+      para, con, y, solo, receta, olho, visão, com, apenas, receita, occhio, per, oko, oog, öga, øye, øje, silmä, szem, göz,
+      眼别, 单眼, 片眼, 眼, 処方箋, 处方`,
   },
+};
+
+/** The words that a date's label is made of. A `bare` one names no date in particular. */
+export const DATE_TERMS = {
+  issueDate: `${TRANSLATED.date.issueDate}, issue, issued, exam, examination, examined, test, tested, prescribed, written,
+    refraction, examen, émission, ausgestellt, ausstellungsdatum, emisión, emissão, exame, 発行, 処方日, 検査, 验光, 检查, 검사일`,
+  expiryDate: `${TRANSLATED.date.expiryDate}, exp, expires, expiry, expiration, expire, valid until, valid till, valid to,
+    valid through, valid thru, valable jusqu’au, ablaufdatum, validade, válida hasta, válido hasta, válida até,
+    vencimiento, vence, caducidad, scadenza, 有効期限, 使用期限, 有效期至, 有效期`,
+  bare: 'date, dated, datum, fecha, data, дата, tarih, 日付, 日期, 年月日, 日',
+  filler: 'this, your, the, rx, prescription, ordonnance, eye, sight, is, of, on, de, du, la, le, am',
 };
 
 const meaningsOf = (type, values, allWeak) =>
@@ -84,7 +96,7 @@ const meaningsOf = (type, values, allWeak) =>
 
 /** What each term means: `{type, value, weak}`. Any translated word may be an everyday one in some other language. */
 export const VOCABULARY = new Map([
-  ...['eye', 'label', 'kind'].flatMap((type) => meaningsOf(type, TRANSLATED[type], true)),
+  ...['eye', 'label', 'section', 'base', 'kind'].flatMap((type) => meaningsOf(type, TRANSLATED[type], true)),
   ...Object.entries(TERMS).flatMap(([type, values]) => meaningsOf(type, values, false)),
 ]);
 

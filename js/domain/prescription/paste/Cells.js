@@ -105,41 +105,33 @@ function cellsOfRow(row, earlier) {
   return [...others, ...known.map((item) => ({...item, eye: 'both', field: fieldOf(item)}))];
 }
 
-/** A value that only one eye has, and that stands apart from that eye's name and sphere, may be both eyes' or either's. */
+/** The eye of a value that only one eye has. It may be both eyes', or null where it could be either. */
 function eyeOf(cell, cells) {
   const {eye, field, label, token, eyes} = cell;
   const others = cells.filter((other) => ![eye, 'both'].includes(other.eye) && !OF_NO_EYE.includes(other.field));
-  const sphere = cells.find((other) => other.eyes === eyes && other.field === 'sph');
+  if (eyes.length !== 1 || eye === 'both' || others.length === 0 || others.some((other) => other.field === field)) {
+    return eye;
+  }
+  const [sphere, axis] = ['sph', 'axis'].map((name) => cells.find((one) => one.eyes === eyes && one.field === name));
+  const power = sphere ?? axis;
   const {line} = label ?? token;
   const isLast = cells.indexOf(others.at(-1)) < cells.indexOf(cell);
-  const endsOneLine = label && sphere && isLast && others.at(-1)?.eyes[0].line === line && SHARED.includes(field);
-  const isBeside =
-    [eyes[0]?.line, sphere?.token.line].some((own) => own === line || own === token.line) && !endsOneLine;
-  if (
-    isBeside ||
-    eyes.length !== 1 ||
-    eye === 'both' ||
-    others.length === 0 ||
-    others.some((other) => other.field === field)
-  ) {
-    return eye;
+  const isBeside = [eyes[0].line, power?.token.line].some((own) => own === line || own === token.line);
+  const isInRow = power?.token.line === eyes[0].line;
+  const eyesShareLine = others.at(-1).eyes[0].line === eyes[0].line;
+  if (!SHARED.includes(field)) {
+    return !isBeside && isLast && isInRow && (field === 'prism' || !power.label || eyesShareLine) ? null : eye;
   }
-  const isNamed = label || field === 'brand';
-  const isInRow = sphere?.token.line === eyes[0].line;
-  if (
-    !SHARED.includes(field)
-      ? !(isLast && isInRow && (field === 'prism' || !sphere.label))
-      : !isInRow && !(isLast && isNamed)
-  ) {
-    return eye;
+  if (!isLast || !(label || field === 'brand') || (isBeside && !power)) {
+    return isBeside || !isInRow ? eye : null;
   }
-  // With no gap before it, an add that ends a list of one eye's labelled values may be that eye's.
-  const endsList =
-    !isInRow && sphere?.label && /add$/i.test(field) && cells.some((other) => other.token.line === line - 1);
-  if (!SHARED.includes(field) || !isLast || !isNamed || !sphere || endsList) {
-    throw new Unreadable('noEye');
+  // An add that ends the second eye's line, or its list of labelled values, may be that eye's or both eyes'.
+  const isAdd = /add$/i.test(field) && !others.some((other) => is(other.token, 'balance'));
+  if (isBeside && !eyesShareLine) {
+    return isAdd ? null : eye;
   }
-  return 'both';
+  const endsList = !isInRow && power?.label && cells.some((other) => other.token.line === line - 1);
+  return !power || (isAdd && endsList) ? null : 'both';
 }
 
 /** Every value of the rows as a cell: `{token, label, field, section, eye}`, with the `eyes` that its row named. */
@@ -151,7 +143,11 @@ export function cellsOf(rows) {
     }
     cells.push(...cellsOfRow(row, cells).map((cell) => ({...cell, section: row.section, eyes: row.eyes})));
   }
-  return cells.map((cell) =>
-    isFilled(cell.token) && !OF_NO_EYE.includes(cell.field) ? {...cell, eye: eyeOf(cell, cells)} : cell,
-  );
+  return cells.map((cell) => {
+    const eye = isFilled(cell.token) && !OF_NO_EYE.includes(cell.field) ? eyeOf(cell, cells) : cell.eye;
+    if (!eye) {
+      throw new Unreadable('noEye');
+    }
+    return {...cell, eye};
+  });
 }

@@ -80,16 +80,12 @@ export function lensOf(allCells, eye, kind) {
     (cell) => [eye, 'both'].includes(cell.eye) && fields.includes(cell.field) && !is(cell.token, 'blank'),
   );
   const names = ['far', 'middle', 'near'];
-  const [far, middle, near] = names.map((name) =>
-    powersOf(
-      cells.filter(({section}) => section === name),
-      kind,
-    ),
-  );
+  const cellsIn = (name) => cells.filter(({section}) => section === name);
+  const [far, middle, near] = names.map((name) => powersOf(cellsIn(name), kind));
   const lens = {...(far ?? middle ?? near)};
   for (const {field: column, section, label, token} of cells) {
     if (['add', 'intermediateAdd', 'baseCurve', 'diameter'].includes(column)) {
-      const field = column === 'add' && section === 'middle' && far && !label ? 'intermediateAdd' : column;
+      const field = column === 'add' && section === 'middle' && far && !(label && middle) ? 'intermediateAdd' : column;
       const {value, addLevel, addDesign} = mustRead(field, token.text, kind);
       put(lens, {[field]: value ?? undefined, addLevel, addDesign});
     }

@@ -1,32 +1,23 @@
 import {plainText} from '../../text/PlainText';
 import {withPhrases} from './Phrases';
-import {amountOf, is, isFilled, isKey, isSigned, isValue, isWhole, token, tokensOf} from './Tokens';
+import {respellText} from './Spelling';
+import {
+  amountOf,
+  is,
+  isEye,
+  isFilled,
+  isKey,
+  isLabel,
+  isSigned,
+  isValue,
+  isWhole,
+  isWord,
+  token,
+  tokensOf,
+} from './Tokens';
 import {Unreadable} from './Unreadable';
 
-const isWord = (one) => is(one, 'word');
-const isLabel = (one) => is(one, 'label');
-const isEye = (one) => is(one, 'eye');
 export const isPower = (one) => isSigned(one) && /^. ?\d{0,2}\.\d\d?[dn]?$/.test(one.text);
-
-/** These mean something else alone, and name the right and the left eye in a text that has both. */
-const PAIRS = ['d g', 'd i', 'd e', 'p l', 'h v', 'o v', 'п л', 'ra la', 're li', 'op ol', 'jobb bal'];
-const BEFORE_LENS = '(?=[\\s:.)|]+(?:[+−–(-]|pl|0|s\\b|s[pf]|esf))';
-const patternOf = (name) => new RegExp(name.length === 1 ? `(?<=^ *)${name}${BEFORE_LENS}` : `\\b${name}\\b`, 'gim');
-/** "Os" is the axis in five Slavic languages: between a cylinder and a whole number, or after the cylinder's heading. */
-const SLAVIC_AXIS =
-  /(?<=\bc[iy]l\w*[^a-z]{0,20}\d(?: ?d\w*)?\W{1,4})os(?=[\s:.]*\d+\b(?![.,]\d))|(?<=\bc[iy]l\w*[ \t.|]+)os\b(?![ \t:]*[+−–\d-])|(?<=\bc[iy]l\w*\s+)os(?=\s+ad)/gi;
-/** A dash can serve as a colon, as in "PD - 63". Where an axis has one, "Sph - 2.00" has no sign. */
-const COLON_DASH = /(?<=\b(?:axis|axe|achse|eje|eixo|pd|bc|dia|diameter|curve|pupillary distance)\)? ?)[-–] ?(?=\d)/gi;
-
-/** Settles what one line cannot show. It keeps every line in its place. */
-function settled(text) {
-  const [right, left] =
-    PAIRS.map((pair) => pair.split(' ').map(patternOf)).find((pair) => pair.every((name) => text.match(name))) ?? [];
-  const plain = text.replace(/\boś/gi, 'axis').replace(SLAVIC_AXIS, 'axis');
-  const named = right ? plain.replace(right, 'OD').replace(left, 'OS') : plain;
-  const hasAxisDash = /\b(?:axis|axe|achse|eje|eixo) [-–] \d/i.test(named);
-  return named.replace(COLON_DASH, ': ').replace(/(?<=\p{L}\.? )[-–] (?=\d)/gu, hasAxisDash ? ': ' : '-');
-}
 
 /** Among unknown words, a term that is an everyday word too keeps its meaning only beside a lens value. */
 function withoutEverydayWords(line) {
@@ -63,15 +54,10 @@ function isLensValue(key, value) {
 /** The part of a line that belongs to the prescription: all of it, an eye's heading, a PD, a brand, or nothing. */
 function keptOf(line) {
   const [words, labels, values] = [isWord, isLabel, isValue].map((test) => line.filter(test));
-  // No lens starts with a number that has no sign, so "Open 9.00-5.30" gives hours.
-  const isRange =
-    /^0?[1-9]/.test(values[0]?.text) &&
-    (words.length > 0 || line.length === 2) &&
-    !line.some((one) => isEye(one) || (isKey(one) && !one.weak));
-  if (line.some((one, at) => isLensValue(line[at - 1], one) || isPower(one)) && !isRange) {
+  if (line.some((one, at) => isLensValue(line[at - 1], one) || isPower(one))) {
     return line;
   }
-  if (words.length === 0 && !(isRange && values.some(isSigned))) {
+  if (words.length === 0) {
     const isRuler = line.every((one) => is(one, 'blank')) && (line.length > 1 || /^$|^[-_]{3}/.test(line[0]?.text));
     const isLong = ({type, text}) =>
       type !== 'brand' && /\d{4}|\d\.\d+\./.test(text) && !(line.length === 1 && /^[+-]/.test(text));
@@ -84,22 +70,15 @@ function keptOf(line) {
   return line.filter((one, at) => is(one, 'pd') || (at === 0 && (is(one, 'brand') || (isEye(one) && !one.weak))));
 }
 
-/** "-2.00 OD", "Add +2.00 OU" and "+2.00 reading" name the eye or the section last. This puts it before its values. */
-function keysFirst(line) {
+/** "-2.00 OD" and "Add +2.00 OU" name the eye last. This puts it before its values. */
+function eyesFirst(line) {
   const [last, rest] = [line.at(-1), line.slice(0, -1)];
-  if (is(last, 'section') && line.some(isPower)) {
-    return [last, ...keysFirst(rest)];
-  }
-  if (!isEye(last) || !isValue(line.findLast((one) => !isEye(one) && !is(one, 'blank')))) {
+  const eyeAt = line.findIndex(isEye);
+  if (!isEye(last) || !isValue(line.findLast((one) => !isEye(one) && isFilled(one)))) {
     return line;
   }
-  if (line.findIndex(isValue) < line.findIndex(isEye)) {
-    const label = isLabel(line[0]) && line.filter(isLabel).length === 1 ? line.slice(0, 1) : [];
-    const parts = [[]];
-    for (const one of line.slice(label.length)) {
-      parts.push(...(isEye(one) ? [[one, ...label, ...parts.pop()], []] : [[...parts.pop(), one]]));
-    }
-    return parts.flat();
+  if (line.findIndex(isValue) < eyeAt) {
+    return [line[eyeAt], ...line.slice(0, eyeAt), ...eyesFirst(line.slice(eyeAt + 1))];
   }
   if (rest.every((one) => !isEye(one) || one.value === last.value)) {
     return rest;
@@ -148,14 +127,12 @@ function headingOf(line, next = []) {
  */
 export function linesOf(text) {
   const texts = text.split('\n');
-  const lines = settled(text).split('\n').map(tokensOf);
+  const lines = respellText(text).split('\n').map(tokensOf);
   return lines.map((line, at) => {
-    const rest =
-      is(line[0], 'kind') && !line.some(isValue)
-        ? line.slice(1).filter(isFilled)
-        : line.filter((one) => !is(one, 'kind'));
+    const isHeading = is(line[0], 'kind') && !line.some(isValue);
+    const rest = line.filter((one) => !is(one, 'kind') && (!isHeading || isFilled(one)));
     const kept = keptOf(withPhrases(withoutEverydayWords(rest)));
-    const tokens = withoutPadding(keysFirst(withoutWords(kept)));
+    const tokens = withoutPadding(eyesFirst(withoutWords(kept)));
     return {at, text: texts[at], plain: plainText(texts[at]), heading: headingOf(line, lines[at + 1]), tokens};
   });
 }

@@ -37,11 +37,9 @@ export function takeBrands(line) {
 
 /** The prescriber, as `{value, at}`: the name after its label, or else a doctor's name that starts a line. */
 export function readPrescriber(lines) {
-  const names = [
-    ...lines.map(({text, at}) => [PRESCRIBER_LABEL.exec(text.trim())?.[1].split(/\t| {2}/)[0], at]),
-    ...lines.map(({text, at}) => [DOCTOR.test(text.trim()) && NAME.exec(text.trim())?.[0], at]),
-  ];
-  const [name, at] = names.find(([one]) => one && !/^Dra?\.? ?$/i.test(one)) ?? [];
+  const labelled = lines.map(({text, at}) => [PRESCRIBER_LABEL.exec(text.trim())?.[1].split(/\t| {2}/)[0], at]);
+  const titled = lines.map(({text, at}) => [DOCTOR.test(text.trim()) && NAME.exec(text.trim())?.[0], at]);
+  const [name, at] = [...labelled, ...titled].find(([one]) => one && !/^Dra?\.? ?$/i.test(one)) ?? [];
   return name ? {value: tidyName(name.replace(REGISTER, '').replace(/['’]s ?$/, '')), at: [at]} : null;
 }
 

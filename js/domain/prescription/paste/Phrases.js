@@ -1,10 +1,11 @@
-import {is, isFilled, isKey, isSigned, isValue, isWhole, token} from './Tokens';
+import {is, isFilled, isKey, isSigned, isValue, isWhole, isWord, token} from './Tokens';
 
 const isPower = (one) => isSigned(one) || is(one, 'zero');
 const suffixed = ({type, line, text}, suffix, value) => token(type, line, text + suffix, value);
 const label = ({line}, field) => token('label', line, field, field);
 const noCylinder = ({line}) => token('blank', line, 'ds');
 const QUALIFIED = {'near pd': 'nearPd', 'middle pd': 'other', 'middle add': 'intermediateAdd'};
+const qualified = (name, section) => label(name, QUALIFIED[`${section.value} ${name.value}`] ?? name.value);
 const isQualifiable = (one) => is(one, 'label', 'add') || is(one, 'label', 'pd');
 
 /**
@@ -46,11 +47,15 @@ const RULES = [
   (one, [last]) => is(last, 'level') && one.text[0] === '+' && [0],
   // "Near/Reading add", "Add (near)" and a heading "Near PD" are one label each, and start no near row.
   (one, [last]) => is(one, 'section') && is(last, 'section', one.value) && [0],
-  (one, [last], next) => {
-    const [section, name] = is(one, 'section') && !isQualifiable(next) ? [one, last] : [last, one];
-    const field = QUALIFIED[`${section?.value} ${name?.value}`] ?? name?.value;
-    return is(section, 'section') && isQualifiable(name) && [1, label(one, field)];
-  },
+  (one, [last]) => isQualifiable(one) && is(last, 'section') && [1, qualified(one, last)],
+  (one, [last], next) => is(one, 'section') && isQualifiable(last) && !isQualifiable(next) && [1, qualified(last, one)],
+  // "+2.00 reading" and "Add +1.25 for computer" name their distance last.
+  (one, [last, earlier], next) =>
+    is(one, 'section') && !next && is(earlier, 'label', 'add') && [2, qualified(earlier, one), last],
+  (one, before, next) =>
+    is(one, 'section') && !next && before.some(isPower) && [before.length, one, ...[...before].reverse()],
+  // An unknown word can make it another add: "Previous add", "Please add".
+  (one, before) => is(one, 'label', 'add') && isWord(before[0]) && !before.some(isKey) && [0, token('word', one.line)],
   // A whole number among words is part of them: "90 pack", "Suite 12". So is "in" or "up".
   (one, [last], next) =>
     ((isWhole(one) && one.text !== '0') || is(one, 'base')) &&
@@ -68,12 +73,14 @@ function withWholePds(line, from = 0) {
   }
   const isPart = (one) => isQualifier(one) || isPdNumber(one) || is(one, 'blank') || ['pd', 'cm'].includes(one.value);
   const start = line.findLastIndex((one, index) => index < at && !isQualifier(one)) + 1;
-  const stop = line.findIndex((one, index) => index > at && !isPart(one));
+  const stop = [...line, null].findIndex((one, index) => index > at && !(one && isPart(one)));
   // In "PD 62 OD -2.00" the eye belongs to what follows.
-  const isOwn = (one, index) => (stop < 0 || index < stop) && (stop < 0 || is(line[stop], 'word') || !isKey(one));
-  const end = line.findLastIndex(isOwn) + 1;
+  const end = !line[stop] || isWord(line[stop]) ? stop : line.slice(0, stop).findLastIndex((one) => !isKey(one)) + 1;
   const parts = line.slice(start, end).filter(isFilled);
-  const pd = token('pd', line[at].line, parts.map(({text}) => text).join(' '));
+  // An unknown word can make it another PD: "Frame PD 70". Words that lead to a number or a date are that one's label.
+  const endsInWords = end < line.length && line.slice(end).every((one) => isWord(one) && !/[#\d]|^$/.test(one.text));
+  const type = isWord(line[start - 1]) || endsInWords ? 'word' : 'pd';
+  const pd = token(type, line[at].line, parts.map(({text}) => text).join(' '));
   return parts.some(isPdNumber)
     ? withWholePds([...line.slice(0, start), pd, ...line.slice(end)], start)
     : withWholePds(line, at + 1);

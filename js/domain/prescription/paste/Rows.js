@@ -1,4 +1,4 @@
-import {is, isFilled, isKey, isSigned, isValue} from './Tokens';
+import {is, isFilled, isKey} from './Tokens';
 import {Unreadable} from './Unreadable';
 
 const ofType = (tokens, type) => tokens.filter((one) => is(one, type));
@@ -8,11 +8,7 @@ const withoutRepeats = (keys) =>
 /** Splits tokens into runs of keys (eyes, labels and sections), each with the values that follow it. */
 function groupsOf(tokens) {
   const groups = [];
-  for (const [at, one] of tokens.entries()) {
-    // An "S" or a "B" with no value, after a sphere and a cylinder, was an axis of 5 or 8.
-    if (/^[sb]$/.test(one.text) && isSigned(tokens[at - 1]) && isSigned(tokens[at - 2]) && !isValue(tokens[at + 1])) {
-      throw new Unreadable('unclear');
-    }
+  for (const one of tokens) {
     if (groups.length === 0 || (isKey(one) && groups.at(-1).values.length > 0)) {
       groups.push({keys: [], values: []});
     }
@@ -102,8 +98,9 @@ export function rowsOf(tokens, assumedEyes) {
     if (eye || newSection || header.length > 0 || rows.length === 0 || eyes.length === 2) {
       rows.push({eyes, section, table, items: []});
     }
-    const items = eyes.length === 2 ? values.map((one) => ({token: one, label})) : itemsOf(values, label);
-    rows.at(-1).items.push(...items);
+    // Before any eye is named, a "Hi" or a "Plan" with no label is the everyday word.
+    const own = eyes.length > 0 || label ? values : values.filter(({weak}) => !weak);
+    rows.at(-1).items.push(...(eyes.length === 2 ? own.map((one) => ({token: one, label})) : itemsOf(own, label)));
   });
   return rows;
 }

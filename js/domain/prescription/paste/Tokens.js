@@ -1,7 +1,6 @@
-import {plainText} from '../../text/PlainText';
 import {LETTER, TERM, VOCABULARY} from '../Vocabulary';
-import {DATE, markDates} from './Dates';
 import {takeBrands} from './Names';
+import {respellCell} from './Spelling';
 
 /**
  * The one shape of a token. Later steps choose among tokens, or make new ones, and never change one.
@@ -15,6 +14,9 @@ import {takeBrands} from './Names';
 export const token = (type, line, text = '', value, weak = false) => ({type, line, text, value, weak});
 
 export const is = (one, type, value) => one?.type === type && (value === undefined || one.value === value);
+export const isWord = (one) => is(one, 'word');
+export const isEye = (one) => is(one, 'eye');
+export const isLabel = (one) => is(one, 'label');
 export const isKey = (one) => ['eye', 'label', 'section'].includes(one?.type);
 export const isValue = (one) =>
   ['number', 'zero', 'balance', 'level', 'base', 'acuity', 'pd', 'damaged'].includes(one?.type);
@@ -32,7 +34,6 @@ const PATTERNS = [
   ['damaged', /[+-]\d+\.[a-z]\w*|[+-][a-z]\.?\d[\w.]*|[+-]?\d+(?:\.\d+){2,}|[+-]{2}\d|\d[il]\d+/],
   ['damaged', /[!¡{}\]'`~]\d+|\d+[!¡{}⁄]\d*|(?<![\d.+-])(?:[1-9]|1[0-8]) 00?(?![\d.])/],
   ['damaged', /[+-]\d\d?(?:\.? \.?(?:00|25|50|75)|\.\d [05]| \d\.\d\d)(?![\d.°])/],
-  ['word', /\d+-?(?:day|pack|pk|week)[a-z]*/],
   ['number', /(?:[+±-] ?\d*\.?\d+|\d+(?:\.\d+)?|(?<![\w.])\.\d+)(?: ?度(?![数數]))?/],
   ['term', TERM],
   ['letter', `[dn](?!${LETTER})`],
@@ -42,24 +43,6 @@ const PATTERNS = [
   ['damaged', /[?\ufffd]|\+(?! ?[a-z])/],
 ];
 const TOKEN = new RegExp(PATTERNS.map(([, pattern]) => `(${pattern.source ?? pattern})`).join('|'), 'gu');
-
-/** Each is replaced in turn. A # stands for what holds numbers and is no lens: a date, a price, an address. */
-const RESPELLINGS = [
-  [DATE, ' # '],
-  [/\+\d{1,3}(?:[ -]?\(?\d\)?){9,}|\S+@[a-z]\S+|(?:https?:|www\.)\S+/g, ' # '],
-  [/-?[$€£¥] ?-?[\d.]+|-?[\d.]+ ?[$€£円元](?!柱)/g, ' # '],
-  [/^(?:balance|(?:sub)?total|discount|deposit|paid|rabatt|remise|descuento)(?: due)?[ :]*-?\d+\.\d\d$/, ' # '],
-  [/\b[ld]'(?=[a-z])/g, ''],
-  [/(?<![\d.+-])\b0([dsg])\b(?=[ :.]*(?:$|[(+-]|[a-z]{2}))/g, 'o$1'],
-  [/([a-z])[_-](?=[a-z]{2})/g, '$1 '],
-  [/(\d ?(?:dc|d|cyl))x/g, '$1 x'],
-  [/\b(?:minus|moins|menos) (?=\d+\.\d\d)|近[视視] ?:? ?(?=\d)/g, '-'],
-  [/\b(?:plus|mas|mais) (?=\d+\.(?:00|25|50|75))|[远遠][视視] ?:? ?(?=\d)/g, '+'],
-  // After a power that is written in hundredths, such as -300, "-75" is one too.
-  [/(?<=[+-]\d{3}\b.*[+-])(?:25|50|75)(?!\.?\d)/g, '0$&'],
-  // Headings are often spaced out, as "球 面". Whole words stay apart: "円柱 軸" is two columns, and "円柱軸" is one.
-  [/(?<![\u4e00-\u9fff])([\u4e00-\u9fff]) (?=[\u4e00-\u9fff](?![\u4e00-\u9fff]))/g, '$1'],
-];
 
 /** Whether letters that touch a number are a misread digit of it ("18O", "l70"), and no label ("2.00C-0.50", "31L"). */
 function wasDigit(type, text, before, after) {
@@ -72,8 +55,7 @@ function wasDigit(type, text, before, after) {
 }
 
 function tokensOfCell(cell, line, brands) {
-  const plain = markDates(plainText(cell.replace(/— /g, '_ ').replace(/[Øø⌀](?= ?:? ?\d)/g, ' dia ')));
-  const text = RESPELLINGS.reduce((rest, [pattern, spelling]) => rest.replace(pattern, spelling), plain);
+  const text = respellCell(cell);
   if (/^\/?$/.test(text)) {
     return [token('blank', line)];
   }
@@ -96,10 +78,8 @@ function tokensOfCell(cell, line, brands) {
 
 /** The tokens of one line, without fillers. Tabs and bars divide a table's cells, and an empty cell is a `blank`. */
 export function tokensOf(text, line) {
-  const {rest, brands} = takeBrands(text.replace(/^\s*\|(.*)\|\s*$/, '$1').replace(/\*\*/g, ''));
+  const {rest, brands} = takeBrands(text);
   return rest
-    .replace(/(\.\d+),|^(balance)\t+/gi, '$1$2 ')
-    .replace(/(?<=^[^|]* )\|(?=\d[^|]*$)|(?<=\bx )[/\\](?=\d)/g, '!')
     .split(/[\t|]/)
     .flatMap((cell) => tokensOfCell(cell, line, brands))
     .filter((one) => !is(one, 'filler'));
