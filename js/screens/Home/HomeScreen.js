@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PdVerdict} from '../../components/order/PdVerdict';
 import {WhichIsWrong} from '../../components/order/WhichIsWrong';
 import {ProfileSwitcher} from '../../components/profile/ProfileSwitcher';
@@ -14,12 +14,17 @@ import {Places} from './Places';
 import {prescriptionRows, PrescriptionsCard} from './PrescriptionsCard';
 import {useOverview} from './useOverview';
 
+/** A window this tall holds the PD's picture and a prescription. */
+const ROOMY_WINDOW = 800;
+
 export function HomeScreen({navigation}) {
   const {t} = useTranslation();
   const {profile, pd, prescription, expiries, step, reason, hasChanged} = useOverview();
   const rows = prescriptionRows(prescription, expiries);
   // No more stand above the tiles than leave those in view on a small phone.
   const rowsAbove = reason ? 2 : 3;
+  const {height} = useWindowDimensions();
+  const hasRoom = !reason && rows.length <= (height < ROOMY_WINDOW ? 0 : 1);
   const page = useRef();
   // A new PD, or another person's, must not arrive out of sight.
   useEffect(() => {
@@ -34,7 +39,7 @@ export function HomeScreen({navigation}) {
       action={<ProfileSwitcher testID="home.switcher" />}
       footer={<NextActions step={step} profileId={profile.id} />}>
       <View style={styles.page}>
-        <PdCard pd={pd} profile={profile} hasRoom={!prescription && !reason && expiries.others.length === 0} />
+        <PdCard pd={pd} profile={profile} hasRoom={hasRoom} />
         <PdVerdict verdict={reason} variant="small" testID="home.verdict">
           {reason?.records ? (
             <WhichIsWrong records={reason.records} profile={profile} testID="home.whichIsWrong" />

@@ -68,7 +68,7 @@ export function PdCard({pd, profile, hasRoom}) {
   const {t} = useTranslation();
   const {isPremium, openPaywall} = usePremiumGate();
   return (
-    <Panel style={styles.card} testID="home.profile">
+    <Panel style={[styles.card, hasRoom && styles.roomy]} testID="home.profile">
       <View style={[styles.line, styles.head]}>
         <UserText role="heading" aria-level={2} variant="title" color="primary" center>
           {profile.name}
@@ -98,7 +98,8 @@ export function PdCard({pd, profile, hasRoom}) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, justifyContent: 'center', gap: 0, padding: space.sm},
+  card: {gap: 0, padding: space.sm},
+  roomy: {flexGrow: 1, justifyContent: 'center'},
   line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'center', columnGap: space.md},
   head: {paddingHorizontal: size.touch - space.sm},
   lock: {position: 'absolute', top: 0, end: 0},

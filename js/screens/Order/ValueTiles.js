@@ -6,7 +6,7 @@ import {Touch} from '../../components/ui/Touch';
 import {Txt} from '../../components/ui/Txt';
 import {asTyped} from '../../domain/text/Bidi';
 import {copyText} from '../../platform/Clipboard';
-import {border, colors, radius, space} from '../../theme';
+import {colors, radius, space} from '../../theme';
 
 function ValueTile({entry: {id, label, text, copy}, owner, variant, style}) {
   const {t} = useTranslation();
@@ -63,9 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: space.xs,
     borderRadius: radius.tile,
-    borderWidth: border.thin,
-    borderColor: colors.brand,
     backgroundColor: colors.wash,
   },
-  blank: {borderColor: colors.hairline, backgroundColor: colors.page},
+  blank: {backgroundColor: colors.page},
 });
