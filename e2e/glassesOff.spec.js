@@ -20,13 +20,13 @@ function coversOf(viewfinder) {
   return [...covers.map((one) => one?.closest('[data-testid]').dataset.testid), ...viewfinder.innerText.trim()];
 }
 
-async function expectClear(page, status) {
+async function expectClear(page, status, minHeight = 180) {
   await expectStatus(page, status);
   const shown = (testId) => page.getByTestId(testId).filter({visible: true});
   const fontSize = await shown('measure.status').evaluate((text) => parseFloat(getComputedStyle(text).fontSize));
   expect(fontSize).toBeGreaterThanOrEqual(MIN_FONT_SIZE);
   await expect.poll(() => shown('measure.viewfinder').evaluate(coversOf)).toEqual([]);
-  expect((await shown('measure.viewfinder').boundingBox()).height).toBeGreaterThan(180);
+  expect((await shown('measure.viewfinder').boundingBox()).height).toBeGreaterThan(minHeight);
 }
 
 test.use({viewport: {width: 320, height: 568}});
@@ -52,6 +52,12 @@ test('on the smallest phone each step of a quick scan is large, and nothing cove
   await tap(page, 'measure.capture');
   await expectClear(page, 'Look far away');
   await expect(page.getByTestId('result.glassesOn')).toBeInViewport({ratio: 1, timeout: 90000});
+});
+
+test('so is the refusal of glasses, whose button takes some of the room', async ({page, camera}) => {
+  await camera.play(await drawnClip({frame: {}}));
+  await tap(page, 'home.measure');
+  await expectClear(page, 'Take off your glasses', 120);
 });
 
 test("so are the card's instructions and its sweep", async ({page, camera}) => {

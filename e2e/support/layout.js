@@ -32,11 +32,14 @@ export function layoutFaults() {
   return faults;
 }
 
-/** Doubles all text, as a phone's largest setting does, with the same caps on text that is large already. */
+/**
+ * Doubles all text, as a phone's largest setting does, with the same caps on text that is large already.
+ * Text that fills its line does not grow.
+ */
 export function enlargeText() {
   const CAPS = {46: 1.2, 30: 1.4, 22: 1.6};
   const texts = [...document.querySelectorAll('[dir="auto"]:not([data-enlarged])')].filter(
-    (text) => !text.closest('[aria-hidden="true"]'),
+    (text) => !text.closest('[aria-hidden="true"], [data-testid="page.bigText"]'),
   );
   const sizes = texts.map((text) =>
     [getComputedStyle(text).fontSize, getComputedStyle(text).lineHeight].map(parseFloat),

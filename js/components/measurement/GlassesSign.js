@@ -38,5 +38,5 @@ export function GlassesLine({off, large, testID}) {
 const styles = StyleSheet.create({
   sign: {flexShrink: 0},
   stack: {alignItems: 'center'},
-  line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm},
+  line: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingBottom: space.xs},
 });

@@ -43,7 +43,7 @@ function Tip({tip}) {
     <>
       <StatusPicture status={tip.picture} color="text" />
       <View style={styles.words} testID="measure.tip">
-        <Txt variant="heading" maxFontSizeMultiplier={1}>
+        <Txt variant="heading" maxFontSizeMultiplier={1.4}>
           {tip.lead}
         </Txt>
         <Txt variant="small" maxFontSizeMultiplier={1.4}>

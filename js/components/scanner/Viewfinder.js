@@ -29,7 +29,7 @@ export function Viewfinder({scan, children}) {
 const styles = StyleSheet.create({
   room: {
     flexGrow: 1,
-    minHeight: size.loupe,
+    minHeight: size.sign,
     overflow: 'hidden',
     borderRadius: radius.panel,
     backgroundColor: colors.wash,

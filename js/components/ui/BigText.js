@@ -14,7 +14,7 @@ export function BigText({text, children = text, ...props}) {
   const width = Math.min(useWindowDimensions().width, size.page) - 2 * space.lg;
   const height = useIsTallWindow() ? HEIGHT.tall : HEIGHT.short;
   return (
-    <View style={[styles.box, {minHeight: height}]}>
+    <View style={[styles.box, {minHeight: height}]} testID="page.bigText">
       <Txt bold center maxFontSizeMultiplier={1} style={fittedType(text, {width, height})} {...props}>
         {children}
       </Txt>
