@@ -4,7 +4,7 @@ import {fittedType} from './FittedType';
 import {Txt} from './Txt';
 
 /** Room for one line of the largest type, or for two smaller ones. */
-const HEIGHT = {short: 66, tall: 94};
+const HEIGHT = {short: 70, tall: 94};
 const TALL_WINDOW = 640;
 
 export const useIsTallWindow = () => useWindowDimensions().height >= TALL_WINDOW;
