@@ -46,7 +46,7 @@ export function enlargeText() {
   );
   texts.forEach((text, index) => {
     const [fontSize, lineHeight] = sizes[index];
-    const growth = text.matches('h1') ? 1.4 : (CAPS[fontSize] ?? 2);
+    const growth = text.closest('h1') ? 1.4 : (CAPS[fontSize] ?? 2);
     text.dataset.enlarged = 'true';
     text.style.fontSize = `${fontSize * growth}px`;
     text.style.lineHeight = `${lineHeight * growth}px`;
