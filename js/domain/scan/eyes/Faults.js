@@ -54,9 +54,11 @@ export function faultsOf(irises, lids, limits) {
   // A reflection lies at the same side of both eyes.
   const bend = Math.max(0, first.left.bend + second.left.bend, first.right.bend + second.right.bend) / 2;
   const unlike = Math.abs(Math.log(first.circle.radius / second.circle.radius));
+  const softest = maxOfSides(irises, 'softness');
   const shareOfEye = (2 * (first.circle.radius + second.circle.radius)) / (lids.eyes[0].width + lids.eyes[1].width);
+  const small = Math.max(0, Math.log(USUAL_SHARE_OF_EYE / shareOfEye));
   return {
-    softEdge: maxOfSides(irises, 'softness') / limits.softEdge,
+    softEdge: softest / limits.softEdge,
     shakeAcross: Math.max(0, across - below / 2) / limits.shakeAcross,
     shakeUpward: Math.max(0, below - across / 2) / limits.shakeUpward,
     shakeOnSlant: Math.abs(Math.log(detailOf(irises, 'falling') / detailOf(irises, 'rising'))) / limits.shakeOnSlant,
@@ -69,8 +71,8 @@ export function faultsOf(irises, lids, limits) {
     patchOnEdge: patchOf(irises) / limits.patchOnEdge,
     lowContrast: 1 / Math.max(0, meanOfSides(irises, 'contrast')) / limits.lowContrast,
     unlikeIrises: unlike / limits.unlikeIrises,
-    unlikeAndRagged: (unlike * ragged) / limits.unlikeAndRagged,
-    smallCircle: Math.max(0, Math.log(USUAL_SHARE_OF_EYE / shareOfEye)) / limits.smallCircle,
+    unlikeEdges: (unlike * (softest - minOfSides(irises, 'softness') + small)) / limits.unlikeEdges,
+    smallCircle: small / limits.smallCircle,
     divergence: divergenceOf(first.circle, second.circle, lids) / limits.divergence,
   };
 }

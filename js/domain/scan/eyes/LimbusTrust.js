@@ -6,7 +6,7 @@ const STEEPEST = 1.3;
 // A crossing counts half when its iris or its white is brighter than usual by this many of the usual slope. A white
 // varies by WHITE_PLAY of its own, which is not held against it.
 const IRIS_LIFT = 0.62;
-const WHITE_PLAY = 1.2;
+const WHITE_PLAY = 0.8;
 const WHITE_LIFT = 0.6;
 
 /** What was read on one side's crossings: the edge's slope (0 for none), and the levels inside and outside it. */

@@ -7,9 +7,9 @@
  */
 export const FAULT_LIMITS = {
   /** The width of the softest of the four side edges. */
-  softEdge: 0.365,
+  softEdge: 0.34,
   /** How much softer the sides are than the edge below the iris, as after a sideways shake; and the reverse. */
-  shakeAcross: 0.22,
+  shakeAcross: 0.2,
   shakeUpward: 0.345,
   /** The log of how much more detail one diagonal holds than the other, as after a shake on a slant. */
   shakeOnSlant: 1.1,
@@ -20,19 +20,22 @@ export const FAULT_LIMITS = {
   /** How far a side strays from the circle's curve, where 1 is as straight as the edge of a reflected window. */
   straightEdge: 0.45,
   /** One over the share of a side's arc that is seen. */
-  hiddenEdge: 10,
+  hiddenEdge: 11,
   /** The share of all four arcs that borders on pure white. */
   burntOut: 0.68,
   /** The same share on one side of the eyes, where the other side is not burnt out. */
   lampOnEdge: 0.2,
   /** How much brighter one side of the irises is than the other, as a share of the step up to the white. */
-  patchOnEdge: 0.8,
+  patchOnEdge: 0.75,
   /** One over the contrast of the irises against the whites. */
   lowContrast: 6.7,
   /** The log of the ratio of the two radii. Some people's irises do differ by 6%. */
-  unlikeIrises: 0.12,
-  /** That log times the ragged edge: the more two irises differ, the cleaner their edges must be. */
-  unlikeAndRagged: 0.00066,
+  unlikeIrises: 0.1,
+  /**
+   * That log times the signs that a reflection has narrowed one iris: one side softer than another, and a small circle.
+   * Irises that really differ have four like edges and the usual mean width.
+   */
+  unlikeEdges: 0.0038,
   /** The log of how far the iris falls short of its usual share of the eye, as a circle on a pupil or a reflection does. */
   smallCircle: 0.18,
   /** A wider pair of circles that fits nearly as well. A reflection inside the limbus makes a false edge; skin seldom does. */

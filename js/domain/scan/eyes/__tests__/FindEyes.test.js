@@ -253,6 +253,15 @@ describe('refusing', () => {
     expect(scan(await edited(plain, home.unlikeIrises(0.16))).refused).toBe('irisMismatch');
   });
 
+  it.each([70, 90])('refuses an iris that a reflection of %i levels has narrowed on one side', (lift) => {
+    const {pupils, irisPx} = plain.truth;
+    const narrow = edit.mapPixels((value, _, x, y) => {
+      const reach = distanceBetween({x: x + 0.5, y: y + 0.5}, pupils[1]) / (irisPx / 2);
+      return x > pupils[1].x && reach > 0.84 && reach < 1 ? value + lift : value;
+    });
+    expect(scan(narrow(edit.brightness(0.7)(plain))).refused).toBeDefined();
+  });
+
   it('refuses whatever contours lie on pure noise', async () => {
     const {image} = await edited(plain, edit.gamma(0), edit.brightness(0.5), edit.noise(40));
     const coordinate = fc.oneof(fc.double({min: -50, max: 500}), fc.constantFrom(Infinity, 0));
