@@ -23,9 +23,8 @@ function causeOf({image, place}, corners, sides) {
   // An edge that merely fades into the skin leaves its neighbours whole. A hand hides their ends too.
   const weakest = sides.reduce((worst, side, index) => (side.seen < sides[worst].seen ? index : worst), 0);
   const hiddenMm = Math.max(sides[(weakest + 3) % 4].unseenMm[1], sides[(weakest + 1) % 4].unseenMm[0]);
-  return sides[weakest].seen < SCORE.min.photo / 2 && hiddenMm > 2 * CARD_MM.cornerRadius
-    ? 'cardCovered'
-    : 'cardUnclear';
+  const isCovered = sides[weakest].seen < SCORE.min.photo / 2 && hiddenMm > 2 * CARD_MM.cornerRadius;
+  return isCovered ? 'cardCovered' : 'cardUnclear';
 }
 
 /**

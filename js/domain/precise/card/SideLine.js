@@ -3,15 +3,15 @@
 import {TRACE} from './Tuning';
 
 /** One round of weighted least squares through the points within `nearMm` of a line; null with too few. */
-function refit(points, {offset, slope, bow}, nearMm, stiffness) {
+function refit(points, {offset, slope, bow}, nearMm, {halfMm, isLevel}) {
   'worklet';
   const used = [];
   let [sum, x, y, a, xx, xy, xa, aa, ay] = [0, 0, 0, 0, 0, 0, 0, 0, 0];
   for (let i = 0; i < points.length; i++) {
-    const {along, out, arch, weight: vote} = points[i];
+    const {along, out, arch, vote} = points[i];
     const gap = (out - offset - slope * along - bow * arch) / nearMm;
     if (gap < 1 && gap > -1) {
-      const weight = vote * vote * (1 - gap * gap);
+      const weight = vote * (1 - gap * gap);
       used.push(points[i]);
       sum += weight;
       x += weight * along;
@@ -30,8 +30,10 @@ function refit(points, {offset, slope, bow}, nearMm, stiffness) {
   xx -= (x * x) / sum;
   xy -= (x * y) / sum;
   xa -= (x * a) / sum;
+  const stiffness = isLevel ? TRACE.stiffness : Infinity;
   const newBow = (ay - (a * y) / sum - (xa * xy) / xx) / (aa - (a * a) / sum - (xa * xa) / xx + stiffness);
-  const newSlope = (xy - newBow * xa) / xx;
+  // A stub beside a finger tells where a side is but not how it slopes, so the guess's slope stands.
+  const newSlope = used[used.length - 1].along - used[0].along < halfMm / 4 ? 0 : (xy - newBow * xa) / xx;
   return {offset: (y - newSlope * x - newBow * a) / sum, slope: newSlope, bow: newBow, used};
 }
 
@@ -41,10 +43,10 @@ function refit(points, {offset, slope, bow}, nearMm, stiffness) {
  */
 export function settleLine(points, rough, side) {
   'worklet';
-  const {middle, along, out, halfMm, rays, isLevel} = side;
+  const {middle, along, out, halfMm, rays} = side;
   let line = rough;
   for (let round = 0; line && round < 3; round++) {
-    line = refit(points, line, round === 0 ? TRACE.apartMm : TRACE.apartMm / 2, isLevel ? TRACE.stiffness : Infinity);
+    line = refit(points, line, round === 0 ? TRACE.apartMm : TRACE.apartMm / 2, side);
   }
   if (!line) {
     return null;

@@ -15,8 +15,8 @@ function curveAt(mm) {
 }
 
 /**
- * Gives points {along, arch, out, weight, edge}. `side` has the guess's `middle`, a millimetre `along` and `out` as steps
- * in the frame, `halfMm` to its corners, the number of `rays` and the `stepMm` between a ray's samples.
+ * Gives points {along, arch, out, weight, vote, edge}. The vote is the weight squared, or a finger's soft shadow would
+ * outvote the card. `side` has the guess's `middle`, a millimetre `along` and `out`, `halfMm`, `rays` and `stepMm`.
  */
 export function readSidePoints(profile, image, side, reachMm) {
   'worklet';
@@ -45,7 +45,8 @@ export function readSidePoints(profile, image, side, reachMm) {
       }
       run = run ?? {from: mm, to: mm};
       run.to = mm;
-      points.push({along: mm, arch, out: place, weight: edge.strength / (edge.strength + halfVote), edge, run});
+      const weight = edge.strength / (edge.strength + halfVote);
+      points.push({along: mm, arch, out: place, weight, vote: weight * weight, edge, run});
     }
     lastFirst = first;
   }

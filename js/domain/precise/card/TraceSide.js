@@ -6,7 +6,7 @@ import {settleLine} from './SideLine';
 import {readSidePoints} from './SidePoints';
 import {TRACE} from './Tuning';
 
-/** The line through most points, to within a bin. */
+/** The line with the most votes, to within a bin. */
 function voteForLine(points, halfMm) {
   'worklet';
   const half = Math.ceil(TRACE.narrowMm / TRACE.binMm);
@@ -22,9 +22,8 @@ function voteForLine(points, halfMm) {
       const place = (point.out - slope * point.along) * binsPerMm + half;
       if (place >= 0 && place < 2 * half + 1) {
         const bin = place | 0; // eslint-disable-line no-bitwise
-        const share = point.weight * (place - bin);
-        bins[bin] += point.weight - share;
-        bins[bin + 1] += share;
+        bins[bin] += point.vote * (bin + 1 - place);
+        bins[bin + 1] += point.vote * (place - bin);
       }
     }
     for (let bin = 0; bin <= 2 * half; bin++) {
