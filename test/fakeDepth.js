@@ -24,7 +24,7 @@ export const fakeDepth = {
    * `lagMs` puts the depth out of step, `head` gives another shape, and the rest is as for DepthOutput's `deliver`.
    */
   async play(face, {frames = 16, lagMs = 0, head = USUAL_HEAD, ...depth} = {}) {
-    const pose = {distanceMm: 260, offset: {x: 12, y: -14}, ...face};
+    const pose = {distanceMm: 390, offset: {x: 12, y: -14}, ...face};
     const scene = await fakeCamera.drawScene({...pose, gaze: 'phone'});
     const {width, height} = scene.image;
     const map = renderDepth(head, {...pose, width, height, focalPx: scene.focalPx}, {width: 240, height: 320});

@@ -1,5 +1,4 @@
 import {HANDS_FREE} from '../../scan/HandsFree';
-import {FACE_WIDTH} from '../../scan/Readiness';
 import {
   addToHold,
   agreeingFrames,
@@ -14,6 +13,11 @@ import {preciseResult} from '../PreciseResult';
 import {readPupils} from '../Pupils';
 import {pdFromDepth} from './PdFromDepth';
 
+/**
+ * About 320 to 450 mm away. The depths of a person's lids and centres of rotation are not known, and each millimetre
+ * of them costs 0.25 mm of PD at a quick scan's 250 mm, but 0.17 here.
+ */
+const FACE_WIDTH = {min: 0.31, max: 0.44, oval: 0.36};
 const HOLD_MS = 2000;
 /** With the eyes in good view for this long and no steady depth, the card is the better way. */
 const PATIENCE_MS = {noDepth: 3000, unsteady: 12000};
@@ -23,7 +27,9 @@ const PD_ERROR = {usual: 0.007, noIris: 0.009};
 
 function resultOf(frames, {photo}, {pupils}, frame) {
   const hold = eyesOfHold(frames);
-  const {farPdMm, distanceMm} = meanOfEach(frames.map(({measured}) => measured));
+  // Noise in one eye's depth can only lengthen a frame's PD, so the parts are averaged first.
+  const {acrossMm, deeperMm, distanceMm} = meanOfEach(frames.map(({measured}) => measured));
+  const farPdMm = Math.hypot(acrossMm, deeperMm);
   const pdError = hold.irisShare ? PD_ERROR.usual : PD_ERROR.noIris;
   return preciseResult({method: 'depth', farPdMm, pdError, widenedBy: null, distanceMm}, hold, {
     ...frame,
@@ -71,7 +77,7 @@ export const depthScan = {
   start: {refusedMs: 0, frames: [], agreed: null, waitedMs: 0, noDepthMs: 0, lastMs: null},
   step,
   stepOf: () => 'near',
-  ovalShare: () => 0.5,
+  ovalShare: () => FACE_WIDTH.oval,
   wantsPhoto: ({agreed}) => Boolean(agreed),
   progress: ({frames}) => holdProgress(frames, HOLD_MS),
 };

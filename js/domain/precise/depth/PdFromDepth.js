@@ -3,17 +3,18 @@ import {PUPIL_AHEAD_MM, distanceBetween} from '../../optics/Pd';
 import {TYPICAL_PD_MM} from '../Pupils';
 import {depthAtMm, isSameShape, lengthAtMm} from './DepthMap';
 
-const ACROSS = [-4, -3, -2, -1, 0, 1, 2, 3, 4];
+const ACROSS = [-6, -4, -2, 0, 2, 4, 6];
 /**
  * The cornea gives holes or wrong values, so depth is read on patches round it: `rows` in millimetres below the pupil,
  * and `columns` toward the temple. `aheadMm` is how far each lies ahead of the iris, on a model of scanned adult heads.
+ * They are wide enough to hold several pixels of a coarse map, and far enough out for those to miss the cornea.
  * The lower lid varies less from person to person than the upper, which offsets a nod. The white varies least.
  */
 const LIDS = [
-  {rows: [7, 8, 9, 10], columns: ACROSS, aheadMm: 1.4, weight: 0.85},
-  {rows: [-7, -7.5, -8], columns: ACROSS, aheadMm: 3.3, weight: 0.15},
+  {rows: [8, 9, 10, 11, 12], columns: ACROSS, aheadMm: 1.1, weight: 0.85},
+  {rows: [-8, -9, -10], columns: ACROSS, aheadMm: 3.7, weight: 0.15},
 ];
-const WHITE = {rows: [-1, 0, 1], columns: [8, 9, 10], aheadMm: -0.5, weight: 0.5};
+const WHITE = {rows: [-3, -1.5, 0, 1.5, 3], columns: [8, 9, 10], aheadMm: -0.4, weight: 0.5};
 /** Readings further apart than this are of hair, a frame, a hand or a glint. */
 const MAX_DIFFERENCE_MM = {lids: 16, eyes: 15, white: 6};
 
@@ -51,7 +52,8 @@ function eyeInSpace({x, y}, depthMm, {width, height, focalPx}, gaze) {
 /**
  * The unrounded far PD from a depth map (see DepthMap.js) of a frame {width, height, focalPx} in which the `pupils`
  * were found: {farPdMm, distanceMm, irisMm}, or null when the lids have no depth. `gaze` is 'far' or 'phone'. The iris
- * plays no part in the PD, and `irisMm` is null with no `irisPx`.
+ * plays no part in the PD, and `irisMm` is null with no `irisPx`. `acrossMm` and `deeperMm` are the PD's parts across
+ * the lens's axis and along it.
  */
 export function pdFromDepth(map, frame, {pupils, irisPx}, gaze) {
   const [right, left] = pupils;
@@ -66,9 +68,12 @@ export function pdFromDepth(map, frame, {pupils, irisPx}, gaze) {
     return null;
   }
   const [first, second] = pupils.map((pupil, side) => eyeInSpace(pupil, depths[side], frame, gaze));
+  const [dx, dy, deeperMm] = first.map((mm, axis) => mm - second[axis]);
   const distanceMm = mean(depths);
   return {
-    farPdMm: Math.hypot(...first.map((mm, axis) => mm - second[axis])),
+    farPdMm: Math.hypot(dx, dy, deeperMm),
+    acrossMm: Math.hypot(dx, dy),
+    deeperMm,
     distanceMm,
     irisMm: irisPx ? lengthAtMm(irisPx, distanceMm, frame.focalPx) : null,
   };

@@ -64,6 +64,14 @@ test.each([
   expect(fakeCamera.undisposed()).toEqual(NOTHING_HELD);
 });
 
+test("at a quick scan's distance it asks the user to move back, and waits", async () => {
+  await startDepth();
+  await fakeDepth.play({...PERSON, distanceMm: 260});
+  expect(screen.getAllByText('Move back')).not.toHaveLength(0);
+  await fakeDepth.play(PERSON);
+  expect(Math.abs((await shownMm('result.farPd')) - 62.8)).toBeLessThanOrEqual(0.4);
+});
+
 test('after the session fails, the card calibrates on the plain camera', async () => {
   await startDepth();
   await fakeCamera.emitError();

@@ -23,6 +23,20 @@ test('follows a card in every frame from near to far, though the eyes wobble', a
   }
 });
 
+test('the shadows of two fingers do not tilt the side that they hide, in any frame', async () => {
+  const random = createRandom(1);
+  const tracker = {};
+  const fingers = [-0.3, 0.4].map((along) => ({edge: 'left', along, overMm: 16}));
+  const held = {patterns: ['magneticStripe', 'logo', 'text'], pitch: 18, aheadMm: 10, fingers};
+  const {image, pupils, card} = await photograph({width: 1000, height: 1100, distanceMm: 245, card: held});
+  const wobble = ({x, y}) => ({x: random.normal(x, 1), y: random.normal(y, 1)});
+  const readings = Array.from({length: 41}, () => trackCard(tracker, image, pupils.map(wobble), FOCAL_PX));
+  for (const {refused, corners} of readings.slice(SEARCH_FRAMES)) {
+    expect(refused).toBeUndefined();
+    expect(cornerError(corners, card)).toBeLessThan(0.005);
+  }
+});
+
 test('drops a card at once when it goes, and finds it again in its new place', async () => {
   const tracker = {};
   const [first, bare, moved] = await Promise.all([true, null, {x: 14, y: -40}].map((card) => photograph({card})));

@@ -16,7 +16,7 @@ function measure(heightAt, changes = {}, size = MAP) {
 
 test('depth on the lids gives the PD at any distance and gaze, whatever the cornea reads', () => {
   const views = fc.record({
-    distanceMm: fc.integer({min: 200, max: 400}),
+    distanceMm: fc.integer({min: 200, max: 480}),
     yaw: fc.integer({min: -5, max: 5}),
     roll: fc.integer({min: -5, max: 5}),
     gaze: fc.constantFrom('far', 'phone'),
