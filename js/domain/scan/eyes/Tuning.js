@@ -75,7 +75,7 @@ export const HAZY_BLACK = 0.5;
  */
 export const LIMBUS_FACTOR = 0.984;
 /** A sharp camera sees a limbus at most this soft, in radii. Softness beyond it takes this share off the width. */
-export const SOFT_LENS = {from: 0.175, loss: 0.36};
+export const SOFT_LENS = {from: 0.175, loss: 0.26};
 /** In a clear picture, the iris's blackest spot is at most this share of the white. Haze beyond it adds to the width. */
 export const HAZE = {from: 0.27, gain: 0.27};
 
