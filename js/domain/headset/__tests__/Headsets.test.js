@@ -10,6 +10,8 @@ test.each([
   ['quest3', 55, 1, {best: 58, from: 58, to: 58, fits: true}],
   ['index', 72, 1, {best: 70, from: 70, to: 70, fits: false}],
   ['pico4', 60, 3, {best: 62, from: 62, to: 63, fits: false}],
+  ['quest2', 63, 6.4, {best: 2, from: 1, to: 3, spansAll: true, fits: true}],
+  ['quest3', 64, 6.4, {best: 64, from: 58, to: 70, spansAll: true, fits: true}],
 ])('%s, for %p ± %p mm', (id, farPdMm, errorMm, setting) => {
-  expect(headsetSetting(HEADSETS[id], farPdMm, errorMm)).toEqual(setting);
+  expect(headsetSetting(HEADSETS[id], farPdMm, errorMm)).toEqual({spansAll: false, ...setting});
 });
