@@ -15,8 +15,8 @@ export async function holdCard(step, face = {}, seconds = 2) {
   }
 }
 
-/** Takes an open Scanner through the whole sweep. `face` is drawFace's options. */
-export async function sweepCard(face, seconds) {
+/** Takes an open Scanner through the whole sweep. At ten frames a second, the search and a hold take one second each. */
+export async function sweepCard(face, seconds = 3) {
   await cameraStarted();
   await holdCard('near', face, seconds);
   await holdCard('far', face, seconds);
