@@ -37,6 +37,8 @@ test('the camera closes when the detector fails to load, when it is unplugged, a
   const trouble = page.getByTestId('measure.trouble');
 
   await page.route('**/face_mesh/*.data', (route) => route.abort());
+  // The detector is fetched as the app starts.
+  await page.reload();
   await tap(page, 'home.measure');
   await expect(trouble).toHaveText('The camera stopped');
   await expect.poll(() => trackStates(page)).toEqual(['ended']);
