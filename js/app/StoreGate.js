@@ -25,6 +25,7 @@ export function StoreGate({children}) {
   const laterWork = useRef();
   const load = useCallback((options) => {
     setOutcome({});
+    laterWork.current = null;
     const fail = (failure) => applyLanguage(failure.language ?? null).then(() => setOutcome({error: failure}));
     const afterFirstScreen = (task) => (laterWork.current = task);
     start({...options, afterFirstScreen, onDamage: fail}).then((opened) => setOutcome({store: opened}), fail);
@@ -32,7 +33,7 @@ export function StoreGate({children}) {
   useEffect(() => load(), [load]);
   useEffect(() => {
     if (store) {
-      laterWork.current();
+      laterWork.current?.();
     }
   }, [store]);
 

@@ -60,10 +60,13 @@ export async function openStore({afterFirstScreen = (task) => task(), onDamage, 
   // A failed tidy-up is made up for at the next launch, a failed catch-up at the next change.
   const inBackground = (thunk) =>
     store.dispatch(thunk).catch((error) => error.code === 'unreadable' && onDamage?.(error));
-  afterFirstScreen(() => inBackground(tidyUp(launchedAt)));
+  const tidy = () => inBackground(tidyUp(launchedAt));
   if (options.skipDamaged) {
-    // This waits until the damage is set aside, so that a restart with the rest on show does not ask again.
+    // Tidying first sets the damage aside. This waits for that, so that a restart with the rest on show does not ask again.
+    tidy();
     await inBackground(currentRecords());
+  } else {
+    afterFirstScreen(tidy);
   }
   onChangeElsewhere(() => inBackground(currentRecords()));
   return store;

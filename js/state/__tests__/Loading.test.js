@@ -45,6 +45,13 @@ describePhones('loading', (os) => {
     await expectRetryToWork();
   });
 
+  test('damage is set aside before the first screen, so that a restart does not ask again', async () => {
+    storedValues().set(PAGE_KEY, '[{"id":');
+    const beforeAnyScreen = {afterFirstScreen: () => {}};
+    await openStore({skipDamaged: true, ...beforeAnyScreen});
+    expect(saved(await openStore(beforeAnyScreen)).measurements).toEqual([]);
+  });
+
   test('a read that takes 6 s changes nothing, and Retry waits longer', async () => {
     disk.intercept = ({name}) => name === 'getMany' && new Promise((resolve) => setTimeout(resolve, 6000));
     await expectRefusedUntouched('slow');
