@@ -60,7 +60,10 @@ test('acceptance 11: the previewed and exported PDF includes both photos', async
 });
 
 test('acceptance 12: offline, the Vault and a first Report still work', async ({page, context}) => {
+  // The PDF libraries are the last thing that the app fetches ahead.
+  const pdfWorker = page.waitForResponse(/pdf\.worker/);
   await startWith(page);
+  await (await pdfWorker).finished();
   await page.waitForLoadState('networkidle');
   await context.setOffline(true);
 
@@ -80,7 +83,8 @@ test('Retry works once a failed download of the libraries succeeds', async ({pag
   await startWith(page);
   await tap(page, 'home.report');
   await expect(page.getByTestId('report.failed')).toBeVisible();
-  await page.unroute(libraries);
+  // The app's own fetching ahead may still be under way.
+  await page.unrouteAll({behavior: 'wait'});
   await tap(page, 'report.retry');
   await expect(page.getByTestId('report.preview')).toBeVisible();
 });
